@@ -1,0 +1,125 @@
+import { and, eq, gt, isNotNull, lt, max, sql } from "drizzle-orm";
+import { sessions, signInCodes, users } from "../db/schema/accounts";
+import { preparedOnce } from "../db/sql";
+import type { Database } from "../db/store";
+
+export type Account = typeof users.$inferSelect;
+export type NewAccount = typeof users.$inferInsert;
+type SignInCode = typeof signInCodes.$inferSelect;
+
+/** Replaces the address's code, unless it has had `most` since `windowStart`. */
+export async function saveCode(db: Database, code: SignInCode, windowStart: Date, most: number): Promise<boolean> {
+  const fresh = lt(signInCodes.countedSince, windowStart);
+  const saved = await db
+    .insert(signInCodes)
+    .values(code)
+    .onConflictDoUpdate({
+      target: signInCodes.address,
+      set: {
+        ...code,
+        sent: sql`case when ${fresh} then 1 else ${signInCodes.sent} + 1 end`,
+        countedSince: sql`case when ${fresh} then excluded.counted_since else ${signInCodes.countedSince} end`,
+      },
+      setWhere: sql`${fresh} or ${signInCodes.sent} < ${most}`,
+    })
+    .returning({ address: signInCodes.address });
+  return saved.length > 0;
+}
+
+/** Counts the try before it is judged, so parallel guesses cannot exceed the limit. */
+export async function spendTry(
+  db: Database,
+  address: string,
+  now: Date,
+  most: number,
+): Promise<SignInCode | undefined> {
+  const { tries, expiresAt, codeHash } = signInCodes;
+  const [code] = await db
+    .update(signInCodes)
+    .set({ tries: sql`${tries} + 1` })
+    .where(and(eq(signInCodes.address, address), lt(tries, most), gt(expiresAt, now), isNotNull(codeHash)))
+    .returning();
+  return code;
+}
+
+export async function consumeCode(db: Database, address: string, codeHash: string): Promise<boolean> {
+  const consumed = await db
+    .update(signInCodes)
+    .set({ codeHash: null })
+    .where(and(eq(signInCodes.address, address), eq(signInCodes.codeHash, codeHash)))
+    .returning({ address: signInCodes.address });
+  return consumed.length > 0;
+}
+
+export async function findOrCreateAccount(db: Database, account: NewAccount): Promise<Account> {
+  const [stored] = await db
+    .insert(users)
+    .values(account)
+    .onConflictDoUpdate({ target: users.email, set: { email: account.email } })
+    .returning();
+  return stored as Account;
+}
+
+export async function updateAccount(
+  db: Database,
+  id: number,
+  changes: Partial<NewAccount>,
+): Promise<Account | undefined> {
+  return (
+    await db
+      .update(users)
+      .set({ ...changes, id })
+      .where(eq(users.id, id))
+      .returning()
+  )[0];
+}
+
+export async function deleteAccount(db: Database, { id, email }: Account): Promise<void> {
+  await db.delete(users).where(eq(users.id, id));
+  if (email) await db.delete(signInCodes).where(eq(signInCodes.address, email));
+}
+
+export async function zonesInUse(db: Database): Promise<string[]> {
+  return (await db.selectDistinct({ zone: users.timeZone }).from(users)).map((row) => row.zone);
+}
+
+export async function insertSession(db: Database, session: typeof sessions.$inferInsert): Promise<void> {
+  await db.insert(sessions).values(session);
+}
+
+const sessionByHash = preparedOnce((db) =>
+  db
+    .select({ account: users, lastUsedAt: sessions.lastUsedAt })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.tokenHash, sql.placeholder("tokenHash")))
+    .prepare("session_by_hash"),
+);
+
+export async function findSession(
+  db: Database,
+  tokenHash: string,
+): Promise<{ account: Account; lastUsedAt: Date } | undefined> {
+  return (await sessionByHash(db).execute({ tokenHash }))[0];
+}
+
+export async function updateSession(
+  db: Database,
+  tokenHash: string,
+  changes: Partial<typeof sessions.$inferInsert>,
+): Promise<void> {
+  await db.update(sessions).set(changes).where(eq(sessions.tokenHash, tokenHash));
+}
+
+export async function deleteSession(db: Database, tokenHash: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+}
+
+export async function deleteExpired(db: Database, idleSince: Date, codesBefore: Date): Promise<void> {
+  await db.delete(sessions).where(lt(sessions.lastUsedAt, idleSince));
+  await db.delete(signInCodes).where(lt(signInCodes.expiresAt, codesBefore));
+}
+
+export async function highestUserId(db: Database): Promise<number> {
+  return (await db.select({ id: max(users.id) }).from(users))[0]?.id ?? 0;
+}

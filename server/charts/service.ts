@@ -1,0 +1,111 @@
+import type { ChartRow, ChartWeek, Market, Title } from "@/shared/contracts/catalog";
+import { openingWeekend, type Release } from "@/shared/rules/slate";
+import { weekendOf, weeksBetween } from "@/shared/rules/weekends";
+import { remembered, type Context } from "../context";
+import { found, Refusal } from "../errors";
+import { imagePath } from "../images/service";
+import { digest } from "../secrets";
+import * as queries from "./queries";
+
+export type Chart = queries.Chart;
+export type StoredRow = queries.StoredRow;
+
+// Derived when read, so charts may be imported in any order.
+function weekNumber({ weekendStart, numbered, first, releaseDate }: queries.RowInRun): number | null {
+  if (numbered?.weekNo) return numbered.weekNo + weeksBetween(numbered.weekendStart, weekendStart);
+  const released = releaseDate && weekendOf(releaseDate);
+  if (released && released <= first.weekendStart) return 1 + weeksBetween(released, weekendStart);
+  // A first row that states a change was playing before our charts begin.
+  return first.changePct === null ? 1 + weeksBetween(first.weekendStart, weekendStart) : null;
+}
+
+function toChartRow(row: queries.RowInRun): ChartRow {
+  const { rank, titleId, name, weekendGross, domesticTotal, intlTotal, theaters, previous } = row;
+  const change = previous?.weekendGross ? Math.round((weekendGross / previous.weekendGross - 1) * 1000) / 10 : null;
+  return {
+    rank,
+    titleId,
+    name,
+    posterPath: imagePath(row.poster),
+    weekendGross,
+    totalGross: row.totalGross ?? (domesticTotal !== null && intlTotal !== null ? domesticTotal + intlTotal : null),
+    domesticTotal,
+    intlTotal,
+    weekNo: weekNumber(row),
+    changePct: row.changePct ?? change,
+    theaters,
+  };
+}
+
+export async function rowsOfChart(ctx: Context, chart: Chart): Promise<ChartRow[]> {
+  return (await queries.rowsInRun(ctx.db, chart)).map(toChartRow);
+}
+
+export function chartsOf(ctx: Context, market: Market, weekends: string[]): Promise<Chart[]> {
+  return queries.findCharts(ctx.db, market, weekends);
+}
+
+export function latestChart(ctx: Context, market: Market, before?: string): Promise<Chart | undefined> {
+  return queries.latestChart(ctx.db, market, before);
+}
+
+export async function chartWeek(ctx: Context, market: Market, weekend?: string): Promise<ChartWeek> {
+  const chart = found(weekend ? (await chartsOf(ctx, market, [weekend]))[0] : await latestChart(ctx, market), "chart");
+  return { market, weekendStart: chart.weekendStart, final: chart.final, rows: await rowsOfChart(ctx, chart) };
+}
+
+export function chartRowsBetween(ctx: Context, from: string, to: string): Promise<StoredRow[]> {
+  return queries.rowsBetween(ctx.db, from, to);
+}
+
+export async function grossesOf(
+  ctx: Context,
+  film: Release & { id: number },
+): Promise<Pick<Title, "openingUsd" | "domesticUsd">> {
+  const run = (await queries.runOf(ctx.db, film.id)).filter((row) => row.market === "US" && row.final);
+  const opening = run.find((row) => row.weekNo === 1) ?? run.find((row) => row.weekendStart === openingWeekend(film));
+  return {
+    openingUsd: opening?.weekendGross ?? null,
+    domesticUsd: run.findLast((row) => row.totalGross)?.totalGross ?? null,
+  };
+}
+
+export function wideOpenings(ctx: Context): Promise<queries.WideOpening[]> {
+  return remembered(ctx, "wide openings", () => queries.wideOpenings(ctx.db));
+}
+
+/** Returns whether anything differed from the stored chart. */
+export async function saveChart(ctx: Context, chart: Omit<Chart, "digest">, rows: StoredRow[]): Promise<boolean> {
+  const content = rows
+    .toSorted((a, b) => a.titleId - b.titleId)
+    .map((r) => [
+      r.titleId,
+      r.rank,
+      r.weekendGross,
+      r.totalGross,
+      r.domesticTotal,
+      r.intlTotal,
+      r.theaters,
+      r.weekNo,
+      r.changePct,
+    ]);
+  const fingerprint = digest(JSON.stringify([chart.final, content]));
+  const [stored] = await chartsOf(ctx, chart.market, [chart.weekendStart]);
+  if (stored?.digest === fingerprint) return false;
+  await queries.replaceChart(ctx.db, { ...chart, digest: fingerprint }, rows);
+  return true;
+}
+
+export async function moveChartRows(ctx: Context, strayId: number, intoId: number): Promise<void> {
+  for (const { market, weekendStart, final } of await queries.runOf(ctx.db, strayId)) {
+    const rows = (await chartRowsBetween(ctx, weekendStart, weekendStart)).filter((row) => row.market === market);
+    if (rows.some((row) => row.titleId === intoId)) {
+      throw new Refusal(
+        "invalid",
+        `Both films are on the ${market} chart of ${weekendStart}, so they are different films.`,
+      );
+    }
+    const moved = rows.map((row) => (row.titleId === strayId ? { ...row, titleId: intoId } : row));
+    await saveChart(ctx, { market, weekendStart, final }, moved);
+  }
+}

@@ -1,0 +1,93 @@
+import fs from "node:fs";
+import { setTimeout } from "node:timers/promises";
+import { endpoints, type Answer } from "@/shared/contracts";
+import type { Endpoint, ErrorBody } from "@/shared/contracts/common";
+import { requestLine } from "@/shared/request-line";
+import type { adminRoutes } from "../admin/router";
+import type { Context } from "../context";
+import { lockFolder, ownerFile, storeFolder, StoreInUse, type Owner } from "../db/folder-lock";
+import { Refusal, validated } from "../errors";
+import type { FeedFile } from "../feeds/table";
+import { readSettings, type Settings } from "../settings";
+
+type AdminCall = keyof typeof adminRoutes;
+type Request = {
+  params?: Record<string, string>;
+  query?: Record<string, string | string[] | boolean | undefined>;
+  body?: object;
+  files?: FeedFile[];
+};
+
+/** How long to wait for another command, or a starting server, to let us in. */
+const PATIENCE_MS = 120_000;
+
+function queryPairs({ query = {} }: Request): [string, string][] {
+  return Object.entries(query).flatMap(([name, value]) =>
+    [value ?? []].flat().map((one): [string, string] => [name, String(one)]),
+  );
+}
+
+async function callDirectly(settings: Settings, call: AdminCall, request: Request): Promise<unknown> {
+  const [{ openContext }, { adminRoutes: routes }] = await Promise.all([
+    import("../context"),
+    import("../admin/router"),
+  ]);
+  const { params, query, body }: Endpoint = endpoints[call];
+  const flags = Object.entries(request.query ?? {}).map(([name, value]) => [
+    name,
+    typeof value === "boolean" ? String(value) : value,
+  ]);
+  const input = {
+    params: params && validated(params, request.params),
+    query: query && validated(query, Object.fromEntries(flags)),
+    body: body && validated(body, request.body),
+    files: request.files,
+  };
+  const ctx = await openContext({ settings });
+  try {
+    return await (routes[call] as (ctx: Context, input: object) => Promise<unknown>)(ctx, input);
+  } finally {
+    await ctx.store.close();
+  }
+}
+
+async function callOwner(owner: Owner, call: AdminCall, request: Request): Promise<unknown> {
+  const { method, url } = requestLine(call, request.params);
+  const form = request.files && new FormData();
+  for (const { name, bytes } of request.files ?? [])
+    form?.append("file", new File([bytes as ArrayBuffer], name ?? "file"));
+  const { default: axios } = await import("axios");
+  const response = await axios.request<unknown>({
+    method,
+    url: `${owner.url}/api${url}?${new URLSearchParams(queryPairs(request))}`,
+    headers: { authorization: `Bearer ${owner.token}` },
+    data: form ?? request.body,
+    proxy: false,
+    maxRedirects: 0,
+    validateStatus: null,
+  });
+  if (response.status === 200) return response.data;
+  const { code, message } = (response.data as ErrorBody).error;
+  throw new Refusal(code, message);
+}
+
+/** Runs a back-office call on the store itself or, while a server holds the embedded store, through that server. */
+export async function callAdmin<C extends AdminCall>(call: C, request: Request): Promise<Answer<C>> {
+  const settings = readSettings(process.env);
+  const folder = storeFolder({ settings });
+  for (const started = performance.now(); ; await setTimeout(200)) {
+    try {
+      // A quick look first, so that going through a server never loads the database engine.
+      if (!settings.DATABASE_URL) lockFolder(folder)();
+      return (await callDirectly(settings, call, request)) as Answer<C>;
+    } catch (error) {
+      if (!(error instanceof StoreInUse) || performance.now() - started > PATIENCE_MS) throw error;
+      if (!fs.existsSync(ownerFile(folder))) continue;
+      return (await callOwner(
+        JSON.parse(fs.readFileSync(ownerFile(folder), "utf8")) as Owner,
+        call,
+        request,
+      )) as Answer<C>;
+    }
+  }
+}

@@ -1,0 +1,119 @@
+import { Argument, Option, program } from "commander";
+import { version } from "@/package.json";
+import { feedKind, type FeedKind } from "@/shared/contracts/admin";
+import { loggable, Refusal } from "../errors";
+import { readSettings } from "../settings";
+import { callAdmin } from "./admin-client";
+import { readFeedFiles } from "./files";
+import { describeImport, describeSettlement, describeStatus } from "./reports";
+
+type Output = { json?: boolean };
+type ImportFlags = Output & {
+  map?: string[];
+  set?: string[];
+  rows?: string;
+  dateOrder?: string;
+  encoding?: string;
+  dryRun?: boolean;
+  replace?: boolean;
+};
+
+const collect = (value: string, earlier: string[] = []): string[] => [...earlier, value];
+const asJson = (): Option => new Option("--json", "print the report as JSON");
+
+function print<T>(report: T, describe: (report: T) => string[], { json }: Output): void {
+  console.log(json ? JSON.stringify(report, null, 2) : describe(report).join("\n"));
+}
+
+async function runServer(demo: boolean): Promise<void> {
+  await (await import("./serve")).serve({ settings: readSettings(process.env), demo });
+}
+
+program.name("boxoffice").description("The Movie Box Office Tracker server and its back office.").version(version);
+program
+  .command("demo")
+  .description("serve a sample catalogue, in a store of its own")
+  .action(() => runServer(true));
+program
+  .command("serve")
+  .description("serve the API, the web app and the jobs")
+  .action(() => runServer(false));
+
+program
+  .command("import")
+  .description("import CSV, JSON or JSON Lines files, all or nothing")
+  .addArgument(new Argument("<kind>").choices(feedKind.options))
+  .argument("<path...>", "files or folders")
+  .option("--map <field=column>", "read a field from a column or dotted path; repeat it for fallbacks", collect)
+  .option("--set <field=value>", "give every row a value", collect)
+  .option("--rows <path>", "where the rows lie in nested JSON, such as seasons.episodes")
+  .addOption(new Option("--date-order <order>", "for dates such as 03/04/2026").choices(["dmy", "mdy"]))
+  .option("--encoding <name>", "for files that are neither UTF-8 nor UTF-16, such as windows-1252")
+  .option("--replace", "episodes: remove those that the files' shows no longer list")
+  .option("--dry-run", "report without storing anything")
+  .addOption(asJson())
+  .action(async (kind: FeedKind, paths: string[], { json, ...query }: ImportFlags) => {
+    print(
+      await callAdmin("POST /admin/import/{kind}", { params: { kind }, query, files: readFeedFiles(paths) }),
+      describeImport,
+      { json },
+    );
+  });
+
+program
+  .command("settle")
+  .description("settle what is due now")
+  .argument("[weekend]", "only this Friday, as YYYY-MM-DD")
+  .option("--dry-run", "report without storing anything")
+  .addOption(asJson())
+  .action(async (weekend: string | undefined, flags: Output & { dryRun?: boolean }) => {
+    print(
+      await callAdmin("POST /admin/settle", { query: { weekend, dryRun: flags.dryRun } }),
+      describeSettlement,
+      flags,
+    );
+  });
+
+program
+  .command("status")
+  .description("show feed freshness and unsettled weekends; exits with 1 if any is overdue")
+  .addOption(asJson())
+  .action(async (flags: Output) => {
+    const status = await callAdmin("GET /admin/status", {});
+    print(status, describeStatus, flags);
+    if (status.overdue) process.exitCode = 1;
+  });
+
+program
+  .command("link")
+  .description("merge a chart's stray film into the right one")
+  .argument("<stray>", "the film that a chart created, by #id, feed key or name")
+  .argument("<film>", "the film that it should have been")
+  .addOption(asJson())
+  .action(async (stray: string, into: string, flags: Output) => {
+    print(
+      await callAdmin("POST /admin/link", { body: { stray, into } }),
+      (report) => ["Linked.", ...describeSettlement(report)],
+      flags,
+    );
+  });
+
+program
+  .command("void")
+  .description("void an opener for a weekend")
+  .argument("<weekend>", "its Friday, as YYYY-MM-DD")
+  .argument("<film>", "by #id, feed key or name")
+  .addOption(asJson())
+  .action(async (weekend: string, title: string, flags: Output) => {
+    print(
+      await callAdmin("POST /admin/void", { body: { weekend, title } }),
+      (report) => ["Voided.", ...describeSettlement(report)],
+      flags,
+    );
+  });
+
+program.parseAsync().catch((error: unknown) => {
+  const { cause, stack } = loggable(error);
+  console.error(error instanceof Refusal ? error.message : (stack ?? cause));
+  process.exit(1);
+});

@@ -1,0 +1,38 @@
+import { outboxFile } from "../accounts/mail";
+import { openContext, type ContextOptions } from "../context";
+import { hasWebApp } from "../http/web-app";
+import { JOBS, startJobs, type Job } from "../jobs/schedule";
+import { adminTokenFile, listen } from "../start";
+
+export async function serve(options: ContextOptions): Promise<void> {
+  const { settings, demo } = options;
+  console.log(
+    demo
+      ? "Opening the demo's store…"
+      : `Opening ${settings.DATABASE_URL ? "PostgreSQL" : `the store in ${settings.DATA_DIR}`}…`,
+  );
+  const ctx = await openContext(options);
+  const demoJobs: Job[] = [];
+  if (demo) {
+    const { rollDemo } = await import("../demo/roll");
+    console.log("Bringing the sample catalogue up to today…");
+    await rollDemo(ctx);
+    demoJobs.push({ name: "demo", pattern: "1 * * * *", run: rollDemo });
+  }
+  const server = await listen(ctx);
+  const stopJobs = startJobs(ctx, [...JOBS, ...demoJobs]);
+
+  let stopping: Promise<void> | undefined;
+  const stop = async (): Promise<void> => {
+    await Promise.all([server.stop(), stopJobs()]);
+    await ctx.store.close();
+    process.exit(0);
+  };
+  for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => void (stopping ??= stop()));
+
+  if (!settings.SMTP_URL)
+    console.log(`No SMTP_URL is set, so sign-in codes are printed here and added to ${outboxFile(settings)}`);
+  if (!settings.ADMIN_TOKEN && !demo) console.log(`The admin token is in ${adminTokenFile(settings)}`);
+  if (!hasWebApp()) console.log("The web app is not built (npm run build), so only the API is served.");
+  console.log(`Ready at ${server.url}`);
+}

@@ -1,0 +1,44 @@
+import { LRUCache } from "lru-cache";
+
+const MAX_BYTES = 128 * 1024 * 1024;
+const NOMINAL_BYTES = 32 * 1024;
+
+/** What was derived from public content, kept until any of that content changes. */
+export class ContentCache {
+  private readonly entries = new LRUCache<string, object>({ maxSize: MAX_BYTES });
+  private clearings = 0;
+  private listening = true;
+
+  /** Take this before reading, and hand it to `put`, so that a read which raced a change is not kept. */
+  get version(): number {
+    return this.clearings;
+  }
+
+  get<T extends object>(key: string): T | undefined {
+    return this.entries.get(key) as T | undefined;
+  }
+
+  put(key: string, value: object, bytes: number, version: number): void {
+    if (this.listening && version === this.clearings) this.entries.set(key, value, { size: bytes });
+  }
+
+  remember<T>(key: string, load: () => Promise<T>): Promise<T> {
+    const known = this.get<Promise<T>>(key);
+    if (known) return known;
+    const loading = load();
+    this.put(key, loading, NOMINAL_BYTES, this.version);
+    loading.catch(() => this.entries.delete(key));
+    return loading;
+  }
+
+  clear(): void {
+    this.clearings += 1;
+    this.entries.clear();
+  }
+
+  /** Nothing is kept while changes made by other servers would go unheard. */
+  setListening(listening: boolean): void {
+    this.listening = listening;
+    this.clear();
+  }
+}

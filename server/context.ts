@@ -1,0 +1,49 @@
+import pino, { type Logger } from "pino";
+import { ContentCache } from "./content-cache";
+import { storeFolder } from "./db/folder-lock";
+import type { Database, Store } from "./db/store";
+import type { Settings } from "./settings";
+
+/** What every service works with. `now` is the one clock: nothing else, SQL included, reads the time. */
+export type Context = {
+  db: Database;
+  store: Store;
+  now: () => Date;
+  /** Absent inside a transaction, whose reads must see its own writes and must not be shared. */
+  cache: ContentCache | null;
+  settings: Settings;
+  demo: boolean;
+  log: Logger;
+};
+
+export type ContextOptions = { settings: Settings; demo?: boolean; now?: () => Date };
+
+export async function openContext(options: ContextOptions): Promise<Context> {
+  const { settings, demo = false, now = () => new Date() } = options;
+  const log = pino({ level: settings.LOG_LEVEL }, process.stderr);
+  const cache = new ContentCache();
+  const store =
+    settings.DATABASE_URL && !demo
+      ? await (await import("./db/postgres")).openPostgres(settings.DATABASE_URL, cache, log)
+      : await (await import("./db/embedded")).openEmbedded(storeFolder(options));
+  return { db: store.db, store, now, cache, settings, demo, log };
+}
+
+/** Work gets a context bound to the transaction; using the outer one inside would deadlock the embedded store. */
+export function inTransaction<T>(ctx: Context, work: (ctx: Context) => Promise<T>): Promise<T> {
+  return ctx.db.transaction((db) => work({ ...ctx, db, cache: null }));
+}
+
+/** A transaction that changes public content, and so clears every server's cache. */
+export async function changeContent<T>(ctx: Context, work: (ctx: Context) => Promise<T>): Promise<T> {
+  const result = await inTransaction(ctx, async (inner) => {
+    await ctx.store.announceChange(inner.db);
+    return work(inner);
+  });
+  ctx.cache?.clear();
+  return result;
+}
+
+export function remembered<T>(ctx: Context, key: string, load: () => Promise<T>): Promise<T> {
+  return ctx.cache ? ctx.cache.remember(key, load) : load();
+}

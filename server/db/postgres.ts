@@ -1,0 +1,73 @@
+import { randomUUID } from "node:crypto";
+import { sql } from "drizzle-orm";
+import { drizzle } from "drizzle-orm/node-postgres";
+import { migrate } from "drizzle-orm/node-postgres/migrator";
+import { Client, Pool } from "pg";
+import type { Logger } from "pino";
+import type { ContentCache } from "../content-cache";
+import { MIGRATIONS_DIR } from "../paths";
+import { createTurns, type Store } from "./store";
+
+const CHANNEL = "content_changed";
+const POOL_SIZE = 16;
+const RECONNECT_MS = 1000;
+
+/** Clears the cache when another server changes content. Returns the way to stop. */
+async function listen(url: string, self: string, cache: ContentCache): Promise<() => Promise<void>> {
+  let client: Client;
+  let retry: NodeJS.Timeout | undefined;
+  let stopped = false;
+
+  async function connect(): Promise<void> {
+    client = new Client({ connectionString: url, keepAlive: true });
+    client.on("notification", ({ payload }) => payload !== self && cache.clear());
+    client.on("error", () => cache.setListening(false));
+    client.once("end", () => {
+      cache.setListening(false);
+      if (!stopped) retry = setTimeout(() => connect().catch(() => undefined), RECONNECT_MS);
+    });
+    await client.connect();
+    await client.query(`listen ${CHANNEL}`);
+    cache.setListening(true);
+  }
+
+  await connect();
+  return () => {
+    stopped = true;
+    clearTimeout(retry);
+    return client.end();
+  };
+}
+
+export async function openPostgres(url: string, cache: ContentCache, log: Logger): Promise<Store> {
+  // Compiling a plan costs more than any of our batches takes to run.
+  const pool = new Pool({ connectionString: url, max: POOL_SIZE, options: "-c jit=off" });
+  const onLost = (error: Error): void => log.warn({ cause: error.message }, "database connection lost");
+  pool.on("error", onLost).on("connect", (client) => client.on("error", onLost));
+  const db = drizzle(pool, { casing: "snake_case" });
+  const takeTurn = createTurns();
+  const self = randomUUID();
+
+  const exclusively: Store["exclusively"] = (name, work) =>
+    takeTurn(name, async () => {
+      const holder = await pool.connect();
+      try {
+        await holder.query("select pg_advisory_lock(hashtext($1))", [name]);
+        return await work();
+      } finally {
+        await holder.query("select pg_advisory_unlock_all()").then(() => holder.release(), holder.release);
+      }
+    });
+
+  await exclusively("upkeep", () => migrate(db, { migrationsFolder: MIGRATIONS_DIR }));
+  const stopListening = await listen(url, self, cache);
+
+  return {
+    db,
+    batches: { size: 10_000, atOnce: 3 },
+    exclusively,
+    announceChange: async (transaction) => void (await transaction.execute(sql`select pg_notify(${CHANNEL}, ${self})`)),
+    maintain: () => Promise.resolve(),
+    close: async () => void (await Promise.all([stopListening(), pool.end()])),
+  };
+}

@@ -1,0 +1,107 @@
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  unique,
+  uuid,
+} from "drizzle-orm/pg-core";
+import type { NotificationKind } from "../../../shared/contracts/notifications";
+import type { Language } from "../../../shared/rules/languages";
+
+export const users = pgTable(
+  "users",
+  {
+    /** Small, for the tables that grow with every player and week. Only `publicId` names a user in the API. */
+    id: integer().primaryKey().generatedByDefaultAsIdentity(),
+    publicId: uuid().notNull().defaultRandom().unique(),
+    email: text().unique(),
+    displayName: text().notNull(),
+    timeZone: text().notNull(),
+    language: text().$type<Language>().notNull(),
+    region: text().notNull().default("US"),
+    services: text().array().notNull().default([]),
+    hideSpoilers: boolean().notNull().default(false),
+    mutedNotifications: text().array().$type<NotificationKind[]>().notNull().default([]),
+    createdAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [index().on(table.timeZone)],
+);
+
+export const ownerId = () =>
+  integer()
+    .notNull()
+    .references(() => users.id, { onDelete: "cascade" });
+
+export const signInCodes = pgTable("sign_in_codes", {
+  address: text().primaryKey(),
+  salt: text().notNull(),
+  codeHash: text(),
+  tries: integer().notNull(),
+  expiresAt: timestamp({ withTimezone: true }).notNull(),
+  countedSince: timestamp({ withTimezone: true }).notNull(),
+  sent: integer().notNull(),
+});
+
+export const sessions = pgTable(
+  "sessions",
+  {
+    tokenHash: text().primaryKey(),
+    userId: ownerId(),
+    pushToken: text(),
+    lastUsedAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const notifications = pgTable(
+  "notifications",
+  {
+    id: bigint({ mode: "number" }).primaryKey().generatedByDefaultAsIdentity(),
+    userId: ownerId(),
+    event: text().notNull(),
+    kind: text().$type<NotificationKind>().notNull(),
+    details: jsonb().notNull(),
+    createdAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [unique().on(table.userId, table.event)],
+);
+
+/** Timed announcements that have gone out, so that a job does not search for their audience again. */
+export const announcements = pgTable("announcements", {
+  key: text().primaryKey(),
+  createdAt: timestamp({ withTimezone: true }).notNull(),
+});
+
+export const calendars = pgTable("calendars", { userId: ownerId().primaryKey(), secret: text().notNull().unique() });
+
+export const syncCounters = pgTable("sync_counters", {
+  userId: ownerId().primaryKey(),
+  sequence: bigint({ mode: "number" }).notNull().default(0),
+  /** The newest tombstone that has been purged. A cursor from before it has missed a deletion. */
+  purgedThrough: bigint({ mode: "number" }).notNull().default(0),
+});
+
+export const syncRecords = pgTable(
+  "sync_records",
+  {
+    userId: ownerId(),
+    collection: text().notNull(),
+    id: text().notNull(),
+    sequence: bigint({ mode: "number" }).notNull(),
+    record: jsonb().notNull(),
+    /** Digests of recent edits whose future stamps were clamped, to know them when they are resent. */
+    clampedEdits: text().array().notNull(),
+    deletedAt: timestamp({ withTimezone: true }),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.collection, table.id] }),
+    index().on(table.userId, table.collection, table.sequence),
+    index().on(table.collection, table.id),
+  ],
+);

@@ -1,0 +1,120 @@
+import type { ImportOptions, ImportReport } from "@/shared/contracts/admin";
+import type { Market } from "@/shared/contracts/catalog";
+import { groupBy } from "@/shared/lists";
+import { isLocked, isWeekend, lastLock, weekendOf } from "@/shared/rules/weekends";
+import type { Fields } from "./columns";
+import { date } from "./dates";
+import { describePlace, Problems } from "./problems";
+import { readFeed, recordsOrRefuse, type FeedRecord, type Reading } from "./records";
+import { withoutRepeats } from "./repeats";
+import type { FeedFile } from "./table";
+import * as read from "./values";
+
+const total = read.nonZero(read.money);
+const FIELDS = {
+  weekendStart: {
+    read: date,
+    required: true,
+    inherits: true,
+    aliases: "weekend weekendof weekenddate friday datefrom startdate date",
+  },
+  name: { read: read.text, required: true, aliases: "title movie film movietitle moviename filmtitle release" },
+  weekendGross: {
+    read: read.money,
+    required: true,
+    aliases: "weekendusd weekendboxoffice gross grossusd weekendrevenue revenue",
+  },
+  market: { read: read.market, inherits: true, aliases: "territory" },
+  final: { read: read.isFinal, inherits: true, aliases: "isfinal actuals status" },
+  estimate: {
+    read: read.isEstimate,
+    inherits: true,
+    aliases: "estimates estimated isestimate isestimates isestimated",
+  },
+  id: { read: read.text, aliases: "key titleid movieid filmid movieurl" },
+  rank: { read: read.nonZero(read.count), aliases: "position pos tw" },
+  totalGross: { read: total, aliases: "total totalusd cumulative cumulativegross cume todate grosstodate" },
+  theaters: { read: read.nonZero(read.count), aliases: "theatres thtrs theatercount theatrecount screens locations" },
+  weekNo: { read: read.nonZero(read.count), aliases: "weeksinrelease weeks week wk weeknumber" },
+  days: { read: read.nonZero(read.count), aliases: "daysinrelease" },
+  changePct: { read: read.percent, aliases: "change percentchange pctchange changepercent" },
+  domesticTotal: { read: total, aliases: "domestic domesticgross" },
+  intlTotal: { read: total, aliases: "international internationaltotal internationalgross intl overseas foreign" },
+} satisfies Fields;
+
+export type ChartRecord = FeedRecord<typeof FIELDS>;
+export type GivenChart = { market: Market; weekendStart: string; final: boolean; records: ChartRecord[] };
+
+/** The whole cell must be the label: "Total Recall" is a film. */
+const SUMMARY_LABEL =
+  /^((grand|weekend|overall) )?(totals?|sum|reporting|all films|all movies)( gross)?\W*((of |top )?\d+( films| movies| titles)?\W*)?$/i;
+/** Published totals are rounded, and may leave out a late row. */
+const SUMMARY_TOLERANCE = 0.98;
+
+function isLabelled({ row, record }: Reading<typeof FIELDS>): boolean {
+  const labels = [record.name, Array.isArray(row.cells) ? row.cells[0] : null];
+  return (
+    (!record.id || SUMMARY_LABEL.test(record.id)) &&
+    labels.some((label) => typeof label === "string" && SUMMARY_LABEL.test(label.trim()))
+  );
+}
+
+function withoutSummaries(readings: Reading<typeof FIELDS>[], report: ImportReport): Reading<typeof FIELDS>[] {
+  const labelled = new Set(readings.filter(isLabelled));
+  return readings.filter((reading, at) => {
+    if (!labelled.has(reading)) return true;
+    // A summary with no date of its own sums up the chart above it.
+    const { weekendStart, market } = reading.record.weekendStart
+      ? reading.record
+      : (readings[at - 1] ?? reading).record;
+    const others = readings.filter(
+      (one) => !labelled.has(one) && one.record.weekendStart === weekendStart && one.record.market === market,
+    );
+    const sum = others.reduce((gross, { record }) => gross + (record.weekendGross ?? 0), 0);
+    if (!others.length || (reading.record.weekendGross ?? Infinity) < sum * SUMMARY_TOLERANCE) return true;
+    report.skipped.push(`${describePlace(reading.row)}: "${reading.record.name ?? "Total"}" is a summary, not a film`);
+    return false;
+  });
+}
+
+function finalityOf({ final, estimate }: ChartRecord): boolean {
+  return final ?? estimate === false;
+}
+
+export function readCharts(file: FeedFile, options: ImportOptions, now: Date, report: ImportReport): GivenChart[] {
+  const { readings } = readFeed(file, FIELDS, options);
+  report.rows += readings.length;
+  const problems = new Problems();
+  const groups = groupBy(
+    recordsOrRefuse(withoutSummaries(readings, report)),
+    (one) => `${one.market ?? "US"} ${one.weekendStart}`,
+  );
+
+  const charts = [...groups.values()].map((records) => {
+    const { place, weekendStart, market } = records[0];
+    if (!isWeekend(weekendStart)) {
+      problems.add(
+        place,
+        "weekendStart",
+        `${weekendStart} is not a Friday. That week's Friday is ${weekendOf(weekendStart)}.`,
+      );
+    } else if (!isLocked(lastLock(weekendStart), now)) {
+      problems.add(
+        place,
+        "weekendStart",
+        `the weekend of ${weekendStart} is open for predictions until ${lastLock(weekendStart).toISOString()}.`,
+      );
+    }
+    const final = records.every(finalityOf);
+    if (!final && records.some(finalityOf))
+      report.warnings.push(`${weekendStart}: some rows are not final, so the chart is an estimate`);
+    return {
+      market: market ?? "US",
+      weekendStart,
+      final,
+      records: withoutRepeats(records, ({ id }) => (id ? `id "${id}"` : null), report),
+    };
+  });
+  problems.refuseIfAny();
+  return charts;
+}

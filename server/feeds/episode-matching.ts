@@ -1,0 +1,57 @@
+import { groupBy } from "@/shared/lists";
+import { foldName } from "@/shared/rules/names";
+
+export type Identifiable = {
+  feedKey?: string | null;
+  season: number;
+  number?: number | null;
+  name?: string | null;
+  airDate?: string | null;
+};
+
+/** "Episode 3" belongs to the slot, not to the episode. */
+const GENERIC_NAME = /^\D{0,12}\d+$/;
+
+const slotOf = ({ season, number }: Identifiable): string | null =>
+  typeof number === "number" ? `${season} ${number}` : null;
+const nameOf = ({ name }: Identifiable): string | null => (name && !GENERIC_NAME.test(name) ? foldName(name) : null);
+
+/**
+ * Pairs one show's rows with its stored episodes. The feed's id decides. Without one, an episode is known by its name
+ * and date, then by a name that has evidently moved, and only then by its season and number.
+ */
+export function matchEpisodes<Given extends Identifiable, Stored extends Identifiable>(
+  given: Given[],
+  stored: Stored[],
+  isWholeShow: boolean,
+): Map<Given, Stored> {
+  const matches = new Map<Given, Stored>();
+  let [rows, episodes] = [given, stored];
+  const givenSlots = new Set(given.map(slotOf));
+
+  const pairBy = (
+    keyOf: (one: Identifiable) => string | null,
+    accepts: (episode: Stored) => boolean = () => true,
+  ): void => {
+    if (!rows.length || !episodes.length) return;
+    const candidates = groupBy(episodes, keyOf);
+    for (const [key, [row, rival]] of groupBy(rows, keyOf)) {
+      const [episode, twin] = candidates.get(key) ?? [];
+      const keysClash = row.feedKey && episode?.feedKey && row.feedKey !== episode.feedKey;
+      if (key !== null && episode && !rival && !twin && !keysClash && accepts(episode)) matches.set(row, episode);
+    }
+    const claimed = new Set(matches.values());
+    [rows, episodes] = [rows.filter((row) => !matches.has(row)), episodes.filter((episode) => !claimed.has(episode))];
+  };
+
+  pairBy((one) => one.feedKey ?? null);
+  pairBy((one) =>
+    JSON.stringify([one.season, one.number ?? null, one.name ?? null, slotOf(one) ? null : (one.airDate ?? null)]),
+  );
+  pairBy((one) => (nameOf(one) && one.airDate ? `${nameOf(one)} ${one.airDate}` : null));
+  // In a partial file, a name such as "Reunion" may well be a new episode, unless its old slot is now another's.
+  pairBy(nameOf, (episode) => isWholeShow || slotOf(episode) === null || givenSlots.has(slotOf(episode)));
+  pairBy(slotOf);
+  pairBy((one) => (slotOf(one) === null && one.airDate ? one.airDate : null));
+  return matches;
+}

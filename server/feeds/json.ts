@@ -1,0 +1,120 @@
+import { fileProblem } from "./problems";
+import type { Column, Row, Table } from "./table";
+
+/** Values nested deeper than this within a row are not columns. */
+const MAX_DEPTH = 6;
+
+type JsonObject = Record<string, unknown>;
+type Located = { cells: unknown; parents: unknown[]; line?: number };
+
+function isObject(value: unknown): value is JsonObject {
+  return typeof value === "object" && value !== null && !Array.isArray(value);
+}
+
+function parseDocuments(file: string | null, text: string): Located[] {
+  const parse = (json: string, where: string): unknown => {
+    try {
+      return JSON.parse(json);
+    } catch (error) {
+      throw fileProblem(file, `${where} is not valid JSON, or is cut off: ${(error as Error).message}`);
+    }
+  };
+  const isJsonLines = /^\s*\{.*\}[ \t]*[\r\n]\s*\{/.test(text);
+  if (!isJsonLines) return [parse(text, "it")].flat().map((cells) => ({ cells, parents: [] }));
+  return text
+    .split(/\r\n?|\n/)
+    .flatMap((json, at) => (json.trim() ? [{ cells: parse(json, `line ${at + 1}`), parents: [], line: at + 1 }] : []));
+}
+
+/** A lone wrapper such as `{"date": …, "chart": […]}` needs no `--rows`. One with a name is a row itself. */
+function obviousPath(documents: Located[]): string[] {
+  const wrapper = documents.length === 1 && documents[0]?.cells;
+  if (!isObject(wrapper)) return [];
+  const lists = Object.keys(wrapper).filter((key) => Array.isArray(wrapper[key]) && wrapper[key].every(isObject));
+  const isNamed = "name" in wrapper || "title" in wrapper;
+  return lists.length === 1 && (!isNamed || /^(rows|chart|episodes|data|results)$/i.test(lists[0] ?? "")) ? lists : [];
+}
+
+type Path = { keys: string[]; inList: boolean };
+
+/** Every path to a value. A list of objects counts as one column for each of their paths. */
+function collectPaths(value: JsonObject, prefix: string, above: Path, paths: Map<string, Path | "branch">): void {
+  for (const key in value) {
+    const isList = Array.isArray(value[key]);
+    const inner = isList ? (value[key] as unknown[])[0] : value[key];
+    if (!isObject(inner) && paths.has(prefix + key)) continue;
+    const path = { keys: [...above.keys, key], inList: above.inList || (isList && isObject(inner)) };
+    // `network: null` in one row is no column of its own, when another row has `network: {name}`.
+    paths.set(prefix + key, isObject(inner) ? "branch" : path);
+    if (isObject(inner) && path.keys.length < MAX_DEPTH) collectPaths(inner, `${prefix}${key}.`, path, paths);
+  }
+}
+
+function valueAt(value: unknown, keys: string[], from = 0): unknown {
+  const key = keys[from];
+  if (key === undefined) return value;
+  if (value === null) return null;
+  if (Array.isArray(value)) return value.map((item) => (Array.isArray(item) ? undefined : valueAt(item, keys, from)));
+  return isObject(value) && Object.hasOwn(value, key) ? valueAt(value[key], keys, from + 1) : undefined;
+}
+
+function columnsOf(objects: Iterable<unknown>, level: number, via = ""): Column[] {
+  const paths = new Map<string, Path | "branch">();
+  for (const object of objects) {
+    if (isObject(object))
+      collectPaths(level ? { ...object, [via]: null } : object, "", { keys: [], inList: false }, paths);
+  }
+  return [...paths].flatMap(([name, path]) => {
+    if (path === "branch" || name === via) return [];
+    return {
+      name: "../".repeat(level) + name,
+      shortName: level || path.inList ? undefined : path.keys.slice(-2).join("."),
+      inherited: level > 0,
+      valueIn: (row: Row) => valueAt(level ? row.parents[level - 1] : row.cells, path.keys),
+    };
+  });
+}
+
+export function jsonTable(file: string | null, text: string, rowsPath: string | undefined): Table {
+  let found = parseDocuments(file, text);
+  const steps = rowsPath
+    ? rowsPath
+        .replace(/\[\*?\]|^\$/g, "")
+        .split(".")
+        .filter(Boolean)
+    : obviousPath(found);
+  let childless: Located[] = [];
+
+  for (const step of steps) {
+    if (!found.some(({ cells }) => isObject(cells) && step in cells))
+      throw fileProblem(file, `--rows: it has no "${step}" at that place.`);
+    childless = [];
+    found = found.flatMap(({ cells, parents, line }) => {
+      const children = isObject(cells) ? [cells[step] ?? []].flat() : [];
+      const lineage = [cells, ...parents];
+      if (children.length === 0) childless.push({ cells: {}, parents: lineage, line });
+      return children.map((child) => ({ cells: child, parents: lineage, line }));
+    });
+  }
+
+  const toRow = ({ cells, parents, line }: Located, at: number): Row => {
+    const fault = isObject(cells) ? undefined : "it is not an object.";
+    return { file, line: line ?? at + 1, unit: line ? "line" : "row", cells, parents, fault };
+  };
+  const inherited = steps
+    .toReversed()
+    .flatMap((step, up) =>
+      columnsOf(new Set([...found, ...childless].map(({ parents }) => parents[up])), up + 1, step),
+    );
+  return {
+    columns: [
+      ...columnsOf(
+        found.map(({ cells }) => cells),
+        0,
+      ),
+      ...inherited,
+    ],
+    rows: found.map(toRow),
+    childless: childless.map(toRow),
+  };
+}

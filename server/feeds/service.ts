@@ -1,0 +1,65 @@
+import { feedKind, type FeedKind, type ImportOptions, type ImportReport, type Status } from "@/shared/contracts/admin";
+import { changeContent, type Context } from "../context";
+import { Refusal } from "../errors";
+import { settle } from "../settlement/service";
+import * as queries from "./queries";
+import type { FeedFile } from "./table";
+
+type Importer = (ctx: Context, files: FeedFile[], options: ImportOptions, report: ImportReport) => Promise<void>;
+
+// Loaded on first use: their parsers would add to the start of every command.
+const IMPORTERS: Record<FeedKind, () => Promise<Importer>> = {
+  titles: async () => (await import("./titles")).importTitles,
+  charts: async () => (await import("./charts")).importCharts,
+  episodes: async () => (await import("./episodes")).importEpisodes,
+};
+
+/** Thrown to roll a dry run back. */
+class DryRun extends Error {}
+
+export async function importFeed(
+  ctx: Context,
+  kind: FeedKind,
+  files: FeedFile[],
+  options: ImportOptions,
+): Promise<ImportReport> {
+  if (options.replace && kind !== "episodes") throw new Refusal("invalid", "--replace is only for episodes.");
+  const { dryRun } = options;
+  const report: ImportReport = {
+    kind,
+    dryRun,
+    rows: 0,
+    created: 0,
+    changed: 0,
+    unchanged: 0,
+    removed: 0,
+    skipped: [],
+    newTitles: [],
+    warnings: [],
+    settled: [],
+    held: [],
+  };
+  const importer = await IMPORTERS[kind]();
+  await ctx.store
+    .exclusively("content", () =>
+      changeContent(ctx, async (inner) => {
+        await importer(inner, files, options, report);
+        if (dryRun) throw new DryRun();
+        await queries.recordImport(inner.db, { kind, importedAt: ctx.now() });
+      }),
+    )
+    .catch((error: unknown) => (error instanceof DryRun ? undefined : Promise.reject(error)));
+  if (dryRun) return report;
+
+  // A chart is what settlement waits for, and a moved release can end a hold.
+  const { settled, held } = kind === "episodes" ? report : await settle(ctx);
+  return { ...report, settled, held };
+}
+
+export async function feedFreshness(ctx: Context): Promise<Status["feeds"]> {
+  const imports = await queries.lastImports(ctx.db);
+  return feedKind.options.map((kind) => ({
+    kind,
+    importedAt: imports.find((one) => one.kind === kind)?.importedAt.toISOString() ?? null,
+  }));
+}

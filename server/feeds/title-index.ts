@@ -1,0 +1,113 @@
+import type { TitleKind } from "@/shared/contracts/common";
+import { yearOf } from "@/shared/rules/calendar";
+import { foldName } from "@/shared/rules/names";
+import type { Context } from "../context";
+import { highestTitleId, saveTitles, titlesById, titlesByKeyOrName, type TitleRow } from "../titles/service";
+
+const BLANK_TITLE = {
+  year: null,
+  chartedYear: null,
+  releaseDate: null,
+  theaters: null,
+  wide: null,
+  status: null,
+  network: null,
+  timeZone: null,
+  overview: null,
+  runtime: null,
+  genres: null,
+  cast: null,
+  poster: null,
+  backdrop: null,
+  language: null,
+  mergedInto: null,
+};
+
+export type Wanted = { id?: string | null | undefined; name: string };
+
+/** The best guess at a title's year, for telling namesakes apart. */
+export function roughYear(title: TitleRow): number | null {
+  return title.year ?? (title.releaseDate ? yearOf(title.releaseDate) : title.chartedYear);
+}
+
+/** The stored titles that a file's rows could mean, and the changes that the import makes to them. */
+export class TitleIndex {
+  private readonly byId = new Map<number, TitleRow>();
+  private readonly idByKey = new Map<string, number>();
+  private readonly idsByName = new Map<string, Set<number>>();
+  private readonly unsaved = new Set<number>();
+
+  private constructor(private lastId: number) {}
+
+  static async load(ctx: Context, wanted: Wanted[]): Promise<TitleIndex> {
+    const index = new TitleIndex(await highestTitleId(ctx));
+    const titles = await titlesByKeyOrName(
+      ctx,
+      wanted.flatMap(({ id }) => id ?? []),
+      wanted.map(({ name }) => name),
+    );
+    for (const title of titles) index.note(title);
+    await index.include(
+      ctx,
+      titles.flatMap((title) => title.mergedInto ?? []),
+    );
+    return index;
+  }
+
+  async include(ctx: Context, ids: number[]): Promise<void> {
+    for (const title of (
+      await titlesById(
+        ctx,
+        ids.filter((id) => !this.byId.has(id)),
+      )
+    ).values())
+      this.note(title);
+  }
+
+  get(id: number): TitleRow {
+    const title = this.byId.get(id) as TitleRow;
+    return title.mergedInto ? this.get(title.mergedInto) : title;
+  }
+
+  withKey(kind: TitleKind, key: string | null | undefined): TitleRow | undefined {
+    const id = key ? this.idByKey.get(`${kind} ${key}`) : undefined;
+    return id === undefined ? undefined : this.get(id);
+  }
+
+  /** Titles of that name. A row that has a key of its own can only mean one that has none yet. */
+  namesakes(kind: TitleKind, { id, name }: Wanted): TitleRow[] {
+    const titles = [...(this.idsByName.get(`${kind} ${foldName(name)}`) ?? [])].map((one) => this.get(one));
+    return [...new Set(titles)].filter((title) => !id || !title.feedKey);
+  }
+
+  create(kind: TitleKind, { id, name }: Wanted): TitleRow {
+    this.lastId += 1;
+    return this.put({ ...BLANK_TITLE, id: this.lastId, kind, feedKey: id ?? null, name, foldedName: foldName(name) });
+  }
+
+  put(title: TitleRow): TitleRow {
+    this.unsaved.add(title.id);
+    this.note(title);
+    return title;
+  }
+
+  /** A title that was matched by name takes the row's key, so that the key finds it from then on. */
+  adopt(title: TitleRow, key: string | null | undefined): TitleRow {
+    return key && !title.feedKey && !this.withKey(title.kind, key) ? this.put({ ...title, feedKey: key }) : title;
+  }
+
+  async save(ctx: Context): Promise<void> {
+    await saveTitles(
+      ctx,
+      [...this.unsaved].map((id) => this.get(id)),
+    );
+    this.unsaved.clear();
+  }
+
+  private note(title: TitleRow): void {
+    this.byId.set(title.id, title);
+    if (title.feedKey) this.idByKey.set(`${title.kind} ${title.feedKey}`, title.id);
+    const name = `${title.kind} ${title.foldedName}`;
+    this.idsByName.set(name, (this.idsByName.get(name) ?? new Set<number>()).add(title.id));
+  }
+}

@@ -1,0 +1,91 @@
+import express, { type ErrorRequestHandler, type Express, type Request, type RequestHandler } from "express";
+import { endpoints, type Call } from "@/shared/contracts";
+import type { Access, Endpoint } from "@/shared/contracts/common";
+import { identify, type Caller } from "../accounts/service";
+import type { Context } from "../context";
+import { loggable, Refusal, validated } from "../errors";
+import { sameSecret } from "../secrets";
+import { readFiles, readJson } from "./bodies";
+import { openApiDocument } from "./openapi";
+import { Reply } from "./reply";
+import { Shared, type Media } from "./route";
+import { routes } from "./routes";
+import { keepReply } from "./shared-replies";
+
+type Method = "get" | "post" | "put" | "patch" | "delete";
+
+async function authorise(
+  ctx: Context,
+  request: Request,
+  access: Access,
+  adminTokens: string[],
+): Promise<Caller | null> {
+  const header = request.headers.authorization;
+  if (access === "public" || (access === "optional" && !header)) return null;
+  const token = /^bearer +(\S+)$/i.exec(header ?? "")?.[1] ?? "";
+  if (access !== "admin") return identify(ctx, token);
+  if (adminTokens.some((known) => sameSecret(known, token))) return null;
+  throw new Refusal("unauthenticated", "This call needs the admin token.");
+}
+
+function handlerFor(ctx: Context, call: Call, adminTokens: string[]): RequestHandler {
+  const endpoint: Endpoint = endpoints[call];
+  const route = routes[call] as (ctx: Context, input: object) => Promise<unknown>;
+
+  return async (request, response) => {
+    const version = ctx.cache?.version ?? 0;
+    const from = ctx.now().getTime();
+    // The caller is known before any body is read, so a stranger cannot make us hold a large one.
+    const caller = await authorise(ctx, request, endpoint.access, adminTokens);
+    const output = await route(ctx, {
+      caller,
+      params: endpoint.params && validated(endpoint.params, request.params),
+      query: endpoint.query && validated(endpoint.query, request.query),
+      body: endpoint.body && validated(endpoint.body, await readJson(request, response)),
+      files: endpoint.accepts && (await readFiles(request, response)),
+    });
+
+    if (endpoint.produces) {
+      const { body, cacheControl } = output as Media;
+      const type = typeof body === "string" ? `${endpoint.produces}; charset=utf-8` : endpoint.produces;
+      return new Reply(200, type, body, cacheControl).send(request, response);
+    }
+    if (!endpoint.response) return Reply.sendEmpty(response);
+    if (!(output instanceof Shared)) return Reply.json(output).send(request, response);
+    const reply = Reply.json(output.value, caller ? "no-store" : "no-cache");
+    const until = output.until?.getTime() ?? Infinity;
+    if (!caller)
+      keepReply(ctx, request.originalUrl, { reply, from, until, guestsOnly: endpoint.access === "optional" }, version);
+    reply.send(request, response);
+  };
+}
+
+function errorHandler(ctx: Context): ErrorRequestHandler {
+  return (error: unknown, request, response, _next) => {
+    if (error instanceof Refusal) return Reply.refusal(error).send(request, response);
+    if (error instanceof URIError)
+      return Reply.refusal(new Refusal("invalid", "The address is malformed.")).send(request, response);
+    // The route's pattern, since a URL may hold a secret.
+    ctx.log.error(
+      { route: (request.route as { path?: string } | undefined)?.path, ...loggable(error) },
+      "request failed",
+    );
+    Reply.refusal(new Refusal("internal", "Something went wrong on the server.")).send(request, response);
+  };
+}
+
+export function createApi(ctx: Context, adminTokens: string[]): Express {
+  const api = express().disable("x-powered-by").disable("etag");
+  let openApi: Reply | undefined;
+  for (const call of Object.keys(endpoints) as Call[]) {
+    const [method = "", path = ""] = call.split(" ");
+    api[method.toLowerCase() as Method](`/api${path.replace(/\{(\w+)\}/g, ":$1")}`, handlerFor(ctx, call, adminTokens));
+  }
+  api.get("/api/openapi.json", (request, response) =>
+    (openApi ??= Reply.json(openApiDocument(), "no-cache")).send(request, response),
+  );
+  api.use((request) => {
+    throw new Refusal("not_found", `No such call: ${request.method} ${request.path}. See /api/openapi.json.`);
+  });
+  return api.use(errorHandler(ctx));
+}

@@ -1,0 +1,81 @@
+import type { IncomingMessage, ServerResponse } from "node:http";
+import { gzipSync } from "node:zlib";
+import type { ErrorBody, ErrorCode } from "@/shared/contracts/common";
+import type { Refusal } from "../errors";
+import { digest } from "../secrets";
+import { SECURITY_HEADERS } from "./headers";
+
+const MIN_GZIP_BYTES = 1400;
+const JSON_TYPE = "application/json; charset=utf-8";
+const ALWAYS = SECURITY_HEADERS.flat();
+
+const STATUS: Record<ErrorCode, number> = {
+  unauthenticated: 401,
+  forbidden: 403,
+  not_found: 404,
+  locked: 409,
+  too_large: 413,
+  invalid: 422,
+  rate_limited: 429,
+  internal: 500,
+  unavailable: 503,
+};
+
+type Encoded = { headers: string[]; body: Uint8Array };
+
+/** A response as ready bytes, which can be sent any number of times. */
+export class Reply {
+  private readonly headers: string[];
+  private readonly etag: string | null;
+  private readonly plain: Encoded;
+  private gzipped: Encoded | undefined;
+
+  constructor(
+    private readonly status: number,
+    private readonly type: string,
+    body: Uint8Array | string,
+    cacheControl = "no-store",
+  ) {
+    const bytes = Buffer.from(body);
+    this.etag = cacheControl === "no-store" ? null : `W/"${digest(bytes).slice(0, 22)}"`;
+    this.headers = [...ALWAYS, "cache-control", cacheControl];
+    if (this.etag) this.headers.push("etag", this.etag, "vary", "accept-encoding, authorization, origin");
+    this.plain = this.encoded(bytes);
+  }
+
+  static json(value: unknown, cacheControl?: string): Reply {
+    return new Reply(200, JSON_TYPE, JSON.stringify(value), cacheControl);
+  }
+
+  static refusal({ code, message, rows }: Refusal): Reply {
+    return new Reply(STATUS[code], JSON_TYPE, JSON.stringify({ error: { code, message, rows } } satisfies ErrorBody));
+  }
+
+  static sendEmpty(response: ServerResponse): void {
+    response.writeHead(204, ALWAYS).end();
+  }
+
+  get bytes(): number {
+    return this.plain.body.length;
+  }
+
+  send(request: IncomingMessage, response: ServerResponse): void {
+    if (this.etag && request.headers["if-none-match"] === this.etag)
+      return void response.writeHead(304, this.headers).end();
+    const compress =
+      this.bytes >= MIN_GZIP_BYTES &&
+      !this.type.startsWith("image/") &&
+      request.headers["accept-encoding"]?.includes("gzip");
+    const { headers, body } = compress
+      ? (this.gzipped ??= this.encoded(gzipSync(this.plain.body, { level: 4 }), "content-encoding", "gzip"))
+      : this.plain;
+    response.writeHead(this.status, headers).end(body);
+  }
+
+  private encoded(body: Uint8Array, ...extra: string[]): Encoded {
+    return {
+      body,
+      headers: [...this.headers, "content-type", this.type, "content-length", String(body.length), ...extra],
+    };
+  }
+}

@@ -1,0 +1,29 @@
+import { accountRoutes } from "../accounts/router";
+import { adminRoutes } from "../admin/router";
+import { chartRoutes } from "../charts/router";
+import { demoRoutes } from "../demo/router";
+import { imageRoutes } from "../images/router";
+import { leaderboardRoutes } from "../leaderboards/router";
+import { leagueRoutes } from "../leagues/router";
+import { notificationRoutes } from "../notifications/router";
+import { predictionRoutes } from "../predictions/router";
+import { syncRoutes } from "../sync/router";
+import { titleRoutes } from "../titles/router";
+import { tvRoutes } from "../tv/router";
+import type { Routes } from "./route";
+
+export const routes: Routes = {
+  "GET /health": async (ctx) => ({ serverTime: ctx.now().toISOString(), demo: ctx.demo }),
+  ...accountRoutes,
+  ...adminRoutes,
+  ...chartRoutes,
+  ...demoRoutes,
+  ...imageRoutes,
+  ...leaderboardRoutes,
+  ...leagueRoutes,
+  ...notificationRoutes,
+  ...predictionRoutes,
+  ...syncRoutes,
+  ...titleRoutes,
+  ...tvRoutes,
+};

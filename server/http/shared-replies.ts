@@ -1,0 +1,19 @@
+import type { IncomingMessage } from "node:http";
+import type { Context } from "../context";
+import type { Reply } from "./reply";
+
+const ENTRY_OVERHEAD_BYTES = 2048;
+
+export type KeptReply = { reply: Reply; from: number; until: number; guestsOnly: boolean };
+
+export function keepReply(ctx: Context, url: string, kept: KeptReply, version: number): void {
+  ctx.cache?.put(`GET ${url}`, kept, kept.reply.bytes + ENTRY_OVERHEAD_BYTES, version);
+}
+
+export function keptReply(ctx: Context, request: IncomingMessage): Reply | undefined {
+  const kept = ctx.cache?.get<KeptReply>(`${request.method} ${request.url}`);
+  if (!kept || (kept.guestsOnly && request.headers.authorization)) return undefined;
+  if (kept.until === Infinity) return kept.reply;
+  const now = ctx.now().getTime();
+  return now >= kept.from && now < kept.until ? kept.reply : undefined;
+}

@@ -1,0 +1,83 @@
+import { IMAGE_WIDTHS, imageWidthFor } from "@/shared/rules/images";
+import type { Context } from "../context";
+import { found, Refusal } from "../errors";
+import { digest } from "../secrets";
+import * as queries from "./queries";
+
+const MAX_SOURCE_BYTES = 20 * 1024 * 1024;
+const FETCH_TIMEOUT_MS = 10_000;
+const LARGEST = Math.max(...IMAGE_WIDTHS);
+
+/** Gathers the image addresses of an import. Rows store only the key, and nothing is fetched until someone looks. */
+export class ImageSources {
+  private readonly sources = new Map<string, string>();
+
+  keyFor<Absent extends null | undefined>(source: string | Absent): string | Absent {
+    if (typeof source !== "string") return source;
+    const key = digest(source).slice(0, 24);
+    this.sources.set(key, source);
+    return key;
+  }
+
+  save(ctx: Context): Promise<void> {
+    return queries.saveSources(
+      ctx.db,
+      [...this.sources].map(([key, source]) => ({ key, source })),
+    );
+  }
+}
+
+export function imagePath(key: string | null): string | null {
+  return key && `/api/images/${key}`;
+}
+
+async function download(ctx: Context, source: string): Promise<Uint8Array> {
+  if (!source.startsWith("data:") && !ctx.settings.FETCH_IMAGES) throw new Error("FETCH_IMAGES is off");
+  const [{ default: axios }, agents] = await Promise.all([import("axios"), import("request-filtering-agent")]);
+  // Feeds come from third parties, so their addresses must not reach into the operator's network.
+  const response = await axios.get<Uint8Array>(source, {
+    responseType: "arraybuffer",
+    httpAgent: agents.globalHttpAgent,
+    httpsAgent: agents.globalHttpsAgent,
+    proxy: false,
+    maxContentLength: MAX_SOURCE_BYTES,
+    signal: AbortSignal.timeout(FETCH_TIMEOUT_MS),
+  });
+  return response.data;
+}
+
+async function resized(ctx: Context, key: string, width: number): Promise<Uint8Array> {
+  const stored = await queries.findSize(ctx.db, key, width);
+  if (stored) return stored;
+  // The largest size stands in for the original, so a source is fetched once.
+  const original =
+    width < LARGEST
+      ? await imageOf(ctx, key, LARGEST)
+      : await download(ctx, found(await queries.findSource(ctx.db, key), "image"));
+  const { default: sharp } = await import("sharp");
+  const webp = await sharp(original)
+    .rotate()
+    .resize({ width, withoutEnlargement: true })
+    .webp({ quality: 85, effort: 2 })
+    .toBuffer();
+  await queries.saveSize(ctx.db, { key, width, webp });
+  return webp;
+}
+
+const underWay = new Map<string, Promise<Uint8Array>>();
+
+/** Requests that arrive together share one download and one resize. */
+export function imageOf(ctx: Context, key: string, wanted: number): Promise<Uint8Array> {
+  const width = imageWidthFor(wanted);
+  const job = `${key} ${width}`;
+  const image =
+    underWay.get(job) ??
+    resized(ctx, key, width)
+      .catch((error: Error) => {
+        ctx.log.info({ key, cause: error.message }, "image is unavailable");
+        throw new Refusal("not_found", "That image is unavailable.");
+      })
+      .finally(() => underWay.delete(job));
+  underWay.set(job, image);
+  return image;
+}

@@ -1,0 +1,55 @@
+import { Cron } from "croner";
+import { forgetExpiredSignIns } from "../accounts/service";
+import type { Context } from "../context";
+import { loggable } from "../errors";
+import { forgetOldNotifications } from "../notifications/service";
+import { sendLockReminders } from "../predictions/reminders";
+import { settle } from "../settlement/service";
+import { purgeTombstones } from "../sync/service";
+import { sendAiringAlerts } from "../tv/alerts";
+
+export type Job = { name: string; pattern: string; run(ctx: Context): Promise<unknown> };
+
+const EVERY_MINUTE = "* * * * *";
+
+export const JOBS: Job[] = [
+  { name: "settle", pattern: EVERY_MINUTE, run: (ctx) => settle(ctx) },
+  {
+    name: "alerts",
+    pattern: EVERY_MINUTE,
+    run: (ctx) =>
+      ctx.store.exclusively("alerts", async () => {
+        await sendLockReminders(ctx);
+        await sendAiringAlerts(ctx);
+      }),
+  },
+  {
+    name: "purge",
+    pattern: "17 * * * *",
+    run: (ctx) =>
+      ctx.store.exclusively("upkeep", async () => {
+        await purgeTombstones(ctx);
+        await forgetExpiredSignIns(ctx);
+        await forgetOldNotifications(ctx);
+      }),
+  },
+  { name: "maintain", pattern: "*/10 * * * *", run: (ctx) => ctx.store.maintain() },
+];
+
+/** Returns the way to stop, which waits for the jobs that are running. */
+export function startJobs(ctx: Context, jobs: Job[]): () => Promise<void> {
+  const running = new Set<Promise<unknown>>();
+  const timers = jobs.map(
+    ({ name, pattern, run }) =>
+      new Cron(pattern, { protect: true }, async () => {
+        const work = run(ctx).catch((error: unknown) => ctx.log.error({ job: name, ...loggable(error) }, "job failed"));
+        running.add(work);
+        await work;
+        running.delete(work);
+      }),
+  );
+  return async () => {
+    for (const timer of timers) timer.stop();
+    await Promise.all(running);
+  };
+}

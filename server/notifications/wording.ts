@@ -1,0 +1,52 @@
+import type { Message } from "@/shared/contracts/notifications";
+import type { VoidReason } from "@/shared/contracts/predictions";
+import { viewerDate, type Airing } from "@/shared/rules/episodes";
+import type { Account } from "../accounts/service";
+import { translatorFor } from "../i18n";
+
+/** Episodes go by number and never by name, which could be a spoiler. */
+type EpisodeNews = { showId: number; show: string; season: number; number: number | null; count: number };
+
+export type Notice =
+  | { kind: "reminder"; details: { weekend: string } }
+  | { kind: "result" | "correction"; details: { weekend: string; points?: number; earlierPoints?: number } }
+  | { kind: "void"; details: { weekend: string; film: string; reason: VoidReason } }
+  | { kind: "episodeAired"; details: EpisodeNews & { timed: boolean } }
+  | { kind: "episodeMoved"; details: EpisodeNews & Airing };
+
+export function wordingOf({ kind, details }: Notice, reader: Account): Pick<Message, "title" | "body" | "link"> {
+  const t = translatorFor(reader.language);
+  switch (kind) {
+    case "reminder":
+      return {
+        title: t("notice.reminderTitle"),
+        body: t("notice.reminderBody", details),
+        link: `/play?weekend=${details.weekend}`,
+      };
+    case "result":
+    case "correction": {
+      const values = { weekend: details.weekend, count: details.points ?? 0, earlier: details.earlierPoints ?? 0 };
+      const body = kind === "result" ? t("notice.resultBody", values) : t("notice.correctionBody", values);
+      return { title: t(`notice.${kind}Title`), body, link: `/play/result/${details.weekend}` };
+    }
+    case "void":
+      return {
+        title: t("notice.voidTitle", details),
+        body: t(`notice.void.${details.reason}`, details),
+        link: `/play?weekend=${details.weekend}`,
+      };
+    case "episodeAired":
+    case "episodeMoved": {
+      const code = t("tv.code", { season: details.season, number: details.number ?? 0 });
+      const what = details.count > 1 ? t("notice.drop", { code, count: details.count }) : code;
+      const date = kind === "episodeMoved" && viewerDate(details, reader.timeZone);
+      const body =
+        kind === "episodeAired"
+          ? t(details.timed ? "notice.outNow" : "notice.outToday", { what })
+          : date
+            ? t("notice.movedTo", { what, date })
+            : t("notice.movedToTba", { what });
+      return { title: details.show, body, link: `/title/${details.showId}` };
+    }
+  }
+}

@@ -1,0 +1,7 @@
+import path from "node:path";
+
+// This file and the bundle built from it both lie one folder below the package.
+const root = path.resolve(__dirname, "..");
+
+export const MIGRATIONS_DIR = path.join(root, "drizzle");
+export const WEB_APP_DIR = path.join(root, "dist", "web");

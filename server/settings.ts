@@ -1,0 +1,41 @@
+import path from "node:path";
+import envPaths from "env-paths";
+import { z } from "zod";
+import { validated } from "./errors";
+
+const list = z.string().transform((text) => text.split(",").map((item) => item.trim()));
+
+const schema = z
+  .object({
+    HOST: z.string().default("127.0.0.1"),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    DATA_DIR: z
+      .string()
+      .default(envPaths("boxoffice", { suffix: "" }).data)
+      .transform((folder) => path.resolve(folder)),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:/, "must be a postgres:// address")
+      .optional(),
+    ADMIN_TOKEN: z.string().optional(),
+    SMTP_URL: z
+      .string()
+      .regex(/^smtps?:/, "must be an smtp:// or smtps:// address")
+      .optional(),
+    MAIL_FROM: z.string().optional(),
+    RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(0).default(1200),
+    TRUST_PROXY: list.default([]),
+    CORS_ORIGINS: list.default([]),
+    FETCH_IMAGES: z.stringbool().default(true),
+    LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("warn"),
+  })
+  .refine((settings) => !settings.SMTP_URL || settings.MAIL_FROM, {
+    path: ["MAIL_FROM"],
+    error: "is needed with SMTP_URL",
+  });
+
+export type Settings = z.infer<typeof schema>;
+
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  return validated(schema, Object.fromEntries(Object.entries(environment).filter(([, value]) => value)));
+}

@@ -1,0 +1,91 @@
+import { and, eq, gt, isNull, sql } from "drizzle-orm";
+import type { Collection } from "@/shared/contracts/sync";
+import { WATCH_LATER, watchlistItemId } from "@/shared/rules/merge";
+import { syncCounters, syncRecords, users } from "../db/schema/accounts";
+import { isAnyOf, rowsOf, writeMany } from "../db/sql";
+import type { Database } from "../db/store";
+import type { Audience } from "../notifications/service";
+
+export type StoredRecord = typeof syncRecords.$inferSelect;
+type Counter = typeof syncCounters.$inferSelect;
+
+const inCollection = (userId: number, collection: Collection) =>
+  and(eq(syncRecords.userId, userId), eq(syncRecords.collection, collection));
+
+export async function findCounter(db: Database, userId: number): Promise<Counter | undefined> {
+  return (await db.select().from(syncCounters).where(eq(syncCounters.userId, userId)))[0];
+}
+
+/** Reserves sequence numbers and returns the last. The row stays locked, so a user's writes commit in their order. */
+export async function reserveSequence(db: Database, userId: number, count: number): Promise<number> {
+  const [counter] = await db
+    .insert(syncCounters)
+    .values({ userId, sequence: count })
+    .onConflictDoUpdate({ target: syncCounters.userId, set: { sequence: sql`${syncCounters.sequence} + ${count}` } })
+    .returning();
+  return (counter as Counter).sequence;
+}
+
+export function changedAfter(
+  db: Database,
+  userId: number,
+  collection: Collection,
+  sequence: number,
+  limit: number,
+): Promise<StoredRecord[]> {
+  return db
+    .select()
+    .from(syncRecords)
+    .where(and(inCollection(userId, collection), gt(syncRecords.sequence, sequence)))
+    .orderBy(syncRecords.sequence)
+    .limit(limit);
+}
+
+export function findRecords(
+  db: Database,
+  userId: number,
+  collection: Collection,
+  ids: string[],
+): Promise<StoredRecord[]> {
+  return db
+    .select()
+    .from(syncRecords)
+    .where(and(inCollection(userId, collection), isAnyOf(syncRecords.id, ids)));
+}
+
+export async function liveRecords(db: Database, userId: number, collection: Collection): Promise<unknown[]> {
+  const rows = await db
+    .select({ record: syncRecords.record })
+    .from(syncRecords)
+    .where(and(inCollection(userId, collection), isNull(syncRecords.deletedAt)));
+  return rows.map((row) => row.record);
+}
+
+export function saveRecords(db: Database, records: StoredRecord[]): Promise<void> {
+  return writeMany(db, syncRecords, records, ["userId", "collection", "id"]);
+}
+
+export async function purgeTombstones(db: Database, before: Date): Promise<void> {
+  await db.execute(sql`
+    with purged as (delete from ${syncRecords} where deleted_at < ${before.toISOString()} returning user_id, sequence)
+    update ${syncCounters} counter set purged_through = greatest(purged_through, newest.sequence)
+    from (select user_id, max(sequence) as sequence from purged group by user_id) newest where counter.user_id = newest.user_id`);
+}
+
+const listeningTo = (showId: number) => sql`
+  from ${syncRecords} item join ${users} follower on follower.id = item.user_id
+  where item.collection = 'watchlist-items' and item.id = ${watchlistItemId(WATCH_LATER, showId)}
+    and item.deleted_at is null and not (item.record->>'muted')::boolean`;
+
+export async function followerZones(db: Database, showId: number): Promise<string[]> {
+  return (
+    await rowsOf<{ zone: string }>(db, sql`select distinct follower.time_zone as zone ${listeningTo(showId)}`)
+  ).map((row) => row.zone);
+}
+
+/** Those who follow a show and have not muted it. */
+export function followers(showId: number, timeZone?: string): Audience {
+  return {
+    users: sql`select item.user_id ${listeningTo(showId)} ${timeZone ? sql`and follower.time_zone = ${timeZone}` : sql``}`,
+  };
+}

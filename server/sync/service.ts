@@ -1,0 +1,99 @@
+import type { Collection, Pulled, Records } from "@/shared/contracts/sync";
+import { DAY_MS } from "@/shared/rules/calendar";
+import { isFromFuture, MAX_RECORDS_PER_CALL, mergeEdit, TOMBSTONE_DAYS, type Synced } from "@/shared/rules/merge";
+import { inTransaction, type Context } from "../context";
+import { digest } from "../secrets";
+import * as queries from "./queries";
+
+const CLAMPED_EDITS_KEPT = 32;
+
+export { followers } from "./queries";
+
+/**
+ * A cursor is `sequence.purgedThrough`. Its second half says which purges the device's listing already reflects,
+ * so the later pages of a full listing are not mistaken for a stale cursor.
+ */
+export async function pull<C extends Collection>(
+  ctx: Context,
+  userId: number,
+  collection: C,
+  cursor = "",
+): Promise<Pulled<Records[C]>> {
+  const [seen = 0, purgesSeen = 0] = cursor.split(".").map(Number);
+  const { sequence, purgedThrough } = (await queries.findCounter(ctx.db, userId)) ?? { sequence: 0, purgedThrough: 0 };
+  const reset = cursor !== "" && (purgedThrough > Math.max(seen, purgesSeen) || seen > sequence);
+  const from = reset ? 0 : seen;
+  const changed =
+    from < sequence ? await queries.changedAfter(ctx.db, userId, collection, from, MAX_RECORDS_PER_CALL + 1) : [];
+  const page = changed.slice(0, MAX_RECORDS_PER_CALL);
+  const more = changed.length > page.length;
+  const last = page.at(-1)?.sequence ?? 0;
+  return {
+    records: page.map((row) => row.record as Records[C]),
+    cursor: `${more ? last : Math.max(last, sequence)}.${purgedThrough}`,
+    more,
+    reset,
+  };
+}
+
+export function push<T extends Synced>(
+  ctx: Context,
+  userId: number,
+  collection: Collection,
+  edits: T[],
+): Promise<{ records: T[] }> {
+  return inTransaction(ctx, async ({ db, now }) => {
+    let sequence = (await queries.reserveSequence(db, userId, edits.length)) - edits.length;
+    const rows = new Map(
+      (
+        await queries.findRecords(
+          db,
+          userId,
+          collection,
+          edits.map(({ id }) => id),
+        )
+      ).map((row) => [row.id, row]),
+    );
+    const changed = new Map<string, queries.StoredRecord>();
+
+    for (const edit of edits) {
+      const stored = rows.get(edit.id);
+      const clampedEdits = stored?.clampedEdits ?? [];
+      // Clamping a resent edit afresh would let it beat whatever came in between.
+      const fingerprint = digest(JSON.stringify(edit)).slice(0, 16);
+      const time = now();
+      const record = clampedEdits.includes(fingerprint)
+        ? null
+        : mergeEdit(stored?.record as Synced | undefined, edit, time);
+      if (!record) continue;
+      const row = {
+        userId,
+        collection,
+        id: edit.id,
+        sequence: (sequence += 1),
+        record,
+        clampedEdits: isFromFuture(edit, time)
+          ? [fingerprint, ...clampedEdits].slice(0, CLAMPED_EDITS_KEPT)
+          : clampedEdits,
+        deletedAt: record.deleted ? time : null,
+      };
+      rows.set(edit.id, row);
+      changed.set(edit.id, row);
+    }
+    await queries.saveRecords(db, [...changed.values()]);
+    return { records: [...rows.values()].map((row) => row.record as T) };
+  });
+}
+
+export async function followedShowIds(ctx: Context, userId: number): Promise<number[]> {
+  const items = (await queries.liveRecords(ctx.db, userId, "watchlist-items")) as Records["watchlist-items"][];
+  return items.filter((item) => item.title.kind === "tv").map((item) => item.title.id);
+}
+
+export function followerZones(ctx: Context, showId: number): Promise<string[]> {
+  return queries.followerZones(ctx.db, showId);
+}
+
+export function purgeTombstones(ctx: Context): Promise<void> {
+  return queries.purgeTombstones(ctx.db, new Date(+ctx.now() - TOMBSTONE_DAYS * DAY_MS));
+}

@@ -1,0 +1,95 @@
+import { z } from "zod";
+import { date, id, instant, line, weekend, type EndpointTable } from "./common";
+
+export const feedKind = z.enum(["titles", "charts", "episodes"]);
+
+const flag = z.stringbool().default(false);
+const assignments = z
+  .union([z.string().transform((one) => [one]), z.array(z.string())])
+  .pipe(z.array(z.string().regex(/^[^=]+=/, "must be field=value")))
+  .default([]);
+const importOptions = z.object({
+  map: assignments.describe("field=column"),
+  set: assignments.describe("field=value"),
+  rows: z.string().optional().describe("Where the rows lie in nested JSON"),
+  dateOrder: z.enum(["dmy", "mdy"]).optional(),
+  encoding: z.string().default("utf-8"),
+  dryRun: flag,
+  replace: flag,
+});
+
+const named = z.object({ id, name: z.string() });
+const held = z.object({ weekendStart: date, missing: z.array(named) });
+const settlementReport = z.object({
+  dryRun: z.boolean(),
+  settled: z.array(
+    z.object({
+      weekendStart: date,
+      stage: z.enum(["provisional", "final", "corrected"]),
+      players: z.int(),
+      topPoints: z.int(),
+      winners: z.array(named),
+    }),
+  ),
+  held: z.array(held),
+});
+
+const importReport = settlementReport.extend({
+  kind: feedKind,
+  rows: z.int(),
+  created: z.int(),
+  changed: z.int(),
+  unchanged: z.int(),
+  removed: z.int(),
+  skipped: z.array(z.string()),
+  newTitles: z.array(z.string()).describe("Titles made because a chart or episode row matched none"),
+  warnings: z.array(z.string()),
+});
+
+const status = z.object({
+  overdue: z.boolean(),
+  feeds: z.array(z.object({ kind: feedKind, importedAt: instant.nullable() })),
+  latestChart: z.object({ weekendStart: date, final: z.boolean() }).nullable(),
+  unsettled: z.array(
+    held.extend({ reason: z.enum(["open", "no_chart", "estimates_only", "held", "due"]), overdue: z.boolean() }),
+  ),
+});
+
+export type FeedKind = z.infer<typeof feedKind>;
+export type ImportOptions = z.infer<typeof importOptions>;
+export type ImportReport = z.infer<typeof importReport>;
+export type NamedTitle = z.infer<typeof named>;
+export type SettlementReport = z.infer<typeof settlementReport>;
+export type Status = z.infer<typeof status>;
+
+const titleName = line(500).describe("A film's id, feed key or name");
+
+export const adminEndpoints = {
+  "POST /admin/import/{kind}": {
+    summary: "Import a file, or several as one transaction",
+    access: "admin",
+    params: z.object({ kind: feedKind }),
+    query: importOptions,
+    accepts: ["text/csv", "application/json", "application/x-ndjson", "multipart/form-data"],
+    response: importReport,
+  },
+  "POST /admin/settle": {
+    summary: "Settle what is due",
+    access: "admin",
+    query: z.object({ weekend: weekend.optional(), dryRun: flag }),
+    response: settlementReport,
+  },
+  "GET /admin/status": { summary: "Feed freshness and unsettled weekends", access: "admin", response: status },
+  "POST /admin/link": {
+    summary: "Merge a chart's stray film into the right one",
+    access: "admin",
+    body: z.object({ stray: titleName, into: titleName }),
+    response: settlementReport,
+  },
+  "POST /admin/void": {
+    summary: "Void an opener for a weekend",
+    access: "admin",
+    body: z.object({ weekend, title: titleName }),
+    response: settlementReport,
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,73 @@
+import { z } from "zod";
+import { date, id, idParam, line, period, type EndpointTable } from "./common";
+
+const entry = z.object({
+  userId: z.uuid(),
+  displayName: z.string(),
+  period: z.string(),
+  points: z.int(),
+  rank: z.int(),
+  movement: z.int().nullable().describe("Places gained in the season's latest weekend"),
+});
+
+const leaderboard = z.object({
+  period: z.string(),
+  provisional: z.boolean(),
+  entries: z.array(entry),
+  me: entry.nullable(),
+  total: z.int(),
+  nextCursor: z.string().nullable(),
+  previousCursor: z.string().nullable(),
+});
+
+const league = z.object({ id, name: z.string(), code: z.string(), owned: z.boolean(), memberCount: z.int() });
+const leagueDetail = league.extend({
+  members: z.array(z.object({ userId: z.uuid(), displayName: z.string(), owner: z.boolean() })),
+});
+
+export type LeaderboardEntry = z.infer<typeof entry>;
+export type Leaderboard = z.infer<typeof leaderboard>;
+export type League = z.infer<typeof league>;
+export type LeagueDetail = z.infer<typeof leagueDetail>;
+
+const params = z.object({ id: idParam });
+const named = z.object({ name: line(40) });
+
+export const leaderboardEndpoints = {
+  "GET /leaderboard": {
+    summary: "A page of a weekly or season table; the latest week without `period`",
+    access: "optional",
+    query: z.object({
+      period: period.optional(),
+      league: idParam.optional(),
+      cursor: z
+        .string()
+        .regex(/^(after|before)\.\d{1,4}\.\d{1,9}$/, "must come from an earlier page")
+        .optional(),
+      around: z.literal("me").optional(),
+      limit: z.coerce.number().int().min(1).max(200).default(50),
+    }),
+    response: leaderboard,
+  },
+  "GET /leaderboard/periods": {
+    summary: "The weekends that have a table, newest first",
+    access: "public",
+    response: z.object({ weekends: z.array(z.object({ weekendStart: date, provisional: z.boolean() })) }),
+  },
+  "GET /leagues": { summary: "The caller's leagues", access: "user", response: z.object({ leagues: z.array(league) }) },
+  "POST /leagues": { summary: "Start a league", access: "user", body: named, response: leagueDetail },
+  "POST /leagues/join": {
+    summary: "Join by code or invite link",
+    access: "user",
+    body: z.object({ code: line(300) }),
+    response: leagueDetail,
+  },
+  "GET /leagues/{id}": { summary: "A league, for its members", access: "user", params, response: leagueDetail },
+  "PATCH /leagues/{id}": { summary: "Rename (owner)", access: "user", params, body: named, response: leagueDetail },
+  "POST /leagues/{id}/code": { summary: "Renew the code (owner)", access: "user", params, response: leagueDetail },
+  "DELETE /leagues/{id}/members/{userId}": {
+    summary: "Leave, or as the owner remove a member",
+    access: "user",
+    params: params.extend({ userId: z.uuid() }),
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,129 @@
+import { z } from "zod";
+import { MAX_GUESS_USD, MIN_GUESS_USD } from "../rules/amounts";
+import { MAX_GUESSES } from "../rules/slate";
+import { date, id, idParam, instant, timeZone, titleRef, usd, weekend, type EndpointTable } from "./common";
+
+const RANGE = "must be from 10,000 to 500,000,000 USD";
+const guess = z.object({ titleId: id, grossUsd: z.int().min(MIN_GUESS_USD, RANGE).max(MAX_GUESS_USD, RANGE) });
+const picks = z.object({
+  pickNo1: id,
+  openings: z
+    .array(guess)
+    .max(MAX_GUESSES)
+    .refine((all) => new Set(all.map((one) => one.titleId)).size === all.length, "must name each title once")
+    .default([]),
+});
+
+const opener = titleRef.extend({ releaseDate: date, theaters: z.int().nullable(), midweek: z.boolean() });
+const holdover = titleRef.extend({
+  lastGrossUsd: usd.nullable(),
+  changePct: z.number().nullable(),
+  weekNo: z.int().nullable().describe("The week that it is about to play"),
+});
+const voidReason = z.enum(["moved", "withdrawn"]);
+const points = z.int().nullable();
+
+export const prediction = z.object({
+  state: z.enum(["draft", "locked", "scored"]),
+  pickNo1: id,
+  submittedAt: instant,
+  pickPoints: points,
+  points,
+  openings: z.array(guess.extend({ actualUsd: usd.nullable(), points })),
+  provisional: z
+    .object({
+      pickPoints: z.int(),
+      points: z.int(),
+      openings: z.array(guess.extend({ actualUsd: usd.nullable(), points: z.int() })),
+    })
+    .nullable()
+    .describe("Points by the estimates, until the final chart is settled"),
+});
+
+const standing = z.object({ rank: z.int(), total: z.int(), movement: z.int().nullable() });
+
+const round = z.object({
+  weekendStart: date,
+  lockAt: instant,
+  serverTime: instant,
+  timeZone: z.string().describe("The zone whose midnight `lockAt` is"),
+  open: z.boolean().describe("Whether the caller may save a prediction now"),
+  openers: z.array(opener),
+  holdovers: z.array(holdover),
+  otherTitles: z.array(titleRef).describe("Titles named in this answer that are not on the slate"),
+  voids: z.array(z.object({ titleId: id, reason: voidReason })),
+  prediction: prediction.nullable(),
+  crowd: z
+    .object({
+      players: z.int(),
+      picks: z.array(z.object({ titleId: id, share: z.number() })),
+      medians: z.array(z.object({ titleId: id, grossUsd: usd })),
+    })
+    .nullable()
+    .describe("Once every zone has locked, and with five players or more"),
+  result: z
+    .object({
+      final: z.boolean(),
+      winners: z.array(id),
+      corrections: z.array(z.object({ titleId: id, earlierUsd: usd.nullable(), actualUsd: usd.nullable() })),
+      week: standing.nullable(),
+      season: standing.nullable(),
+    })
+    .nullable(),
+});
+
+const comp = z.object({
+  title: titleRef,
+  weekendStart: date,
+  grossUsd: usd,
+  theaters: z.int().nullable(),
+  sharedGenres: z.array(z.string()),
+  similarTheaters: z.boolean(),
+  sameTimeOfYear: z.boolean(),
+});
+
+const pastRound = z.object({
+  weekendStart: date,
+  pick: titleRef,
+  prediction,
+  standing: standing.nullable(),
+});
+
+export type Opener = z.infer<typeof opener>;
+export type Holdover = z.infer<typeof holdover>;
+export type VoidReason = z.infer<typeof voidReason>;
+export type Prediction = z.infer<typeof prediction>;
+export type Standing = z.infer<typeof standing>;
+export type Round = z.infer<typeof round>;
+export type Comp = z.infer<typeof comp>;
+export type PastRound = z.infer<typeof pastRound>;
+
+const guestZone = z.object({ tz: timeZone.default("UTC") });
+const params = z.object({ weekend });
+
+export const predictionEndpoints = {
+  "GET /predictions/current": { summary: "This week's round", access: "optional", query: guestZone, response: round },
+  "GET /predictions/history": {
+    summary: "Every round that the caller played, newest first",
+    access: "user",
+    response: z.object({ rounds: z.array(pastRound) }),
+  },
+  "GET /predictions/{weekend}": { summary: "A round", access: "optional", params, query: guestZone, response: round },
+  "PUT /predictions/{weekend}": { summary: "Save a prediction", access: "user", params, body: picks, response: round },
+  "GET /predictions/{weekend}/comps": {
+    summary: "For each opener, the earlier openings most like it",
+    access: "public",
+    params,
+    response: z.object({ openers: z.array(z.object({ titleId: id, comps: z.array(comp) })) }),
+  },
+  "GET /leagues/{id}/picks/{weekend}": {
+    summary: "Members' predictions; null until every zone has locked",
+    access: "user",
+    params: params.extend({ id: idParam }),
+    response: z.object({
+      revealAt: instant,
+      titles: z.array(titleRef),
+      players: z.array(z.object({ userId: z.uuid(), displayName: z.string(), prediction })).nullable(),
+    }),
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,65 @@
+import { addDays } from "./rules/calendar";
+import { formatLocale } from "./rules/languages";
+
+const DATE_STYLES = {
+  short: { month: "short", day: "numeric" },
+  day: { weekday: "short", month: "short", day: "numeric" },
+  dayYear: { weekday: "short", month: "short", day: "numeric", year: "numeric" },
+  medium: { month: "short", day: "numeric", year: "numeric" },
+  weekday: { weekday: "short" },
+} as const satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type Format = {
+  number(value: number): string;
+  /** Without thousands separators, for years and episode numbers. */
+  plain(value: number): string;
+  usd(value: number): string;
+  usdShort(value: number): string;
+  /** 0.275 is 27.5%. */
+  percent(share: number, decimals?: number): string;
+  date(date: string, style: keyof typeof DATE_STYLES): string;
+  weekend(friday: string, withYear?: boolean): string;
+  time(instant: string, timeZone: string): string;
+};
+
+// Intl formatters are slow to build, and a list asks for the same few over and over.
+function cached<T>(store: Map<string, T>, key: string, make: () => T): T {
+  if (!store.has(key)) store.set(key, make());
+  return store.get(key) as T;
+}
+
+function createFormat(locale: string): Format {
+  const numberFormats = new Map<string, Intl.NumberFormat>();
+  const dateFormats = new Map<string, Intl.DateTimeFormat>();
+  const numbers = (options: Intl.NumberFormatOptions): Intl.NumberFormat =>
+    cached(numberFormats, JSON.stringify(options), () => new Intl.NumberFormat(locale, options));
+  const dates = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
+    cached(dateFormats, JSON.stringify(options), () => new Intl.DateTimeFormat(locale, options));
+  const dollars = { style: "currency", currency: "USD" } as const;
+  const tenths = { minimumFractionDigits: 1, maximumFractionDigits: 1 };
+  const whole = { minimumFractionDigits: 0, maximumFractionDigits: 0 };
+
+  return {
+    number: (value) => numbers({}).format(value),
+    plain: (value) => numbers({ useGrouping: false }).format(value),
+    usd: (value) => numbers({ ...dollars, ...whole }).format(value),
+    usdShort: (value) => numbers({ ...dollars, notation: "compact", ...(value < 1e6 ? whole : tenths) }).format(value),
+    percent: (share, decimals = 0) => numbers({ style: "percent", maximumFractionDigits: decimals }).format(share),
+    date: (date, style) => dates({ ...DATE_STYLES[style], timeZone: "UTC" }).format(new Date(date)),
+    weekend(friday, withYear) {
+      const format = dates({ ...DATE_STYLES[withYear ? "medium" : "short"], timeZone: "UTC" });
+      const [from, to] = [new Date(friday), new Date(addDays(friday, 2))];
+      // Hermes has no formatRange.
+      const range = format.formatRange?.(from, to) ?? `${format.format(from)} – ${format.format(to)}`;
+      return range.replace(/(\d)\s–\s(\d)/, "$1–$2");
+    },
+    time: (instant, timeZone) =>
+      dates({ hour: "2-digit", minute: "2-digit", hourCycle: "h23", timeZone }).format(new Date(instant)),
+  };
+}
+
+const formats = new Map<string, Format>();
+
+export function formatFor(language: string): Format {
+  return cached(formats, language, () => createFormat(formatLocale(language)));
+}

@@ -1,0 +1,47 @@
+import { plainDigits, readNumber } from "./digits";
+
+export const MIN_GUESS_USD = 10_000;
+export const MAX_GUESS_USD = 500_000_000;
+
+export type TypedAmount = { usd: number } | { usd: null; didYouMean: number | null };
+
+const UNITS: [RegExp, number][] = [
+  [/^(k|thousand|ألف|الف)$/, 1e3],
+  [/^(m|mm|mn|mil|mio|million|م|مليون)$/, 1e6],
+  [/^(b|bn|billion)$/, 1e9],
+];
+
+function withinRange(usd: number): number | null {
+  const whole = Math.round(usd);
+  return whole >= MIN_GUESS_USD && whole <= MAX_GUESS_USD ? whole : null;
+}
+
+/** Before a unit a lone mark is a decimal one, in any language, except in "1,500k". */
+function readScaled(figure: string, scale: number): number | null {
+  const isDecimal = /^\d*[.,]\d+$/.test(figure) && !(scale === 1e3 && /^[1-9]\d{0,2}[.,]\d{3}$/.test(figure));
+  return isDecimal ? Number(figure.replace(",", ".")) : readNumber(figure);
+}
+
+/** Reads an opening gross as a player types it: 40m, $40M, 40,000,000, 40.000.000, 42,5m or ٤٠٬٠٠٠٬٠٠٠. */
+export function parseAmount(typed: string): TypedAmount {
+  const text = plainDigits(typed)
+    .toLowerCase()
+    .replace(/us\$|usd|\$/g, "")
+    .replace(/[٬،]/g, ",")
+    .replace(/٫/g, ".")
+    .replace(/’/g, "'")
+    .replace(/\s+/g, " ")
+    .trim();
+  const [, figure = "", unit] = /^([\d.,' ]*\d) ?(\D*)$/.exec(text) ?? [];
+  const scale = unit ? UNITS.find(([spelling]) => spelling.test(unit))?.[1] : 1;
+  const value = !scale ? null : unit ? readScaled(figure, scale) : readNumber(figure);
+  if (value === null || !scale) return { usd: null, didYouMean: null };
+  const usd = withinRange(value * scale);
+  return usd === null ? { usd, didYouMean: unit ? null : withinRange(value * 1e6) } : { usd };
+}
+
+/** The shortest text that `parseAmount` reads back exactly. */
+export function amountAsTyped(usd: number): string {
+  if (usd >= 1e6 && usd % 1e4 === 0) return `${usd / 1e6}m`;
+  return usd < 1e6 && usd % 1e3 === 0 ? `${usd / 1e3}k` : String(usd);
+}
