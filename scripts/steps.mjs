@@ -79,6 +79,9 @@ export async function buildWebApp() {
   console.error("Building the web app (about a minute the first time)…");
   const [draft, target] = ["web-draft", "web"].map((name) => path.join(ROOT, "dist", name));
   run(tool("expo"), ["export", "--platform", "web", "--output-dir", draft], { EXPO_OFFLINE: "1" }, PROGRESS);
+  const fonts = path.join(ROOT, "node_modules/@fontsource-variable/inter");
+  fs.copyFileSync(path.join(fonts, "files/inter-latin-wght-normal.woff2"), path.join(draft, "inter.woff2"));
+  fs.copyFileSync(path.join(fonts, "LICENSE"), path.join(draft, "inter-licence.txt"));
   for (const file of filesIn(draft).filter((name) => /\.(js|css)$/.test(name))) {
     const bytes = fs.readFileSync(file);
     fs.writeFileSync(`${file}.gz`, zlib.gzipSync(bytes, { level: 9 }));

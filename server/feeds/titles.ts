@@ -72,7 +72,7 @@ function valuesOf(
   };
 }
 
-/** Pairs rows with stored titles, each title at most once: keys first, then rows that match exactly, then the rest. */
+/** Pairs rows with stored titles, each title at most once: keys first, then exact matches, then the same year, then the rest. */
 function matchTitles(
   index: TitleIndex,
   values: Map<TitleRecord, Partial<TitleRow>>,
@@ -87,6 +87,10 @@ function matchTitles(
   const passes: ((record: TitleRecord) => TitleRow | undefined)[] = [
     (record) => index.withKey(record.kind ?? "movie", record.id),
     (record) => free(record).find((title) => !overlay(title, values.get(record) ?? {})),
+    (record) => {
+      const [title, rival] = free(record);
+      return title && !rival && record.year === roughYear(title) ? title : undefined;
+    },
     (record) => {
       const titles = free(record);
       const doubt = `"${record.name}" could be ${titles.map(({ id }) => `#${id}`).join(" or ")}`;

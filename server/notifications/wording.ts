@@ -25,8 +25,11 @@ export function wordingOf({ kind, details }: Notice, reader: Account): Pick<Mess
       };
     case "result":
     case "correction": {
-      const values = { weekend: details.weekend, count: details.points ?? 0, earlier: details.earlierPoints ?? 0 };
-      const body = kind === "result" ? t("notice.resultBody", values) : t("notice.correctionBody", values);
+      const { weekend, points = 0, earlierPoints: earlier = 0 } = details;
+      const body =
+        kind === "result"
+          ? t("notice.resultBody", { weekend, count: points })
+          : t("notice.correctionBody", { weekend, points, earlier });
       return { title: t(`notice.${kind}Title`), body, link: `/play/result/${details.weekend}` };
     }
     case "void":
@@ -38,7 +41,8 @@ export function wordingOf({ kind, details }: Notice, reader: Account): Pick<Mess
     case "episodeAired":
     case "episodeMoved": {
       const code = t("tv.code", { season: details.season, number: details.number ?? 0 });
-      const what = details.count > 1 ? t("notice.drop", { code, count: details.count }) : code;
+      const what =
+        details.count > 1 ? t("notice.drop", { code, episodes: t("tv.episodes", { count: details.count }) }) : code;
       const date = kind === "episodeMoved" && viewerDate(details, reader.timeZone);
       const body =
         kind === "episodeAired"

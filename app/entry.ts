@@ -1,0 +1,6 @@
+import "@/lib/intl-polyfills";
+import "@/global.css";
+import { registerRootComponent } from "expo";
+import { App } from "./app";
+
+registerRootComponent(App);

@@ -1,0 +1,32 @@
+import type { LinkingOptions } from "@react-navigation/native";
+import { createURL } from "expo-linking";
+import type { RootParams } from "@/lib/navigation";
+import { SERVER_URL } from "@/lib/server-url";
+import { TABS } from "./tabs";
+
+const byId = (path: string): object => ({ path: `${path}/:id`, parse: { id: Number } });
+
+/** Under each tab's own path: /title/12 opens in Home, and /play/title/12 in Play. */
+const INNER_PATHS = {
+  Search: "search",
+  Inbox: "inbox",
+  Title: byId("title"),
+  Episode: byId("episode"),
+  Schedule: "schedule",
+  Result: "result/:weekend",
+  History: "history",
+  Leaderboard: { path: "leaderboard", parse: { league: Number } },
+  Leagues: { path: "leagues", alias: ["join/:code"] },
+  League: byId("league"),
+  TimeZone: "time-zone",
+};
+
+const tabs = TABS.map(({ name, first, path }) => [
+  name,
+  { path, initialRouteName: first, screens: { [first]: "", ...INNER_PATHS } },
+]);
+
+export const linking: LinkingOptions<RootParams> = {
+  prefixes: [createURL("/"), SERVER_URL],
+  config: { initialRouteName: "Tabs", screens: { Tabs: { screens: Object.fromEntries(tabs) }, SignIn: "sign-in" } },
+};

@@ -1,0 +1,78 @@
+import type { ReactElement } from "react";
+import { LockCard } from "@/components/predictions/lock-card";
+import { ResultCard } from "@/components/predictions/result-card";
+import { SampleEntry } from "@/components/profile/sample-entry";
+import { PosterTile } from "@/components/titles/poster-tile";
+import { AiringRail } from "@/components/tv/airing-rail";
+import { IconButton } from "@/components/ui/button";
+import { Rail } from "@/components/ui/rail";
+import { Header, Screen } from "@/components/ui/screen";
+import { SectionHeader } from "@/components/ui/section-header";
+import { Loaded } from "@/components/ui/states";
+import { useRead, useUser } from "@/hooks/use-api";
+import { useGo } from "@/hooks/use-go";
+import { useLocale } from "@/hooks/use-locale";
+import { useCurrentWeekend, useRound } from "@/hooks/use-rounds";
+import { useFollowedShows } from "@/hooks/use-shows";
+import { useLiveSync } from "@/hooks/use-synced";
+import { useViewer } from "@/hooks/use-time";
+import { localDate } from "@/shared/rules/calendar";
+import { addWeeks } from "@/shared/rules/weekends";
+
+export function HomeScreen(): ReactElement {
+  const { t, format } = useLocale();
+  const go = useGo();
+  const user = useUser();
+  const { now, timeZone } = useViewer();
+  const weekend = useCurrentWeekend();
+  const followed = useFollowedShows().shows;
+  useLiveSync();
+  const play = (): void => go.navigate("PlayTab", { screen: "Play", params: { weekend }, pop: true });
+
+  return (
+    <Screen>
+      <Header
+        title={t("home.title")}
+        subtitle={format.date(localDate(now, timeZone), "day")}
+        actions={
+          <>
+            {user && <IconButton icon="bell" label={t("inbox.title")} onPress={() => go.push("Inbox")} />}
+            <IconButton icon="search" label={t("search.title")} onPress={() => go.push("Search")} />
+          </>
+        }
+      />
+      <SampleEntry />
+      <ResultCard weekend={addWeeks(weekend, -1)} />
+      <SectionHeader
+        title={t("play.weekendOf", { dates: format.weekend(weekend) })}
+        action={{ label: t("home.predict"), onPress: play }}
+      />
+      <Loaded query={useRound(weekend)} rows={2}>
+        {(round) => (
+          <>
+            <LockCard round={round} onPress={play} />
+            <Rail items={round.openers} keyOf={({ id }) => id}>
+              {(opener) => <PosterTile title={opener} caption={format.date(opener.releaseDate, "day")} />}
+            </Rail>
+          </>
+        )}
+      </Loaded>
+      {followed.length > 0 && (
+        <>
+          <SectionHeader
+            title={t("home.yourShows")}
+            action={{ label: t("schedule.title"), onPress: () => go.push("Schedule") }}
+          />
+          <AiringRail shows={followed} />
+        </>
+      )}
+      <SectionHeader
+        title={t("home.airingNext")}
+        action={followed.length ? undefined : { label: t("schedule.title"), onPress: () => go.push("Schedule") }}
+      />
+      <Loaded query={useRead("GET /tv/airing", {})} rows={2}>
+        {({ shows }) => <AiringRail shows={shows} />}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,110 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { PointsChart } from "@/components/predictions/points-chart";
+import { CardSlice } from "@/components/ui/card";
+import { Badge } from "@/components/ui/chip";
+import { Tile } from "@/components/ui/figures";
+import { Poster } from "@/components/ui/picture";
+import { Row } from "@/components/ui/row";
+import { Header, ListScreen } from "@/components/ui/screen";
+import { EmptyState, Loaded, SignInPrompt } from "@/components/ui/states";
+import { Text } from "@/components/ui/text";
+import { useRead, useUser } from "@/hooks/use-api";
+import { useGo } from "@/hooks/use-go";
+import { useLocale } from "@/hooks/use-locale";
+import { dotted } from "@/lib/phrases";
+import type { PastRound } from "@/shared/contracts/predictions";
+import { accuracyOf } from "@/shared/rules/statistics";
+
+function Record({ rounds }: { rounds: PastRound[] }): ReactElement | null {
+  const { t, format } = useLocale();
+  const scored = rounds.filter(({ prediction }) => prediction.state === "scored").reverse();
+  const { hitRate, medianError, lean } = accuracyOf(scored.map(({ prediction }) => prediction));
+  if (hitRate === null) return null;
+  return (
+    <>
+      <View className="flex-row gap-2.5">
+        <Tile tone="up" figure={format.percent(hitRate)} caption={t("history.hitRate")} />
+        {medianError !== null && (
+          <Tile tone="note" figure={format.percent(medianError)} caption={t("history.medianError")} />
+        )}
+        {lean && <Tile tone="accent" figure={t(`history.lean.${lean}`)} caption={t("history.leanCaption")} />}
+      </View>
+      <PointsChart
+        weeks={scored.map(({ weekendStart, prediction }) => ({ weekendStart, points: prediction.points ?? 0 }))}
+      />
+    </>
+  );
+}
+
+function RoundRow({
+  round: { weekendStart: weekend, pick, prediction, standing },
+}: {
+  round: PastRound;
+}): ReactElement {
+  const { t, format } = useLocale();
+  const go = useGo();
+  const stage = prediction.provisional
+    ? "result.provisional"
+    : prediction.state === "draft"
+      ? "play.saved"
+      : "play.locked";
+  return (
+    <Row
+      title={format.weekend(weekend, true)}
+      detail={dotted(
+        t("result.pick", { film: pick.name }),
+        standing && t("result.rankOf", { rank: standing.rank, total: standing.total }),
+      )}
+      start={<Poster title={pick} width={32} />}
+      end={
+        prediction.points === null ? (
+          <Badge label={t(stage)} />
+        ) : (
+          <Text variant="heading" tone="accent" figures>
+            {format.number(prediction.points)}
+          </Text>
+        )
+      }
+      onPress={() => go.push("Result", { weekend })}
+    />
+  );
+}
+
+export function HistoryScreen(): ReactElement {
+  const { t } = useLocale();
+  const go = useGo();
+  const user = useUser();
+  const query = useRead("GET /predictions/history", {}, { enabled: user !== null });
+  const rounds = query.data?.rounds ?? [];
+  const play = { label: t("home.predict"), onPress: () => go.navigate("PlayTab", { screen: "Play", pop: true }) };
+  return (
+    <ListScreen
+      data={rounds}
+      keyExtractor={({ weekendStart }) => weekendStart}
+      renderItem={({ item, index }) => (
+        <CardSlice first={index === 0} last={index === rounds.length - 1}>
+          <RoundRow round={item} />
+        </CardSlice>
+      )}
+      above={
+        <>
+          <Header back title={t("history.title")} />
+          {user ? (
+            <Loaded query={query}>
+              {() =>
+                rounds.length ? (
+                  <Record rounds={rounds} />
+                ) : (
+                  <EmptyState icon="history" title={t("history.empty")} text={t("history.about")} action={play} />
+                )
+              }
+            </Loaded>
+          ) : (
+            <SignInPrompt icon="history" text={t("history.about")} />
+          )}
+        </>
+      }
+    />
+  );
+}

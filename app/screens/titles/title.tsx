@@ -1,0 +1,27 @@
+import type { ReactElement } from "react";
+import { TitleAbout } from "@/components/titles/title-about";
+import { TitleHero } from "@/components/titles/title-hero";
+import { ShowPage } from "@/components/tv/show-page";
+import { Screen } from "@/components/ui/screen";
+import { WaitingScreen } from "@/components/ui/waiting-screen";
+import { useRead } from "@/hooks/use-api";
+import { useShow } from "@/hooks/use-shows";
+import type { ScreenProps } from "@/lib/navigation";
+
+export function TitleScreen({
+  route: {
+    params: { id },
+  },
+}: ScreenProps<"Title">): ReactElement {
+  const query = useRead("GET /titles/{id}", { params: { id } });
+  const title = query.data;
+  const show = useShow(id, title?.kind === "tv");
+  if (!title) return <WaitingScreen query={query} />;
+  if (title.kind === "tv") return <ShowPage key={id} title={title} query={show} />;
+  return (
+    <Screen>
+      <TitleHero title={title} />
+      <TitleAbout title={title} />
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useLocale } from "@/hooks/use-locale";
+import { cn } from "@/lib/cn";
+import type { LeaderboardEntry } from "@/shared/contracts/leaderboards";
+import { isSeason } from "@/shared/rules/weekends";
+import { Change } from "../ui/figures";
+import { Text } from "../ui/text";
+
+const PODIUM = 3;
+
+export function Avatar({ name, mine }: { name: string; mine?: boolean }): ReactElement {
+  return (
+    <View
+      aria-hidden
+      className={cn("size-9 items-center justify-center rounded-full", mine ? "bg-accent" : "bg-raised")}
+    >
+      <Text
+        variant="strong"
+        tone={mine ? "on-accent" : "text"}
+        allowFontScaling={false}
+        className="font-bold uppercase"
+      >
+        {[...name][0]}
+      </Text>
+    </View>
+  );
+}
+
+export function EntryRow({
+  entry: { rank, displayName, points, movement, period },
+  mine,
+  label = displayName,
+}: {
+  entry: LeaderboardEntry;
+  mine: boolean;
+  label?: string;
+}): ReactElement {
+  const { format } = useLocale();
+  return (
+    <View accessible className="min-h-14 flex-row items-center gap-3">
+      <Text variant="strong" tone={mine || rank <= PODIUM ? "accent" : "quiet"} figures className="min-w-7 font-bold">
+        {format.number(rank)}
+      </Text>
+      <Avatar name={displayName} mine={mine} />
+      <Text variant="strong" tone={mine ? "accent" : "text"} numberOfLines={1} className="flex-1">
+        {label}
+      </Text>
+      {isSeason(period) && <Change amount={movement} size={format.number(Math.abs(movement ?? 0))} />}
+      <Text variant="strong" align="end" figures className="min-w-10 font-bold">
+        {format.number(points)}
+      </Text>
+    </View>
+  );
+}

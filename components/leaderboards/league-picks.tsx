@@ -1,0 +1,64 @@
+import type { ReactElement } from "react";
+import { useRead } from "@/hooks/use-api";
+import { useLocale } from "@/hooks/use-locale";
+import { useViewer } from "@/hooks/use-time";
+import { localDate } from "@/shared/rules/calendar";
+import { CardList } from "../ui/card";
+import { Row } from "../ui/row";
+import { Loaded, Notice } from "../ui/states";
+import { Text } from "../ui/text";
+import { Avatar } from "./entry-row";
+
+export function LeaguePicks({ id, weekend }: { id: number; weekend: string }): ReactElement {
+  const { t, format } = useLocale();
+  const { timeZone } = useViewer();
+  return (
+    <Loaded
+      query={useRead("GET /leagues/{id}/picks/{weekend}", { params: { id, weekend } }, { saved: false })}
+      rows={1}
+    >
+      {({ players, titles, revealAt }) => {
+        const nameOf = (titleId: number): string | undefined => titles.find((title) => title.id === titleId)?.name;
+        if (!players) {
+          return (
+            <Notice
+              icon="lock"
+              text={t("leagues.picksHidden", {
+                date: localDate(new Date(revealAt), timeZone),
+                time: format.time(revealAt, timeZone),
+              })}
+            />
+          );
+        }
+        if (players.length === 0) return <Notice icon="league" text={t("leagues.noPicks")} />;
+        return (
+          <CardList>
+            {players.map(({ userId, displayName, prediction: { pickNo1, openings, points } }) => (
+              <Row
+                key={userId}
+                title={displayName}
+                start={<Avatar name={displayName} />}
+                end={
+                  points !== null && (
+                    <Text variant="heading" tone="accent" figures>
+                      {format.number(points)}
+                    </Text>
+                  )
+                }
+              >
+                <Text variant="caption">{t("result.pick", { film: nameOf(pickNo1) })}</Text>
+                {openings.map(({ titleId, grossUsd }) => (
+                  <Text
+                    key={titleId}
+                    variant="caption"
+                    tone="quiet"
+                  >{`${nameOf(titleId)} · ${format.usdShort(grossUsd)}`}</Text>
+                ))}
+              </Row>
+            ))}
+          </CardList>
+        );
+      }}
+    </Loaded>
+  );
+}

@@ -1,0 +1,72 @@
+import { LinearGradient } from "expo-linear-gradient";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useLocale } from "@/hooks/use-locale";
+import { usePalette } from "@/hooks/use-palette";
+import { useWatchLater } from "@/hooks/use-synced";
+import { dotted } from "@/lib/phrases";
+import type { Title } from "@/shared/contracts/catalog";
+import { IconButton } from "../ui/button";
+import { Chip } from "../ui/chip";
+import { Picture, placeholderColor, Poster } from "../ui/picture";
+import { BackButton } from "../ui/screen";
+import { Text } from "../ui/text";
+
+function Actions({ title }: { title: Title }): ReactElement {
+  const { t } = useLocale();
+  const { item, toggle, toggleMuted } = useWatchLater(title);
+  const labels =
+    title.kind === "tv"
+      ? ([t("tv.follow"), t("tv.following")] as const)
+      : ([t("title.addToWatchLater"), t("title.inWatchLater")] as const);
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-2">
+      <Chip label={labels[item ? 1 : 0]} icon={item && "check"} selected={item !== undefined} onPress={toggle} />
+      {item && title.kind === "tv" && (
+        <IconButton
+          icon={item.muted ? "muted" : "bell"}
+          label={t(item.muted ? "tv.unmute" : "tv.mute")}
+          onPress={toggleMuted}
+        />
+      )}
+    </View>
+  );
+}
+
+export function TitleHero({ title }: { title: Title }): ReactElement {
+  const { t, format } = useLocale();
+  const { page } = usePalette();
+  return (
+    <View className="-mx-4 gap-6 px-4 pt-3">
+      <View className="absolute inset-x-0 top-0 h-44" style={{ backgroundColor: placeholderColor(title.id) }}>
+        <Picture path={title.backdropPath} width={576} />
+        <LinearGradient
+          colors={[`${page}00`, `${page}D9`, page]}
+          locations={[0.1, 0.62, 0.95]}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
+      <View className="self-start">
+        <BackButton />
+      </View>
+      <View className="flex-row items-end gap-3.5">
+        <Poster title={title} width={92} />
+        <View className="flex-1 gap-0.5">
+          <Text role="heading" variant="title">
+            {title.name}
+          </Text>
+          <Text variant="caption" tone="quiet">
+            {dotted(
+              title.year && format.plain(title.year),
+              title.genres[0],
+              title.network,
+              title.status && t(`tv.status.${title.status}`),
+              title.kind === "movie" && title.runtime && t("time.runtime", { minutes: title.runtime }),
+            )}
+          </Text>
+          {title.kind !== "person" && <Actions title={title} />}
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from "react";
+import { useGo } from "@/hooks/use-go";
+import { useLocale } from "@/hooks/use-locale";
+import { dotted } from "@/lib/phrases";
+import type { TitleRef } from "@/shared/contracts/common";
+import { Poster } from "../ui/picture";
+import { Row } from "../ui/row";
+
+export function TitleRow({ title }: { title: TitleRef }): ReactElement {
+  const { t, format } = useLocale();
+  const go = useGo();
+  const detail = dotted(t(`title.kind.${title.kind}`), title.year && format.plain(title.year));
+  return (
+    <Row
+      title={title.name}
+      detail={detail}
+      start={<Poster title={title} width={38} />}
+      onPress={() => go.push("Title", { id: title.id })}
+    />
+  );
+}

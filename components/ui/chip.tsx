@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { cn } from "@/lib/cn";
+import { Icon, type IconName } from "./icon";
+import { Press } from "./press";
+import { Text, type Tone } from "./text";
+
+export function Chip({
+  label,
+  onPress,
+  selected,
+  icon,
+}: {
+  label: string;
+  onPress(): void;
+  selected?: boolean;
+  icon?: IconName;
+}): ReactElement {
+  const tone = selected ? "on-accent" : "text";
+  return (
+    <Press onPress={onPress} aria-pressed={selected} accessibilityState={{ selected }} className="justify-center">
+      <View
+        className={cn(
+          "min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5",
+          selected ? "border-accent bg-accent" : "border-line bg-card",
+        )}
+      >
+        {icon && <Icon name={icon} tone={tone} size={15} />}
+        <Text variant="label" tone={tone} numberOfLines={1} className="max-w-48">
+          {label}
+        </Text>
+      </View>
+    </Press>
+  );
+}
+
+export function Badge({ label, tone = "text" }: { label: string; tone?: Tone }): ReactElement {
+  return (
+    <View className="rounded-full bg-raised px-2.5 py-1">
+      <Text variant="label" tone={tone} figures>
+        {label}
+      </Text>
+    </View>
+  );
+}

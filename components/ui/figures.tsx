@@ -1,0 +1,56 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useLocale } from "@/hooks/use-locale";
+import { cn } from "@/lib/cn";
+import { Text } from "./text";
+
+const TINTS = { note: "bg-note/10", up: "bg-up/10", accent: "bg-accent/10" };
+
+export function Tile({
+  figure,
+  caption,
+  tone,
+}: {
+  figure: string;
+  caption: string;
+  tone: keyof typeof TINTS;
+}): ReactElement {
+  return (
+    <View accessible className={cn("flex-1 justify-center rounded-card px-2 py-3", TINTS[tone])}>
+      <Text variant="heading" tone={tone} align="center" figures>
+        {figure}
+      </Text>
+      <Text variant="caption" tone="quiet" align="center">
+        {caption}
+      </Text>
+    </View>
+  );
+}
+
+export function Bar({ share, track = true }: { share: number; track?: boolean }): ReactElement {
+  return (
+    <View aria-hidden className={cn("h-1.5 flex-row rounded-full", track && "bg-raised")}>
+      <View
+        className={cn("rounded-full bg-accent", share > 0 && "min-w-1.5")}
+        style={{ width: `${Math.min(1, share) * 100}%` }}
+      />
+    </View>
+  );
+}
+
+/** A rise or a fall, told by an arrow as well as by colour. `size` is the formatted amount. */
+export function Change({ amount, size }: { amount: number | null; size: string }): ReactElement {
+  const { t } = useLocale();
+  if (!amount)
+    return (
+      <Text variant="caption" tone="quiet" align="end" aria-hidden>
+        –
+      </Text>
+    );
+  const direction = amount > 0 ? "up" : "down";
+  return (
+    <Text variant="caption" tone={direction} align="end" figures aria-label={t(`common.${direction}Label`, { size })}>
+      {t(`common.${direction}`, { size })}
+    </Text>
+  );
+}

@@ -1,0 +1,84 @@
+// One import for each icon: the package root would add 2 MB.
+import Bell from "lucide-react-native/icons/bell";
+import BellOff from "lucide-react-native/icons/bell-off";
+import BookOpen from "lucide-react-native/icons/book-open";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import ChartColumn from "lucide-react-native/icons/chart-column";
+import Check from "lucide-react-native/icons/check";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Circle from "lucide-react-native/icons/circle";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Clapperboard from "lucide-react-native/icons/clapperboard";
+import Clock from "lucide-react-native/icons/clock";
+import CloudCheck from "lucide-react-native/icons/cloud-check";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import History from "lucide-react-native/icons/history";
+import House from "lucide-react-native/icons/house";
+import ListOrdered from "lucide-react-native/icons/list-ordered";
+import Lock from "lucide-react-native/icons/lock";
+import Search from "lucide-react-native/icons/search";
+import Settings from "lucide-react-native/icons/settings";
+import Share2 from "lucide-react-native/icons/share-2";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import Trophy from "lucide-react-native/icons/trophy";
+import Tv from "lucide-react-native/icons/tv";
+import User from "lucide-react-native/icons/user";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import Users from "lucide-react-native/icons/users";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import X from "lucide-react-native/icons/x";
+import type { ReactElement } from "react";
+import type { Token } from "@/constants/theme";
+import { useLocale } from "@/hooks/use-locale";
+import { usePalette } from "@/hooks/use-palette";
+
+const ICONS = {
+  alert: TriangleAlert,
+  back: ChevronLeft,
+  bell: Bell,
+  calendar: CalendarDays,
+  chart: ChartColumn,
+  check: Check,
+  clock: Clock,
+  close: X,
+  diary: BookOpen,
+  film: Clapperboard,
+  forward: ChevronRight,
+  history: History,
+  home: House,
+  invite: UserPlus,
+  league: Users,
+  lock: Lock,
+  muted: BellOff,
+  offline: WifiOff,
+  profile: User,
+  search: Search,
+  settings: Settings,
+  share: Share2,
+  synced: CloudCheck,
+  syncFailed: CloudOff,
+  syncWaiting: CloudUpload,
+  table: ListOrdered,
+  trophy: Trophy,
+  tv: Tv,
+  unwatched: Circle,
+  watched: CircleCheck,
+};
+const MIRRORED: Partial<typeof ICONS> = { back: ChevronRight, forward: ChevronLeft };
+
+export type IconName = keyof typeof ICONS;
+
+export function Icon({
+  name,
+  tone = "text",
+  size = 20,
+}: {
+  name: IconName;
+  tone?: Token;
+  size?: number;
+}): ReactElement {
+  const Drawing = (useLocale().mirrored && MIRRORED[name]) || ICONS[name];
+  return <Drawing color={usePalette()[tone]} size={size} aria-hidden />;
+}

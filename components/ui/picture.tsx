@@ -1,0 +1,60 @@
+import { Image } from "expo-image";
+import type { ReactElement } from "react";
+import { PixelRatio, StyleSheet, View } from "react-native";
+import { PLACEHOLDER_COLORS } from "@/constants/theme";
+import { cn } from "@/lib/cn";
+import { SERVER_URL } from "@/lib/server-url";
+import type { TitleRef } from "@/shared/contracts/common";
+import { imageWidthFor } from "@/shared/rules/images";
+import { Text } from "./text";
+
+const MIN_LETTERED_WIDTH = 70;
+
+export function placeholderColor(id: number): string {
+  return PLACEHOLDER_COLORS[id % PLACEHOLDER_COLORS.length] as string;
+}
+
+/** Fills its parent. What lies beneath shows while it loads, and if it never does. */
+export function Picture({ path, width }: { path: string | null; width: number }): ReactElement | null {
+  if (!path) return null;
+  const uri = `${SERVER_URL}${path}?w=${imageWidthFor(PixelRatio.getPixelSizeForLayoutSize(width))}`;
+  return (
+    <Image
+      source={{ uri }}
+      recyclingKey={uri}
+      alt=""
+      contentFit="cover"
+      cachePolicy="memory-disk"
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+export function Poster({
+  title,
+  width,
+}: {
+  title: Pick<TitleRef, "id" | "name" | "posterPath">;
+  width: number;
+}): ReactElement {
+  const lettered = width >= MIN_LETTERED_WIDTH;
+  return (
+    <View
+      aria-hidden
+      className={cn("overflow-hidden", lettered ? "justify-end rounded-xl p-2" : "justify-center rounded-thumb")}
+      style={{ width, height: width * 1.5, backgroundColor: placeholderColor(title.id) }}
+    >
+      <View className="absolute -end-1/4 top-[12%] aspect-square w-3/4 rounded-full bg-white/15" />
+      <Text
+        variant={lettered ? "label" : "heading"}
+        align={lettered ? "start" : "center"}
+        numberOfLines={4}
+        allowFontScaling={false}
+        className="font-extrabold uppercase text-white"
+      >
+        {lettered ? title.name : [...title.name.replace(/^the /i, "")][0]}
+      </Text>
+      <Picture path={title.posterPath} width={width} />
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from "react";
+import { FlatList } from "react-native";
+
+type Props<T> = {
+  items: T[];
+  keyOf(item: T): string | number;
+  children(item: T): ReactElement;
+  role?: "radiogroup";
+  label?: string;
+};
+
+/** A row that scrolls sideways to the screen's edges. Not a FlashList, which is blank when mirrored on web. */
+export function Rail<T>({ items, keyOf, children, role, label }: Props<T>): ReactElement {
+  return (
+    <FlatList
+      horizontal
+      role={role}
+      aria-label={label}
+      data={items}
+      keyExtractor={(item) => String(keyOf(item))}
+      renderItem={({ item }) => children(item)}
+      initialNumToRender={20}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-4 grow-0"
+      contentContainerClassName="gap-2 px-4"
+    />
+  );
+}

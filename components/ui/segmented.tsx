@@ -1,0 +1,29 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { cn } from "@/lib/cn";
+import { Press } from "./press";
+import { Text } from "./text";
+
+type Props<T> = { options: { value: NoInfer<T>; label: string }[]; value: T; onChange(value: NoInfer<T>): void };
+
+export function Segmented<T extends string>({ options, value, onChange }: Props<T>): ReactElement {
+  return (
+    <View role="tablist" className="flex-row rounded-control bg-raised">
+      {options.map((option) => (
+        <Press
+          key={option.value}
+          role="tab"
+          aria-selected={option.value === value}
+          onPress={() => onChange(option.value)}
+          className="flex-1 p-1"
+        >
+          <View className={cn("flex-1 justify-center rounded-[11px] px-2", option.value === value && "bg-page")}>
+            <Text variant="strong" align="center" tone={option.value === value ? "text" : "quiet"}>
+              {option.label}
+            </Text>
+          </View>
+        </Press>
+      ))}
+    </View>
+  );
+}

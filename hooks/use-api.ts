@@ -1,0 +1,56 @@
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { api } from "@/lib/api";
+import { isOnline, useConnection } from "@/lib/connection";
+import { failureCode } from "@/lib/http";
+import { i18n } from "@/lib/i18n";
+import { queryKey } from "@/lib/queries";
+import { accountKey, useSession } from "@/lib/session";
+import { showToast } from "@/lib/toast";
+import type { Answer, Call, Sent } from "@/shared/contracts";
+import type { User } from "@/shared/contracts/accounts";
+
+type ReadOptions = { enabled?: boolean; refetchInterval?: number | false; saved?: boolean; keepPrevious?: boolean };
+
+const PASSING_MS = 60_000;
+
+export function useUser(): User | null {
+  return useSession((session) => session.user);
+}
+
+export function useOnline(): boolean {
+  return useConnection(isOnline);
+}
+
+/** Reads a call, showing the saved answer meanwhile and offline, unless `saved` is false. */
+export function useRead<C extends Call>(
+  call: C,
+  sent: Sent<C>,
+  { saved, keepPrevious, ...options }: ReadOptions = {},
+): UseQueryResult<Answer<C>> {
+  return useQuery<unknown>({
+    queryKey: queryKey(call, sent, accountKey(useUser())),
+    queryFn: () => api(call, sent),
+    meta: { saved },
+    ...(saved === false && { gcTime: PASSING_MS }),
+    ...(keepPrevious && { placeholderData: keepPreviousData }),
+    ...options,
+  }) as UseQueryResult<Answer<C>>;
+}
+
+function toastFailure(error: Error): void {
+  showToast({ text: i18n.t(`errors.${failureCode(error)}`) });
+}
+
+/** An action that needs the server. A failure is shown as a toast, unless the caller shows it beside a field. */
+export function useAction<Input = void, Output = unknown>(
+  action: (input: Input) => Promise<Output>,
+  { showsOwnError = false } = {},
+): UseMutationResult<Output, Error, Input> {
+  return useMutation({ mutationFn: action, onError: showsOwnError ? undefined : toastFailure });
+}

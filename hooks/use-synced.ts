@@ -1,0 +1,81 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { selectionAsync } from "expo-haptics";
+import { useCallback } from "react";
+import { AppState } from "react-native";
+import { editRecords, syncNow, useSynced } from "@/lib/sync/engine";
+import { showToast } from "@/lib/toast";
+import { localPush } from "@/services/local-push";
+import type { TitleRef } from "@/shared/contracts/common";
+import type { WatchlistItem } from "@/shared/contracts/sync";
+import { WATCH_LATER, watchlistItemId } from "@/shared/rules/merge";
+import { useUser } from "./use-api";
+import { useGo } from "./use-go";
+import { useLocale } from "./use-locale";
+
+const PULL_MS = 4000;
+
+/** For screens that show synced records: pulls on focus, and every few seconds while in view. */
+export function useLiveSync(): void {
+  useFocusEffect(
+    useCallback(() => {
+      void syncNow();
+      const timer = setInterval(() => AppState.currentState === "active" && syncNow(), PULL_MS);
+      return () => clearInterval(timer);
+    }, []),
+  );
+}
+
+type WatchLater = { item: WatchlistItem | undefined; toggle(): void; toggleMuted(): void };
+
+export function useWatchLater({ id: titleId, kind, name, posterPath, year }: TitleRef): WatchLater {
+  const user = useUser();
+  const go = useGo();
+  const id = watchlistItemId(WATCH_LATER, titleId);
+  const item = useSynced((synced) => synced["watchlist-items"].get(id));
+  const title = { id: titleId, kind, name, posterPath, year };
+  return {
+    item,
+    toggle() {
+      if (!user) return go.navigate("SignIn");
+      const added = {
+        id,
+        listId: WATCH_LATER,
+        title,
+        addedAt: new Date().toISOString(),
+        muted: false,
+        deleted: false,
+      } as const;
+      editRecords("watchlist-items", [item ? { ...item, deleted: true } : added]);
+      if (!item && kind === "tv") void localPush.requestPermission();
+    },
+    toggleMuted: () => item && editRecords("watchlist-items", [{ ...item, muted: !item.muted }]),
+  };
+}
+
+export function useIsWatched(): (episodeId: number) => boolean {
+  const marks = useSynced((synced) => synced["watched-episodes"]);
+  return useCallback((episodeId) => marks.has(String(episodeId)), [marks]);
+}
+
+/** Marks or unmarks episodes, and offers to undo exactly those that changed. */
+export function useMarkWatched(showId: number): (episodeIds: number[], watched: boolean) => void {
+  const user = useUser();
+  const go = useGo();
+  const { t } = useLocale();
+  return (episodeIds, watched) => {
+    if (!user) return go.navigate("SignIn");
+    const ids = episodeIds.map(String).filter((id) => useSynced.getState()["watched-episodes"].has(id) !== watched);
+    const set = (deleted: boolean): void =>
+      editRecords(
+        "watched-episodes",
+        ids.map((id) => ({ id, showId, deleted })),
+      );
+    if (ids.length === 0) return;
+    set(!watched);
+    selectionAsync().catch(() => undefined);
+    showToast({
+      text: t(watched ? "tv.marked" : "tv.unmarked", { count: ids.length }),
+      action: { label: t("common.undo"), run: () => set(watched) },
+    });
+  };
+}

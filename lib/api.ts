@@ -1,0 +1,36 @@
+import type { Answer, Call, Sent } from "@/shared/contracts";
+import { requestLine } from "@/shared/request-line";
+import { setServerTime } from "./clock";
+import { useConnection } from "./connection";
+import { failureCode, send } from "./http";
+import { SERVER_URL } from "./server-url";
+import { endSession, useToken } from "./session";
+
+type Parts = { params?: Record<string, string | number>; query?: object; body?: unknown };
+
+/** Calls the backend by a contract's name, as in `api("GET /titles/{id}", { params: { id } })`. */
+export async function api<C extends Call>(
+  call: C,
+  sent: Sent<C>,
+  token = useToken.getState().token,
+): Promise<Answer<C>> {
+  const { params, query, body } = sent as Parts;
+  try {
+    const answer = await send<Answer<C>>({
+      ...requestLine(call, params),
+      baseURL: `${SERVER_URL}/api`,
+      params: query,
+      data: body,
+      headers: token ? { Authorization: `Bearer ${token}` } : {},
+    });
+    useConnection.setState({ reachable: true });
+    const { serverTime } = (answer ?? {}) as { serverTime?: string };
+    if (serverTime) setServerTime(serverTime);
+    return answer;
+  } catch (error) {
+    const code = failureCode(error);
+    useConnection.setState({ reachable: code !== "offline" && code !== "timeout" });
+    if (code === "unauthenticated" && token && token === useToken.getState().token) endSession({ expired: true });
+    throw error;
+  }
+}

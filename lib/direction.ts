@@ -1,0 +1,16 @@
+import { reloadAppAsync } from "expo";
+import { I18nManager } from "react-native";
+import { isRightToLeft } from "@/shared/rules/languages";
+import { storedState } from "./stored";
+
+const useReloads = storedState<{ triedFor: string | null }>("direction", { triedFor: null });
+
+/** A phone mirrors only at start-up. The app reloads once for each change, since Expo Go may decline to mirror. */
+export async function applyDirection(language: string): Promise<void> {
+  const mirrored = isRightToLeft(language);
+  I18nManager.allowRTL(mirrored);
+  I18nManager.forceRTL(mirrored);
+  if (I18nManager.isRTL === mirrored || useReloads.getState().triedFor === language) return;
+  await useReloads.setState({ triedFor: language });
+  await reloadAppAsync();
+}

@@ -1,0 +1,6 @@
+import { isRightToLeft } from "@/shared/rules/languages";
+
+export async function applyDirection(language: string): Promise<void> {
+  document.documentElement.lang = language;
+  document.documentElement.dir = isRightToLeft(language) ? "rtl" : "ltr";
+}

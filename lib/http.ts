@@ -1,0 +1,39 @@
+import { create, isAxiosError, type AxiosRequestConfig } from "axios";
+import type { ErrorBody, ErrorCode } from "@/shared/contracts/common";
+
+const TIMEOUT_MS = 12_000;
+const RATE_LIMIT_WAITS_MS = [2000, 4000];
+
+export type FailureCode = ErrorCode | "offline" | "timeout";
+
+export class ApiError extends Error {
+  constructor(readonly code: FailureCode) {
+    super(code);
+  }
+}
+
+export function failureCode(error: unknown): FailureCode {
+  return error instanceof ApiError ? error.code : "internal";
+}
+
+const client = create({ timeout: TIMEOUT_MS, transitional: { clarifyTimeoutError: true } });
+
+function toApiError(error: unknown): ApiError {
+  if (!isAxiosError<Partial<ErrorBody> | null>(error)) return new ApiError("internal");
+  if (!error.response) return new ApiError(error.code === "ETIMEDOUT" ? "timeout" : "offline");
+  return new ApiError(
+    error.response.status === 429 ? "rate_limited" : (error.response.data?.error?.code ?? "unavailable"),
+  );
+}
+
+/** Sends a request, and after a 429 tries again in 2 s and then in 4 s. */
+export async function send<T>(request: AxiosRequestConfig, waits = RATE_LIMIT_WAITS_MS): Promise<T> {
+  try {
+    return (await client.request<T>(request)).data;
+  } catch (error) {
+    const failure = toApiError(error);
+    if (failure.code !== "rate_limited" || waits.length === 0) throw failure;
+    await new Promise((resolve) => setTimeout(resolve, waits[0]));
+    return send(request, waits.slice(1));
+  }
+}

@@ -1,0 +1,40 @@
+import { getLocales } from "expo-localization";
+import en from "@/locales/en.json";
+import { createTranslator } from "@/shared/translator";
+import { applyDirection } from "./direction";
+import { storedState } from "./stored";
+
+/** Each under its own name. Only English is in the first download. */
+export const APP_LANGUAGES = {
+  en: { name: "English", load: async () => ({ default: en }) },
+  ar: { name: "العربية", load: () => import("@/locales/ar.json") },
+};
+export type AppLanguage = keyof typeof APP_LANGUAGES;
+
+export const i18n = createTranslator({ en: { translation: en } });
+export const useLanguageChoice = storedState<{ chosen: AppLanguage | null }>("language", { chosen: null });
+
+export function isAppLanguage(code: string | null): code is AppLanguage {
+  return code !== null && code in APP_LANGUAGES;
+}
+
+export function appLanguage(): AppLanguage {
+  return (
+    useLanguageChoice.getState().chosen ??
+    getLocales()
+      .map((locale) => locale.languageCode)
+      .find(isAppLanguage) ??
+    "en"
+  );
+}
+
+export async function applyLanguage(language: AppLanguage): Promise<void> {
+  i18n.addResourceBundle(language, "translation", (await APP_LANGUAGES[language].load()).default);
+  await i18n.changeLanguage(language);
+  await applyDirection(language);
+}
+
+export async function chooseLanguage(language: AppLanguage): Promise<void> {
+  await useLanguageChoice.setState({ chosen: language });
+  await applyLanguage(language);
+}

@@ -1,0 +1,43 @@
+import { createNavigationContainerRef, type NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+/** Every tab's stack can show every screen, so a title opens without leaving the tab. */
+export type StackParams = {
+  Home: undefined;
+  BoxOffice: undefined;
+  Play: { weekend?: string } | undefined;
+  Diary: undefined;
+  Profile: undefined;
+  Search: undefined;
+  Inbox: undefined;
+  Title: { id: number };
+  Episode: { id: number };
+  Schedule: undefined;
+  Result: { weekend: string };
+  History: undefined;
+  Leaderboard: { period?: string; league?: number } | undefined;
+  Leagues: { code?: string } | undefined;
+  League: { id: number };
+  TimeZone: undefined;
+};
+export type TabParams = Record<
+  "HomeTab" | "BoxOfficeTab" | "PlayTab" | "DiaryTab" | "ProfileTab",
+  NavigatorScreenParams<StackParams>
+>;
+export type RootParams = { Tabs: NavigatorScreenParams<TabParams>; SignIn: undefined };
+export type AllParams = StackParams & TabParams & RootParams;
+export type ScreenProps<Name extends keyof AllParams> = NativeStackScreenProps<AllParams, Name>;
+
+export const navigationRef = createNavigationContainerRef<RootParams>();
+
+const linkListeners = new Set<(path: string) => void>();
+
+/** Opens an app path, such as a notification's, from outside any screen. */
+export function openPath(path: string): void {
+  for (const listener of linkListeners) listener(path);
+}
+
+export function onOpenPath(listener: (path: string) => void): () => void {
+  linkListeners.add(listener);
+  return () => linkListeners.delete(listener);
+}

@@ -1,0 +1,19 @@
+import type { TFunction } from "i18next";
+
+/** Facts on one line, with a dot between those that are there. */
+export function dotted(...facts: (string | false | 0 | null | undefined)[]): string {
+  return facts.filter(Boolean).join(" · ");
+}
+
+/** "America/New_York" is "New York". */
+export function zoneName(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf("/") + 1).replaceAll("_", " ");
+}
+
+export function countdown(t: TFunction, totalSeconds: number): string {
+  const [days, hours, minutes] = [totalSeconds / 86_400, (totalSeconds / 3600) % 24, (totalSeconds / 60) % 60].map(
+    Math.floor,
+  );
+  const parts = { days, hours, minutes, seconds: totalSeconds % 60 };
+  return t(days ? "time.days" : hours ? "time.hours" : "time.minutes", parts);
+}

@@ -1,0 +1,29 @@
+import { QueryClient, type QueryKey } from "@tanstack/react-query";
+import type { Answer, Call, Sent } from "@/shared/contracts";
+import { accountKey } from "./session";
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // A failure shows a retry row at once. Saved answers are bounded by the offline cache, not by time.
+    queries: { retry: false, networkMode: "always", staleTime: 15_000, gcTime: Infinity },
+    mutations: { networkMode: "always" },
+  },
+});
+
+export function queryKey<C extends Call>(call: C, sent: Sent<C>, account = accountKey()): QueryKey {
+  return [account, call, sent];
+}
+
+export function setAnswer<C extends Call>(call: C, sent: Sent<C>, answer: Answer<C>): void {
+  const key = queryKey(call, sent);
+  // A read that began earlier must not overwrite this.
+  void queryClient.cancelQueries({ queryKey: key }, { revert: false });
+  queryClient.setQueryData<unknown>(key, answer);
+}
+
+/** Reads the named calls afresh, or all of them. */
+export async function refresh(...calls: Call[]): Promise<void> {
+  await queryClient.invalidateQueries({
+    predicate: ({ queryKey: [, call] }) => !calls.length || calls.includes(call as Call),
+  });
+}

@@ -1,0 +1,1 @@
+export { default as tokenStorage } from "@react-native-async-storage/async-storage";
