@@ -7,7 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { DemoLabel } from "@/components/profile/demo-label";
 import { ThemeScope } from "@/components/ui/theme-scope";
 import { ToastHost } from "@/components/ui/toast";
-import { i18n } from "@/lib/i18n";
+import { i18n } from "@/lib/translator";
 import { queryClient } from "@/lib/queries";
 import { Navigation } from "./navigation/navigation";
 import { startUp } from "./start-up";

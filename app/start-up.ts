@@ -2,7 +2,7 @@ import { focusManager } from "@tanstack/react-query";
 import { rereadProfile } from "@/lib/account";
 import { api } from "@/lib/api";
 import { startClock } from "@/lib/clock";
-import { appLanguage, applyLanguage } from "@/lib/i18n";
+import { appLanguage, applyLanguage } from "@/lib/language";
 import { watchNetwork } from "@/lib/network";
 import { startOfflineCache } from "@/lib/offline-cache";
 import { queryClient, refresh } from "@/lib/queries";

@@ -8,7 +8,7 @@ import {
 import { api } from "@/lib/api";
 import { isOnline, useConnection } from "@/lib/connection";
 import { failureCode } from "@/lib/http";
-import { i18n } from "@/lib/i18n";
+import { i18n } from "@/lib/translator";
 import { queryKey } from "@/lib/queries";
 import { accountKey, useSession } from "@/lib/session";
 import { showToast } from "@/lib/toast";

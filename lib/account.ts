@@ -1,7 +1,7 @@
 import type { Profile, Session } from "@/shared/contracts/accounts";
 import { api } from "./api";
 import { adoptGuestDrafts, forgetDrafts } from "./drafts";
-import { appLanguage, chooseLanguage, isAppLanguage, useLanguageChoice } from "./i18n";
+import { appLanguage, chooseLanguage, isAppLanguage, useLanguageChoice } from "./language";
 import { queryClient, refresh } from "./queries";
 import { accountKey, endSession, useSession, useToken } from "./session";
 import { eraseReplicas } from "./sync/engine";

@@ -1,8 +1,11 @@
 import type { TFunction } from "i18next";
 import type { Format } from "@/shared/format";
-import { daysBetween, localDate, yearOf } from "@/shared/rules/calendar";
+import { daysBetween, localDate } from "@/shared/rules/calendar";
 import { isSpecial, viewerDate, type Airing, type Numbered, type Viewer } from "@/shared/rules/episodes";
 import { dotted, zoneName } from "./phrases";
+
+/** A date this near needs no year. */
+const OBVIOUS_YEAR_DAYS = 150;
 
 type Voice = { t: TFunction; format: Format };
 
@@ -24,7 +27,10 @@ export function airsWhen(episode: Airing, { now, timeZone }: Viewer, { t, format
   const date = viewerDate(episode, timeZone);
   if (!date) return t("tv.dateTba");
   const today = localDate(now, timeZone);
-  const day = date === today ? t("tv.today") : format.date(date, yearOf(date) === yearOf(today) ? "day" : "dayYear");
+  const day =
+    date === today
+      ? t("tv.today")
+      : format.date(date, Math.abs(daysBetween(today, date)) < OBVIOUS_YEAR_DAYS ? "day" : "medium");
   return dotted(day, episode.airsAt && format.time(episode.airsAt, timeZone));
 }
 

@@ -1,8 +1,15 @@
 import type { TFunction } from "i18next";
+import { isRightToLeft } from "@/shared/rules/languages";
+import { i18n } from "./translator";
 
 /** Facts on one line, with a dot between those that are there. */
 export function dotted(...facts: (string | false | 0 | null | undefined)[]): string {
-  return facts.filter(Boolean).join(" · ");
+  // The mark keeps facts in reading order in a mirrored layout, whatever script each is in.
+  const mark = isRightToLeft(i18n.language) ? "\u200f" : "";
+  return facts
+    .filter(Boolean)
+    .map((fact) => mark + fact)
+    .join(" · ");
 }
 
 /** "America/New_York" is "New York". */

@@ -1,5 +1,5 @@
 import * as Notifications from "expo-notifications";
-import { i18n } from "@/lib/i18n";
+import { i18n } from "@/lib/translator";
 import { openPath } from "@/lib/navigation";
 import type { Notifier } from "./notifier-types";
 import type { Permission } from "./push";

@@ -1,4 +1,4 @@
-import { i18n } from "@/lib/i18n";
+import { i18n } from "@/lib/translator";
 import { openPath } from "@/lib/navigation";
 import { showToast } from "@/lib/toast";
 import type { Notifier } from "./notifier-types";

@@ -4,7 +4,7 @@ import { formatLocale } from "./rules/languages";
 const DATE_STYLES = {
   short: { month: "short", day: "numeric" },
   day: { weekday: "short", month: "short", day: "numeric" },
-  dayYear: { weekday: "short", month: "short", day: "numeric", year: "numeric" },
+
   medium: { month: "short", day: "numeric", year: "numeric" },
   weekday: { weekday: "short" },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
@@ -35,15 +35,19 @@ function createFormat(locale: string): Format {
     cached(numberFormats, JSON.stringify(options), () => new Intl.NumberFormat(locale, options));
   const dates = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
     cached(dateFormats, JSON.stringify(options), () => new Intl.DateTimeFormat(locale, options));
-  const dollars = { style: "currency", currency: "USD" } as const;
+  // Right-to-left text would turn "US$" into "$US".
+  const money = (value: number, options: Intl.NumberFormatOptions): string =>
+    numbers({ style: "currency", currency: "USD", ...options })
+      .format(value)
+      .replace("US$", "$");
   const tenths = { minimumFractionDigits: 1, maximumFractionDigits: 1 };
   const whole = { minimumFractionDigits: 0, maximumFractionDigits: 0 };
 
   return {
     number: (value) => numbers({}).format(value),
     plain: (value) => numbers({ useGrouping: false }).format(value),
-    usd: (value) => numbers({ ...dollars, ...whole }).format(value),
-    usdShort: (value) => numbers({ ...dollars, notation: "compact", ...(value < 1e6 ? whole : tenths) }).format(value),
+    usd: (value) => money(value, whole),
+    usdShort: (value) => money(value, { notation: "compact", ...(value < 1e6 ? whole : tenths) }),
     percent: (share, decimals = 0) => numbers({ style: "percent", maximumFractionDigits: decimals }).format(share),
     date: (date, style) => dates({ ...DATE_STYLES[style], timeZone: "UTC" }).format(new Date(date)),
     weekend(friday, withYear) {

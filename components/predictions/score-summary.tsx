@@ -39,11 +39,15 @@ export function ScoreSummary({ round: { prediction, result, voids }, points }: P
             figure={t("result.rank", { rank: week.rank })}
             caption={t("result.ofPlayers", { total: week.total })}
           />
-          <Tile
-            tone="up"
-            figure={t("result.top", { share: format.percent(topPercent(week.rank, week.total) / 100) })}
-            caption={t("result.thisWeek")}
-          />
+          {week.rank <= Math.ceil(week.total / 2) ? (
+            <Tile
+              tone="up"
+              figure={t("result.top", { share: format.percent(topPercent(week.rank, week.total) / 100) })}
+              caption={t("result.thisWeek")}
+            />
+          ) : (
+            <Tile tone="up" figure={format.percent((week.rank - 1) / week.total)} caption={t("result.scoredMore")} />
+          )}
           {final && season && (
             <Tile
               tone="accent"

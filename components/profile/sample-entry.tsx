@@ -4,7 +4,7 @@ import { useLocale } from "@/hooks/use-locale";
 import { beginSession } from "@/lib/account";
 import { api } from "@/lib/api";
 import { deviceTimeZone } from "@/lib/clock";
-import { appLanguage } from "@/lib/i18n";
+import { appLanguage } from "@/lib/language";
 import { Button } from "../ui/button";
 import { Card } from "../ui/card";
 import { Text } from "../ui/text";

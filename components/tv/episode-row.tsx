@@ -15,7 +15,7 @@ import { Picture } from "../ui/picture";
 import { Press } from "../ui/press";
 import { Text } from "../ui/text";
 
-const STILL_WIDTH = 64;
+const STILL_WIDTH = 56;
 
 type Props = { showId: number; episode: Episode; isNext?: boolean; withStill?: boolean; kicker?: string };
 
@@ -39,7 +39,7 @@ export const EpisodeRow = memo(function EpisodeRow({
     <View className="flex-row items-center gap-2">
       <Press
         onPress={() => go.push("Episode", { id: episode.id })}
-        className="min-h-16 flex-1 flex-row items-center gap-3 py-2"
+        className="min-h-16 flex-1 flex-row items-center gap-2.5 py-2"
       >
         {!kicker && episode.number !== null && (
           <Text variant="strong" tone="quiet" align="center" figures className="min-w-5">
@@ -47,7 +47,7 @@ export const EpisodeRow = memo(function EpisodeRow({
           </Text>
         )}
         {withStill && (
-          <View className="h-10 overflow-hidden rounded-thumb bg-raised" style={{ width: STILL_WIDTH }}>
+          <View className="h-9 overflow-hidden rounded-thumb bg-raised" style={{ width: STILL_WIDTH }}>
             <Picture path={hidden ? null : episode.stillPath} width={STILL_WIDTH / 2} />
           </View>
         )}
@@ -63,7 +63,7 @@ export const EpisodeRow = memo(function EpisodeRow({
           <Text variant="caption" tone="quiet">
             {dotted(
               airsWhen(episode, viewer, locale),
-              state === "aired" && episode.runtime && t("time.runtime", { minutes: episode.runtime }),
+              episode.runtime && t("time.runtime", { minutes: episode.runtime }),
             )}
           </Text>
         </View>

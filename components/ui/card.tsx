@@ -3,7 +3,14 @@ import { View } from "react-native";
 import { cn } from "@/lib/cn";
 import { Press } from "./press";
 
-type Props = { children: ReactNode; highlighted?: boolean; onPress?(): void; className?: string; testID?: string };
+type Props = {
+  children: ReactNode;
+  highlighted?: boolean;
+  onPress?(): void;
+  className?: string;
+  testID?: string;
+  accessibilityHint?: string;
+};
 
 export function Card({ highlighted, onPress, className, ...props }: Props): ReactElement {
   const classes = cn(

@@ -54,14 +54,14 @@ export function SwitchRow({
   value: boolean;
   onChange(value: boolean): void;
 }): ReactElement {
-  const { accent, quiet, card } = usePalette();
+  const { accent, quiet } = usePalette();
   const toggle = (
     <View aria-hidden className="pointer-events-none">
       <Switch
         value={value}
         trackColor={{ true: accent, false: quiet }}
-        thumbColor={card}
-        {...{ activeThumbColor: card, tabIndex: -1 }}
+        thumbColor="white"
+        {...{ activeThumbColor: "white", tabIndex: -1 }}
       />
     </View>
   );

@@ -17,7 +17,7 @@ export function Segmented<T extends string>({ options, value, onChange }: Props<
           onPress={() => onChange(option.value)}
           className="flex-1 p-1"
         >
-          <View className={cn("flex-1 justify-center rounded-[11px] px-2", option.value === value && "bg-page")}>
+          <View className={cn("flex-1 justify-center rounded-[11px] px-2", option.value === value && "bg-card")}>
             <Text variant="strong" align="center" tone={option.value === value ? "text" : "quiet"}>
               {option.label}
             </Text>

@@ -1,7 +1,7 @@
 import { feedKind, type FeedKind, type ImportOptions, type ImportReport, type Status } from "@/shared/contracts/admin";
 import { changeContent, type Context } from "../context";
 import { Refusal } from "../errors";
-import { settle } from "../settlement/service";
+import { scoreDueRounds, settle } from "../settlement/service";
 import * as queries from "./queries";
 import type { FeedFile } from "./table";
 
@@ -44,7 +44,10 @@ export async function importFeed(
     .exclusively("content", () =>
       changeContent(ctx, async (inner) => {
         await importer(inner, files, options, report);
-        if (dryRun) throw new DryRun();
+        if (dryRun) {
+          Object.assign(report, await scoreDueRounds(inner, { dryRun }));
+          throw new DryRun();
+        }
         await queries.recordImport(inner.db, { kind, importedAt: ctx.now() });
       }),
     )

@@ -1,7 +1,7 @@
-import { and, eq, gt, isNull, sql } from "drizzle-orm";
+import { and, eq, gt, isNull, lt, sql } from "drizzle-orm";
 import type { Collection } from "@/shared/contracts/sync";
 import { WATCH_LATER, watchlistItemId } from "@/shared/rules/merge";
-import { syncCounters, syncRecords, users } from "../db/schema/accounts";
+import { clampedEdits, syncCounters, syncRecords, users } from "../db/schema/accounts";
 import { isAnyOf, rowsOf, writeMany } from "../db/sql";
 import type { Database } from "../db/store";
 import type { Audience } from "../notifications/service";
@@ -63,6 +63,22 @@ export async function liveRecords(db: Database, userId: number, collection: Coll
 
 export function saveRecords(db: Database, records: StoredRecord[]): Promise<void> {
   return writeMany(db, syncRecords, records, ["userId", "collection", "id"]);
+}
+
+export async function knownEdits(db: Database, userId: number, digests: string[]): Promise<Set<string>> {
+  const rows = await db
+    .select()
+    .from(clampedEdits)
+    .where(and(eq(clampedEdits.userId, userId), isAnyOf(clampedEdits.digest, digests)));
+  return new Set(rows.map((row) => row.digest));
+}
+
+export function saveClampedEdits(db: Database, edits: (typeof clampedEdits.$inferSelect)[]): Promise<void> {
+  return writeMany(db, clampedEdits, edits);
+}
+
+export async function forgetClampedEdits(db: Database, before: Date): Promise<void> {
+  await db.delete(clampedEdits).where(lt(clampedEdits.createdAt, before));
 }
 
 export async function purgeTombstones(db: Database, before: Date): Promise<void> {

@@ -5,7 +5,7 @@ import { inTransaction, type Context } from "../context";
 import { digest } from "../secrets";
 import * as queries from "./queries";
 
-const CLAMPED_EDITS_KEPT = 32;
+const CLAMPED_EDIT_DAYS = 400;
 
 export { followers } from "./queries";
 
@@ -55,32 +55,34 @@ export function push<T extends Synced>(
       ).map((row) => [row.id, row]),
     );
     const changed = new Map<string, queries.StoredRecord>();
+    // Clamping a resent edit afresh would let it beat whatever came in between.
+    const byDigest = new Map(edits.map((edit) => [digest(JSON.stringify(edit)), edit]));
+    const resent = await queries.knownEdits(db, userId, [...byDigest.keys()]);
+    const clamped: string[] = [];
+    const time = now();
 
-    for (const edit of edits) {
-      const stored = rows.get(edit.id);
-      const clampedEdits = stored?.clampedEdits ?? [];
-      // Clamping a resent edit afresh would let it beat whatever came in between.
-      const fingerprint = digest(JSON.stringify(edit)).slice(0, 16);
-      const time = now();
-      const record = clampedEdits.includes(fingerprint)
+    for (const [fingerprint, edit] of byDigest) {
+      const record = resent.has(fingerprint)
         ? null
-        : mergeEdit(stored?.record as Synced | undefined, edit, time);
+        : mergeEdit(rows.get(edit.id)?.record as Synced | undefined, edit, time);
       if (!record) continue;
+      if (isFromFuture(edit, time)) clamped.push(fingerprint);
       const row = {
         userId,
         collection,
         id: edit.id,
         sequence: (sequence += 1),
         record,
-        clampedEdits: isFromFuture(edit, time)
-          ? [fingerprint, ...clampedEdits].slice(0, CLAMPED_EDITS_KEPT)
-          : clampedEdits,
         deletedAt: record.deleted ? time : null,
       };
       rows.set(edit.id, row);
       changed.set(edit.id, row);
     }
     await queries.saveRecords(db, [...changed.values()]);
+    await queries.saveClampedEdits(
+      db,
+      clamped.map((one) => ({ userId, digest: one, createdAt: time })),
+    );
     return { records: [...rows.values()].map((row) => row.record as T) };
   });
 }
@@ -94,6 +96,7 @@ export function followerZones(ctx: Context, showId: number): Promise<string[]> {
   return queries.followerZones(ctx.db, showId);
 }
 
-export function purgeTombstones(ctx: Context): Promise<void> {
-  return queries.purgeTombstones(ctx.db, new Date(+ctx.now() - TOMBSTONE_DAYS * DAY_MS));
+export async function purgeTombstones(ctx: Context): Promise<void> {
+  await queries.forgetClampedEdits(ctx.db, new Date(+ctx.now() - CLAMPED_EDIT_DAYS * DAY_MS));
+  await queries.purgeTombstones(ctx.db, new Date(+ctx.now() - TOMBSTONE_DAYS * DAY_MS));
 }

@@ -99,7 +99,13 @@ export function LeaderboardScreen({ route, navigation }: ScreenProps<"Leaderboar
       below={first && table.error && <RetryRow query={table} />}
       footer={
         me && (
-          <Card highlighted testID="my-entry" onPress={() => setAroundMe(true)} className="py-0">
+          <Card
+            highlighted
+            testID="my-entry"
+            accessibilityHint={t("leaderboard.findMeHint")}
+            onPress={() => setAroundMe(true)}
+            className="py-0"
+          >
             <EntryRow entry={me} mine label={t(aroundMe ? "leaderboard.you" : "leaderboard.findMe")} />
           </Card>
         )

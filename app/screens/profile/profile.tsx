@@ -13,7 +13,7 @@ import { useAction, useUser } from "@/hooks/use-api";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
 import { deleteAccount, signOut, updateProfile } from "@/lib/account";
-import { APP_LANGUAGES, chooseLanguage, type AppLanguage } from "@/lib/i18n";
+import { APP_LANGUAGES, chooseLanguage, type AppLanguage } from "@/lib/language";
 import { zoneName } from "@/lib/phrases";
 import { useSession } from "@/lib/session";
 import { useSynced } from "@/lib/sync/engine";

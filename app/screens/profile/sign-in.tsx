@@ -10,7 +10,7 @@ import { beginSession } from "@/lib/account";
 import { api } from "@/lib/api";
 import { deviceTimeZone } from "@/lib/clock";
 import { failureCode } from "@/lib/http";
-import { appLanguage } from "@/lib/i18n";
+import { appLanguage } from "@/lib/language";
 import type { ScreenProps } from "@/lib/navigation";
 import { plainDigits } from "@/shared/rules/digits";
 

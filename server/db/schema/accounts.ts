@@ -95,8 +95,7 @@ export const syncRecords = pgTable(
     id: text().notNull(),
     sequence: bigint({ mode: "number" }).notNull(),
     record: jsonb().notNull(),
-    /** Digests of recent edits whose future stamps were clamped, to know them when they are resent. */
-    clampedEdits: text().array().notNull(),
+
     deletedAt: timestamp({ withTimezone: true }),
   },
   (table) => [
@@ -104,4 +103,11 @@ export const syncRecords = pgTable(
     index().on(table.userId, table.collection, table.sequence),
     index().on(table.collection, table.id),
   ],
+);
+
+/** Edits whose future stamps were clamped, to know them if they are resent. They outlive the records' tombstones. */
+export const clampedEdits = pgTable(
+  "clamped_edits",
+  { userId: ownerId(), digest: text().notNull(), createdAt: timestamp({ withTimezone: true }).notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.digest] })],
 );

@@ -1,8 +1,9 @@
 import { getLocales } from "expo-localization";
 import en from "@/locales/en.json";
-import { createTranslator } from "@/shared/translator";
+
 import { applyDirection } from "./direction";
 import { storedState } from "./stored";
+import { i18n } from "./translator";
 
 /** Each under its own name. Only English is in the first download. */
 export const APP_LANGUAGES = {
@@ -11,7 +12,6 @@ export const APP_LANGUAGES = {
 };
 export type AppLanguage = keyof typeof APP_LANGUAGES;
 
-export const i18n = createTranslator({ en: { translation: en } });
 export const useLanguageChoice = storedState<{ chosen: AppLanguage | null }>("language", { chosen: null });
 
 export function isAppLanguage(code: string | null): code is AppLanguage {

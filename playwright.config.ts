@@ -1,0 +1,21 @@
+import { defineConfig } from "@playwright/test";
+import { findChromium } from "./scripts/chromium.mjs";
+
+export default defineConfig({
+  tsconfig: "./tsconfig.json",
+  timeout: 180_000,
+  expect: { timeout: 10_000 },
+  workers: 2,
+  fullyParallel: true,
+  forbidOnly: true,
+  reporter: "list",
+  use: {
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 15_000,
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: "app", testDir: "tests/browser" },
+    { name: "real", testDir: "tests/real", testMatch: "*.spec.ts" },
+  ],
+});

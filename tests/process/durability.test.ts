@@ -1,0 +1,92 @@
+import fs from "node:fs";
+import path from "node:path";
+import { setTimeout } from "node:timers/promises";
+import { sql } from "drizzle-orm";
+import { expect, onTestFinished, test, vi } from "vitest";
+import { openContext } from "@/server/context";
+import { readSettings } from "@/server/settings";
+import { boxoffice, launch, serve } from "../support/cli";
+import { chart } from "../support/fixtures";
+import { onPostgres, scratchStore } from "../support/scratch";
+
+const PLAYERS = 120_000;
+const WEEKEND = "2025-03-14";
+
+async function scratch() {
+  const { env, remove } = await scratchStore();
+  onTestFinished(remove);
+  return env;
+}
+
+async function query(env, ...statements) {
+  const ctx = await openContext({ settings: readSettings(env) });
+  let result;
+  for (const statement of statements) result = await ctx.db.execute(sql.raw(statement));
+  await ctx.store.close();
+  return result.rows;
+}
+
+test.skipIf(onPostgres)("the embedded store syncs each commit to the disk", async () => {
+  const ctx = await openContext({ settings: readSettings(await scratch()) });
+  const fsync = vi.spyOn(fs, "fsyncSync");
+  await ctx.db.execute(sql`insert into departures values (1)`);
+  expect(fsync).toHaveBeenCalled();
+  fsync.mockRestore();
+  await ctx.store.maintain();
+  await ctx.store.close();
+});
+
+test.skipIf(onPostgres)("a kill during the first start leaves a store that opens", async () => {
+  const env = await scratch();
+  const starting = launch(env, "serve");
+  await expect
+    .poll(() => fs.existsSync(path.join(env.DATA_DIR, "store.new", "base")), { timeout: 60_000, interval: 5 })
+    .toBe(true);
+  await starting.stop("SIGKILL");
+  expect((await boxoffice(env, "status")).code).toBe(0);
+});
+
+test("a settlement killed half-way leaves no partial table, and the API answers meanwhile", async () => {
+  const env = await scratch();
+  await boxoffice(env, "import", "titles", "docs/samples/titles.csv");
+  await query(
+    env,
+    `insert into users (display_name, time_zone, language, created_at) select 'P' || n, 'UTC', 'en', '2025-01-01' from generate_series(1, ${PLAYERS}) n`,
+    `insert into predictions select '${WEEKEND}', id, 1, '[]', '2025-03-14', 'UTC', '2025-03-13' from users`,
+    "analyze",
+  );
+  const totals = (server) =>
+    Promise.all(
+      [WEEKEND, "2025-Q1"].map(async (period) => (await server.guest.get(`/leaderboard?period=${period}`)).total),
+    );
+  const built = "select count(*)::int as entries from board_entries join boards on boards.id = board_id where not live";
+
+  // The kill must land among the batches, so it comes later each time until one does.
+  for (let delayMs = 100, entries = 0; entries === 0; delayMs += 100) {
+    const server = await serve(env);
+    onTestFinished(() => server.stop());
+    server.import("charts", chart({ "Iron Tide": 5e7 }, { weekend: WEEKEND })).catch(() => undefined);
+    await expect
+      .poll(async () => (await server.guest.get(`/predictions/${WEEKEND}`)).crowd, { timeout: 60_000, interval: 10 })
+      .not.toBeNull();
+    await setTimeout(delayMs);
+    expect(await totals(server)).toEqual([0, 0]);
+    await server.stop("SIGKILL");
+    [{ entries }] = await query(env, built);
+    expect(entries).toBeLessThan(2 * PLAYERS);
+  }
+  expect(
+    await query(
+      env,
+      "select id from boards where live union all select 0 from closed_rounds where outcome is not null",
+    ),
+  ).toEqual([]);
+
+  const server = await serve(env);
+  onTestFinished(() => server.stop());
+  await server.admin.post("/admin/settle");
+  expect(await totals(server)).toEqual([PLAYERS, PLAYERS]);
+  await server.stop();
+  expect(await query(env, built)).toEqual([{ entries: 0 }]);
+  expect(await query(env, "select count(*)::int as told from notifications")).toEqual([{ told: PLAYERS }]);
+});

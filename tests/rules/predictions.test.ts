@@ -1,0 +1,168 @@
+import fc from "fast-check";
+import { describe, expect, test } from "vitest";
+import { isTimeZone, localDate } from "@/shared/rules/calendar";
+import { chooseComps } from "@/shared/rules/comps";
+import { reviewDraft } from "@/shared/rules/draft";
+import { lockTime } from "@/shared/rules/lock";
+import { guessPoints, outcomeOf, totalPoints } from "@/shared/rules/points";
+import { ranksOf, tallyOf } from "@/shared/rules/ranks";
+import { openingWeekend } from "@/shared/rules/slate";
+import { accuracyOf, median } from "@/shared/rules/statistics";
+import { addWeeks, currentWeekend, lastLock, seasonOf, weekendsOfSeason } from "@/shared/rules/weekends";
+
+describe("the lock", () => {
+  test.each([
+    ["America/New_York", "2025-10-31", "2025-10-31T04:00:00Z"],
+    ["America/New_York", "2025-11-07", "2025-11-07T05:00:00Z"],
+    ["Asia/Kolkata", "2027-01-08", "2027-01-07T18:30:00Z"],
+    ["Pacific/Kiritimati", "2027-01-08", "2027-01-07T10:00:00Z"],
+    // Cairo skips this midnight, and Amman had this one twice.
+    ["Africa/Cairo", "2025-04-25", "2025-04-24T22:00:00Z"],
+    ["Asia/Amman", "2021-10-29", "2021-10-28T21:00:00Z"],
+  ])("%s, %s", (zone, weekend, lockAt) => expect(lockTime(weekend, zone)).toEqual(new Date(lockAt)));
+
+  test("is Friday's first instant in any zone, and never after the last lock", () => {
+    const zones = fc.constantFrom("Etc/GMT+12", ...Intl.supportedValuesOf("timeZone"));
+    fc.assert(
+      fc.property(zones, fc.nat(600), (zone, weeks) => {
+        const weekend = addWeeks("2020-01-03", weeks);
+        const lockAt = lockTime(weekend, zone);
+        expect(localDate(lockAt, zone)).toBe(weekend);
+        expect(localDate(new Date(+lockAt - 1), zone) < weekend).toBe(true);
+        expect(+lockAt).toBeLessThanOrEqual(+lastLock(weekend));
+      }),
+    );
+  });
+
+  test("takes only IANA zones", () =>
+    expect(["Europe/Berlin", "-23:00", "Mars/Base", ""].map(isTimeZone)).toEqual([true, false, false, false]));
+});
+
+describe("points", () => {
+  test.each([
+    [40_000_000, 50_000_000, 30],
+    [60_000_000, 50_000_000, 30],
+    [14_500_000, 20_000_000, 23],
+    [19_700_000, 20_000_000, 49],
+    [75_000_000, 50_000_000, 0],
+    [500_000_000, 33_517, 0],
+    [10_000, 0, 0],
+  ])("%i against %i", (guess, actual, points) => expect(guessPoints(guess, actual)).toBe(points));
+
+  test("are the nearest whole number to the exact fraction, with halves up", () => {
+    fc.assert(
+      fc.property(
+        fc.integer({ min: 100, max: 5e6 }),
+        fc.integer({ min: -110, max: 110 }),
+        fc.integer({ min: -1, max: 1 }),
+        (unit, halfPercents, nudge) => {
+          const actual = unit * 200;
+          const guess = actual + unit * halfPercents + nudge;
+          const [a, miss] = [BigInt(actual), BigInt(Math.abs(guess - actual))];
+          let expected = 50n;
+          while (expected > 0n && 2n * (50n * a - 100n * miss) < (2n * expected - 1n) * a) expected -= 1n;
+          expect(guessPoints(guess, actual)).toBe(Number(expected));
+        },
+      ),
+    );
+  });
+
+  test("titles tied on gross all pay the pick", () => {
+    const outcome = outcomeOf([2490, 2490, 2489].map((weekendGross, titleId) => ({ titleId, weekendGross })));
+    expect([0, 1, 2].map((pickNo1) => totalPoints({ pickNo1, openings: [] }, outcome))).toEqual([50, 50, 0]);
+  });
+});
+
+describe("tables", () => {
+  const rank = (scores) => scores.map((points) => ranksOf(tallyOf(scores)).get(points));
+
+  test("equal points share a rank", () => expect(rank([90, 80, 80, 70])).toEqual([1, 2, 2, 4]));
+
+  test("a rank is one more than the players ahead", () => {
+    fc.assert(
+      fc.property(
+        fc.array(fc.nat(12)),
+        (scores) =>
+          void expect(rank(scores)).toEqual(scores.map((own) => 1 + scores.filter((other) => other > own).length)),
+      ),
+    );
+  });
+
+  test("a season is the quarter of the Friday", () => {
+    expect(["2027-01-01", "2023-03-31", "2023-04-07", "2027-12-31"].map(seasonOf)).toEqual([
+      "2027-Q1",
+      "2023-Q1",
+      "2023-Q2",
+      "2027-Q4",
+    ]);
+    expect(weekendsOfSeason("2027-Q4")).toHaveLength(14);
+    expect(weekendsOfSeason("2023-Q2")[0]).toBe("2023-04-07");
+  });
+});
+
+test("the current round turns over on the player's Monday", () => {
+  const now = new Date("2027-01-10T23:30:00Z");
+  expect(["UTC", "Europe/Berlin"].map((zone) => currentWeekend(now, zone))).toEqual(["2027-01-08", "2027-01-15"]);
+});
+
+test.each([
+  ["2027-01-04", false, 600, "2027-01-08"],
+  ["2027-01-10", true, null, "2027-01-08"],
+  ["2027-01-11", true, 4, "2027-01-15"],
+  ["2027-01-08", null, 599, null],
+  [null, true, 4000, null],
+])("a release on %s (wide %s, %s theaters) opens on %s", (releaseDate, wide, theaters, weekend) =>
+  expect(openingWeekend({ releaseDate, wide, theaters })).toBe(weekend),
+);
+
+test("a record has a hit rate, a median error and a lean", () => {
+  const round = (pickPoints, ...guesses) => ({
+    pickPoints,
+    openings: guesses.map(([grossUsd, actualUsd]) => ({ grossUsd, actualUsd })),
+  });
+  expect(accuracyOf([round(50, [120, 100], [90, 100]), round(0, [150, 100], [70, null])])).toEqual({
+    hitRate: 0.5,
+    medianError: 0.2,
+    lean: "high",
+  });
+  expect(accuracyOf([])).toEqual({ hitRate: null, medianError: null, lean: null });
+  expect(median([100, 9, 20, 10])).toBe(15);
+});
+
+test("comps are earlier, alike in two ways, and at most five", () => {
+  const opener = { weekendStart: "2027-01-08", genres: ["Horror"], theaters: 3000 };
+  const film = (name, weekendStart, genre, theaters) => ({ name, weekendStart, genres: [genre], theaters });
+  const history = [
+    film("genre only", "2026-07-03", "Horror", 900),
+    film("size and season", "2025-12-26", "Comedy", 3200),
+    film("all three", "2026-01-09", "horror", 3100),
+    film("later", "2027-01-15", "Horror", 3000),
+  ];
+  expect(chooseComps(opener, history)).toMatchObject([
+    { name: "all three", sharedGenres: ["Horror"], similarTheaters: true, sameTimeOfYear: true },
+    { name: "size and season", sharedGenres: [] },
+  ]);
+  expect(chooseComps(opener, Array(9).fill(history[2]))).toHaveLength(5);
+  expect(chooseComps({ ...opener, genres: [], theaters: null }, history)).toEqual([]);
+});
+
+describe("the form", () => {
+  const slate = { openers: [1, 2, 3, 4, 5, 6].map((id) => ({ id })), holdovers: [{ id: 7 }], voids: [{ titleId: 8 }] };
+  const saved = { pickNo1: 1, openings: [{ titleId: 1, grossUsd: 40_000_000 }] };
+
+  test.each([
+    [{ pickNo1: null, amounts: {} }, "pick"],
+    [{ pickNo1: 8, amounts: {} }, "pick"],
+    [{ pickNo1: 7, amounts: { 1: "40" } }, "amount"],
+    [{ pickNo1: 7, amounts: { 1: "1m", 2: "1m", 3: "1m", 4: "1m", 5: "1m", 6: "1m" } }, "tooMany"],
+    [{ pickNo1: 7, amounts: { 1: " ", 8: "5m" } }, null],
+  ])("%j has the fault %s", (draft, fault) => expect(reviewDraft(draft, slate, null).fault).toBe(fault));
+
+  test("the same amount spelled another way is not an unsent edit", () => {
+    expect(
+      ["$40,000,000", "41m", "", "4o"].map(
+        (text) => reviewDraft({ pickNo1: 1, amounts: { 1: text } }, slate, saved).differs,
+      ),
+    ).toEqual([false, true, true, true]);
+  });
+});

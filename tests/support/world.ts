@@ -1,0 +1,50 @@
+import { sql } from "drizzle-orm";
+import { openContext } from "@/server/context";
+import { JOBS } from "@/server/jobs/schedule";
+import { readSettings } from "@/server/settings";
+import { listen } from "@/server/start";
+import { usersOf } from "./client";
+import { scratchStore } from "./scratch";
+
+export const TUESDAY = "2027-01-05T12:00:00Z";
+
+/** The real server on a real store, with a clock that the test sets and jobs that the test runs. */
+export async function startWorld({ env = {}, demo = false } = {}) {
+  const scratch = await scratchStore();
+  let clock = () => Date.parse(TUESDAY);
+  const ctx = await openContext({
+    settings: readSettings({ ...scratch.env, ...env }),
+    demo,
+    now: () => new Date(clock()),
+  });
+  const server = await listen(ctx);
+  const query = async (text) => (await ctx.db.execute(sql.raw(text))).rows;
+
+  return {
+    ...usersOf(server.url, scratch.env.DATA_DIR),
+    ctx,
+    env: scratch.env,
+    query,
+    at(instant) {
+      clock = () => Date.parse(instant);
+    },
+    /** From this instant the clock runs at its usual pace. */
+    runFrom(instant) {
+      const offset = Date.parse(instant) - Date.now();
+      clock = () => Date.now() + offset;
+    },
+    runJob: (name) => JOBS.find((job) => job.name === name).run(ctx),
+    tables: async () =>
+      (await query("select tablename from pg_tables where schemaname = 'public'")).map((row) => row.tablename),
+    async reset() {
+      await query(`truncate ${(await this.tables()).join(", ")} restart identity`);
+      ctx.cache.clear();
+      this.at(TUESDAY);
+    },
+    async stop() {
+      await server.stop();
+      await ctx.store.close();
+      await scratch.remove();
+    },
+  };
+}
