@@ -3,6 +3,7 @@ import { findChromium } from "./scripts/chromium.mjs";
 
 export default defineConfig({
   tsconfig: "./tsconfig.json",
+  globalSetup: "./tests/support/bundle-world.ts",
   timeout: 180_000,
   expect: { timeout: 10_000 },
   workers: 2,

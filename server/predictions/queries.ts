@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 import type { Guess } from "@/shared/rules/points";
 import { users } from "../db/schema/accounts";
 import { closedRounds, predictions, withdrawals } from "../db/schema/game";
@@ -13,7 +13,7 @@ export type Withdrawal = typeof withdrawals.$inferSelect;
 export type Entry = [userId: number, pickNo1: number, openings: Guess[]];
 
 const given = sql.placeholder;
-const names = (titleId: number) =>
+const names = (titleId: number): SQL =>
   sql`(${predictions.pickNo1} = ${titleId} or ${predictions.openings} @> ${JSON.stringify([{ titleId }])}::text::jsonb)`;
 
 const byPlayer = preparedOnce((db) =>

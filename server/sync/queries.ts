@@ -1,4 +1,4 @@
-import { and, eq, gt, isNull, lt, sql } from "drizzle-orm";
+import { and, eq, gt, isNull, lt, sql, type SQL } from "drizzle-orm";
 import type { Collection } from "@/shared/contracts/sync";
 import { WATCH_LATER, watchlistItemId } from "@/shared/rules/merge";
 import { clampedEdits, syncCounters, syncRecords, users } from "../db/schema/accounts";
@@ -9,7 +9,7 @@ import type { Audience } from "../notifications/service";
 export type StoredRecord = typeof syncRecords.$inferSelect;
 type Counter = typeof syncCounters.$inferSelect;
 
-const inCollection = (userId: number, collection: Collection) =>
+const inCollection = (userId: number, collection: Collection): SQL | undefined =>
   and(eq(syncRecords.userId, userId), eq(syncRecords.collection, collection));
 
 export async function findCounter(db: Database, userId: number): Promise<Counter | undefined> {
@@ -88,7 +88,7 @@ export async function purgeTombstones(db: Database, before: Date): Promise<void>
     from (select user_id, max(sequence) as sequence from purged group by user_id) newest where counter.user_id = newest.user_id`);
 }
 
-const listeningTo = (showId: number) => sql`
+const listeningTo = (showId: number): SQL => sql`
   from ${syncRecords} item join ${users} follower on follower.id = item.user_id
   where item.collection = 'watchlist-items' and item.id = ${watchlistItemId(WATCH_LATER, showId)}
     and item.deleted_at is null and not (item.record->>'muted')::boolean`;

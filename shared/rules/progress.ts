@@ -20,11 +20,11 @@ export function airedEpisodes(show: ShowOutline, viewer: Viewer): EpisodePlace[]
   );
 }
 
-/** The aired episode after the furthest one watched, else the earliest one skipped. Specials never are. */
+/** The aired episode after the furthest one watched. Skipped episodes and specials are not offered. */
 export function upNext(aired: EpisodePlace[], isWatched: (id: number) => boolean): EpisodePlace | null {
   const regular = aired.filter((episode) => episode.season !== SPECIALS);
   const furthest = regular.findLastIndex((episode) => isWatched(episode.id));
-  return regular[furthest + 1] ?? regular.find((episode) => !isWatched(episode.id)) ?? null;
+  return regular[furthest + 1] ?? null;
 }
 
 /** The aired regular episodes up to and including one. */

@@ -121,7 +121,7 @@ test("a week with three players in three zones and a league", async ({ device, w
   const bob = await signedIn({ device, world }, "Bob");
   const cat = await signedIn({ device, world }, "Cat");
   await button(cat, /^Time zone/).click();
-  await cat.getByRole("textbox", { name: "City or country" }).fill("los ang");
+  await cat.getByRole("searchbox").fill("los ang");
   await button(cat, /^Los Angeles/).click();
   await expect(text(cat, "Predictions lock at midnight, Los Angeles time")).toBeVisible();
 

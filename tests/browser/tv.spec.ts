@@ -15,7 +15,7 @@ test("a show is followed, a season marked offline, and a second device has it wi
 
   await tab(phone, "Home").click();
   await button(phone, "Search").click();
-  await phone.getByRole("textbox").fill("long thaw");
+  await phone.getByRole("searchbox").fill("long thaw");
   await button(phone, /The Long Thaw/).click();
   await expect(part(phone, "next-episode")).toContainText(
     "S2 E3 · MeltwaterMon, Jan 11 · 03:00 your time (Sun 21:00 New York)",

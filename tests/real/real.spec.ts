@@ -38,7 +38,7 @@ test("Derry Girls shows its next episode in Berlin and in Tokyo", async ({ devic
     ["Asia/Tokyo", "Wed, Mar 13 · 06:15"],
   ]) {
     const page = await device("/search", { timezoneId });
-    await page.getByRole("textbox").fill("derry");
+    await page.getByRole("searchbox").fill("derry");
     await text(page, "Derry Girls").click();
     await expect(part(page, "next-episode")).toContainText("S2 E2");
     await expect(part(page, "next-episode")).toContainText(`${when} your time (Tue 21:15 London)`);

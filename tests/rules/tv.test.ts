@@ -109,7 +109,7 @@ test("up next follows the furthest episode watched, among those aired", () => {
   expect([[], [2], [2, 4], [1, 2, 3, 4]].map((seen) => upNext(aired, (id) => seen.includes(id))?.id)).toEqual([
     1,
     3,
-    1,
+    undefined,
     undefined,
   ]);
   expect([3, 5, 9].map((id) => airedThrough(aired, id))).toEqual([[1, 2, 3], [], []]);

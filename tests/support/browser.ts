@@ -1,5 +1,5 @@
+import { createRequire } from "node:module";
 import { test as base, expect } from "@playwright/test";
-import { startWorld } from "./world";
 
 export { expect };
 
@@ -7,6 +7,7 @@ export const test = base.extend({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, provide) => {
+      const { startWorld } = createRequire(__filename)("../../dist/test-world.js");
       const world = await startWorld();
       await provide(world);
       await world.stop();

@@ -6,7 +6,7 @@ import { Client } from "pg";
 
 export const onPostgres = process.env.TEST_ENGINE === "postgres";
 
-async function administer(statement) {
+async function administer(statement: string): Promise<void> {
   const client = new Client(process.env.DATABASE_URL);
   await client.connect();
   await client.query(statement).finally(() => client.end());
@@ -17,7 +17,7 @@ export async function scratchStore(postgres = onPostgres) {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), "boxoffice-"));
   const name = `scratch_${randomUUID().replaceAll("-", "")}`;
   if (postgres) await administer(`create database ${name}`);
-  const url = postgres ? Object.assign(new URL(process.env.DATABASE_URL), { pathname: name }).href : "";
+  const url = postgres ? Object.assign(new URL(process.env.DATABASE_URL ?? ""), { pathname: name }).href : "";
   return {
     env: {
       DATA_DIR: folder,

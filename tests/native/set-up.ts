@@ -1,0 +1,49 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot import */
+import axios from "axios";
+
+// The presets' XMLHttpRequest reaches no network, and these tests talk to the real server.
+axios.defaults.adapter = "http";
+axios.defaults.proxy = false;
+
+// Hermes lacks these, so the app must work from its polyfills.
+for (const name of ["PluralRules", "RelativeTimeFormat", "DisplayNames", "Locale", "ListFormat", "supportedValuesOf"])
+  delete Intl[name];
+delete Intl.DateTimeFormat.prototype.formatRange;
+
+jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
+jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+jest.mock("expo-linking", () => ({ createURL: () => "boxoffice://" }));
+jest.mock("expo-localization", () => ({
+  getLocales: () => [{ languageCode: "en" }],
+  getCalendars: () => [{ timeZone: "Europe/Berlin" }],
+}));
+jest.mock("expo-secure-store", () => {
+  const items = new Map();
+  return {
+    items,
+    getItemAsync: async (key) => items.get(key) ?? null,
+    setItemAsync: async (key, value) => void items.set(key, value),
+  };
+});
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: {},
+  getPermissionsAsync: async () => ({ granted: false, canAskAgain: false }),
+  requestPermissionsAsync: async () => ({ granted: false, canAskAgain: false }),
+  setNotificationChannelAsync: async () => null,
+  setNotificationHandler: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  getLastNotificationResponse: () => null,
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+}));
+// There is no layout here, so lists are told how large they and their rows are.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
+}));
