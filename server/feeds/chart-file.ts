@@ -5,7 +5,7 @@ import { isLocked, isWeekend, lastLock, weekendOf } from "@/shared/rules/weekend
 import type { Fields } from "./columns";
 import { date } from "./dates";
 import { describePlace, Problems } from "./problems";
-import { readFeed, recordsOrRefuse, type FeedRecord, type Reading } from "./records";
+import { readFeed, recordsOrRefuse, SUMMARY_LABEL, type FeedRecord, type Reading } from "./records";
 import { withoutRepeats } from "./repeats";
 import type { FeedFile } from "./table";
 import * as read from "./values";
@@ -31,7 +31,7 @@ const FIELDS = {
     inherits: true,
     aliases: "estimates estimated isestimate isestimates isestimated",
   },
-  id: { read: read.text, aliases: "key titleid movieid filmid movieurl" },
+  id: { read: read.key, aliases: "key titleid movieid filmid movieurl" },
   rank: { read: read.nonZero(read.count), aliases: "position pos tw" },
   totalGross: { read: total, aliases: "total totalusd cumulative cumulativegross cume todate grosstodate" },
   theaters: { read: read.nonZero(read.count), aliases: "theatres thtrs theatercount theatrecount screens locations" },
@@ -45,9 +45,6 @@ const FIELDS = {
 export type ChartRecord = FeedRecord<typeof FIELDS>;
 export type GivenChart = { market: Market; weekendStart: string; final: boolean; records: ChartRecord[] };
 
-/** The whole cell must be the label: "Total Recall" is a film. */
-const SUMMARY_LABEL =
-  /^((grand|weekend|overall) )?(totals?|sum|reporting|all films|all movies)( gross)?\W*((of |top )?\d+( films| movies| titles)?\W*)?$/i;
 /** Published totals are rounded, and may leave out a late row. */
 const SUMMARY_TOLERANCE = 0.98;
 

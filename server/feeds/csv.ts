@@ -40,7 +40,7 @@ export function csvTable(file: string | null, raw: string, isKnown: (heading: st
       const line = nextLine;
       nextLine += cells.reduce((lines, cell) => lines + (cell.includes("\n") ? cell.split("\n").length - 1 : 0), 1);
       const repeatsHeader = headings.every((heading, at) => heading === cells[at]?.trim());
-      if (index++ <= headerIndex || cells.every(isBlank) || repeatsHeader) return;
+      if (index++ <= headerIndex || cells.every(isBlank) || repeatsHeader || cells[0] === "```") return;
       const overflows = !cells.slice(headings.findLastIndex(Boolean) + 1).every(isBlank);
       const fault = errors[0]
         ? "a quotation mark is unclosed or misplaced."

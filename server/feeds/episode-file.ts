@@ -1,10 +1,11 @@
 import { DateTime } from "luxon";
-import type { ImportOptions } from "@/shared/contracts/admin";
-import { DAY_MS } from "@/shared/rules/calendar";
+import type { ImportOptions, ImportReport } from "@/shared/contracts/admin";
+import { DAY_MS, MINUTE_MS } from "@/shared/rules/calendar";
+import { zoneNamed } from "@/shared/rules/zones";
 import type { EpisodeRow } from "../tv/storing";
 import type { Fields } from "./columns";
 import { date, stamp, timeOfDay } from "./dates";
-import { readFeed, recordsOrRefuse, type FeedRecord } from "./records";
+import { readRecords, type FeedRecord } from "./records";
 import type { FeedFile } from "./table";
 import * as read from "./values";
 
@@ -17,8 +18,8 @@ const FIELDS = {
     aliases: "showname showtitle series seriesname seriestitle",
   },
   season: { read: read.seasonNumber, required: true, inherits: true, aliases: "seasonnumber seasonno" },
-  showId: { read: read.text, inherits: true, fromRoot: "id", aliases: "showkey seriesid" },
-  id: { read: read.text, aliases: "key episodeid" },
+  showId: { read: read.key, inherits: true, fromRoot: "id", aliases: "showkey seriesid" },
+  id: { read: read.key, aliases: "key episodeid" },
   number: { read: read.episodeNumber, aliases: "episodenumber episodeno episode ep no" },
   name: { read: read.text, aliases: "episodename episodetitle title" },
   airDate: { read: date, aliases: "episodedate originalairdate firstaired aired date" },
@@ -41,9 +42,9 @@ function isBare({ id, number, name, airDate, airsAt }: EpisodeRecord): boolean {
 export function readEpisodes(
   file: FeedFile,
   options: ImportOptions,
+  report: ImportReport,
 ): { episodes: EpisodeRecord[]; seasons: AnnouncedSeason[] } {
-  const { readings, childless } = readFeed(file, FIELDS, options);
-  const records = recordsOrRefuse(readings);
+  const { records, childless } = readRecords(file, FIELDS, options, report);
   const nested = childless.flatMap(({ record, row }) => {
     const season = record.season ?? (row.parents.length > 1 ? (row.parents[0] as { number?: unknown }).number : null);
     return record.show && typeof season === "number" && Number.isInteger(season) && season >= 0 && season < 1e5
@@ -63,10 +64,11 @@ export function airingOf({ airDate, airTime, airsAt }: EpisodeRecord, zone: stri
   // Beside a blank air time, an instant is a filler that the feed made up.
   if (day === null || airTime === null) return { airDate: day, airsAt: null };
   const wall =
-    stamped?.time ?? (airTime === undefined ? null : DateTime.fromISO(day, { zone: "utc" }).plus({ minutes: airTime }));
+    stamped?.time ??
+    (airTime === undefined ? null : DateTime.fromMillis(Date.parse(day) + airTime * MINUTE_MS, { zone: "utc" }));
   if (!wall) return { airDate: day, airsAt: null };
   if (!zone && !stamped?.hasOffset) return "needs a zone";
-  const local = zone ? wall.setZone(zone, { keepLocalTime: !stamped?.hasOffset }) : wall;
+  const local = zone ? wall.setZone(zoneNamed(zone), { keepLocalTime: !stamped?.hasOffset }) : wall;
   const instant = local.toJSDate();
   // With no zone to say otherwise, a listed date within a day of the instant is the origin's.
   const keepsListed = !zone && Math.abs(Date.parse(day) - Date.parse(local.toISODate() ?? "")) <= DAY_MS;

@@ -148,8 +148,7 @@ export async function importEpisodes(
   options: ImportOptions,
   report: ImportReport,
 ): Promise<void> {
-  const read = files.map((file) => readEpisodes(file, options));
-  report.rows += read.reduce((rows, { episodes, seasons }) => rows + episodes.length + seasons.length, 0);
+  const read = files.map((file) => readEpisodes(file, options, report));
   const episodes = read.flatMap((one) => withoutRepeats(one.episodes, episodeKey, report));
   const shows = await matchShows(
     ctx,

@@ -1,7 +1,7 @@
-import type { ImportOptions } from "@/shared/contracts/admin";
+import type { ImportOptions, ImportReport } from "@/shared/contracts/admin";
 import { chooseColumns, knownHeadings, readChoices, type Field, type Fields } from "./columns";
 import { date, orderOfColumn, stamp } from "./dates";
-import { Problems, type Place } from "./problems";
+import { describePlace, Problems, type Place } from "./problems";
 import { readTable, type Column, type FeedFile, type Row } from "./table";
 import { BadValue } from "./values";
 
@@ -15,6 +15,10 @@ export type FeedRecord<F extends Fields> = { place: Place } & {
 export type Fault = { column: string | null; cause: string };
 export type Reading<F extends Fields> = { row: Row; record: FeedRecord<F>; faults: Fault[] };
 export type FeedReading<F extends Fields> = { readings: Reading<F>[]; childless: Reading<F>[] };
+
+/** The whole cell must be the label: "Total Recall" is a film. */
+export const SUMMARY_LABEL =
+  /^((grand|weekend|overall) )?(totals?|sum|reporting|all films|all movies)( gross)?\W*((of |top )?\d+( films| movies| titles)?\W*)?$/i;
 
 function firstValue(columns: Column[], row: Row): unknown {
   let blank: unknown;
@@ -73,11 +77,30 @@ export function recordsOrRefuse<F extends Fields>(readings: Reading<F>[]): FeedR
   return readings.map(({ record }) => record);
 }
 
+/** The records of a feed that sums nothing, so that a closing "Total" row can only be a spreadsheet's. */
+export function readRecords<F extends Fields>(
+  file: FeedFile,
+  fields: F,
+  options: ImportOptions,
+  report: ImportReport,
+): { records: FeedRecord<F>[]; childless: Reading<F>[] } {
+  const { readings, childless } = readFeed(file, fields, options);
+  report.rows += readings.length;
+  const last = readings.at(-1)?.row;
+  const hasFooter =
+    readings.length > 1 && Array.isArray(last?.cells) && SUMMARY_LABEL.test(String(last.cells[0]).trim());
+  if (hasFooter) report.skipped.push(`${describePlace(last)}: it is a total`);
+  return { records: recordsOrRefuse(hasFooter ? readings.slice(0, -1) : readings), childless };
+}
+
 /** The stored values with the given ones laid over them, or null if that changes nothing. */
 export function overlay<T extends object>(stored: T, given: { [K in keyof T]?: T[K] | undefined }): T | null {
-  const changes = Object.entries(given).filter(([key, value]) => {
-    const before = stored[key as keyof T];
-    return value !== undefined && value !== before && JSON.stringify(value) !== JSON.stringify(before);
-  });
-  return changes.length ? { ...stored, ...Object.fromEntries(changes) } : null;
+  let changed: T | null = null;
+  for (const key in given) {
+    const [value, before] = [given[key], stored[key]];
+    if (value === undefined || value === before) continue;
+    if (value && before && typeof value === "object" && JSON.stringify(value) === JSON.stringify(before)) continue;
+    (changed ??= { ...stored })[key] = value as T[typeof key];
+  }
+  return changed;
 }

@@ -10,7 +10,7 @@ import type { TitleRow } from "../titles/service";
 import type { Fields } from "./columns";
 import { date } from "./dates";
 import { describePlace, Problems } from "./problems";
-import { overlay, readFeed, recordsOrRefuse, type FeedRecord } from "./records";
+import { overlay, readRecords, type FeedRecord } from "./records";
 import { withoutRepeats } from "./repeats";
 import type { FeedFile } from "./table";
 import { roughYear, TitleIndex } from "./title-index";
@@ -18,7 +18,7 @@ import * as read from "./values";
 
 const FIELDS = {
   name: { read: read.text, required: true, aliases: "title movie film movietitle moviename filmtitle show showname" },
-  id: { read: read.text, aliases: "key titleid movieid filmid showid movieurl" },
+  id: { read: read.key, aliases: "key titleid movieid filmid showid movieurl" },
   kind: { read: read.titleKind, inherits: true, aliases: "mediatype" },
   year: { read: read.year, aliases: "releaseyear" },
   releaseDate: {
@@ -136,9 +136,9 @@ export async function importTitles(
   report: ImportReport,
 ): Promise<void> {
   for (const file of files) {
-    const all = recordsOrRefuse(readFeed(file, FIELDS, options).readings);
+    const all = readRecords(file, FIELDS, options, report).records;
     const records = withoutRepeats(all, ({ id, kind }) => (id ? `${kind ?? "movie"} id "${id}"` : null), report);
-    report.rows += all.length;
+
     warnOfOddities(records, report);
 
     const images = new ImageSources();

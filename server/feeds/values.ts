@@ -11,7 +11,7 @@ export class BadValue extends Error {}
 const MAX_USD = 1e12;
 const MAX_COUNT = 99_999;
 const NO_TEXT = /^(|tba|tbd|unaired|[-–—−]+)$/i;
-const NO_FIGURE = /^\(?(n\/?[ac]|new|null|none|unknown|[-–—])\)?$|^\$\s*-$/i;
+const NO_FIGURE = /^\(?(n\/?[ac]|nan|new|null|none|unknown|[-–—])\)?$|^\$\s*-$/i;
 
 /** A cell as trimmed text, or null where it says that there is no value. */
 export function cellText(value: unknown): string | null {
@@ -35,6 +35,11 @@ export function text(value: unknown): string | null {
     .replace(/[\u202a-\u202e\u2066-\u2069]/g, "");
   if (content && content.length > 500) throw new BadValue("is longer than 500 characters");
   return content || null;
+}
+
+/** A spreadsheet may save the key 101 as 101.0. */
+export function key(value: unknown): string | null {
+  return text(value)?.replace(/^(\d+)\.0$/, "$1") ?? null;
 }
 
 const htmlToText = compile({

@@ -2,6 +2,7 @@ import { DateTime } from "luxon";
 import { groupBy } from "@/shared/lists";
 import { addDays, HOUR_MS, utcDate } from "@/shared/rules/calendar";
 import { airState, groupByDay, isSpecial, type Drop } from "@/shared/rules/episodes";
+import { zoneNamed } from "@/shared/rules/zones";
 import type { Context } from "../context";
 import { notify, notifyOnce } from "../notifications/service";
 import { digest } from "../secrets";
@@ -23,7 +24,9 @@ function isNews({ date, episodes }: Drop<Timed>, timeZone: string, now: Date): b
   return episodes.some(({ airsAt, createdAt }) => {
     const moment = airsAt
       ? Date.parse(airsAt)
-      : DateTime.fromISO(date, { zone: timeZone }).set({ hour: MORNING_HOUR }).toMillis();
+      : DateTime.fromISO(date, { zone: zoneNamed(timeZone) })
+          .set({ hour: MORNING_HOUR })
+          .toMillis();
     // An episode that was imported after it aired is history.
     return moment <= +now && +now < moment + NEWS_MS && +createdAt <= moment;
   });

@@ -7,6 +7,7 @@ const ZEROS = [
 
 /** Digits of any script as 0 to 9, without the direction marks that right-to-left keyboards add. */
 export function plainDigits(text: string): string {
+  if (/^[ -~]*$/.test(text)) return text;
   return text
     .normalize("NFKC")
     .replace(/[\u061c\u200e\u200f\u2066-\u2069]/g, "")

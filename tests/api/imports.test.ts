@@ -148,6 +148,15 @@ describe("titles", () => {
     expect((await failure("titles", "name,runtime\nSwan Song,90")).message).toMatch(/could be #1 or #2/);
   });
 
+  test("a spreadsheet's total row and decimal keys make no new titles", async () => {
+    await world.import("titles", "name,id,theaters\nNightjar,101,900");
+    expect(await world.import("titles", "name,id,theaters\nNightjar,101.0,900.0\nTotal,,900")).toMatchObject({
+      created: 0,
+      unchanged: 1,
+      skipped: ["line 3: it is a total"],
+    });
+  });
+
   test("search ignores case, accents and punctuation, in any script", async () => {
     await world.import(
       "titles",

@@ -1,0 +1,29 @@
+import { IANAZone } from "luxon";
+import { DAY_MS } from "./calendar";
+
+const MAX_DAYS = 50_000;
+
+/** Asking Intl for an offset is slow, and luxon asks several times for each conversion. Few days hold a change. */
+class QuickZone extends IANAZone {
+  private readonly midnights = new Map<number, number>();
+
+  override offset(time: number): number {
+    const day = Math.floor(time / DAY_MS);
+    const offset = this.offsetAtStartOf(day);
+    return offset === this.offsetAtStartOf(day + 1) ? offset : super.offset(time);
+  }
+
+  private offsetAtStartOf(day: number): number {
+    if (this.midnights.size > MAX_DAYS) this.midnights.clear();
+    if (!this.midnights.has(day)) this.midnights.set(day, super.offset(day * DAY_MS));
+    return this.midnights.get(day) as number;
+  }
+}
+
+const zones = new Map<string, IANAZone>();
+
+export function zoneNamed(name: string): IANAZone {
+  const key = name.toLowerCase();
+  if (!zones.has(key)) zones.set(key, new QuickZone(name));
+  return zones.get(key) as IANAZone;
+}
