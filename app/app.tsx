@@ -1,3 +1,4 @@
+import type { InitialState } from "@react-navigation/native";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactElement } from "react";
@@ -10,12 +11,13 @@ import { ToastHost } from "@/components/ui/toast";
 import { i18n } from "@/lib/translator";
 import { queryClient } from "@/lib/queries";
 import { Navigation } from "./navigation/navigation";
+import { restoredPosition } from "./navigation/position";
 import { startUp } from "./start-up";
 
 export function App(): ReactElement {
-  const [ready, setReady] = useState(false);
+  const [ready, setReady] = useState<{ position: InitialState | undefined } | null>(null);
   useEffect(() => {
-    const started = startUp().finally(() => setReady(true));
+    const started = startUp().finally(async () => setReady({ position: await restoredPosition() }));
     return () => void started.then((stop) => stop());
   }, []);
 
@@ -27,7 +29,7 @@ export function App(): ReactElement {
             <StatusBar style="auto" />
             {ready && (
               <View className="w-full max-w-xl flex-1 self-center">
-                <Navigation />
+                <Navigation {...ready} />
                 <DemoLabel />
                 <ToastHost />
               </View>

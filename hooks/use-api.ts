@@ -5,6 +5,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
 import { api } from "@/lib/api";
 import { isOnline, useConnection } from "@/lib/connection";
 import { failureCode } from "@/lib/http";
@@ -33,6 +34,8 @@ export function useRead<C extends Call>(
   sent: Sent<C>,
   { saved, keepPrevious, ...options }: ReadOptions = {},
 ): UseQueryResult<Answer<C>> {
+  // Answers are filed by language, so a change of it must reach here.
+  useTranslation();
   return useQuery<unknown>({
     queryKey: queryKey(call, sent, accountKey(useUser())),
     queryFn: () => api(call, sent),
@@ -53,4 +56,15 @@ export function useAction<Input = void, Output = unknown>(
   { showsOwnError = false } = {},
 ): UseMutationResult<Output, Error, Input> {
   return useMutation({ mutationFn: action, onError: showsOwnError ? undefined : toastFailure });
+}
+
+/** Code or data of the app's own that is too large for the first download. */
+export function useOnDemand<T>(name: string, load: () => Promise<T>): UseQueryResult<T> {
+  return useQuery({
+    queryKey: ["on demand", name],
+    queryFn: load,
+    staleTime: Infinity,
+    structuralSharing: false,
+    meta: { saved: false },
+  });
 }

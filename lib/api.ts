@@ -5,6 +5,7 @@ import { useConnection } from "./connection";
 import { failureCode, send } from "./http";
 import { SERVER_URL } from "./server-url";
 import { endSession, useToken } from "./session";
+import { i18n } from "./translator";
 
 type Parts = { params?: Record<string, string | number>; query?: object; body?: unknown };
 
@@ -19,7 +20,7 @@ export async function api<C extends Call>(
     const answer = await send<Answer<C>>({
       ...requestLine(call, params),
       baseURL: `${SERVER_URL}/api`,
-      params: query,
+      params: call.startsWith("GET") && i18n.language !== "en" ? { ...query, lang: i18n.language } : query,
       data: body,
       headers: token ? { Authorization: `Bearer ${token}` } : {},
     });

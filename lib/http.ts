@@ -16,7 +16,11 @@ export function failureCode(error: unknown): FailureCode {
   return error instanceof ApiError ? error.code : "internal";
 }
 
-const client = create({ timeout: TIMEOUT_MS, transitional: { clarifyTimeoutError: true } });
+const client = create({
+  timeout: TIMEOUT_MS,
+  paramsSerializer: { indexes: null },
+  transitional: { clarifyTimeoutError: true },
+});
 
 function toApiError(error: unknown): ApiError {
   if (!isAxiosError<Partial<ErrorBody> | null>(error)) return new ApiError("internal");

@@ -7,8 +7,16 @@ import { i18n } from "./translator";
 
 /** Each under its own name. Only English is in the first download. */
 export const APP_LANGUAGES = {
-  en: { name: "English", load: async () => ({ default: en }) },
-  ar: { name: "العربية", load: () => import("@/locales/ar.json") },
+  en: {
+    name: "English",
+    load: async () => ({ default: en }),
+    countries: () => import("i18n-iso-countries/langs/en.json"),
+  },
+  ar: {
+    name: "العربية",
+    load: () => import("@/locales/ar.json"),
+    countries: () => import("i18n-iso-countries/langs/ar.json"),
+  },
 };
 export type AppLanguage = keyof typeof APP_LANGUAGES;
 

@@ -1,5 +1,6 @@
 import { createNavigationContainerRef, type NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { Market } from "@/shared/contracts/catalog";
 
 /** Every tab's stack can show every screen, so a title opens without leaving the tab. */
 export type StackParams = {
@@ -19,12 +20,24 @@ export type StackParams = {
   Leagues: { code?: string } | undefined;
   League: { id: number };
   TimeZone: undefined;
+  Country: { choosing: "home" | "trending" };
+  Tonight: undefined;
+  Theaters: undefined;
+  Archive: { market: Market; year?: string };
+  Chart: { market: Market; weekend: string };
+  Analytics: { market: Market };
 };
 export type TabParams = Record<
   "HomeTab" | "BoxOfficeTab" | "PlayTab" | "DiaryTab" | "ProfileTab",
   NavigatorScreenParams<StackParams>
 >;
-export type RootParams = { Tabs: NavigatorScreenParams<TabParams>; SignIn: undefined };
+export type RootParams = {
+  Tabs: NavigatorScreenParams<TabParams>;
+  SignIn: undefined;
+  Paywall: undefined;
+  Poster: { id: number };
+  Video: { id: number; position: number };
+};
 export type AllParams = StackParams & TabParams & RootParams;
 export type ScreenProps<Name extends keyof AllParams> = NativeStackScreenProps<AllParams, Name>;
 

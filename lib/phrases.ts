@@ -4,12 +4,9 @@ import { i18n } from "./translator";
 
 /** Facts on one line, with a dot between those that are there. */
 export function dotted(...facts: (string | false | 0 | null | undefined)[]): string {
-  // The mark keeps facts in reading order in a mirrored layout, whatever script each is in.
-  const mark = isRightToLeft(i18n.language) ? "\u200f" : "";
-  return facts
-    .filter(Boolean)
-    .map((fact) => mark + fact)
-    .join(" · ");
+  // In a mirrored layout each fact keeps its own direction, and the line reads from the right.
+  const wrap = (fact: unknown): string => (isRightToLeft(i18n.language) ? `\u200f\u2068${fact}\u2069` : String(fact));
+  return facts.filter(Boolean).map(wrap).join(" · ");
 }
 
 /** "America/New_York" is "New York". */

@@ -1,6 +1,7 @@
 import { QueryClient, type QueryKey } from "@tanstack/react-query";
 import type { Answer, Call, Sent } from "@/shared/contracts";
 import { accountKey } from "./session";
+import { i18n } from "./translator";
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -11,7 +12,7 @@ export const queryClient = new QueryClient({
 });
 
 export function queryKey<C extends Call>(call: C, sent: Sent<C>, account = accountKey()): QueryKey {
-  return [account, call, sent];
+  return [account, call, sent, i18n.language];
 }
 
 export function setAnswer<C extends Call>(call: C, sent: Sent<C>, answer: Answer<C>): void {

@@ -4,4 +4,5 @@ import path from "node:path";
 const root = path.resolve(__dirname, "..");
 
 export const MIGRATIONS_DIR = path.join(root, "drizzle");
+export const SAMPLE_CLIP = path.join(root, "assets", "sample-clip.mp4");
 export const WEB_APP_DIR = path.join(root, "dist", "web");

@@ -26,7 +26,7 @@ const schema = z
     RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(0).default(1200),
     TRUST_PROXY: list.default([]),
     CORS_ORIGINS: list.default([]),
-    FETCH_IMAGES: z.stringbool().default(true),
+    FETCH_MEDIA: z.stringbool().default(true),
     LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("warn"),
   })
   .refine((settings) => !settings.SMTP_URL || settings.MAIL_FROM, {

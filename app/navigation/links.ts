@@ -19,6 +19,12 @@ const INNER_PATHS = {
   Leagues: { path: "leagues", alias: ["join/:code"] },
   League: byId("league"),
   TimeZone: "time-zone",
+  Country: "country/:choosing",
+  Tonight: "tonight",
+  Theaters: "theaters",
+  Archive: "archive/:market",
+  Chart: "chart/:market/:weekend",
+  Analytics: "analytics/:market",
 };
 
 const tabs = TABS.map(({ name, first, path }) => [
@@ -28,5 +34,14 @@ const tabs = TABS.map(({ name, first, path }) => [
 
 export const linking: LinkingOptions<RootParams> = {
   prefixes: [createURL("/"), SERVER_URL],
-  config: { initialRouteName: "Tabs", screens: { Tabs: { screens: Object.fromEntries(tabs) }, SignIn: "sign-in" } },
+  config: {
+    initialRouteName: "Tabs",
+    screens: {
+      Tabs: { screens: Object.fromEntries(tabs) },
+      SignIn: "sign-in",
+      Paywall: "premium",
+      Poster: byId("poster"),
+      Video: { path: "video/:id/:position", parse: { id: Number, position: Number } },
+    },
+  },
 };

@@ -1,7 +1,14 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { DefaultTheme, getActionFromState, getStateFromPath, NavigationContainer } from "@react-navigation/native";
+import {
+  DefaultTheme,
+  getActionFromState,
+  getStateFromPath,
+  NavigationContainer,
+  type InitialState,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useState, type ComponentType, type ReactElement } from "react";
+import { AppState } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/components/ui/icon";
 import { useLocale } from "@/hooks/use-locale";
@@ -9,46 +16,10 @@ import { usePalette } from "@/hooks/use-palette";
 import { navigationRef, onOpenPath, type RootParams, type StackParams, type TabParams } from "@/lib/navigation";
 import { refresh } from "@/lib/queries";
 import { notifier } from "@/services/notifier";
-import { BoxOfficeScreen } from "../screens/charts/box-office";
-import { DiaryScreen } from "../screens/diary/diary";
-import { HomeScreen } from "../screens/home/home";
-import { InboxScreen } from "../screens/home/inbox";
-import { HistoryScreen } from "../screens/play/history";
-import { LeaderboardScreen } from "../screens/play/leaderboard";
-import { LeagueScreen } from "../screens/play/league";
-import { LeaguesScreen } from "../screens/play/leagues";
-import { PlayScreen } from "../screens/play/play";
-import { ResultScreen } from "../screens/play/result";
-import { ProfileScreen } from "../screens/profile/profile";
-import { SignInScreen } from "../screens/profile/sign-in";
-import { TimeZoneScreen } from "../screens/profile/time-zone";
-import { SearchScreen } from "../screens/titles/search";
-import { TitleScreen } from "../screens/titles/title";
-import { EpisodeScreen } from "../screens/tv/episode";
-import { ScheduleScreen } from "../screens/tv/schedule";
 import { linking } from "./links";
+import { notePosition } from "./position";
+import { COVERING_SCREENS, FIRST_SCREENS, INNER_SCREENS } from "./screens";
 import { TABS } from "./tabs";
-
-const FIRST_SCREENS = {
-  Home: HomeScreen,
-  BoxOffice: BoxOfficeScreen,
-  Play: PlayScreen,
-  Diary: DiaryScreen,
-  Profile: ProfileScreen,
-};
-const INNER_SCREENS = {
-  Search: SearchScreen,
-  Inbox: InboxScreen,
-  Title: TitleScreen,
-  Episode: EpisodeScreen,
-  Schedule: ScheduleScreen,
-  Result: ResultScreen,
-  History: HistoryScreen,
-  Leaderboard: LeaderboardScreen,
-  Leagues: LeaguesScreen,
-  League: LeagueScreen,
-  TimeZone: TimeZoneScreen,
-} satisfies Record<Exclude<keyof StackParams, keyof typeof FIRST_SCREENS>, unknown>;
 
 const TAB_BAR_HEIGHT = 60;
 const Root = createNativeStackNavigator<RootParams>();
@@ -103,16 +74,23 @@ function open(path: string): void {
   if (action) navigationRef.dispatch(action);
 }
 
-export function Navigation(): ReactElement {
+export function Navigation({ position }: { position: InitialState | undefined }): ReactElement {
   const { t, mirrored } = useLocale();
   const { page, text, line, accent } = usePalette();
   const [ready, setReady] = useState(false);
   useEffect(() => onOpenPath(open), []);
+  useEffect(() => {
+    const leaving = AppState.addEventListener("change", notePosition);
+    return () => leaving.remove();
+  }, []);
+  useEffect(notePosition, [ready]);
   useEffect(() => (ready ? notifier.watchTaps() : undefined), [ready]);
   return (
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
+      initialState={position}
+      onStateChange={notePosition}
       direction={mirrored ? "rtl" : "ltr"}
       theme={{
         ...DefaultTheme,
@@ -123,7 +101,9 @@ export function Navigation(): ReactElement {
     >
       <Root.Navigator screenOptions={{ headerShown: false }}>
         <Root.Screen name="Tabs" component={Tabs} />
-        <Root.Screen name="SignIn" component={SignInScreen} />
+        {Object.entries(COVERING_SCREENS).map(([name, screen]) => (
+          <Root.Screen key={name} name={name as keyof RootParams} component={screen as ComponentType} />
+        ))}
       </Root.Navigator>
     </NavigationContainer>
   );

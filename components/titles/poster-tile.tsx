@@ -5,7 +5,7 @@ import { Poster } from "../ui/picture";
 import { Press } from "../ui/press";
 import { Text } from "../ui/text";
 
-type Props = { title: Pick<TitleRef, "id" | "name" | "posterPath">; caption: string; detail?: string };
+type Props = { title: Pick<TitleRef, "id" | "name" | "posterPath">; caption?: string; detail?: string };
 
 export function PosterTile({ title, caption, detail }: Props): ReactElement {
   const go = useGo();
@@ -15,9 +15,11 @@ export function PosterTile({ title, caption, detail }: Props): ReactElement {
       <Text variant="label" numberOfLines={1} className="mt-1.5">
         {title.name}
       </Text>
-      <Text variant="caption" tone="accent">
-        {caption}
-      </Text>
+      {caption && (
+        <Text variant="caption" tone="accent">
+          {caption}
+        </Text>
+      )}
       {detail && (
         <Text variant="caption" tone="quiet">
           {detail}

@@ -1,52 +1,86 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
 import { dotted } from "@/lib/phrases";
 import type { Title } from "@/shared/contracts/catalog";
-import { Tile } from "../ui/figures";
+import { TitleRail } from "../home/title-rail";
+import { Card } from "../ui/card";
+import { Bar, Tile } from "../ui/figures";
+import { Icon } from "../ui/icon";
+import { Row } from "../ui/row";
 import { SectionHeader } from "../ui/section-header";
-import { Notice } from "../ui/states";
 import { Text } from "../ui/text";
+import { Scores } from "./scores";
+import { TitleTabs } from "./title-tabs";
 
-export function TitleAbout({
-  title: { kind, overview, cast, openingUsd, domesticUsd, releaseDate, theaters },
-}: {
-  title: Title;
-}): ReactElement {
+function Revenue({ title: { openingUsd, domesticUsd, internationalUsd } }: { title: Title }): ReactElement | null {
   const { t, format } = useLocale();
+  if ((openingUsd ?? domesticUsd ?? internationalUsd) === null) return null;
+  const worldwide = domesticUsd && internationalUsd ? domesticUsd + internationalUsd : null;
+  const homeShare = worldwide ? (domesticUsd ?? 0) / worldwide : 0;
   return (
     <>
-      {(openingUsd ?? domesticUsd) !== null && (
-        <View className="flex-row gap-2.5">
-          {openingUsd !== null && (
-            <Tile tone="accent" figure={format.usdShort(openingUsd)} caption={t("title.opening")} />
-          )}
-          {domesticUsd !== null && (
-            <Tile tone="note" figure={format.usdShort(domesticUsd)} caption={t("title.domestic")} />
-          )}
+      <SectionHeader
+        title={t("charts.title")}
+        note={worldwide ? t("title.worldwide", { amount: format.usdShort(worldwide) }) : undefined}
+      />
+      <View className="flex-row gap-2.5">
+        {openingUsd !== null && <Tile tone="up" figure={format.usdShort(openingUsd)} caption={t("title.opening")} />}
+        {domesticUsd !== null && (
+          <Tile tone="accent" figure={format.usdShort(domesticUsd)} caption={t("title.domestic")} />
+        )}
+        {internationalUsd !== null && (
+          <Tile tone="note" figure={format.usdShort(internationalUsd)} caption={t("title.international")} />
+        )}
+      </View>
+      {worldwide && (
+        <View className="gap-1">
+          <Bar share={homeShare} />
+          <Text variant="caption" tone="quiet">
+            {t("title.split", { domestic: format.percent(homeShare), international: format.percent(1 - homeShare) })}
+          </Text>
         </View>
       )}
+    </>
+  );
+}
+
+export function TitleAbout({ title }: { title: Title }): ReactElement {
+  const { t, format } = useLocale();
+  const go = useGo();
+  const { kind, overview, releaseDate, theaters } = title;
+  if (kind === "person")
+    return (
+      <>
+        <Text tone={overview ? "text" : "quiet"}>{overview ?? t("title.noBiography")}</Text>
+        <TitleRail heading={t("title.knownFor")} titles={title.related} />
+      </>
+    );
+  return (
+    <>
+      <Scores ratings={title.ratings} />
+      {title.inCinemas && (
+        <Card highlighted className="py-0">
+          <Row
+            title={t("title.inCinemas")}
+            detail={t("theaters.title")}
+            start={<Icon name="pin" tone="accent" />}
+            onPress={() => go.push("Theaters")}
+          />
+        </Card>
+      )}
+      {overview && <Text>{overview}</Text>}
       {kind === "movie" && releaseDate && (
-        <Notice
-          icon="calendar"
-          text={dotted(
+        <Text variant="caption" tone="quiet">
+          {dotted(
             t("title.usRelease", { date: format.date(releaseDate, "medium") }),
             theaters && t("play.theaters", { count: theaters }),
           )}
-        />
+        </Text>
       )}
-      {overview && (
-        <>
-          <SectionHeader title={t("title.about")} />
-          <Text>{overview}</Text>
-        </>
-      )}
-      {cast.length > 0 && (
-        <>
-          <SectionHeader title={t("title.cast")} />
-          <Text tone="quiet">{dotted(...cast)}</Text>
-        </>
-      )}
+      <Revenue title={title} />
+      <TitleTabs title={title} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { LinearGradient } from "expo-linear-gradient";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
 import { usePalette } from "@/hooks/use-palette";
 import { useWatchLater } from "@/hooks/use-synced";
@@ -9,18 +10,21 @@ import type { Title } from "@/shared/contracts/catalog";
 import { IconButton } from "../ui/button";
 import { Chip } from "../ui/chip";
 import { Picture, placeholderColor, Poster } from "../ui/picture";
+import { Press } from "../ui/press";
 import { BackButton } from "../ui/screen";
 import { Text } from "../ui/text";
+import { WhereToWatchSheet } from "./where-to-watch";
 
 function Actions({ title }: { title: Title }): ReactElement {
   const { t } = useLocale();
   const { item, toggle, toggleMuted } = useWatchLater(title);
+  const [showsOffers, setShowsOffers] = useState(false);
   const labels =
     title.kind === "tv"
       ? ([t("tv.follow"), t("tv.following")] as const)
       : ([t("title.addToWatchLater"), t("title.inWatchLater")] as const);
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2">
+    <View className="-mt-4 flex-row flex-wrap items-center gap-x-2">
       <Chip label={labels[item ? 1 : 0]} icon={item && "check"} selected={item !== undefined} onPress={toggle} />
       {item && title.kind === "tv" && (
         <IconButton
@@ -29,6 +33,8 @@ function Actions({ title }: { title: Title }): ReactElement {
           onPress={toggleMuted}
         />
       )}
+      <Chip label={t("title.whereToWatch")} onPress={() => setShowsOffers(true)} />
+      {showsOffers && <WhereToWatchSheet offers={title.offers} onClose={() => setShowsOffers(false)} />}
     </View>
   );
 }
@@ -36,6 +42,7 @@ function Actions({ title }: { title: Title }): ReactElement {
 export function TitleHero({ title }: { title: Title }): ReactElement {
   const { t, format } = useLocale();
   const { page } = usePalette();
+  const go = useGo();
   return (
     <View className="-mx-4 gap-6 px-4 pt-3">
       <View className="absolute inset-x-0 top-0 h-44" style={{ backgroundColor: placeholderColor(title.id) }}>
@@ -50,7 +57,9 @@ export function TitleHero({ title }: { title: Title }): ReactElement {
         <BackButton />
       </View>
       <View className="flex-row items-end gap-3.5">
-        <Poster title={title} width={92} />
+        <Press aria-label={t("title.viewPoster")} onPress={() => go.navigate("Poster", { id: title.id })}>
+          <Poster title={title} width={76} />
+        </Press>
         <View className="flex-1 gap-0.5">
           <Text role="heading" variant="title">
             {title.name}
@@ -64,9 +73,9 @@ export function TitleHero({ title }: { title: Title }): ReactElement {
               title.kind === "movie" && title.runtime && t("time.runtime", { minutes: title.runtime }),
             )}
           </Text>
-          {title.kind !== "person" && <Actions title={title} />}
         </View>
       </View>
+      {title.kind !== "person" && <Actions title={title} />}
     </View>
   );
 }

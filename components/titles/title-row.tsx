@@ -6,10 +6,10 @@ import type { TitleRef } from "@/shared/contracts/common";
 import { Poster } from "../ui/picture";
 import { Row } from "../ui/row";
 
-export function TitleRow({ title }: { title: TitleRef }): ReactElement {
+export function TitleRow({ title, more }: { title: TitleRef; more?: string }): ReactElement {
   const { t, format } = useLocale();
   const go = useGo();
-  const detail = dotted(t(`title.kind.${title.kind}`), title.year && format.plain(title.year));
+  const detail = dotted(t(`title.kind.${title.kind}`), title.year && format.plain(title.year), more);
   return (
     <Row
       title={title.name}

@@ -19,7 +19,7 @@ import House from "lucide-react-native/icons/house";
 import ListOrdered from "lucide-react-native/icons/list-ordered";
 import Lock from "lucide-react-native/icons/lock";
 import Search from "lucide-react-native/icons/search";
-import Settings from "lucide-react-native/icons/settings";
+
 import Share2 from "lucide-react-native/icons/share-2";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import Trophy from "lucide-react-native/icons/trophy";
@@ -29,6 +29,14 @@ import UserPlus from "lucide-react-native/icons/user-plus";
 import Users from "lucide-react-native/icons/users";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import X from "lucide-react-native/icons/x";
+import Globe from "lucide-react-native/icons/globe";
+import Moon from "lucide-react-native/icons/moon";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Play from "lucide-react-native/icons/play";
+import ZoomIn from "lucide-react-native/icons/zoom-in";
+import ZoomOut from "lucide-react-native/icons/zoom-out";
+import Navigation from "lucide-react-native/icons/navigation";
+import Sparkles from "lucide-react-native/icons/sparkles";
 import type { ReactElement } from "react";
 import type { Token } from "@/constants/theme";
 import { useLocale } from "@/hooks/use-locale";
@@ -55,7 +63,7 @@ const ICONS = {
   offline: WifiOff,
   profile: User,
   search: Search,
-  settings: Settings,
+
   share: Share2,
   synced: CloudCheck,
   syncFailed: CloudOff,
@@ -65,6 +73,14 @@ const ICONS = {
   tv: Tv,
   unwatched: Circle,
   watched: CircleCheck,
+  globe: Globe,
+  moon: Moon,
+  pin: MapPin,
+  play: Play,
+  zoomIn: ZoomIn,
+  zoomOut: ZoomOut,
+  directions: Navigation,
+  premium: Sparkles,
 };
 const MIRRORED: Partial<typeof ICONS> = { back: ChevronRight, forward: ChevronLeft };
 

@@ -7,10 +7,11 @@ type Props<T> = {
   children(item: T): ReactElement;
   role?: "radiogroup";
   label?: string;
+  firstDrawn?: number;
 };
 
 /** A row that scrolls sideways to the screen's edges. Not a FlashList, which is blank when mirrored on web. */
-export function Rail<T>({ items, keyOf, children, role, label }: Props<T>): ReactElement {
+export function Rail<T>({ items, keyOf, children, role, label, firstDrawn = 20 }: Props<T>): ReactElement {
   return (
     <FlatList
       horizontal
@@ -19,7 +20,8 @@ export function Rail<T>({ items, keyOf, children, role, label }: Props<T>): Reac
       data={items}
       keyExtractor={(item) => String(keyOf(item))}
       renderItem={({ item }) => children(item)}
-      initialNumToRender={20}
+      initialNumToRender={firstDrawn}
+      windowSize={5}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="-mx-4 grow-0"

@@ -63,6 +63,19 @@ export function SignInPrompt({ icon, text }: { icon: IconName; text: string }): 
   );
 }
 
+export function PremiumPrompt(): ReactElement {
+  const { t } = useLocale();
+  const go = useGo();
+  return (
+    <EmptyState
+      icon="premium"
+      title={t("errors.premium_required")}
+      text={t("premium.about")}
+      action={{ label: t("premium.see"), onPress: () => go.navigate("Paywall") }}
+    />
+  );
+}
+
 export function Notice({
   icon,
   tone = "quiet",
@@ -102,6 +115,7 @@ export function Waiting({
   missing?: ReactElement;
 }): ReactElement {
   if (missing && failureCode(query.error) === "not_found") return missing;
+  if (failureCode(query.error) === "premium_required") return <PremiumPrompt />;
   return query.error ? <RetryRow query={query} /> : <Skeleton rows={rows} />;
 }
 

@@ -123,3 +123,7 @@ export async function deleteExpired(db: Database, idleSince: Date, codesBefore: 
 export async function highestUserId(db: Database): Promise<number> {
   return (await db.select({ id: max(users.id) }).from(users))[0]?.id ?? 0;
 }
+
+export async function findByEmail(db: Database, email: string): Promise<Account | undefined> {
+  return (await db.select().from(users).where(eq(users.email, email)))[0];
+}

@@ -16,7 +16,7 @@ const IDLE_LIMIT_MS = 90 * DAY_MS;
 
 export type Account = queries.Account;
 export type Caller = Account & { tokenHash: string };
-type FirstChoices = Partial<Pick<Profile, "timeZone" | "language" | "displayName">>;
+type FirstChoices = Partial<Pick<Profile, "timeZone" | "language" | "region" | "displayName">>;
 
 export function toUser(account: Account): User {
   const { publicId, email, displayName, timeZone, language, region, services, hideSpoilers, createdAt } = account;
@@ -29,6 +29,7 @@ export function toUser(account: Account): User {
     region,
     services,
     hideSpoilers,
+    premiumUntil: account.premiumUntil?.toISOString() ?? null,
     createdAt: createdAt.toISOString(),
   };
 }
@@ -43,7 +44,14 @@ export function accountFor(ctx: Context, email: string, choices: FirstChoices): 
   const { timeZone = "UTC", language = "en" } = choices;
   const displayName =
     choices.displayName ?? translatorFor(language)("account.defaultName", { number: randomInt(1000, 10_000) });
-  return queries.findOrCreateAccount(ctx.db, { email, displayName, timeZone, language, createdAt: ctx.now() });
+  return queries.findOrCreateAccount(ctx.db, {
+    email,
+    displayName,
+    timeZone,
+    language,
+    region: choices.region,
+    createdAt: ctx.now(),
+  });
 }
 
 export async function startSession(ctx: Context, account: Account): Promise<Session> {

@@ -115,3 +115,9 @@ export async function replaceChart(db: Database, chart: Chart, rows: StoredRow[]
   await db.delete(chartRows).where(rowsOfChart(chart));
   await writeMany(db, chartRows, rows);
 }
+
+export async function weekendsOf(db: Database, market: Market): Promise<string[]> {
+  return (await db.select().from(charts).where(eq(charts.market, market)).orderBy(desc(charts.weekendStart))).map(
+    (chart) => chart.weekendStart,
+  );
+}

@@ -1,4 +1,5 @@
-import type { ChartRow, ChartWeek, Market, Title } from "@/shared/contracts/catalog";
+import type { ChartRow, ChartWeek, Market } from "@/shared/contracts/catalog";
+import type { Revenue } from "@/shared/contracts/details";
 import { openingWeekend, type Release } from "@/shared/rules/slate";
 import { weekendOf, weeksBetween } from "@/shared/rules/weekends";
 import { remembered, type Context } from "../context";
@@ -19,9 +20,13 @@ function weekNumber({ weekendStart, numbered, first, releaseDate }: queries.RowI
   return first.changePct === null ? 1 + weeksBetween(first.weekendStart, weekendStart) : null;
 }
 
+export function changeBetween(previousGross: number | undefined, gross: number): number | null {
+  return previousGross ? Math.round((gross / previousGross - 1) * 1000) / 10 : null;
+}
+
 function toChartRow(row: queries.RowInRun): ChartRow {
   const { rank, titleId, name, weekendGross, domesticTotal, intlTotal, theaters, previous } = row;
-  const change = previous?.weekendGross ? Math.round((weekendGross / previous.weekendGross - 1) * 1000) / 10 : null;
+
   return {
     rank,
     titleId,
@@ -32,7 +37,7 @@ function toChartRow(row: queries.RowInRun): ChartRow {
     domesticTotal,
     intlTotal,
     weekNo: weekNumber(row),
-    changePct: row.changePct ?? change,
+    changePct: row.changePct ?? changeBetween(previous?.weekendGross, weekendGross),
     theaters,
   };
 }
@@ -61,12 +66,24 @@ export function chartRowsBetween(ctx: Context, from: string, to: string): Promis
 export async function grossesOf(
   ctx: Context,
   film: Release & { id: number },
-): Promise<Pick<Title, "openingUsd" | "domesticUsd">> {
-  const run = (await queries.runOf(ctx.db, film.id)).filter((row) => row.market === "US" && row.final);
-  const opening = run.find((row) => row.weekNo === 1) ?? run.find((row) => row.weekendStart === openingWeekend(film));
+): Promise<Revenue & { lastCharted: string | null }> {
+  const all = await queries.runOf(ctx.db, film.id);
+  const home = all.filter((row) => row.market === "US");
+  const opening = home.find((row) => row.weekNo === 1) ?? home.find((row) => row.weekendStart === openingWeekend(film));
+  const domestic = (row: StoredRow): number | null =>
+    (row.market === "US" ? row.totalGross : null) ?? row.domesticTotal;
+  const abroad = (row: StoredRow): number | null => {
+    const atHome = row.domesticTotal ?? home.find((one) => one.weekendStart === row.weekendStart)?.totalGross;
+    return (
+      row.intlTotal ??
+      (row.market === "WW" && row.totalGross && atHome && row.totalGross > atHome ? row.totalGross - atHome : null)
+    );
+  };
   return {
-    openingUsd: opening?.weekendGross ?? null,
-    domesticUsd: run.findLast((row) => row.totalGross)?.totalGross ?? null,
+    openingUsd: opening?.final ? opening.weekendGross : null,
+    domesticUsd: all.map(domestic).findLast(Boolean) ?? null,
+    internationalUsd: all.map(abroad).findLast(Boolean) ?? null,
+    lastCharted: home.at(-1)?.weekendStart ?? null,
   };
 }
 

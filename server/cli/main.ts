@@ -112,6 +112,22 @@ program
     );
   });
 
+program
+  .command("premium")
+  .description("manage Premium")
+  .command("grant")
+  .description("set when an account's Premium ends; a past date ends it")
+  .argument("<email>")
+  .argument("<until>", "a date or an ISO 8601 instant")
+  .addOption(asJson())
+  .action(async (email: string, until: string, flags: Output) => {
+    print(
+      await callAdmin("POST /admin/premium", { body: { email, until } }),
+      (user) => [`${user.email} has Premium until ${user.premiumUntil}.`],
+      flags,
+    );
+  });
+
 program.parseAsync().catch((error: unknown) => {
   const { cause, stack } = loggable(error);
   console.error(error instanceof Refusal ? error.message : (stack ?? cause));

@@ -1,17 +1,29 @@
 import { feedKind, type FeedKind, type ImportOptions, type ImportReport, type Status } from "@/shared/contracts/admin";
 import { changeContent, type Context } from "../context";
+import type { ListKind } from "../details/service";
 import { Refusal } from "../errors";
 import { scoreDueRounds, settle } from "../settlement/service";
 import * as queries from "./queries";
 import type { FeedFile } from "./table";
 
-type Importer = (ctx: Context, files: FeedFile[], options: ImportOptions, report: ImportReport) => Promise<void>;
+export type Importer = (ctx: Context, files: FeedFile[], options: ImportOptions, report: ImportReport) => Promise<void>;
+
+const listFeed = (kind: ListKind) => async (): Promise<Importer> => (await import("./list-feeds"))[kind];
 
 // Loaded on first use: their parsers would add to the start of every command.
 const IMPORTERS: Record<FeedKind, () => Promise<Importer>> = {
   titles: async () => (await import("./titles")).importTitles,
   charts: async () => (await import("./charts")).importCharts,
   episodes: async () => (await import("./episodes")).importEpisodes,
+  theaters: async () => (await import("./theaters")).importTheaters,
+  credits: listFeed("credits"),
+  ratings: listFeed("ratings"),
+  videos: listFeed("videos"),
+  awards: listFeed("awards"),
+  releases: listFeed("releases"),
+  availability: listFeed("availability"),
+  trending: listFeed("trending"),
+  translations: listFeed("translations"),
 };
 
 /** Thrown to roll a dry run back. */
@@ -55,7 +67,7 @@ export async function importFeed(
   if (dryRun) return report;
 
   // A chart is what settlement waits for, and a moved release can end a hold.
-  const { settled, held } = kind === "episodes" ? report : await settle(ctx);
+  const { settled, held } = kind === "charts" || kind === "titles" ? await settle(ctx) : report;
   return { ...report, settled, held };
 }
 

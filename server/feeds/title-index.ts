@@ -1,5 +1,5 @@
 import type { TitleKind } from "@/shared/contracts/common";
-import { yearOf } from "@/shared/rules/calendar";
+import { addDays, yearOf } from "@/shared/rules/calendar";
 import { foldName } from "@/shared/rules/names";
 import type { Context } from "../context";
 import { highestTitleId, saveTitles, titlesById, titlesByKeyOrName, type TitleRow } from "../titles/service";
@@ -23,7 +23,12 @@ const BLANK_TITLE = {
   mergedInto: null,
 };
 
-export type Wanted = { id?: string | null | undefined; name: string };
+export type Wanted = {
+  id?: string | null | undefined;
+  name: string;
+  year?: number | null;
+  releaseDate?: string | null;
+};
 
 /** The best guess at a title's year, for telling namesakes apart. */
 export function roughYear(title: TitleRow): number | null {
@@ -80,9 +85,17 @@ export class TitleIndex {
     return [...new Set(titles)].filter((title) => !id || !title.feedKey);
   }
 
-  create(kind: TitleKind, { id, name }: Wanted): TitleRow {
+  create(kind: TitleKind, { id, name, year = null }: Wanted): TitleRow {
     this.lastId += 1;
-    return this.put({ ...BLANK_TITLE, id: this.lastId, kind, feedKey: id ?? null, name, foldedName: foldName(name) });
+    return this.put({
+      ...BLANK_TITLE,
+      id: this.lastId,
+      kind,
+      feedKey: id ?? null,
+      name,
+      year,
+      foldedName: foldName(name),
+    });
   }
 
   put(title: TitleRow): TitleRow {
@@ -110,4 +123,23 @@ export class TitleIndex {
     const name = `${title.kind} ${title.foldedName}`;
     this.idsByName.set(name, (this.idsByName.get(name) ?? new Set<number>()).add(title.id));
   }
+}
+
+/** A film due this recently may still be postponed, to any year. */
+const POSTPONABLE_DAYS = 14;
+
+/** The stored titles that a row with no matching key most likely means. */
+export function candidatesFor(index: TitleIndex, kind: TitleKind, record: Wanted, today: string): TitleRow[] {
+  const namesakes = index.namesakes(kind, record);
+  const isComing = (day: string | null | undefined): boolean =>
+    Boolean(day && day >= addDays(today, -POSTPONABLE_DAYS));
+  const year = record.year ?? (record.releaseDate ? yearOf(record.releaseDate) : null);
+  const gap = (title: TitleRow): number => Math.abs((roughYear(title) ?? year ?? 0) - (year ?? 0));
+  const tiers: ((title: TitleRow) => boolean)[] = [
+    (title) => year !== null && roughYear(title) === year,
+    (title) => isComing(title.releaseDate) && (year === null || isComing(record.releaseDate)),
+    // Two stated years must agree. One that comes from a date or a chart may be a year out.
+    (title) => year === null || (!(record.year && title.year) && gap(title) <= 1),
+  ];
+  return tiers.map((fits) => namesakes.filter(fits)).find((titles) => titles.length) ?? [];
 }

@@ -1,6 +1,6 @@
 import type { ImportOptions, ImportReport } from "@/shared/contracts/admin";
 import { groupBy } from "@/shared/lists";
-import { addDays, utcDate, yearOf } from "@/shared/rules/calendar";
+import { utcDate } from "@/shared/rules/calendar";
 import { foldName } from "@/shared/rules/names";
 import { openingWeekend, WIDE_THEATERS } from "@/shared/rules/slate";
 import type { Context } from "../context";
@@ -13,7 +13,7 @@ import { describePlace, Problems } from "./problems";
 import { overlay, readRecords, type FeedRecord } from "./records";
 import { withoutRepeats } from "./repeats";
 import type { FeedFile } from "./table";
-import { roughYear, TitleIndex } from "./title-index";
+import { candidatesFor, roughYear, TitleIndex } from "./title-index";
 import * as read from "./values";
 
 const FIELDS = {
@@ -42,24 +42,6 @@ const FIELDS = {
 
 type TitleRecord = FeedRecord<typeof FIELDS>;
 
-/** A film due this recently may still be postponed, to any year. */
-const POSTPONABLE_DAYS = 14;
-
-function candidatesFor(index: TitleIndex, record: TitleRecord, today: string): TitleRow[] {
-  const namesakes = index.namesakes(record.kind ?? "movie", record);
-  const isComing = (day: string | null | undefined): boolean =>
-    Boolean(day && day >= addDays(today, -POSTPONABLE_DAYS));
-  const year = record.year ?? (record.releaseDate ? yearOf(record.releaseDate) : null);
-  const gap = (title: TitleRow): number => Math.abs((roughYear(title) ?? year ?? 0) - (year ?? 0));
-  const tiers: ((title: TitleRow) => boolean)[] = [
-    (title) => year !== null && roughYear(title) === year,
-    (title) => isComing(title.releaseDate) && (year === null || isComing(record.releaseDate)),
-    // Two stated years must agree. One that comes from a date or a chart may be a year out.
-    (title) => year === null || (!(record.year && title.year) && gap(title) <= 1),
-  ];
-  return tiers.map((fits) => namesakes.filter(fits)).find((titles) => titles.length) ?? [];
-}
-
 function valuesOf(
   { place: _place, id: _id, kind: _kind, ...record }: TitleRecord,
   images: ImageSources,
@@ -83,7 +65,7 @@ function matchTitles(
   const claimed = new Set<number>();
   const problems = new Problems();
   const free = (record: TitleRecord): TitleRow[] =>
-    candidatesFor(index, record, today).filter(({ id }) => !claimed.has(id));
+    candidatesFor(index, record.kind ?? "movie", record, today).filter(({ id }) => !claimed.has(id));
   const passes: ((record: TitleRecord) => TitleRow | undefined)[] = [
     (record) => index.withKey(record.kind ?? "movie", record.id),
     (record) => free(record).find((title) => !overlay(title, values.get(record) ?? {})),

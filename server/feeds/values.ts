@@ -127,7 +127,7 @@ export function percent(value: unknown): number | null {
   return sign && sign !== "+" ? 0 - size : size;
 }
 
-function oneOf<T>(expected: string, spellings: [T, string][]): (value: unknown) => T | null {
+export function oneOf<T>(expected: string, spellings: [T, string][]): (value: unknown) => T | null {
   const meanings = new Map(
     spellings.flatMap(([meaning, words]) => words.split(" ").map((word) => [word, meaning] as const)),
   );
@@ -139,7 +139,7 @@ function oneOf<T>(expected: string, spellings: [T, string][]): (value: unknown) 
   };
 }
 
-function yesOrNo(yes = "", no = ""): (value: unknown) => boolean | null {
+export function yesOrNo(yes = "", no = ""): (value: unknown) => boolean | null {
   return oneOf("yes or no", [
     [true, `true yes y t 1 x wahr vrai ja oui si ${yes}`.trim()],
     [false, `false no n f 0 falsch faux nein non ${no}`.trim()],

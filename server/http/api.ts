@@ -1,14 +1,21 @@
-import express, { type ErrorRequestHandler, type Express, type Request, type RequestHandler } from "express";
+import express, {
+  type ErrorRequestHandler,
+  type Express,
+  type Request,
+  type RequestHandler,
+  type Response,
+} from "express";
 import { endpoints, type Call } from "@/shared/contracts";
-import type { Access, Endpoint } from "@/shared/contracts/common";
+import { contentLanguage, type Access, type Endpoint } from "@/shared/contracts/common";
 import { identify, type Caller } from "../accounts/service";
 import type { Context } from "../context";
+import { translated } from "../details/translating";
 import { loggable, Refusal, validated } from "../errors";
 import { sameSecret } from "../secrets";
 import { readFiles, readJson } from "./bodies";
 import { openApiDocument } from "./openapi";
 import { Reply } from "./reply";
-import { Shared, type Media } from "./route";
+import { Shared, type Media, type Stream } from "./route";
 import { routes } from "./routes";
 import { keepReply } from "./shared-replies";
 
@@ -37,27 +44,38 @@ function handlerFor(ctx: Context, call: Call, adminTokens: string[]): RequestHan
     const from = ctx.now().getTime();
     // The caller is known before any body is read, so a stranger cannot make us hold a large one.
     const caller = await authorise(ctx, request, endpoint.access, adminTokens);
+    const { lang } = validated(contentLanguage, request.query);
     const output = await route(ctx, {
       caller,
+      range: request.headers.range,
       params: endpoint.params && validated(endpoint.params, request.params),
       query: endpoint.query && validated(endpoint.query, request.query),
       body: endpoint.body && validated(endpoint.body, await readJson(request, response)),
       files: endpoint.accepts && (await readFiles(request, response)),
     });
 
-    if (endpoint.produces) {
-      const { body, cacheControl } = output as Media;
-      const type = typeof body === "string" ? `${endpoint.produces}; charset=utf-8` : endpoint.produces;
-      return new Reply(200, type, body, cacheControl).send(request, response);
-    }
+    if (endpoint.produces) return sendMedia(output as Media | Stream, endpoint.produces, request, response);
     if (!endpoint.response) return Reply.sendEmpty(response);
-    if (!(output instanceof Shared)) return Reply.json(output).send(request, response);
-    const reply = Reply.json(output.value, caller ? "no-store" : "no-cache");
-    const until = output.until?.getTime() ?? Infinity;
-    if (!caller)
-      keepReply(ctx, request.originalUrl, { reply, from, until, guestsOnly: endpoint.access === "optional" }, version);
+    const shared = output instanceof Shared && !(caller && output.terms.personal) ? output.terms : null;
+    const value = await translated(ctx, output instanceof Shared ? output.value : output, lang);
+    const reply = Reply.json(value, shared ? "no-cache" : "no-store");
+    if (shared)
+      keepReply(
+        ctx,
+        request.originalUrl,
+        { reply, from, until: shared.until?.getTime() ?? Infinity, guestsOnly: shared.personal ?? false },
+        version,
+      );
     reply.send(request, response);
   };
+}
+
+function sendMedia(media: Media | Stream, type: string, request: Request, response: Response): void {
+  if ("status" in media) return Reply.sendStream(media, response);
+  new Reply(200, typeof media.body === "string" ? `${type}; charset=utf-8` : type, media.body, media.cacheControl).send(
+    request,
+    response,
+  );
 }
 
 function errorHandler(ctx: Context): ErrorRequestHandler {

@@ -1,7 +1,7 @@
 import { OpenApiGeneratorV31, OpenAPIRegistry, type RouteConfig } from "@asteasolutions/zod-to-openapi";
 import { version } from "@/package.json";
 import { endpoints } from "@/shared/contracts";
-import { errorBody, type Access, type Endpoint } from "@/shared/contracts/common";
+import { contentLanguage, errorBody, type Access, type Endpoint } from "@/shared/contracts/common";
 
 const SECURITY: Record<Access, Record<string, string[]>[]> = {
   public: [],
@@ -26,7 +26,11 @@ function describe(
     path,
     summary,
     security: SECURITY[access],
-    request: { params, query, body: sent && { required: true, content: sent } },
+    request: {
+      params,
+      query: method === "GET" && response ? contentLanguage.extend(query?.shape ?? {}) : query,
+      body: sent && { required: true, content: sent },
+    },
     responses: {
       [answered ? 200 : 204]: { description: summary, content: answered },
       default: { description: "An error", content: { "application/json": { schema: errorBody } } },

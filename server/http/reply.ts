@@ -1,9 +1,11 @@
 import type { IncomingMessage, ServerResponse } from "node:http";
+import { pipeline } from "node:stream";
 import { gzipSync } from "node:zlib";
 import type { ErrorBody, ErrorCode } from "@/shared/contracts/common";
 import type { Refusal } from "../errors";
 import { digest } from "../secrets";
 import { SECURITY_HEADERS } from "./headers";
+import type { Stream } from "./route";
 
 const MIN_GZIP_BYTES = 1400;
 const JSON_TYPE = "application/json; charset=utf-8";
@@ -12,6 +14,7 @@ const ALWAYS = SECURITY_HEADERS.flat();
 const STATUS: Record<ErrorCode, number> = {
   unauthenticated: 401,
   forbidden: 403,
+  premium_required: 403,
   not_found: 404,
   locked: 409,
   too_large: 413,
@@ -49,6 +52,11 @@ export class Reply {
 
   static refusal({ code, message, rows }: Refusal): Reply {
     return new Reply(STATUS[code], JSON_TYPE, JSON.stringify({ error: { code, message, rows } } satisfies ErrorBody));
+  }
+
+  static sendStream({ status, headers, body }: Stream, response: ServerResponse): void {
+    // A player that seeks drops its connection, which is no fault.
+    pipeline(body, response.writeHead(status, [...ALWAYS, ...Object.entries(headers).flat()]), () => undefined);
   }
 
   static sendEmpty(response: ServerResponse): void {

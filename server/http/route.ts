@@ -1,16 +1,25 @@
+import type { Readable } from "node:stream";
 import type { Answer, Call, Endpoints, Received } from "@/shared/contracts";
+import { addDays, utcDate } from "@/shared/rules/calendar";
 import type { Caller } from "../accounts/service";
 import type { Context } from "../context";
 import type { FeedFile } from "../feeds/table";
 
-/** An answer that is the same for every guest until content changes, or until the given moment. */
+/** An answer that is the same for everyone until content changes, or `until`. A `personal` one is the same only for guests. */
 export class Shared<T> {
   constructor(
     readonly value: T,
-    readonly until: Date | null = null,
+    readonly terms: { until?: Date; personal?: boolean } = {},
   ) {}
 }
 
+/** For an answer that depends on today's date. */
+export async function sharedForToday<T>(ctx: Context, answer: () => Promise<T>): Promise<Shared<T>> {
+  const until = new Date(addDays(utcDate(ctx.now()), 1));
+  return new Shared(await answer(), { until });
+}
+
+export type Stream = { status: number; headers: Record<string, string>; body: Readable };
 export type Media = { body: Uint8Array | string; cacheControl: string };
 
 type CallerOf<C extends Call> = Endpoints[C]["access"] extends "user"
@@ -19,9 +28,11 @@ type CallerOf<C extends Call> = Endpoints[C]["access"] extends "user"
     ? { caller: Caller | null }
     : unknown;
 type FilesOf<C extends Call> = Endpoints[C] extends { accepts: unknown } ? { files: FeedFile[] } : unknown;
-type Output<C extends Call> = Endpoints[C] extends { produces: string } ? Media : Answer<C> | Shared<Answer<C>>;
+type Output<C extends Call> = Endpoints[C] extends { produces: string }
+  ? Media | Stream
+  : Answer<C> | Shared<Answer<C>>;
 
-export type Input<C extends Call> = Received<C> & CallerOf<C> & FilesOf<C>;
+export type Input<C extends Call> = Received<C> & CallerOf<C> & FilesOf<C> & { range?: string };
 
 /** A domain's router: its part of the contract, with requests already validated and callers identified. */
 export type Routes<C extends Call = Call> = { [K in C]: (ctx: Context, input: Input<K>) => Promise<Output<K>> };

@@ -1,5 +1,6 @@
 import { accountRoutes } from "../accounts/router";
 import { adminRoutes } from "../admin/router";
+import { browsingRoutes } from "../browsing/router";
 import { chartRoutes } from "../charts/router";
 import { demoRoutes } from "../demo/router";
 import { imageRoutes } from "../images/router";
@@ -8,6 +9,7 @@ import { leagueRoutes } from "../leagues/router";
 import { notificationRoutes } from "../notifications/router";
 import { predictionRoutes } from "../predictions/router";
 import { syncRoutes } from "../sync/router";
+import { theaterRoutes } from "../theaters/router";
 import { titleRoutes } from "../titles/router";
 import { tvRoutes } from "../tv/router";
 import type { Routes } from "./route";
@@ -16,6 +18,7 @@ export const routes: Routes = {
   "GET /health": async (ctx) => ({ serverTime: ctx.now().toISOString(), demo: ctx.demo }),
   ...accountRoutes,
   ...adminRoutes,
+  ...browsingRoutes,
   ...chartRoutes,
   ...demoRoutes,
   ...imageRoutes,
@@ -24,6 +27,7 @@ export const routes: Routes = {
   ...notificationRoutes,
   ...predictionRoutes,
   ...syncRoutes,
+  ...theaterRoutes,
   ...titleRoutes,
   ...tvRoutes,
 };

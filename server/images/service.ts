@@ -1,6 +1,7 @@
 import { IMAGE_WIDTHS, imageWidthFor } from "@/shared/rules/images";
 import type { Context } from "../context";
 import { found, Refusal } from "../errors";
+import { fetchMedia } from "../remote-media";
 import { digest } from "../secrets";
 import * as queries from "./queries";
 
@@ -32,18 +33,8 @@ export function imagePath(key: string | null): string | null {
 }
 
 async function download(ctx: Context, source: string): Promise<Uint8Array> {
-  if (!source.startsWith("data:") && !ctx.settings.FETCH_IMAGES) throw new Error("FETCH_IMAGES is off");
-  const [{ default: axios }, agents] = await Promise.all([import("axios"), import("request-filtering-agent")]);
-  // Feeds come from third parties, so their addresses must not reach into the operator's network.
-  const response = await axios.get<Uint8Array>(source, {
-    responseType: "arraybuffer",
-    httpAgent: agents.globalHttpAgent,
-    httpsAgent: agents.globalHttpsAgent,
-    proxy: false,
-    maxContentLength: MAX_SOURCE_BYTES,
-    signal: AbortSignal.timeout(FETCH_TIMEOUT_MS),
-  });
-  return response.data;
+  const limits = { maxContentLength: MAX_SOURCE_BYTES, signal: AbortSignal.timeout(FETCH_TIMEOUT_MS) };
+  return (await fetchMedia<Uint8Array>(ctx, source, { responseType: "arraybuffer", ...limits })).data;
 }
 
 async function resized(ctx: Context, key: string, width: number): Promise<Uint8Array> {

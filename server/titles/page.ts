@@ -2,12 +2,14 @@ import type { Title } from "@/shared/contracts/catalog";
 import { showStatus } from "@/shared/rules/episodes";
 import { grossesOf } from "../charts/service";
 import type { Context } from "../context";
+import { detailsOf } from "../details/service";
 import { imagePath } from "../images/service";
 import { titleOf, toRef } from "./service";
 
-export async function titlePage(ctx: Context, id: number): Promise<Title> {
+export async function titlePage(ctx: Context, id: number, region: string): Promise<Title> {
   const title = await titleOf(ctx, id);
   const { overview, releaseDate, theaters, runtime, language, network } = title;
+  const { lastCharted, ...revenue } = await grossesOf(ctx, title);
   return {
     ...toRef(title),
     backdropPath: imagePath(title.backdrop),
@@ -20,6 +22,7 @@ export async function titlePage(ctx: Context, id: number): Promise<Title> {
     genres: title.genres ?? [],
     cast: title.cast ?? [],
     status: title.kind === "tv" ? showStatus(title.status) : null,
-    ...(title.kind === "movie" ? await grossesOf(ctx, title) : { openingUsd: null, domesticUsd: null }),
+    ...revenue,
+    ...(await detailsOf(ctx, title, region, lastCharted)),
   };
 }

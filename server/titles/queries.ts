@@ -1,5 +1,6 @@
 import { and, between, desc, eq, isNull, like, max, or, sql, type SQL } from "drizzle-orm";
 import { titles } from "../db/schema/catalog";
+import { translations } from "../db/schema/details";
 import { isAnyOf, writeMany } from "../db/sql";
 import type { Database } from "../db/store";
 
@@ -36,10 +37,13 @@ export function search(db: Database, folded: string, anywhere: boolean, limit: n
   const pool = (pattern: string, order: SQL): SQL =>
     sql`(select ${titles.id} from ${titles} where ${like(titles.foldedName, pattern)} and ${isCurrent} ${order} limit ${SEARCH_POOL})`;
   const starts = pool(`${text}%`, sql`order by ${titles.foldedName} using ~<~`);
+  const inOtherLanguages = sql`(select title_id from ${translations} where folded_name like ${`%${text}%`} limit ${SEARCH_POOL})`;
   return db
     .select()
     .from(titles)
-    .where(sql`${titles.id} in (${anywhere ? sql`${starts} union ${pool(`%${text}%`, sql``)}` : starts})`)
+    .where(
+      sql`${titles.id} in (${anywhere ? sql`${starts} union ${pool(`%${text}%`, sql``)} union ${inOtherLanguages}` : starts})`,
+    )
     .orderBy(
       desc(eq(titles.foldedName, folded)),
       desc(like(titles.foldedName, `${text}%`)),

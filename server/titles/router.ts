@@ -1,8 +1,10 @@
-import { Shared, type Routes } from "../http/route";
+import { videoStream } from "../details/videos";
+import { Shared, sharedForToday, type Routes } from "../http/route";
 import { titlePage } from "./page";
 import { searchTitles } from "./service";
 
 export const titleRoutes = {
   "GET /search": async (ctx, { query }) => new Shared({ results: await searchTitles(ctx, query.q) }),
-  "GET /titles/{id}": async (ctx, { params }) => new Shared(await titlePage(ctx, params.id)),
+  "GET /titles/{id}": (ctx, { params, query }) => sharedForToday(ctx, () => titlePage(ctx, params.id, query.region)),
+  "GET /titles/{id}/videos/{position}": (ctx, { params, range }) => videoStream(ctx, params.id, params.position, range),
 } satisfies Partial<Routes>;

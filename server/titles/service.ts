@@ -28,7 +28,10 @@ export async function titlesById(ctx: Context, ids: number[]): Promise<Map<numbe
 }
 
 export async function refsOf(ctx: Context, ids: number[]): Promise<TitleRef[]> {
-  return [...(await titlesById(ctx, ids)).values()].map(toRef);
+  const titles = await titlesById(ctx, ids);
+  return unique(ids)
+    .flatMap((id) => titles.get(id) ?? [])
+    .map(toRef);
 }
 
 /** The id of a merged title leads to the one that it was merged into. */

@@ -5,13 +5,13 @@ import { airingSoon, episodePage, followedSchedule, nextRollover, seasonEpisodes
 export const tvRoutes = {
   "GET /tv/airing": async (ctx) => {
     const until = nextRollover(ctx.now());
-    return new Shared({ shows: await airingSoon(ctx) }, until);
+    return new Shared({ shows: await airingSoon(ctx) }, { until });
   },
   "GET /tv/schedule": async (ctx, { caller }) => ({ shows: await followedSchedule(ctx, caller.id) }),
   "GET /tv/{id}/seasons": async (ctx, { params, query }) => {
     const now = ctx.now();
     const show = await showOutline(ctx, params.id, query.tz, now);
-    return new Shared(show, nextRollover(now, show.nearby));
+    return new Shared(show, { until: nextRollover(now, show.nearby) });
   },
   "GET /tv/{id}/seasons/{number}": async (ctx, { params }) =>
     new Shared({ episodes: await seasonEpisodes(ctx, params.id, params.number) }),

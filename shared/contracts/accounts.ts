@@ -1,10 +1,10 @@
 import { z } from "zod";
 import { plainDigits } from "../rules/digits";
-import { LANGUAGES } from "../rules/languages";
-import { instant, line, timeZone, type EndpointTable } from "./common";
 
-const email = z.string().trim().toLowerCase().max(254).pipe(z.email());
-const language = z.enum(LANGUAGES);
+import { instant, language, line, region, timeZone, type EndpointTable } from "./common";
+
+export const email = z.string().trim().toLowerCase().max(254).pipe(z.email());
+
 const code = z
   .string()
   .max(32)
@@ -14,14 +14,16 @@ const profile = z.object({
   displayName: line(30),
   timeZone,
   language,
-  region: z
-    .string()
-    .toUpperCase()
-    .regex(/^[A-Z]{2}$/, "must be a two-letter country code"),
+  region,
   services: z.array(line(60)).max(100),
   hideSpoilers: z.boolean(),
 });
-const user = profile.extend({ id: z.uuid(), email: z.string().nullable(), createdAt: instant });
+export const user = profile.extend({
+  premiumUntil: instant.nullable(),
+  id: z.uuid(),
+  email: z.string().nullable(),
+  createdAt: instant,
+});
 const session = z.object({ token: z.string(), user });
 
 export type Profile = z.infer<typeof profile>;
@@ -35,9 +37,15 @@ export const accountEndpoints = {
     body: z.object({ email, language: language.optional() }),
   },
   "POST /auth/verify": {
-    summary: "Trade a code for a token. The zone and language set up a new account",
+    summary: "Trade a code for a token. The zone, region and language set up a new account",
     access: "public",
-    body: z.object({ email, code, timeZone: timeZone.optional(), language: language.optional() }),
+    body: z.object({
+      email,
+      code,
+      timeZone: timeZone.optional(),
+      region: region.optional(),
+      language: language.optional(),
+    }),
     response: session,
   },
   "POST /auth/sample": {

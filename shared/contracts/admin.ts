@@ -1,7 +1,21 @@
 import { z } from "zod";
+import { email, user } from "./accounts";
 import { date, id, instant, line, weekend, type EndpointTable } from "./common";
 
-export const feedKind = z.enum(["titles", "charts", "episodes"]);
+export const feedKind = z.enum([
+  "titles",
+  "charts",
+  "episodes",
+  "credits",
+  "ratings",
+  "videos",
+  "awards",
+  "releases",
+  "availability",
+  "trending",
+  "translations",
+  "theaters",
+]);
 
 const flag = z.stringbool().default(false);
 const assignments = z
@@ -42,7 +56,7 @@ const importReport = settlementReport.extend({
   unchanged: z.int(),
   removed: z.int(),
   skipped: z.array(z.string()),
-  newTitles: z.array(z.string()).describe("Titles made because a chart or episode row matched none"),
+  newTitles: z.array(z.string()).describe("Titles made because a row matched none"),
   warnings: z.array(z.string()),
 });
 
@@ -85,6 +99,12 @@ export const adminEndpoints = {
     access: "admin",
     body: z.object({ stray: titleName, into: titleName }),
     response: settlementReport,
+  },
+  "POST /admin/premium": {
+    summary: "Set when an account's Premium ends",
+    access: "admin",
+    body: z.object({ email, until: z.union([date, instant], "must be a date or an ISO 8601 instant") }),
+    response: user,
   },
   "POST /admin/void": {
     summary: "Void an opener for a weekend",

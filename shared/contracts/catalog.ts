@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { date, id, idParam, titleRef, usd, weekend, type EndpointTable } from "./common";
+import { date, id, idParam, region, titleRef, usd, weekend, type EndpointTable } from "./common";
+import { revenue, titleDetails } from "./details";
 
 export const market = z
   .string()
@@ -18,8 +19,8 @@ const title = titleRef.extend({
   language: z.string().nullable(),
   network: z.string().nullable(),
   status: showStatus,
-  openingUsd: usd.nullable(),
-  domesticUsd: usd.nullable(),
+  ...revenue.shape,
+  ...titleDetails.shape,
 });
 
 const chartRow = z.object({
@@ -37,6 +38,12 @@ const chartRow = z.object({
 });
 const chartWeek = z.object({ market: market.out, weekendStart: date, final: z.boolean(), rows: z.array(chartRow) });
 
+const run = chartRow
+  .pick({ titleId: true, name: true, posterPath: true })
+  .extend({ weeks: z.array(chartRow.pick({ weekendGross: true, changePct: true }).extend({ weekendStart: date })) });
+const inMarket = z.object({ market: market.default("US") });
+
+export type Run = z.infer<typeof run>;
 export type Market = z.infer<typeof market>;
 export type Title = z.infer<typeof title>;
 export type ChartRow = z.infer<typeof chartRow>;
@@ -58,12 +65,31 @@ export const catalogEndpoints = {
     summary: "A title's page",
     access: "public",
     params: z.object({ id: idParam }),
+    query: z.object({ region: region.default("US") }),
     response: title,
   },
-  "GET /charts": {
-    summary: "A weekend's chart; the latest without `weekend`",
+  "GET /titles/{id}/videos/{position}": {
+    summary: "A video, whole or by Range",
     access: "public",
-    query: z.object({ market: market.default("US"), weekend: weekend.optional() }),
+    params: z.object({ id: idParam, position: z.coerce.number().int().min(0) }),
+    produces: "video/*",
+  },
+  "GET /charts/weekends": {
+    summary: "The weekends that have a chart, newest first",
+    access: "public",
+    query: inMarket,
+    response: z.object({ weekends: z.array(z.object({ weekendStart: date, free: z.boolean() })) }),
+  },
+  "GET /charts/analytics": {
+    summary: "The latest chart's run curves and weekly changes (Premium)",
+    access: "optional",
+    query: inMarket,
+    response: z.object({ weekendStart: date, titles: z.array(run) }),
+  },
+  "GET /charts": {
+    summary: "A weekend's chart; the latest without `weekend`. All but the last four need Premium",
+    access: "optional",
+    query: inMarket.extend({ weekend: weekend.optional() }),
     response: chartWeek,
   },
   "GET /images/{key}": {

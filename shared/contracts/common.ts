@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { isTimeZone } from "../rules/calendar";
+import { LANGUAGES } from "../rules/languages";
 import { isSeason, isWeekend } from "../rules/weekends";
 
 const MAX_ID = 2 ** 31 - 1;
@@ -17,6 +18,15 @@ export const period = z
     "must be a Friday (2027-01-08) or a season (2027-Q1)",
   );
 export const timeZone = z.string().max(64).refine(isTimeZone, "must be an IANA time zone, such as Europe/Berlin");
+
+export const region = z
+  .string()
+  .toUpperCase()
+  .regex(/^[A-Z]{2}$/, "must be a two-letter country code");
+export const language = z.enum(LANGUAGES);
+
+/** Any read may ask for titles in a language. */
+export const contentLanguage = z.object({ lang: language.optional() });
 
 /** One line of a user's text. Control characters and direction overrides could disguise it or break what follows. */
 export function line(maxLength: number): z.ZodString {
@@ -40,6 +50,7 @@ export const titleRef = z.object({
 export const errorCode = z.enum([
   "unauthenticated",
   "forbidden",
+  "premium_required",
   "not_found",
   "locked",
   "too_large",

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { accountEndpoints } from "./accounts";
 import { adminEndpoints } from "./admin";
+import { browsingEndpoints } from "./browsing";
 import { catalogEndpoints } from "./catalog";
 import { instant, type EndpointTable } from "./common";
 import { leaderboardEndpoints } from "./leaderboards";
@@ -18,6 +19,7 @@ export const endpoints = {
   },
   ...accountEndpoints,
   ...catalogEndpoints,
+  ...browsingEndpoints,
   ...predictionEndpoints,
   ...leaderboardEndpoints,
   ...tvEndpoints,

@@ -35,5 +35,7 @@ test("the demo has history, open rounds, results and shows in every state, and k
   expect(await later.get("/leaderboard")).toMatchObject({ period: "2027-06-11", provisional: false });
   expect((await later.get("/predictions/2027-06-25")).openers.length).toBeGreaterThan(1);
   expect((await later.get(`/tv/${await world.idOf("The Long Thaw")}/seasons`)).nextEpisode).not.toBeNull();
+  for (const list of Object.values(await later.get("/lists"))) expect(list.length).toBeGreaterThan(10);
+  expect((await later.get("/tonight?mood=scary&services=Streamline")).picks).toHaveLength(10);
   expect(await world.admin.get("/admin/status")).toMatchObject({ overdue: false });
 });

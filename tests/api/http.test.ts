@@ -102,7 +102,7 @@ test("images are served as WebP, and never fetched from the server's own network
     { name: "Drawn", poster: svg },
     { name: "Local", poster: `http://127.0.0.1:${local.address().port}/a.png` },
   ]);
-  const fetching = await serverWith({ FETCH_IMAGES: true });
+  const fetching = await serverWith({ FETCH_MEDIA: true });
   const poster = async (name) =>
     fetching.request("GET", `${(await guest.get(`/titles/${await world.idOf(name)}`)).posterPath.slice(4)}?w=100`);
   expect((await poster("Drawn")).headers.get("content-type")).toBe("image/webp");

@@ -1,10 +1,11 @@
 import "@/lib/intl-polyfills";
 import "@/global.css";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, configure, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { openURL } from "expo-linking";
 import * as Notifications from "expo-notifications";
 import * as SecureStore from "expo-secure-store";
-import { I18nManager } from "react-native";
+import { I18nManager, Platform } from "react-native";
 import { App } from "@/app/app";
 import { api } from "@/lib/api";
 import { openPath } from "@/lib/navigation";
@@ -57,7 +58,21 @@ test("a sample player walks through every screen, against the demo", async () =>
   await visit(`/title/${scored.pick.id}`, "Add to Watch Later");
   await visit(`/episode/${nextEpisode.id}`, "Previous episode");
   await visit("/schedule", "To be announced");
-  await visit("/search", "Find a film or a show");
+  await visit("/search", "Find a film, a show or a person");
+  await visit("/tonight", /^Film · /);
+  await visit("/box-office/archive/US", "2025");
+  await visit("/box-office/analytics/US", "Change from the weekend before");
+  await visit("/profile/country/home", "Afghanistan");
+  await visit("/theaters", "Near you");
+  await press(/^Directions to/);
+  await waitFor(() =>
+    expect(openURL).toHaveBeenCalledWith(expect.stringMatching(Platform.OS === "ios" ? /^maps:/ : /^geo:52/)),
+  );
+  await visit("/premium", /^You have Premium until/);
+  act(() => openPath(`/poster/${show.id}`));
+  await press("Zoom in");
+  act(() => openPath(`/video/${scored.pick.id}/0`));
+  await waitFor(() => expect(jest.requireMock("expo-video").player.play).toHaveBeenCalled());
   await visit("/diary", "Synced");
   await visit("/profile/time-zone", "This device's zone");
   await visit("/inbox", "Your result is in");

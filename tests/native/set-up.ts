@@ -1,4 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot import */
+import "react-native-gesture-handler/jestSetup";
 import axios from "axios";
 
 // The presets' XMLHttpRequest reaches no network, and these tests talk to the real server.
@@ -16,7 +17,20 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 );
 jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
-jest.mock("expo-linking", () => ({ createURL: () => "boxoffice://" }));
+jest.mock("expo-linking", () => ({
+  createURL: () => "boxoffice://",
+  getInitialURL: async () => null,
+  openURL: jest.fn(async () => true),
+}));
+jest.mock("expo-location", () => ({
+  Accuracy: {},
+  requestForegroundPermissionsAsync: async () => ({ granted: true }),
+  getCurrentPositionAsync: async () => ({ coords: { latitude: 52.52, longitude: 13.4 } }),
+}));
+jest.mock("expo-video", () => {
+  const player = { status: "readyToPlay", play: jest.fn(), addListener: () => ({ remove() {} }) };
+  return { player, useVideoPlayer: () => player, VideoView: () => null };
+});
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageCode: "en" }],
   getCalendars: () => [{ timeZone: "Europe/Berlin" }],

@@ -41,6 +41,10 @@ test("commands work on the store itself, and alike while a server runs", async (
   expect(await server.guest.get("/charts")).toMatchObject({ final: true, rows: [{ name: "Iron Tide" }, {}, {}] });
   expect(await run("status")).toMatchObject({ code: 0, stdout: expect.stringContaining("2025-03-14 (final)") });
   expect(await run("void", "2025-03-14", "Nobody")).toMatchObject({ code: 1, stderr: 'No such film: "Nobody".\n' });
+  await server.signIn("Patron");
+  expect((await run("premium", "grant", "Patron@example.com", "2100-01-01")).stdout).toBe(
+    "patron@example.com has Premium until 2100-01-01T00:00:00.000Z.\n",
+  );
   expect(await server.stop()).toEqual([0, null]);
 });
 

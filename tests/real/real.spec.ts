@@ -44,3 +44,18 @@ test("Derry Girls shows its next episode in Berlin and in Tokyo", async ({ devic
     await expect(part(page, "next-episode")).toContainText(`${when} your time (Tue 21:15 London)`);
   }
 });
+
+test("a film shows its scores and cast, and Paris its cinemas nearest first", async ({ device, world }) => {
+  await importFile(world, "titles", "films/movies-2020s.json");
+  await importFile(world, "ratings", "films/scores.csv", "map=criticB=RottenTomatoes&set=criticBName=Rotten Tomatoes");
+  await importFile(world, "theaters", "theaters/france.csv", "map=id=ndeg_auto");
+  const page = await device(`/title/${await world.idOf("Birdman")}`);
+  await expect(part(page, "score")).toHaveText(["92%Rotten Tomatoes"]);
+  await page.goto(`/title/${await world.idOf("The Grudge")}`);
+  await expect(text(page, "John Cho")).toBeVisible();
+  await page.goto("/theaters");
+  await page.getByRole("searchbox").fill("Paris");
+  await expect(text(page, "Paris · France")).toBeVisible();
+  const distances = (await page.getByText(/^[\d.]+ km · .*Paris/).allInnerTexts()).map(parseFloat);
+  expect([distances.length, distances]).toEqual([30, distances.toSorted((a, b) => a - b)]);
+});

@@ -25,7 +25,7 @@ export async function scratchStore(postgres = onPostgres) {
       PORT: "0",
       ADMIN_TOKEN: "admin",
       RATE_LIMIT_PER_MINUTE: "0",
-      FETCH_IMAGES: "false",
+      FETCH_MEDIA: "false",
       LOG_LEVEL: "silent",
     },
     async remove() {

@@ -1,24 +1,29 @@
-import { useState, type ReactElement } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
 import { ChartRow } from "@/components/charts/chart-row";
 import { IconButton } from "@/components/ui/button";
 import { CardSlice } from "@/components/ui/card";
+import { Chip } from "@/components/ui/chip";
 import { Header, ListScreen } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
 import { EmptyState, Loaded } from "@/components/ui/states";
 import { useRead } from "@/hooks/use-api";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
+import { usePremium } from "@/hooks/use-premium";
 import { useViewer } from "@/hooks/use-time";
+import type { ScreenProps } from "@/lib/navigation";
 import { dotted } from "@/lib/phrases";
 import type { Market } from "@/shared/contracts/catalog";
 import { yearOf } from "@/shared/rules/calendar";
 
-export function BoxOfficeScreen(): ReactElement {
+type Props = { market: Market; weekend?: string; onMarket(market: Market): void; children?: ReactNode };
+
+function Chart({ market, weekend, onMarket, children }: Props): ReactElement {
   const { t, format } = useLocale();
   const go = useGo();
   const thisYear = useViewer().now.getUTCFullYear();
-  const [market, setMarket] = useState<Market>("US");
-  const query = useRead("GET /charts", { query: { market } });
+  const query = useRead("GET /charts", { query: { market, weekend } }, { saved: !weekend });
   const chart = query.data;
   const rows = chart?.rows ?? [];
   return (
@@ -33,6 +38,7 @@ export function BoxOfficeScreen(): ReactElement {
       above={
         <>
           <Header
+            back={weekend !== undefined}
             title={t("charts.title")}
             subtitle={
               chart
@@ -40,18 +46,19 @@ export function BoxOfficeScreen(): ReactElement {
                     format.weekend(chart.weekendStart, yearOf(chart.weekendStart) !== thisYear),
                     t(chart.final ? "charts.final" : "charts.estimates"),
                   )
-                : t("charts.latest")
+                : t(weekend ? "archive.title" : "charts.latest")
             }
             actions={<IconButton icon="search" label={t("search.title")} onPress={() => go.push("Search")} />}
           />
           <Segmented
             value={market}
-            onChange={setMarket}
+            onChange={onMarket}
             options={[
               { value: "US", label: t("charts.us") },
               { value: "WW", label: t("charts.worldwide") },
             ]}
           />
+          {children}
           <Loaded
             query={query}
             rows={6}
@@ -63,4 +70,23 @@ export function BoxOfficeScreen(): ReactElement {
       }
     />
   );
+}
+
+export function BoxOfficeScreen(): ReactElement {
+  const { t } = useLocale();
+  const go = useGo();
+  const { gate } = usePremium();
+  const [market, setMarket] = useState<Market>("US");
+  return (
+    <Chart market={market} onMarket={setMarket}>
+      <View className="-my-1 flex-row gap-2">
+        <Chip label={t("archive.title")} onPress={() => go.push("Archive", { market })} />
+        <Chip label={t("analytics.title")} onPress={() => gate(() => go.push("Analytics", { market }))} />
+      </View>
+    </Chart>
+  );
+}
+
+export function PastChartScreen({ route: { params }, navigation }: ScreenProps<"Chart">): ReactElement {
+  return <Chart {...params} onMarket={(market) => navigation.setParams({ market })} />;
 }

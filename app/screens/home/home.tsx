@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { Discovery } from "@/components/home/discovery";
 import { LockCard } from "@/components/predictions/lock-card";
 import { ResultCard } from "@/components/predictions/result-card";
 import { SampleEntry } from "@/components/profile/sample-entry";
@@ -73,6 +74,7 @@ export function HomeScreen(): ReactElement {
       <Loaded query={useRead("GET /tv/airing", {})} rows={2}>
         {({ shows }) => <AiringRail shows={shows} />}
       </Loaded>
+      <Discovery />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { NotificationToggles } from "@/components/profile/notification-toggles";
 import { SampleEntry } from "@/components/profile/sample-entry";
+import { ServicePicker } from "@/components/profile/service-picker";
 import { Button } from "@/components/ui/button";
 import { CardList } from "@/components/ui/card";
 import { Row, SwitchRow } from "@/components/ui/row";
@@ -10,8 +11,11 @@ import { Segmented } from "@/components/ui/segmented";
 import { ConfirmSheet, PromptSheet } from "@/components/ui/sheet";
 import { SignInPrompt } from "@/components/ui/states";
 import { useAction, useUser } from "@/hooks/use-api";
+import { useCountries } from "@/hooks/use-countries";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
+import { usePreferences } from "@/hooks/use-preferences";
+import { usePremium } from "@/hooks/use-premium";
 import { deleteAccount, signOut, updateProfile } from "@/lib/account";
 import { APP_LANGUAGES, chooseLanguage, type AppLanguage } from "@/lib/language";
 import { zoneName } from "@/lib/phrases";
@@ -42,6 +46,27 @@ function LanguagePicker(): ReactElement {
   );
 }
 
+/** What guests can set too. */
+function Preferences(): ReactElement {
+  const { t } = useLocale();
+  const go = useGo();
+  const region = useCountries().nameOf(usePreferences().region);
+  return (
+    <>
+      <CardList>
+        <Row
+          title={t("premium.title")}
+          detail={t(usePremium().premium ? "premium.active" : "premium.free")}
+          onPress={() => go.navigate("Paywall")}
+        />
+        <Row title={t("profile.region")} detail={region} onPress={() => go.push("Country", { choosing: "home" })} />
+      </CardList>
+      <ServicePicker />
+      <LanguagePicker />
+    </>
+  );
+}
+
 function Account({ user }: { user: User }): ReactElement {
   const { t } = useLocale();
   const go = useGo();
@@ -66,7 +91,7 @@ function Account({ user }: { user: User }): ReactElement {
           onChange={spoilers.mutate}
         />
       </CardList>
-      <LanguagePicker />
+      <Preferences />
       <SectionHeader title={t("inbox.title")} />
       <NotificationToggles />
       <Button
@@ -120,7 +145,7 @@ export function ProfileScreen(): ReactElement {
         <>
           <SignInPrompt icon="profile" text={t(expired ? "signIn.expired" : "signIn.about")} />
           <SampleEntry />
-          <LanguagePicker />
+          <Preferences />
         </>
       )}
     </Screen>

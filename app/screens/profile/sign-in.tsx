@@ -6,6 +6,7 @@ import { Header, Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useAction, useUser } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
+import { usePreferences } from "@/hooks/use-preferences";
 import { beginSession } from "@/lib/account";
 import { api } from "@/lib/api";
 import { deviceTimeZone } from "@/lib/clock";
@@ -19,6 +20,7 @@ const CODE_LENGTH = 6;
 export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElement {
   const { t } = useLocale();
   const signedIn = useUser() !== null;
+  const { region } = usePreferences();
   const [email, setEmail] = useState("");
   const [sentTo, setSentTo] = useState<string | null>(null);
   const [code, setCode] = useState("");
@@ -28,7 +30,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
     async (typed: string) =>
       beginSession(
         await api("POST /auth/verify", {
-          body: { email, code: typed, timeZone: deviceTimeZone(), language: appLanguage() },
+          body: { email, code: typed, timeZone: deviceTimeZone(), region, language: appLanguage() },
         }),
       ),
     { showsOwnError: true },

@@ -4,8 +4,9 @@ import { TitleHero } from "@/components/titles/title-hero";
 import { ShowPage } from "@/components/tv/show-page";
 import { Screen } from "@/components/ui/screen";
 import { WaitingScreen } from "@/components/ui/waiting-screen";
-import { useRead } from "@/hooks/use-api";
+
 import { useShow } from "@/hooks/use-shows";
+import { useTitle } from "@/hooks/use-title";
 import type { ScreenProps } from "@/lib/navigation";
 
 export function TitleScreen({
@@ -13,7 +14,7 @@ export function TitleScreen({
     params: { id },
   },
 }: ScreenProps<"Title">): ReactElement {
-  const query = useRead("GET /titles/{id}", { params: { id } });
+  const query = useTitle(id);
   const title = query.data;
   const show = useShow(id, title?.kind === "tv");
   if (!title) return <WaitingScreen query={query} />;

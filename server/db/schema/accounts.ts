@@ -26,6 +26,7 @@ export const users = pgTable(
     language: text().$type<Language>().notNull(),
     region: text().notNull().default("US"),
     services: text().array().notNull().default([]),
+    premiumUntil: timestamp({ withTimezone: true }),
     hideSpoilers: boolean().notNull().default(false),
     mutedNotifications: text().array().$type<NotificationKind[]>().notNull().default([]),
     createdAt: timestamp({ withTimezone: true }).notNull(),

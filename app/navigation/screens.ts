@@ -1,0 +1,60 @@
+import type { RootParams, StackParams } from "@/lib/navigation";
+import { AnalyticsScreen } from "../screens/charts/analytics";
+import { ArchiveScreen } from "../screens/charts/archive";
+import { BoxOfficeScreen, PastChartScreen } from "../screens/charts/box-office";
+import { DiaryScreen } from "../screens/diary/diary";
+import { HomeScreen } from "../screens/home/home";
+import { InboxScreen } from "../screens/home/inbox";
+import { TonightScreen } from "../screens/home/tonight";
+import { HistoryScreen } from "../screens/play/history";
+import { LeaderboardScreen } from "../screens/play/leaderboard";
+import { LeagueScreen } from "../screens/play/league";
+import { LeaguesScreen } from "../screens/play/leagues";
+import { PlayScreen } from "../screens/play/play";
+import { ResultScreen } from "../screens/play/result";
+import { CountryScreen } from "../screens/profile/country";
+import { PaywallScreen } from "../screens/profile/paywall";
+import { ProfileScreen } from "../screens/profile/profile";
+import { SignInScreen } from "../screens/profile/sign-in";
+import { TimeZoneScreen } from "../screens/profile/time-zone";
+import { TheatersScreen } from "../screens/theaters/theaters";
+import { SearchScreen } from "../screens/titles/search";
+import { TitleScreen } from "../screens/titles/title";
+import { PosterScreen, VideoScreen } from "../screens/titles/viewers";
+import { EpisodeScreen } from "../screens/tv/episode";
+import { ScheduleScreen } from "../screens/tv/schedule";
+
+export const FIRST_SCREENS = {
+  Home: HomeScreen,
+  BoxOffice: BoxOfficeScreen,
+  Play: PlayScreen,
+  Diary: DiaryScreen,
+  Profile: ProfileScreen,
+};
+export const INNER_SCREENS = {
+  Search: SearchScreen,
+  Inbox: InboxScreen,
+  Title: TitleScreen,
+  Episode: EpisodeScreen,
+  Schedule: ScheduleScreen,
+  Result: ResultScreen,
+  History: HistoryScreen,
+  Leaderboard: LeaderboardScreen,
+  Leagues: LeaguesScreen,
+  League: LeagueScreen,
+  TimeZone: TimeZoneScreen,
+  Country: CountryScreen,
+  Tonight: TonightScreen,
+  Theaters: TheatersScreen,
+  Archive: ArchiveScreen,
+  Chart: PastChartScreen,
+  Analytics: AnalyticsScreen,
+} satisfies Record<Exclude<keyof StackParams, keyof typeof FIRST_SCREENS>, unknown>;
+
+/** These lie over the tabs. */
+export const COVERING_SCREENS = {
+  SignIn: SignInScreen,
+  Paywall: PaywallScreen,
+  Poster: PosterScreen,
+  Video: VideoScreen,
+} satisfies Record<Exclude<keyof RootParams, "Tabs">, unknown>;

@@ -1,0 +1,36 @@
+import type { ReactElement } from "react";
+import { useAction, useRead } from "@/hooks/use-api";
+import { useLocale } from "@/hooks/use-locale";
+import { usePreferences } from "@/hooks/use-preferences";
+import { unique } from "@/shared/lists";
+import { ChipGroup } from "../ui/chip-group";
+import { SectionHeader } from "../ui/section-header";
+import { Loaded, Notice } from "../ui/states";
+
+export function ServicePicker(): ReactElement {
+  const { t } = useLocale();
+  const preferences = usePreferences();
+  const saving = useAction((services: string[]) => preferences.save({ services }));
+  const mine = saving.isPending ? saving.variables : preferences.services;
+  const toggle = (name: string): void =>
+    saving.mutate(mine.includes(name) ? mine.filter((one) => one !== name) : [...mine, name]);
+  return (
+    <>
+      <SectionHeader title={t("profile.services")} />
+      <Loaded query={useRead("GET /services", { query: { region: preferences.region } })} rows={1}>
+        {({ services }) =>
+          services.length + mine.length ? (
+            <ChipGroup
+              values={unique([...services, ...mine])}
+              labelOf={(name) => name}
+              isSelected={(name) => mine.includes(name)}
+              onPress={toggle}
+            />
+          ) : (
+            <Notice icon="tv" text={t("profile.noServices")} />
+          )
+        }
+      </Loaded>
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { and, arrayOverlaps, desc, eq, getTableColumns, isNull, ne, sql } from "drizzle-orm";
+import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
+import type { Language } from "@/shared/rules/languages";
+import { titles } from "../db/schema/catalog";
+import { awards, credits, offers, ratings, releases, translations, trending, videos } from "../db/schema/details";
+import { isAnyOf, writeMany } from "../db/sql";
+import type { Database } from "../db/store";
+import type { TitleRow } from "../titles/service";
+
+const TABLES = { awards, availability: offers, credits, ratings, releases, translations, trending, videos };
+/** Similar titles are chosen among this many, so a common genre costs no more in a large catalogue. */
+const SIMILAR_POOL = 300;
+
+export type ListKind = keyof typeof TABLES;
+export type ListRow<K extends ListKind> = (typeof TABLES)[K]["$inferSelect"];
+
+/** A trending list belongs to a region, and every other to a title. */
+const ownerColumn = (kind: ListKind): PgColumn => (kind === "trending" ? trending.region : TABLES[kind].titleId);
+
+export function listsOf<K extends ListKind>(db: Database, kind: K, owners: (number | string)[]): Promise<ListRow<K>[]> {
+  return db
+    .select()
+    .from(TABLES[kind] as PgTable)
+    .where(isAnyOf(ownerColumn(kind), owners))
+    .orderBy(TABLES[kind].position) as Promise<unknown> as Promise<ListRow<K>[]>;
+}
+
+export async function replaceLists<K extends ListKind>(
+  db: Database,
+  kind: K,
+  owners: (number | string)[],
+  rows: ListRow<K>[],
+): Promise<void> {
+  await db.delete(TABLES[kind] as PgTable).where(isAnyOf(ownerColumn(kind), owners));
+  await writeMany(db, TABLES[kind] as PgTable, rows);
+}
+
+export function translationsInto(
+  db: Database,
+  language: Language,
+  titleIds: number[],
+): Promise<ListRow<"translations">[]> {
+  return db
+    .select()
+    .from(translations)
+    .where(and(eq(translations.language, language), isAnyOf(translations.titleId, titleIds)));
+}
+
+export function knownFor(db: Database, personId: number, limit: number): Promise<TitleRow[]> {
+  return db
+    .select(getTableColumns(titles))
+    .from(titles)
+    .leftJoin(ratings, eq(ratings.titleId, titles.id))
+    .where(sql`${titles.id} in (select title_id from ${credits} where person_id = ${personId})`)
+    .orderBy(sql`${ratings.audience} desc nulls last`, desc(titles.id))
+    .limit(limit);
+}
+
+export function sharingGenres(
+  db: Database,
+  { id, kind, genres }: TitleRow & { genres: string[] },
+): Promise<TitleRow[]> {
+  const alike = and(
+    eq(titles.kind, kind),
+    arrayOverlaps(titles.genres, genres),
+    ne(titles.id, id),
+    isNull(titles.mergedInto),
+  );
+  return db.select().from(titles).where(alike).orderBy(desc(titles.id)).limit(SIMILAR_POOL);
+}
