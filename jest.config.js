@@ -11,6 +11,7 @@ const project = (platform) => {
       "\\.css$": "<rootDir>/dist/native-styles.js",
       "^@/(.*)$": "<rootDir>/$1",
       "^lucide-react-native/icons/(.*)$": "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+      "^uuid$": "<rootDir>/node_modules/uuid/dist/cjs/index.js",
       "^axios$": "<rootDir>/node_modules/axios/dist/node/axios.cjs",
     },
     transformIgnorePatterns: [

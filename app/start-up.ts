@@ -2,6 +2,7 @@ import { focusManager } from "@tanstack/react-query";
 import { rereadProfile } from "@/lib/account";
 import { api } from "@/lib/api";
 import { startClock } from "@/lib/clock";
+import { adoptGuestPlays } from "@/lib/guest-plays";
 import { appLanguage, applyLanguage } from "@/lib/language";
 import { watchNetwork } from "@/lib/network";
 import { startOfflineCache } from "@/lib/offline-cache";
@@ -34,7 +35,7 @@ async function followAccount(): Promise<Stop> {
     const { user } = useSession.getState();
     stopMessages?.();
     stopMessages = user ? watchMessages() : undefined;
-    return openAccount(user?.id ?? null);
+    return openAccount(user?.id ?? null).then(adoptGuestPlays);
   }
   const stop = useSession.subscribe(({ user }, before) => void (user?.id !== before.user?.id && switchAccount()));
   await switchAccount();

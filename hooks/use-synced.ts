@@ -2,11 +2,12 @@ import { useFocusEffect } from "@react-navigation/native";
 import { selectionAsync } from "expo-haptics";
 import { useCallback } from "react";
 import { AppState } from "react-native";
+import { addToList } from "@/lib/lists";
 import { editRecords, syncNow, useSynced } from "@/lib/sync/engine";
 import { showToast } from "@/lib/toast";
 import { localPush } from "@/services/local-push";
 import type { TitleRef } from "@/shared/contracts/common";
-import type { WatchlistItem } from "@/shared/contracts/sync";
+import type { Collection, WatchlistItem } from "@/shared/contracts/sync";
 import { WATCH_LATER, watchlistItemId } from "@/shared/rules/merge";
 import { useUser } from "./use-api";
 import { useGo } from "./use-go";
@@ -15,38 +16,33 @@ import { useLocale } from "./use-locale";
 const PULL_MS = 4000;
 
 /** For screens that show synced records: pulls on focus, and every few seconds while in view. */
-export function useLiveSync(): void {
+export function useLiveSync(...collections: Collection[]): void {
+  const names = collections.join();
   useFocusEffect(
     useCallback(() => {
-      void syncNow();
-      const timer = setInterval(() => AppState.currentState === "active" && syncNow(), PULL_MS);
+      const sync = (): void => void syncNow(...(names.split(",") as Collection[]));
+      sync();
+      const timer = setInterval(() => AppState.currentState === "active" && sync(), PULL_MS);
       return () => clearInterval(timer);
-    }, []),
+    }, [names]),
   );
 }
 
 type WatchLater = { item: WatchlistItem | undefined; toggle(): void; toggleMuted(): void };
 
-export function useWatchLater({ id: titleId, kind, name, posterPath, year }: TitleRef): WatchLater {
+export function useWatchLater(title: TitleRef): WatchLater {
   const user = useUser();
   const go = useGo();
-  const id = watchlistItemId(WATCH_LATER, titleId);
+  const id = watchlistItemId(WATCH_LATER, title.id);
   const item = useSynced((synced) => synced["watchlist-items"].get(id));
-  const title = { id: titleId, kind, name, posterPath, year };
+
   return {
     item,
     toggle() {
       if (!user) return go.navigate("SignIn");
-      const added = {
-        id,
-        listId: WATCH_LATER,
-        title,
-        addedAt: new Date().toISOString(),
-        muted: false,
-        deleted: false,
-      } as const;
-      editRecords("watchlist-items", [item ? { ...item, deleted: true } : added]);
-      if (!item && kind === "tv") void localPush.requestPermission();
+      if (item) editRecords("watchlist-items", [{ ...item, deleted: true }]);
+      else addToList(WATCH_LATER, title);
+      if (!item && title.kind === "tv") void localPush.requestPermission();
     },
     toggleMuted: () => item && editRecords("watchlist-items", [{ ...item, muted: !item.muted }]),
   };

@@ -6,7 +6,7 @@ import type { Market } from "@/shared/contracts/catalog";
 export type StackParams = {
   Home: undefined;
   BoxOffice: undefined;
-  Play: { weekend?: string } | undefined;
+  Play: { weekend?: string; game?: "poster" | "predictions" } | undefined;
   Diary: undefined;
   Profile: undefined;
   Search: undefined;
@@ -22,6 +22,9 @@ export type StackParams = {
   TimeZone: undefined;
   Country: { choosing: "home" | "trending" };
   Tonight: undefined;
+  DiaryEntry: { titleId: number; entryId?: string };
+  Watchlist: { id: string };
+  TierList: { id: string };
   Theaters: undefined;
   Archive: { market: Market; year?: string };
   Chart: { market: Market; weekend: string };

@@ -19,6 +19,7 @@ const APP_SOURCES = [
   "assets",
   "public",
   "app.json",
+  "app.config.ts",
   "global.css",
   "tailwind.config.ts",
 ];

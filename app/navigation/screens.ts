@@ -3,6 +3,9 @@ import { AnalyticsScreen } from "../screens/charts/analytics";
 import { ArchiveScreen } from "../screens/charts/archive";
 import { BoxOfficeScreen, PastChartScreen } from "../screens/charts/box-office";
 import { DiaryScreen } from "../screens/diary/diary";
+import { DiaryEntryScreen } from "../screens/diary/entry";
+import { TierListScreen } from "../screens/diary/tier-list";
+import { WatchlistScreen } from "../screens/diary/watchlist";
 import { HomeScreen } from "../screens/home/home";
 import { InboxScreen } from "../screens/home/inbox";
 import { TonightScreen } from "../screens/home/tonight";
@@ -45,6 +48,9 @@ export const INNER_SCREENS = {
   TimeZone: TimeZoneScreen,
   Country: CountryScreen,
   Tonight: TonightScreen,
+  DiaryEntry: DiaryEntryScreen,
+  Watchlist: WatchlistScreen,
+  TierList: TierListScreen,
   Theaters: TheatersScreen,
   Archive: ArchiveScreen,
   Chart: PastChartScreen,

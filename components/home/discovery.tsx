@@ -44,6 +44,8 @@ function Trending(): ReactElement {
 export function Discovery(): ReactElement {
   const { t } = useLocale();
   const go = useGo();
+  const { premium } = usePremium();
+  const recommended = useRead("GET /recommendations", {}, { enabled: premium });
   return (
     <>
       <CardList>
@@ -59,6 +61,7 @@ export function Discovery(): ReactElement {
           onPress={() => go.push("Theaters")}
         />
       </CardList>
+      <TitleRail heading={t("home.forYou")} titles={(premium && recommended.data?.titles) || []} />
       <Trending />
       <Loaded query={useRead("GET /lists", {})} rows={2}>
         {(lists) =>

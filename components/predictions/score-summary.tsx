@@ -1,18 +1,18 @@
-import { useRef, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useAction, useUser } from "@/hooks/use-api";
+import { useUser } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
-import { failureCode } from "@/lib/http";
+
 import { dotted } from "@/lib/phrases";
-import { shareImage } from "@/lib/share";
+
 import type { Round } from "@/shared/contracts/predictions";
 import { possiblePoints } from "@/shared/rules/points";
 import { topPercent } from "@/shared/rules/ranks";
-import { Button } from "../ui/button";
+
 import { Card } from "../ui/card";
-import { ErrorText } from "../ui/field";
+
 import { Tile } from "../ui/figures";
-import { Sheet } from "../ui/sheet";
+import { ShareSheet } from "../ui/share-sheet";
 import { Text } from "../ui/text";
 
 type Props = { round: Round; points: number };
@@ -69,22 +69,13 @@ export function ScoreSummary({ round: { prediction, result, voids }, points }: P
 
 export function ShareResultSheet({ onClose, ...score }: Props & { onClose(): void }): ReactElement {
   const { t, format } = useLocale();
-  const card = useRef<View>(null);
-  const sharing = useAction(async () => card.current && shareImage(card.current), { showsOwnError: true });
   return (
-    <Sheet title={t("result.share")} onClose={onClose}>
-      <View ref={card} collapsable={false} className="gap-3 border border-line bg-page p-4">
-        <View>
-          <Text variant="title">{useUser()?.displayName}</Text>
-          <Text tone="quiet">{t("play.weekendOf", { dates: format.weekend(score.round.weekendStart, true) })}</Text>
-        </View>
-        <ScoreSummary {...score} />
-        <Text variant="label" tone="quiet" align="center">
-          {t("common.appName")}
-        </Text>
+    <ShareSheet title={t("result.share")} onClose={onClose}>
+      <View>
+        <Text variant="title">{useUser()?.displayName}</Text>
+        <Text tone="quiet">{t("play.weekendOf", { dates: format.weekend(score.round.weekendStart, true) })}</Text>
       </View>
-      {sharing.error && <ErrorText>{t(`errors.${failureCode(sharing.error)}`)}</ErrorText>}
-      <Button label={t("result.shareImage")} busy={sharing.isPending} onPress={() => sharing.mutate()} />
-    </Sheet>
+      <ScoreSummary {...score} />
+    </ShareSheet>
   );
 }

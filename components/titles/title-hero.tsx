@@ -1,43 +1,18 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
 import { usePalette } from "@/hooks/use-palette";
-import { useWatchLater } from "@/hooks/use-synced";
+
 import { dotted } from "@/lib/phrases";
 import type { Title } from "@/shared/contracts/catalog";
-import { IconButton } from "../ui/button";
-import { Chip } from "../ui/chip";
+
 import { Picture, placeholderColor, Poster } from "../ui/picture";
 import { Press } from "../ui/press";
 import { BackButton } from "../ui/screen";
 import { Text } from "../ui/text";
-import { WhereToWatchSheet } from "./where-to-watch";
-
-function Actions({ title }: { title: Title }): ReactElement {
-  const { t } = useLocale();
-  const { item, toggle, toggleMuted } = useWatchLater(title);
-  const [showsOffers, setShowsOffers] = useState(false);
-  const labels =
-    title.kind === "tv"
-      ? ([t("tv.follow"), t("tv.following")] as const)
-      : ([t("title.addToWatchLater"), t("title.inWatchLater")] as const);
-  return (
-    <View className="-mt-4 flex-row flex-wrap items-center gap-x-2">
-      <Chip label={labels[item ? 1 : 0]} icon={item && "check"} selected={item !== undefined} onPress={toggle} />
-      {item && title.kind === "tv" && (
-        <IconButton
-          icon={item.muted ? "muted" : "bell"}
-          label={t(item.muted ? "tv.unmute" : "tv.mute")}
-          onPress={toggleMuted}
-        />
-      )}
-      <Chip label={t("title.whereToWatch")} onPress={() => setShowsOffers(true)} />
-      {showsOffers && <WhereToWatchSheet offers={title.offers} onClose={() => setShowsOffers(false)} />}
-    </View>
-  );
-}
+import { TitleActions } from "./title-actions";
 
 export function TitleHero({ title }: { title: Title }): ReactElement {
   const { t, format } = useLocale();
@@ -75,7 +50,7 @@ export function TitleHero({ title }: { title: Title }): ReactElement {
           </Text>
         </View>
       </View>
-      {title.kind !== "person" && <Actions title={title} />}
+      <TitleActions title={title} />
     </View>
   );
 }

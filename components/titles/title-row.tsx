@@ -6,7 +6,17 @@ import type { TitleRef } from "@/shared/contracts/common";
 import { Poster } from "../ui/picture";
 import { Row } from "../ui/row";
 
-export function TitleRow({ title, more }: { title: TitleRef; more?: string }): ReactElement {
+export function TitleRow({
+  title,
+  more,
+  withPoster = true,
+  onPress,
+}: {
+  title: TitleRef;
+  more?: string;
+  withPoster?: boolean;
+  onPress?(): void;
+}): ReactElement {
   const { t, format } = useLocale();
   const go = useGo();
   const detail = dotted(t(`title.kind.${title.kind}`), title.year && format.plain(title.year), more);
@@ -14,8 +24,8 @@ export function TitleRow({ title, more }: { title: TitleRef; more?: string }): R
     <Row
       title={title.name}
       detail={detail}
-      start={<Poster title={title} width={38} />}
-      onPress={() => go.push("Title", { id: title.id })}
+      start={withPoster && <Poster title={title} width={38} />}
+      onPress={onPress ?? (() => go.push("Title", { id: title.id }))}
     />
   );
 }

@@ -22,7 +22,7 @@ import { Notice, Waiting } from "../ui/states";
 import { EpisodeRow } from "./episode-row";
 import { NextEpisodeCard } from "./next-episode-card";
 import { SeasonBar } from "./season-bar";
-import { SyncProblems } from "./sync-state";
+import { SyncProblems } from "../sync/sync-state";
 
 /** A season longer than this offers a jump to an episode. */
 const LONG_SEASON = 24;
@@ -50,7 +50,7 @@ export function ShowPage({ title, query }: { title: Title; query: UseQueryResult
   const list = useRef<FlashListRef<Episode>>(null);
   const [chosen, setChosen] = useState<number>();
   const [jumping, setJumping] = useState(false);
-  useLiveSync();
+  useLiveSync("watchlist-items", "watched-episodes");
 
   const show = query.data;
   const aired = useMemo(() => (show ? airedEpisodes(show, viewer) : []), [show, viewer]);

@@ -37,6 +37,9 @@ import ZoomIn from "lucide-react-native/icons/zoom-in";
 import ZoomOut from "lucide-react-native/icons/zoom-out";
 import Navigation from "lucide-react-native/icons/navigation";
 import Sparkles from "lucide-react-native/icons/sparkles";
+import Plus from "lucide-react-native/icons/plus";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import ArrowDown from "lucide-react-native/icons/arrow-down";
 import type { ReactElement } from "react";
 import type { Token } from "@/constants/theme";
 import { useLocale } from "@/hooks/use-locale";
@@ -73,6 +76,9 @@ const ICONS = {
   tv: Tv,
   unwatched: Circle,
   watched: CircleCheck,
+  add: Plus,
+  moveUp: ArrowUp,
+  moveDown: ArrowDown,
   globe: Globe,
   moon: Moon,
   pin: MapPin,

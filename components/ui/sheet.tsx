@@ -68,6 +68,7 @@ export function ConfirmSheet({
 type PromptProps = SheetProps & {
   field: TextInputProps & { label: string };
   initial?: string;
+  children?: ReactNode;
   confirm: string;
   /** Wording for failures that mean something particular here. */
   messages?: Partial<Record<FailureCode, string>>;
@@ -75,7 +76,15 @@ type PromptProps = SheetProps & {
 };
 
 /** Asks for one line of text, and keeps it in place if saving fails. */
-export function PromptSheet({ field, initial = "", confirm, messages, onSubmit, ...sheet }: PromptProps): ReactElement {
+export function PromptSheet({
+  field,
+  initial = "",
+  confirm,
+  messages,
+  onSubmit,
+  children,
+  ...sheet
+}: PromptProps): ReactElement {
   const { t } = useLocale();
   const [text, setText] = useState(initial);
   const action = useAction(() => onSubmit(text.trim()).then(sheet.onClose), { showsOwnError: true });
@@ -91,6 +100,7 @@ export function PromptSheet({ field, initial = "", confirm, messages, onSubmit, 
         error={code && (messages?.[code] ?? t(`errors.${code}`))}
         {...field}
       />
+      {children}
       <Button label={confirm} disabled={!text.trim()} busy={action.isPending} onPress={submit} />
     </Sheet>
   );

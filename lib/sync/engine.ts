@@ -1,25 +1,27 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import type { Collection, Records } from "@/shared/contracts/sync";
 import { api } from "../api";
 import { failureCode } from "../http";
+import { newId } from "../new-id";
 import { refresh } from "../queries";
 import { useToken } from "../session";
 import { Replica, type Edit, type Remote } from "./replica";
 import { Shelf } from "./shelf";
+import { syncStorage } from "./storage";
 
 type Replicas = { [C in Collection]: Replica<Records[C]> };
 type Views = { [C in Collection]: ReadonlyMap<string, Records[C]> };
 type SyncState = Views & { unsent: number; orphans: number; failed: boolean };
 
-const COLLECTIONS: Collection[] = ["watchlist-items", "watched-episodes"];
-const EMPTY: SyncState = {
-  "watchlist-items": new Map(),
-  "watched-episodes": new Map(),
+const COLLECTIONS: Collection[] = ["diary", "watchlists", "watchlist-items", "watched-episodes", "tierlists", "streak"];
+const EMPTY = {
+  ...Object.fromEntries(COLLECTIONS.map((collection) => [collection, new Map()])),
   unsent: 0,
   orphans: 0,
   failed: false,
-};
+} as SyncState;
+/** Edits wait through these, and nothing is wrong with them. */
+const WAITING = ["offline", "timeout", "premium_required"];
 
 /** The signed-in account's synced records, by id. */
 export const useSynced = create<SyncState>(() => EMPTY);
@@ -27,7 +29,8 @@ export const useSynced = create<SyncState>(() => EMPTY);
 let open: { account: string; replicas: Replicas } | null = null;
 let opening: Promise<unknown> = Promise.resolve();
 let running: Promise<void> | null = null;
-let runAgain = false;
+const due = new Set<Collection>();
+const failing = new Set<Collection>();
 
 const prefixOf = (account: string): string => `sync:${account}:`;
 const allReplicas = (): Replica<Records[Collection]>[] => Object.values(open?.replicas ?? {});
@@ -52,9 +55,10 @@ async function openReplica(
     push: (records) => api(`PUT /${collection}`, { body: { records } }, token),
   };
   return new Replica(
-    await Shelf.open(AsyncStorage, prefixOf(account) + collection, () => publish(collection)),
+    await Shelf.open(syncStorage, prefixOf(account) + collection, () => publish(collection)),
     remote,
     () => new Date(),
+    newId,
   );
 }
 
@@ -63,6 +67,7 @@ export function openAccount(account: string | null): Promise<unknown> {
   const { token } = useToken.getState();
   opening = opening.then(async () => {
     open = null;
+    failing.clear();
     useSynced.setState(EMPTY);
     if (!account) return;
     const entries = await Promise.all(
@@ -75,35 +80,55 @@ export function openAccount(account: string | null): Promise<unknown> {
   return opening;
 }
 
-async function syncOnce(): Promise<void> {
-  const followed = useSynced.getState()["watchlist-items"];
-  const results = await Promise.allSettled(allReplicas().map((replica) => replica.sync()));
-  const failed = results.some(
-    (result) => result.status === "rejected" && !["offline", "timeout"].includes(failureCode(result.reason)),
-  );
-  useSynced.setState({ failed });
-  if (followed !== useSynced.getState()["watchlist-items"]) void refresh("GET /tv/schedule");
+async function syncOnce(collection: Collection): Promise<void> {
+  const before = useSynced.getState()[collection];
+  try {
+    await open?.replicas[collection].sync();
+    failing.delete(collection);
+  } catch (error) {
+    if (!WAITING.includes(failureCode(error))) failing.add(collection);
+  }
+  useSynced.setState({ failed: failing.size > 0 });
+  if (before === useSynced.getState()[collection]) return;
+  void (collection === "watchlist-items"
+    ? refresh("GET /tv/schedule", "GET /recommendations")
+    : refresh("GET /recommendations"));
 }
 
-/** Asked for while one is running, a sync runs once more after it. */
-export function syncNow(): Promise<void> {
-  runAgain = true;
+/** Syncs the named collections, or all, and any with unsent edits. Asked for while one is running, it follows that one. */
+export function syncNow(...collections: Collection[]): Promise<void> {
+  for (const collection of COLLECTIONS) {
+    if (!collections.length || collections.includes(collection) || open?.replicas[collection].unsent().length)
+      due.add(collection);
+  }
   running ??= (async () => {
-    while (runAgain) {
-      runAgain = false;
-      await syncOnce();
+    while (due.size) {
+      const batch = [...due];
+      due.clear();
+      await Promise.all(batch.map(syncOnce));
     }
     running = null;
   })();
   return running;
 }
 
-function afterSaving(saved: Promise<unknown>): void {
-  saved.catch(() => useSynced.setState({ failed: true })).finally(() => void syncNow());
+function afterSaving(saved: Promise<unknown>, ...collections: Collection[]): void {
+  saved.catch(() => useSynced.setState({ failed: true })).finally(() => void syncNow(...collections));
 }
 
 export function editRecords<C extends Collection>(collection: C, edits: Edit<Records[C]>[]): void {
-  afterSaving(opening.then(() => open?.replicas[collection].edit(edits)));
+  afterSaving(
+    opening.then(() => open?.replicas[collection].edit(edits)),
+    collection,
+  );
+}
+
+/** Resolves to whether an account took them. */
+export async function adoptRecords<C extends Collection>(collection: C, records: Records[C][]): Promise<boolean> {
+  await opening;
+  await open?.replicas[collection].adopt(records);
+  void syncNow(collection);
+  return open !== null;
 }
 
 export function resolveOrphans(keep: boolean): void {
@@ -114,5 +139,5 @@ export function resolveOrphans(keep: boolean): void {
 
 export async function eraseReplicas(account: string): Promise<void> {
   await Promise.all([opening, running]);
-  await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefixOf(account))));
+  await syncStorage.multiRemove((await syncStorage.getAllKeys()).filter((key) => key.startsWith(prefixOf(account))));
 }

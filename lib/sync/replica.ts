@@ -1,10 +1,29 @@
+import { hashKey } from "@tanstack/react-query";
 import type { Pulled } from "@/shared/contracts/sync";
-import { chunks } from "@/shared/lists";
-import { MAX_RECORDS_PER_CALL, stampEdit, type Synced } from "@/shared/rules/merge";
+
+import { MAX_RECORDS_PER_CALL, stampEdit, supersedes, type Synced } from "@/shared/rules/merge";
 import type { Entry, Shelf } from "./shelf";
 
 export type Remote<T> = { pull(since: string): Promise<Pulled<T>>; push(records: T[]): Promise<{ records: T[] }> };
 export type Edit<T> = Omit<T, "updatedAt">;
+
+/** At three bytes a character, this stays under the server's 1 MB. */
+const BATCH_CHARACTERS = 300_000;
+
+function batchesOf<T>(records: T[]): T[][] {
+  const batches: T[][] = [];
+  let size = Infinity;
+  for (const record of records) {
+    const { length } = JSON.stringify(record);
+    const isFull = size + length > BATCH_CHARACTERS || batches.at(-1)?.length === MAX_RECORDS_PER_CALL;
+    if (isFull) batches.push([]);
+    size = isFull ? length : size + length;
+    batches.at(-1)?.push(record);
+  }
+  return batches;
+}
+
+const contentOf = (record: Synced): string => hashKey([{ ...record, updatedAt: null }]);
 
 /** One collection of one account on this device. Edits land here first, and `sync` trades them with the server. */
 export class Replica<T extends Synced> {
@@ -12,6 +31,7 @@ export class Replica<T extends Synced> {
     private readonly shelf: Shelf<T>,
     private readonly remote: Remote<T>,
     private readonly now: () => Date,
+    private readonly newId: () => string,
   ) {}
 
   /** The records that exist, as this device sees them. */
@@ -23,7 +43,7 @@ export class Replica<T extends Synced> {
     return this.where((entry) => entry.state === "new" || entry.state === "edited");
   }
 
-  /** Unsent edits to records that were deleted elsewhere long ago. Editing one again makes it a new copy. */
+  /** Unsent edits to records that were deleted elsewhere long ago, or that lost to a higher version. Editing one again makes it a new copy. */
   orphans(): T[] {
     return this.where((entry) => entry.state === "orphaned");
   }
@@ -40,6 +60,12 @@ export class Replica<T extends Synced> {
     return this.shelf.save();
   }
 
+  /** Adds records made elsewhere, with their own stamps, where this device has none. */
+  adopt(records: T[]): Promise<void> {
+    for (const record of records) if (!this.shelf.get(record.id)) this.shelf.set({ record, state: "new" });
+    return this.shelf.save();
+  }
+
   discardOrphans(): Promise<void> {
     for (const { id } of this.orphans()) this.shelf.delete(id);
     return this.shelf.save();
@@ -48,7 +74,21 @@ export class Replica<T extends Synced> {
   /** Pulls first: an edit pushed blind after a long absence could bring a deleted record back. Run one at a time. */
   async sync(): Promise<void> {
     await this.pull();
-    for (const batch of chunks(this.unsent(), MAX_RECORDS_PER_CALL)) await this.push(batch);
+    for (const batch of batchesOf(this.unsent())) await this.push(batch);
+  }
+
+  /** Takes the server's record. A versioned one is much work, so an unsent edit that loses to it is offered as a copy. */
+  private accept(record: T): void {
+    const { record: local, state = "synced" } = this.shelf.get(record.id) ?? {};
+    if (
+      local?.version !== undefined &&
+      state !== "synced" &&
+      !local.deleted &&
+      contentOf(local) !== contentOf(record)
+    ) {
+      this.shelf.set({ record: { ...local, id: this.newId() }, state: "orphaned" });
+    }
+    this.shelf.set({ record, state: "synced" });
   }
 
   private where(test: (entry: Entry<T>) => boolean): T[] {
@@ -67,9 +107,9 @@ export class Replica<T extends Synced> {
       for (const record of page.records) {
         listed?.add(record.id);
         const entry = this.shelf.get(record.id);
-        const localWins =
-          entry && entry.state !== "synced" && Date.parse(entry.record.updatedAt) > Date.parse(record.updatedAt);
-        this.shelf.set(localWins ? { record: entry.record, state: "edited" } : { record, state: "synced" });
+        const localWins = entry && entry.state !== "synced" && supersedes(entry.record, record);
+        if (localWins) this.shelf.set({ record: entry.record, state: "edited" });
+        else this.accept(record);
       }
     }
     for (const { record, state } of listed ? this.shelf.entries() : []) {
@@ -90,7 +130,7 @@ export class Replica<T extends Synced> {
     const sent = new Set(batch);
     for (const record of (await this.remote.push(batch)).records) {
       const local = this.shelf.get(record.id)?.record;
-      if (local && sent.has(local)) this.shelf.set({ record, state: "synced" });
+      if (local && sent.has(local)) this.accept(record);
     }
     await this.shelf.save();
   }

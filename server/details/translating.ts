@@ -6,6 +6,8 @@ type Mention = { id?: number; titleId?: number; name: string; overview?: string 
 
 function mentionsIn(value: unknown, found: Mention[] = []): Mention[] {
   if (typeof value !== "object" || value === null) return found;
+  // A synced record must come back exactly as it was stored.
+  if ("updatedAt" in value) return found;
   // Titles and chart rows are the only things with both.
   if ("name" in value && "posterPath" in value) found.push(value as Mention);
   for (const inner of Object.values(value)) mentionsIn(inner, found);

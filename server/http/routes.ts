@@ -8,6 +8,7 @@ import { leaderboardRoutes } from "../leaderboards/router";
 import { leagueRoutes } from "../leagues/router";
 import { notificationRoutes } from "../notifications/router";
 import { predictionRoutes } from "../predictions/router";
+import { puzzleRoutes } from "../puzzle/router";
 import { syncRoutes } from "../sync/router";
 import { theaterRoutes } from "../theaters/router";
 import { titleRoutes } from "../titles/router";
@@ -26,6 +27,7 @@ export const routes: Routes = {
   ...leagueRoutes,
   ...notificationRoutes,
   ...predictionRoutes,
+  ...puzzleRoutes,
   ...syncRoutes,
   ...theaterRoutes,
   ...titleRoutes,

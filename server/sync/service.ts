@@ -1,6 +1,13 @@
 import type { Collection, Pulled, Records } from "@/shared/contracts/sync";
 import { DAY_MS } from "@/shared/rules/calendar";
-import { isFromFuture, MAX_RECORDS_PER_CALL, mergeEdit, TOMBSTONE_DAYS, type Synced } from "@/shared/rules/merge";
+import {
+  isFromFuture,
+  MAX_RECORDS_PER_CALL,
+  mergeEdit,
+  TOMBSTONE_DAYS,
+  WATCH_LATER,
+  type Synced,
+} from "@/shared/rules/merge";
 import { inTransaction, type Context } from "../context";
 import { digest } from "../secrets";
 import * as queries from "./queries";
@@ -87,9 +94,15 @@ export function push<T extends Synced>(
   });
 }
 
+export function recordsOf<C extends Collection>(ctx: Context, userId: number, collection: C): Promise<Records[C][]> {
+  return queries.liveRecords(ctx.db, userId, collection) as Promise<Records[C][]>;
+}
+
 export async function followedShowIds(ctx: Context, userId: number): Promise<number[]> {
-  const items = (await queries.liveRecords(ctx.db, userId, "watchlist-items")) as Records["watchlist-items"][];
-  return items.filter((item) => item.title.kind === "tv").map((item) => item.title.id);
+  const items = await recordsOf(ctx, userId, "watchlist-items");
+  return items
+    .filter(({ listId, title }) => listId === WATCH_LATER && title.kind === "tv")
+    .map((item) => item.title.id);
 }
 
 export function followerZones(ctx: Context, showId: number): Promise<string[]> {

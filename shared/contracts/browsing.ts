@@ -29,6 +29,11 @@ export const browsingEndpoints = {
     query: z.object({ region: region.optional() }),
     response: z.object({ region: z.string(), titles }),
   },
+  "GET /recommendations": {
+    summary: "Titles for the caller, from their ratings and lists (Premium)",
+    access: "user",
+    response: z.object({ titles }),
+  },
   "GET /services": {
     summary: "A region's streaming services",
     access: "public",

@@ -43,8 +43,8 @@ export const titleRef = z.object({
   id,
   kind: titleKind,
   name: line(500),
-  posterPath: line(200).nullable(),
-  year: z.int().nullable(),
+  posterPath: line(200).nullable().default(null),
+  year: z.int().nullable().default(null),
 });
 
 export const errorCode = z.enum([

@@ -7,6 +7,7 @@ import { instant, type EndpointTable } from "./common";
 import { leaderboardEndpoints } from "./leaderboards";
 import { notificationEndpoints } from "./notifications";
 import { predictionEndpoints } from "./predictions";
+import { puzzleEndpoints } from "./puzzle";
 import { syncEndpoints } from "./sync";
 import { tvEndpoints } from "./tv";
 
@@ -24,6 +25,7 @@ export const endpoints = {
   ...leaderboardEndpoints,
   ...tvEndpoints,
   ...syncEndpoints,
+  ...puzzleEndpoints,
   ...notificationEndpoints,
   ...adminEndpoints,
 } as const satisfies EndpointTable;

@@ -1,4 +1,4 @@
-export type Synced = { id: string; updatedAt: string; deleted: boolean };
+export type Synced = { id: string; updatedAt: string; deleted: boolean; version?: number };
 
 export const TOMBSTONE_DAYS = 30;
 export const MAX_RECORDS_PER_CALL = 1000;
@@ -17,8 +17,13 @@ export function isFromFuture(edit: Synced, now: Date): boolean {
   return Date.parse(edit.updatedAt) > now.getTime();
 }
 
+/** The higher version wins, for records that have one, and then the later stamp. */
+export function supersedes(edit: Synced, other: Synced): boolean {
+  return ((edit.version ?? 0) - (other.version ?? 0) || Date.parse(edit.updatedAt) - Date.parse(other.updatedAt)) > 0;
+}
+
 /** The edit as it should be stored, or null when the stored version wins. A future stamp counts as now. */
 export function mergeEdit<T extends Synced>(stored: Synced | undefined, edit: T, now: Date): T | null {
-  if (stored && Date.parse(edit.updatedAt) <= Date.parse(stored.updatedAt)) return null;
+  if (stored && !supersedes(edit, stored)) return null;
   return isFromFuture(edit, now) ? { ...edit, updatedAt: stampEdit(now, stored) } : edit;
 }

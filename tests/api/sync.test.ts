@@ -1,7 +1,9 @@
+import { randomUUID } from "node:crypto";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { Replica } from "@/lib/sync/replica";
 import { Shelf } from "@/lib/sync/shelf";
+import { emptyTiers } from "@/shared/rules/tiers";
 import { worldForEachTest } from "../support/each-test";
 
 const world = await worldForEachTest();
@@ -15,21 +17,22 @@ async function pass(ms) {
 }
 
 /** The app's own replica, on storage that outlives a restart and a network that can lose a reply. */
-async function deviceOf(player, skewMs = 0) {
+async function deviceOf(player, skewMs = 0, url = URL) {
   const disk = new Map();
   const storage = {
     multiGet: async (keys) => keys.map((key) => [key, disk.get(key) ?? null]),
     multiSet: async (pairs) => pairs.forEach(([key, value]) => disk.set(key, value)),
   };
   const device = {
+    disk,
     pushes: [],
     losesReply: false,
     async restart() {
       const remote = {
-        pull: (since) => player.get(`${URL}?since=${since}`),
+        pull: (since) => player.get(`${url}?since=${since}`),
         async push(records) {
           device.pushes.push(records);
-          const answer = await player.put(URL, { records });
+          const answer = await player.put(url, { records });
           if (device.losesReply) throw new Error("lost");
           return answer;
         },
@@ -38,6 +41,7 @@ async function deviceOf(player, skewMs = 0) {
         await Shelf.open(storage, "test", () => undefined),
         remote,
         () => new Date(+world.ctx.now() + skewMs),
+        randomUUID,
       );
     },
     edit: (id, changes) => device.replica.edit([{ id: String(id), showId: 1, deleted: false, ...changes }]),
@@ -104,6 +108,71 @@ test("after 31 days away, deleted records stay deleted, and unsent edits survive
   await away.sync();
   await home.sync();
   expect(home.view()).toEqual({ 2: 9, 3: 9, 4: 9 });
+});
+
+const title = { id: 1, kind: "movie", name: "Iron Tide", posterPath: null, year: 2027 };
+const stamped = { id: randomUUID(), updatedAt: "2027-01-02T00:00:00.000Z", deleted: false };
+const tierList = { ...stamped, name: "Best", kind: "movie", tiers: emptyTiers(), version: 1 };
+const entry = { ...stamped, title, watchedOn: "2027-01-01", rating: 4.5, note: "Good", rewatch: false };
+
+test.each([
+  ["/diary", entry],
+  ["/watchlists", { ...stamped, name: "Noir", position: 1 }],
+  ["/tierlists", tierList],
+  ["/watchlist-items", { ...stamped, id: "watch-later:1", listId: "watch-later", title, addedAt: stamped.updatedAt }],
+  ["/streak", { ...stamped, id: "2027-01-01", guesses: [1], result: "won" }],
+])("one account can neither read nor overwrite another's %s", async (url, record) => {
+  const [ann, bob] = [await world.premium("Ann"), await world.premium("Bob")];
+  await ann.put(url, { records: [record] });
+  expect((await bob.get(url)).records).toEqual([]);
+  await bob.put(url, {
+    records: [{ ...record, userId: ann.user.id, updatedAt: "2027-01-03T00:00:00.000Z", version: 9, deleted: true }],
+  });
+  expect((await ann.get(url)).records).toMatchObject([record]);
+});
+
+test.each([{ rating: 0 }, { rating: 4.25 }, { note: "x".repeat(2001) }, { note: "\0" }, { watchedOn: "2027-02-30" }])(
+  "the diary refuses a bad entry (%#)",
+  async (bad) =>
+    expect(await (await world.signIn("Ann")).refusal("PUT", "/diary", { records: [{ ...entry, ...bad }] })).toBe(
+      "422 invalid",
+    ),
+);
+
+test("a tier list's higher version wins, the loser keeps a copy, and lapsed Premium only reads", async () => {
+  const ann = await world.premium("Ann");
+  const [busy, late] = [await deviceOf(ann, 0, "/tierlists"), await deviceOf(ann, 0, "/tierlists")];
+  await busy.replica.edit([{ ...tierList, name: "Twice edited", version: 3 }]);
+  await busy.sync(true);
+  await busy.sync();
+  await pass(HOUR);
+  await late.replica.edit([{ ...tierList, name: "Once edited", version: 2 }]);
+  await late.sync();
+  expect([late.replica.records(), late.replica.orphans(), busy.replica.orphans()]).toMatchObject([
+    [{ name: "Twice edited" }],
+    [{ name: "Once edited" }],
+    [],
+  ]);
+  await late.replica.edit(late.replica.orphans());
+  await late.sync();
+
+  await world.admin.post("/admin/premium", { email: ann.user.email, until: "2020-01-01" });
+  expect((await ann.get("/tierlists")).records).toHaveLength(2);
+  expect(await ann.refusal("PUT", "/tierlists", { records: [{ ...tierList, version: 9, deleted: true }] })).toBe(
+    "403 premium_required",
+  );
+});
+
+test("10,000 entries with the longest notes reach a new device within Android's 2 MB to a row", async () => {
+  const ann = await world.signIn("Ann");
+  const [old, fresh] = [await deviceOf(ann, 0, "/diary"), await deviceOf(ann, 0, "/diary")];
+  await old.replica.edit(
+    Array.from({ length: 10_000 }, () => ({ ...entry, id: randomUUID(), note: "語".repeat(2000) })),
+  );
+  await old.sync();
+  await fresh.sync();
+  expect(fresh.replica.records()).toHaveLength(10_000);
+  expect(Math.max(...[...fresh.disk.values()].map((row) => Buffer.byteLength(row)))).toBeLessThan(2e6);
 });
 
 const device = fc.nat(2);

@@ -73,7 +73,17 @@ test("a sample player walks through every screen, against the demo", async () =>
   await press("Zoom in");
   act(() => openPath(`/video/${scored.pick.id}/0`));
   await waitFor(() => expect(jest.requireMock("expo-video").player.play).toHaveBeenCalled());
-  await visit("/diary", "Synced");
+  await visit(`/diary/log/${scored.pick.id}`, "Date watched");
+  fireEvent.changeText(screen.getByLabelText("Note"), "Loud and good");
+  await press("Save");
+  await visit("/diary", "Loud and good");
+  await visit("/diary/list/watch-later", "Star Courier");
+  await visit(`/title/${show.id}`, "Add to Tier List");
+  await press("Add to Tier List");
+  fireEvent.changeText(screen.getByLabelText("List name"), "Winter");
+  await press("Save");
+  await shows("Unranked");
+  await visit("/play?game=poster", "Guess 1 of 6");
   await visit("/profile/time-zone", "This device's zone");
   await visit("/inbox", "Your result is in");
 

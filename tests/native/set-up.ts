@@ -27,6 +27,8 @@ jest.mock("expo-location", () => ({
   requestForegroundPermissionsAsync: async () => ({ granted: true }),
   getCurrentPositionAsync: async () => ({ coords: { latitude: 52.52, longitude: 13.4 } }),
 }));
+jest.mock("expo-crypto", () => ({ getRandomValues: (bytes) => require("node:crypto").getRandomValues(bytes) }));
+jest.mock("@react-native-community/datetimepicker", () => () => null);
 jest.mock("expo-video", () => {
   const player = { status: "readyToPlay", play: jest.fn(), addListener: () => ({ remove() {} }) };
   return { player, useVideoPlayer: () => player, VideoView: () => null };

@@ -1,9 +1,11 @@
+import fs from "node:fs";
 import { expect, test } from "vitest";
 import { PALETTES } from "@/constants/theme";
-import ar from "@/locales/ar.json";
+
 import en from "@/locales/en.json";
 import { translatorFor } from "@/server/i18n";
 import { formatFor } from "@/shared/format";
+import { LANGUAGES } from "@/shared/rules/languages";
 
 const flatten = (strings, prefix = "") =>
   Object.entries(strings).flatMap(([key, value]) =>
@@ -11,8 +13,8 @@ const flatten = (strings, prefix = "") =>
   );
 const placeholders = (text) => (text.match(/\{\{.*?\}\}/g) ?? []).filter((one) => !one.includes("count")).sort();
 
-test("Arabic has every string, plural form and placeholder", () => {
-  const forms = new Intl.PluralRules("ar").resolvedOptions().pluralCategories;
+test.each(LANGUAGES)("%s has every string, plural form and placeholder", (language) => {
+  const forms = new Intl.PluralRules(language).resolvedOptions().pluralCategories;
   const expected = flatten(en)
     .filter(([key]) => !key.endsWith("_one"))
     .flatMap(([key, text]) =>
@@ -21,9 +23,15 @@ test("Arabic has every string, plural form and placeholder", () => {
         placeholders(text),
       ]),
     );
-  expect(Object.fromEntries(flatten(ar).map(([key, text]) => [key, placeholders(text)]))).toEqual(
+  const strings = flatten(JSON.parse(fs.readFileSync(`locales/${language}.json`, "utf8")));
+  expect(Object.fromEntries(strings.map(([key, text]) => [key, placeholders(text)]))).toEqual(
     Object.fromEntries(expected),
   );
+  // Only Arabic spells out none, one and two.
+  const counted = strings.filter(([key]) =>
+    (language === "ar" ? /_(few|many|other)$/ : /_(one|few|many|other)$/).test(key),
+  );
+  expect(counted.filter(([, text]) => !text.includes("{{count, n}}"))).toEqual([]);
 });
 
 test("Arabic has its own digits and plurals, and the Gregorian calendar", () => {

@@ -70,3 +70,13 @@ export function followRecord(id, changes = {}) {
   const stamp = "2027-01-01T00:00:00.000Z";
   return { id: `watch-later:${id}`, listId: "watch-later", title, addedAt: stamp, updatedAt: stamp, ...changes };
 }
+
+/** Only "Secret Film" has a poster, so it is every day's puzzle. */
+export function seedPuzzle(world) {
+  const svg =
+    '<svg xmlns="http://www.w3.org/2000/svg" width="400" height="600"><rect width="400" height="600" fill="#fff"/><rect width="200" height="600"/></svg>';
+  return world.import("titles", [
+    { name: "Secret Film", poster: `data:image/svg+xml;base64,${btoa(svg)}` },
+    ...[1, 2, 3, 4, 5, 6].map((at) => ({ name: `Wrong ${at}` })),
+  ]);
+}

@@ -1,50 +1,87 @@
-import type { ReactElement } from "react";
-import { TitleRow } from "@/components/titles/title-row";
-import { SyncProblems, SyncState } from "@/components/tv/sync-state";
+import { useMemo, useState, type ReactElement } from "react";
+import { DiaryRow } from "@/components/diary/entry-row";
+import { Watchlists } from "@/components/diary/watchlists";
+import { TierLists } from "@/components/tiers/tier-lists";
+import { ChooseTitleSheet } from "@/components/titles/title-search";
+import { SyncProblems, SyncState } from "@/components/sync/sync-state";
 import { IconButton } from "@/components/ui/button";
 import { CardSlice } from "@/components/ui/card";
 import { Header, ListScreen } from "@/components/ui/screen";
+import { Segmented } from "@/components/ui/segmented";
 import { EmptyState, SignInPrompt } from "@/components/ui/states";
 import { useUser } from "@/hooks/use-api";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
 import { useLiveSync } from "@/hooks/use-synced";
 import { useSynced } from "@/lib/sync/engine";
+import type { DiaryEntry } from "@/shared/contracts/sync";
+
+const PARTS = ["watched", "lists", "tiers"] as const;
+
+const newestFirst = (a: DiaryEntry, b: DiaryEntry): number =>
+  a.watchedOn + a.updatedAt < b.watchedOn + b.updatedAt ? 1 : -1;
 
 export function DiaryScreen(): ReactElement {
   const { t } = useLocale();
   const go = useGo();
   const user = useUser();
-  const items = [...useSynced((synced) => synced["watchlist-items"]).values()].sort((a, b) =>
-    b.addedAt.localeCompare(a.addedAt),
+  const diary = useSynced((synced) => synced.diary);
+  const [part, setPart] = useState<(typeof PARTS)[number]>("watched");
+  const [logging, setLogging] = useState(false);
+  const entries = useMemo(() => (part === "watched" ? [...diary.values()].sort(newestFirst) : []), [diary, part]);
+  const log = { label: t("diary.log"), onPress: () => setLogging(true) };
+  useLiveSync(
+    ...({ watched: ["diary"], lists: ["watchlists", "watchlist-items"], tiers: ["tierlists"] } as const)[part],
   );
-  const search = { label: t("search.title"), onPress: () => go.push("Search") };
-  useLiveSync();
+
   return (
     <ListScreen
-      data={items}
+      data={entries}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
-        <CardSlice first={index === 0} last={index === items.length - 1}>
-          <TitleRow title={item.title} />
+        <CardSlice first={index === 0} last={index === entries.length - 1}>
+          <DiaryRow entry={item} />
         </CardSlice>
       )}
       above={
         <>
           <Header
             title={t("diary.title")}
-            subtitle={t("diary.watchLater")}
+            subtitle={user ? t("diary.entries", { count: diary.size }) : undefined}
             actions={
-              <>
-                <IconButton icon="calendar" label={t("schedule.title")} onPress={() => go.push("Schedule")} />
-                <IconButton icon="search" {...search} />
-              </>
+              user && (
+                <>
+                  <IconButton icon="calendar" label={t("schedule.title")} onPress={() => go.push("Schedule")} />
+                  <IconButton icon="add" {...log} />
+                </>
+              )
             }
           />
-          {user ? <SyncState /> : <SignInPrompt icon="diary" text={t("diary.about")} />}
-          <SyncProblems />
-          {user && items.length === 0 && (
-            <EmptyState icon="diary" title={t("diary.empty")} text={t("diary.about")} action={search} />
+          {user ? (
+            <>
+              <Segmented
+                value={part}
+                onChange={setPart}
+                options={PARTS.map((value) => ({ value, label: t(`diary.part.${value}`) }))}
+              />
+              <SyncState />
+              <SyncProblems />
+              {part === "watched" && diary.size === 0 && (
+                <EmptyState icon="diary" title={t("diary.empty")} text={t("diary.about")} action={log} />
+              )}
+              {part === "lists" && <Watchlists />}
+              {part === "tiers" && <TierLists />}
+            </>
+          ) : (
+            <SignInPrompt icon="diary" text={t("diary.about")} />
+          )}
+          {logging && (
+            <ChooseTitleSheet
+              title={log.label}
+              kinds={["movie", "tv"]}
+              onChoose={({ id }) => go.push("DiaryEntry", { titleId: id })}
+              onClose={() => setLogging(false)}
+            />
           )}
         </>
       }

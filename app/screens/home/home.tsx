@@ -27,7 +27,7 @@ export function HomeScreen(): ReactElement {
   const { now, timeZone } = useViewer();
   const weekend = useCurrentWeekend();
   const followed = useFollowedShows().shows;
-  useLiveSync();
+  useLiveSync("watchlist-items");
   const play = (): void => go.navigate("PlayTab", { screen: "Play", params: { weekend }, pop: true });
 
   return (

@@ -12,6 +12,8 @@ const BENEFITS = [
   ["archive", "history"],
   ["analytics", "chart"],
   ["trending", "globe"],
+  ["tiers", "table"],
+  ["forYou", "premium"],
 ] as const;
 
 export function PaywallScreen(): ReactElement {

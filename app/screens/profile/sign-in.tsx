@@ -69,7 +69,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
   return (
     <Screen>
       <Header back title={t("signIn.title")} />
-      <Text tone="quiet">{sentTo ? t("signIn.sent", { email: sentTo }) : t("signIn.about")}</Text>
+      <Text tone="quiet">{sentTo ? t("signIn.sent", { address: sentTo }) : t("signIn.about")}</Text>
       {sentTo ? (
         <>
           <Field

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/ui/button";
 import { RetryRow } from "@/components/ui/states";
+import { useGestures } from "@/components/use-gestures";
 import { useOnDemand } from "@/hooks/use-api";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
@@ -28,7 +29,7 @@ function FullScreen({ needs, children }: { needs: UseQueryResult[]; children: Re
 
 export function PosterScreen({ route: { params } }: ScreenProps<"Poster">): ReactElement {
   const title = useTitle(params.id);
-  const viewer = useOnDemand("poster viewer", () => import("@/components/titles/zoomable-poster"));
+  const viewer = useGestures();
   return (
     <FullScreen needs={[title, viewer]}>
       {title.data && viewer.data && <viewer.data.ZoomablePoster title={title.data} />}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { SyncProblems } from "@/components/tv/sync-state";
+import { SyncProblems } from "@/components/sync/sync-state";
 import { Button, IconButton } from "@/components/ui/button";
 import { Card, CardList } from "@/components/ui/card";
 import { Badge } from "@/components/ui/chip";
@@ -114,6 +114,6 @@ export function EpisodeScreen({
   },
 }: ScreenProps<"Episode">): ReactElement {
   const query = useRead("GET /episodes/{id}", { params: { id } });
-  useLiveSync();
+  useLiveSync("watched-episodes");
   return query.data ? <Page key={id} page={query.data} /> : <WaitingScreen query={query} />;
 }

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { CalendarSheet } from "@/components/tv/calendar-sheet";
-import { SyncProblems } from "@/components/tv/sync-state";
+import { SyncProblems } from "@/components/sync/sync-state";
 import { IconButton } from "@/components/ui/button";
 import { CardSlice } from "@/components/ui/card";
 import { Badge } from "@/components/ui/chip";
@@ -72,7 +72,7 @@ export function ScheduleScreen(): ReactElement {
   const [showsCalendar, setShowsCalendar] = useState(false);
   const items = useMemo(() => scheduleOf(shows, viewer), [shows, viewer]);
   const find = { label: t("schedule.find"), onPress: () => go.push("Search") };
-  useLiveSync();
+  useLiveSync("watchlist-items");
 
   return (
     <ListScreen

@@ -109,3 +109,11 @@ export const leagueMembers = pgTable(
   },
   (table) => [primaryKey({ columns: [table.leagueId, table.userId] }), index().on(table.userId)],
 );
+
+export const puzzles = pgTable("puzzles", {
+  date: date().primaryKey(),
+  titleId: titleId(),
+  poster: text().notNull(),
+  /** Makes each blur step's address unguessable. */
+  secret: text().notNull(),
+});

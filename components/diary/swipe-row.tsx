@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { useLocale } from "@/hooks/use-locale";
+import { Button } from "../ui/button";
+
+export function SwipeRow({
+  onEdit,
+  onDelete,
+  children,
+}: {
+  onEdit(): void;
+  onDelete(): void;
+  children: ReactNode;
+}): ReactElement {
+  const { t } = useLocale();
+  // The entry's own page has the same two actions as buttons, which is where a screen reader finds them.
+  const actions = (_progress: unknown, _offset: unknown, { close }: SwipeableMethods): ReactElement => (
+    <View aria-hidden className="flex-row items-center gap-2 px-1">
+      <Button kind="secondary" label={t("common.edit")} onPress={() => (close(), onEdit())} />
+      <Button kind="danger" label={t("common.delete")} onPress={() => (close(), onDelete())} />
+    </View>
+  );
+  return (
+    <GestureHandlerRootView style={{}}>
+      <Swipeable renderLeftActions={actions} renderRightActions={actions} overshootLeft={false} overshootRight={false}>
+        <View className="bg-card">{children}</View>
+      </Swipeable>
+    </GestureHandlerRootView>
+  );
+}

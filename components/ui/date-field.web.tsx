@@ -1,0 +1,15 @@
+import type { ReactElement } from "react";
+import type { DateFieldProps } from "./date-field";
+
+export function DateField({ label, value, latest, onChange }: DateFieldProps): ReactElement {
+  return (
+    <input
+      type="date"
+      aria-label={label}
+      value={value}
+      max={latest}
+      onChange={(event) => onChange(event.target.value)}
+      className="min-h-12 rounded-control bg-raised px-3.5 text-[16px] text-text"
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { useRef, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
+import { useAction } from "@/hooks/use-api";
+import { useLocale } from "@/hooks/use-locale";
+import { failureCode } from "@/lib/http";
+import { shareImage } from "@/lib/share";
+import { Button } from "./button";
+import { ErrorText } from "./field";
+import { Sheet } from "./sheet";
+import { Text } from "./text";
+
+/** Shows a card as it will look, and shares it as an image. */
+export function ShareSheet({
+  title,
+  onClose,
+  children,
+}: {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}): ReactElement {
+  const { t } = useLocale();
+  const card = useRef<View>(null);
+  const sharing = useAction(async () => card.current && shareImage(card.current), { showsOwnError: true });
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <View ref={card} collapsable={false} className="gap-3 border border-line bg-page p-4">
+        {children}
+        <Text variant="label" tone="quiet" align="center">
+          {t("common.appName")}
+        </Text>
+      </View>
+      {sharing.error && <ErrorText>{t(`errors.${failureCode(sharing.error)}`)}</ErrorText>}
+      <Button label={t("result.shareImage")} busy={sharing.isPending} onPress={() => sharing.mutate()} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,17 @@
+import type { PuzzlePlay } from "@/shared/contracts/sync";
+import { storedState } from "./stored";
+import { adoptRecords } from "./sync/engine";
+
+export type Play = Pick<PuzzlePlay, "id" | "guesses" | "result">;
+
+export const useGuestPlays = storedState<{ plays: Record<string, Play> }>("guest-plays", { plays: {} });
+
+/** Stamped as older than anything, so that they fill the account's gaps and never replace a game of its own. */
+export async function adoptGuestPlays(): Promise<void> {
+  const records = Object.values(useGuestPlays.getState().plays).map((play) => ({
+    ...play,
+    deleted: false,
+    updatedAt: new Date(0).toISOString(),
+  }));
+  if (await adoptRecords("streak", records)) useGuestPlays.setState({ plays: {} });
+}

@@ -1,0 +1,1 @@
+export { default as syncStorage } from "@react-native-async-storage/async-storage";
