@@ -1,6 +1,9 @@
 import "@/lib/intl-polyfills";
 import "@/global.css";
 import { registerRootComponent } from "expo";
+import { maybeCompleteAuthSession } from "expo-web-browser";
 import { App } from "./app";
 
+// In a browser, Google's sign-in window ends on this page, and hands its answer back.
+maybeCompleteAuthSession();
 registerRootComponent(App);

@@ -1,5 +1,6 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { APP_LANGUAGES, type AppLanguage } from "@/lib/language";
+
 import { useOnDemand } from "./use-api";
 import { useLocale } from "./use-locale";
 

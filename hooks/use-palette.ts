@@ -1,7 +1,22 @@
+import { useMemo } from "react";
 import { useColorScheme } from "react-native";
 import { PALETTES, type Palette } from "@/constants/theme";
+import { useClock } from "@/lib/clock";
+import { useSession } from "@/lib/session";
+import { isPremium } from "@/shared/rules/premium";
+import { ACCENTS, shadesOf, TEXT_COLORS } from "@/shared/rules/theming";
 
-/** For the few places that take a colour and not a class: icons, drawings and navigation. */
+/** The colours in force: the system's light or dark, with the user's own while they have Premium. */
 export function usePalette(): Palette {
-  return useColorScheme() === "dark" ? PALETTES.dark : PALETTES.light;
+  const scheme = useColorScheme() === "dark" ? "dark" : "light";
+  const user = useSession((session) => session.user);
+  const { accent, textColor } = (useClock(({ now }) => isPremium(user?.premiumUntil, new Date(now))) && user) || {};
+  return useMemo(() => {
+    const base = PALETTES[scheme];
+    return {
+      ...base,
+      accent: shadesOf(ACCENTS, accent)?.[scheme] ?? base.accent,
+      text: shadesOf(TEXT_COLORS, textColor)?.[scheme] ?? base.text,
+    };
+  }, [scheme, accent, textColor]);
 }

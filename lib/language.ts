@@ -18,6 +18,8 @@ export const APP_LANGUAGES = {
     countries: () => import("i18n-iso-countries/langs/ar.json"),
   },
 };
+
+/** An account may name a language that the app has no translation for. */
 export type AppLanguage = keyof typeof APP_LANGUAGES;
 
 export const useLanguageChoice = storedState<{ chosen: AppLanguage | null }>("language", { chosen: null });

@@ -22,6 +22,7 @@ export type StackParams = {
   TimeZone: undefined;
   Country: { choosing: "home" | "trending" };
   Tonight: undefined;
+  Language: undefined;
   DiaryEntry: { titleId: number; entryId?: string };
   Watchlist: { id: string };
   TierList: { id: string };

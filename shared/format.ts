@@ -15,6 +15,7 @@ export type Format = {
   plain(value: number): string;
   usd(value: number): string;
   usdShort(value: number): string;
+  price(value: number): string;
   /** 0.275 is 27.5%. */
   percent(share: number, decimals?: number): string;
   date(date: string, style: keyof typeof DATE_STYLES): string;
@@ -47,6 +48,7 @@ function createFormat(locale: string): Format {
     number: (value) => numbers({}).format(value),
     plain: (value) => numbers({ useGrouping: false }).format(value),
     usd: (value) => money(value, whole),
+    price: (value) => money(value, {}),
     usdShort: (value) => money(value, { notation: "compact", ...(value < 1e6 ? whole : tenths) }),
     percent: (share, decimals = 0) => numbers({ style: "percent", maximumFractionDigits: decimals }).format(share),
     date: (date, style) => dates({ ...DATE_STYLES[style], timeZone: "UTC" }).format(new Date(date)),

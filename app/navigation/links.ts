@@ -21,6 +21,7 @@ const INNER_PATHS = {
   TimeZone: "time-zone",
   Country: "country/:choosing",
   Tonight: "tonight",
+  Language: "language",
   DiaryEntry: { path: "log/:titleId", parse: { titleId: Number } },
   Watchlist: "list/:id",
   TierList: "tiers/:id",

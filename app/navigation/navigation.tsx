@@ -13,9 +13,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/components/ui/icon";
 import { useLocale } from "@/hooks/use-locale";
 import { usePalette } from "@/hooks/use-palette";
+import { usePremium } from "@/hooks/use-premium";
 import { navigationRef, onOpenPath, type RootParams, type StackParams, type TabParams } from "@/lib/navigation";
 import { refresh } from "@/lib/queries";
 import { notifier } from "@/services/notifier";
+import { localAds } from "../local-ads";
 import { linking } from "./links";
 import { notePosition } from "./position";
 import { COVERING_SCREENS, FIRST_SCREENS, INNER_SCREENS } from "./screens";
@@ -27,12 +29,16 @@ const Tab = createBottomTabNavigator<TabParams>();
 const Stack = createNativeStackNavigator<StackParams>();
 
 function TabStack({ first }: { first: keyof typeof FIRST_SCREENS }): ReactElement {
+  const showsAd = !usePremium().premium && first !== "Play";
   return (
-    <Stack.Navigator initialRouteName={first} screenOptions={{ headerShown: false }}>
-      {Object.entries({ [first]: FIRST_SCREENS[first], ...INNER_SCREENS }).map(([name, screen]) => (
-        <Stack.Screen key={name} name={name as keyof StackParams} component={screen as ComponentType} />
-      ))}
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator initialRouteName={first} screenOptions={{ headerShown: false }}>
+        {Object.entries({ [first]: FIRST_SCREENS[first], ...INNER_SCREENS }).map(([name, screen]) => (
+          <Stack.Screen key={name} name={name as keyof StackParams} component={screen as ComponentType} />
+        ))}
+      </Stack.Navigator>
+      {showsAd && <localAds.Banner />}
+    </>
   );
 }
 

@@ -16,6 +16,7 @@ import { LeaguesScreen } from "../screens/play/leagues";
 import { PlayScreen } from "../screens/play/play";
 import { ResultScreen } from "../screens/play/result";
 import { CountryScreen } from "../screens/profile/country";
+import { LanguageScreen } from "../screens/profile/language";
 import { PaywallScreen } from "../screens/profile/paywall";
 import { ProfileScreen } from "../screens/profile/profile";
 import { SignInScreen } from "../screens/profile/sign-in";
@@ -48,6 +49,7 @@ export const INNER_SCREENS = {
   TimeZone: TimeZoneScreen,
   Country: CountryScreen,
   Tonight: TonightScreen,
+  Language: LanguageScreen,
   DiaryEntry: DiaryEntryScreen,
   Watchlist: WatchlistScreen,
   TierList: TierListScreen,

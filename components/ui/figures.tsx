@@ -4,6 +4,8 @@ import { useLocale } from "@/hooks/use-locale";
 import { cn } from "@/lib/cn";
 import { Text } from "./text";
 
+/** A longer figure, as Arabic money is, would break in mid-word at full size. */
+const ROOMY_FIGURE = 9;
 const TINTS = { note: "bg-note/10", up: "bg-up/10", accent: "bg-accent/10" };
 
 export function Tile({
@@ -17,7 +19,7 @@ export function Tile({
 }): ReactElement {
   return (
     <View accessible className={cn("flex-1 justify-center rounded-card px-2 py-3", TINTS[tone])}>
-      <Text variant="heading" tone={tone} align="center" figures>
+      <Text variant={figure.length > ROOMY_FIGURE ? "label" : "heading"} tone={tone} align="center" figures>
         {figure}
       </Text>
       <Text variant="caption" tone="quiet" align="center">

@@ -10,7 +10,7 @@ export function requirePremium(ctx: Context, account: Account | null): void {
   if (!isPremium(account?.premiumUntil, ctx.now())) throw new Refusal("premium_required", "This needs Premium.");
 }
 
-export async function grantPremium(ctx: Context, email: string, premiumUntil: Date): Promise<User> {
-  const { id } = found(await queries.findByEmail(ctx.db, email), `account: ${email}`);
+export async function grantPremium(ctx: Context, address: string, premiumUntil: Date): Promise<User> {
+  const { id } = found(await queries.findByAddress(ctx.db, address), `account: ${address}`);
   return toUser(found(await queries.updateAccount(ctx.db, id, { premiumUntil }), "account"));
 }

@@ -1,5 +1,6 @@
-import { and, eq, gt, isNotNull, lt, max, sql } from "drizzle-orm";
-import { sessions, signInCodes, users } from "../db/schema/accounts";
+import { and, eq, gt, isNotNull, lt, max, or, sql } from "drizzle-orm";
+import type { Provider } from "@/shared/contracts/accounts";
+import { identities, sessions, signInCodes, users } from "../db/schema/accounts";
 import { preparedOnce } from "../db/sql";
 import type { Database } from "../db/store";
 
@@ -55,7 +56,11 @@ export async function findOrCreateAccount(db: Database, account: NewAccount): Pr
   const [stored] = await db
     .insert(users)
     .values(account)
-    .onConflictDoUpdate({ target: users.email, set: { email: account.email } })
+    .onConflictDoUpdate(
+      account.phone
+        ? { target: users.phone, set: { phone: account.phone } }
+        : { target: users.email, set: { email: account.email } },
+    )
     .returning();
   return stored as Account;
 }
@@ -74,9 +79,10 @@ export async function updateAccount(
   )[0];
 }
 
-export async function deleteAccount(db: Database, { id, email }: Account): Promise<void> {
+export async function deleteAccount(db: Database, { id, email, phone }: Account): Promise<void> {
   await db.delete(users).where(eq(users.id, id));
-  if (email) await db.delete(signInCodes).where(eq(signInCodes.address, email));
+  for (const address of [email, phone])
+    if (address) await db.delete(signInCodes).where(eq(signInCodes.address, address));
 }
 
 export async function zonesInUse(db: Database): Promise<string[]> {
@@ -124,6 +130,20 @@ export async function highestUserId(db: Database): Promise<number> {
   return (await db.select({ id: max(users.id) }).from(users))[0]?.id ?? 0;
 }
 
-export async function findByEmail(db: Database, email: string): Promise<Account | undefined> {
-  return (await db.select().from(users).where(eq(users.email, email)))[0];
+export async function findByAddress(db: Database, address: string): Promise<Account | undefined> {
+  return (
+    await db
+      .select()
+      .from(users)
+      .where(or(eq(users.email, address), eq(users.phone, address)))
+  )[0];
+}
+
+export async function findByIdentity(db: Database, provider: Provider, subject: string): Promise<Account | undefined> {
+  const isSame = and(eq(identities.provider, provider), eq(identities.subject, subject));
+  return (await db.select().from(identities).innerJoin(users, eq(users.id, identities.userId)).where(isSame))[0]?.users;
+}
+
+export async function saveIdentity(db: Database, identity: typeof identities.$inferSelect): Promise<void> {
+  await db.insert(identities).values(identity).onConflictDoNothing();
 }

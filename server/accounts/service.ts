@@ -1,6 +1,6 @@
 import { randomInt } from "node:crypto";
 import type { Profile, Session, User } from "@/shared/contracts/accounts";
-import type { NotificationKind } from "@/shared/contracts/notifications";
+
 import { DAY_MS, HOUR_MS } from "@/shared/rules/calendar";
 import { changeContent, type Context } from "../context";
 import { found, Refusal } from "../errors";
@@ -8,8 +8,7 @@ import { translatorFor } from "../i18n";
 import { removeFromBoards } from "../leaderboards/building";
 import { leaveAllLeagues } from "../leagues/service";
 import { digest, newSecret } from "../secrets";
-import { issueCode, redeemCode } from "./codes";
-import { sendMail } from "./mail";
+
 import * as queries from "./queries";
 
 const IDLE_LIMIT_MS = 90 * DAY_MS;
@@ -18,34 +17,31 @@ export type Account = queries.Account;
 export type Caller = Account & { tokenHash: string };
 type FirstChoices = Partial<Pick<Profile, "timeZone" | "language" | "region" | "displayName">>;
 
-export function toUser(account: Account): User {
-  const { publicId, email, displayName, timeZone, language, region, services, hideSpoilers, createdAt } = account;
+export function toUser({ publicId, premiumUntil, createdAt, ...account }: Account): User {
+  const { email, phone, displayName, timeZone, language, region, services, hideSpoilers, iconId, accent, textColor } =
+    account;
+  const profile = { displayName, timeZone, language, region, services, hideSpoilers, iconId, accent, textColor };
   return {
     id: publicId,
     email,
-    displayName,
-    timeZone,
-    language,
-    region,
-    services,
-    hideSpoilers,
-    premiumUntil: account.premiumUntil?.toISOString() ?? null,
+    phone,
+    ...profile,
+    premiumUntil: premiumUntil?.toISOString() ?? null,
     createdAt: createdAt.toISOString(),
   };
 }
 
-export async function sendEmailCode(ctx: Context, email: string, language = "en"): Promise<void> {
-  const t = translatorFor(language);
-  await sendMail(ctx, email, t("email.codeSubject"), t("email.codeBody", { code: await issueCode(ctx, email) }));
-}
-
 /** The choices set up a new account, and leave an existing one as it is. */
-export function accountFor(ctx: Context, email: string, choices: FirstChoices): Promise<Account> {
+export function accountFor(
+  ctx: Context,
+  address: { email: string | null } | { phone: string },
+  choices: FirstChoices,
+): Promise<Account> {
   const { timeZone = "UTC", language = "en" } = choices;
   const displayName =
     choices.displayName ?? translatorFor(language)("account.defaultName", { number: randomInt(1000, 10_000) });
   return queries.findOrCreateAccount(ctx.db, {
-    email,
+    ...address,
     displayName,
     timeZone,
     language,
@@ -58,16 +54,6 @@ export async function startSession(ctx: Context, account: Account): Promise<Sess
   const token = newSecret();
   await queries.insertSession(ctx.db, { tokenHash: digest(token), userId: account.id, lastUsedAt: ctx.now() });
   return { token, user: toUser(account) };
-}
-
-export async function signInWithCode(
-  ctx: Context,
-  email: string,
-  code: string,
-  choices: FirstChoices,
-): Promise<Session> {
-  await redeemCode(ctx, email, code);
-  return startSession(ctx, await accountFor(ctx, email, choices));
 }
 
 export async function identify(ctx: Context, token: string): Promise<Caller> {
@@ -90,7 +76,7 @@ export function registerDevice(ctx: Context, caller: Caller, pushToken: string):
 export async function updateAccount(
   ctx: Context,
   account: Account,
-  changes: Partial<Profile> & { mutedNotifications?: NotificationKind[] },
+  changes: Partial<Profile> & Partial<Pick<Account, "mutedNotifications" | "premiumUntil">>,
 ): Promise<Account> {
   const update = ({ db }: Context): Promise<Account | undefined> => queries.updateAccount(db, account.id, changes);
   const renamed = changes.displayName !== undefined && changes.displayName !== account.displayName;

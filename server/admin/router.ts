@@ -9,6 +9,6 @@ export const adminRoutes = {
   "POST /admin/settle": (ctx, { query }) => settle(ctx, query),
   "GET /admin/status": (ctx) => statusOf(ctx),
   "POST /admin/link": (ctx, { body }) => linkFilms(ctx, body.stray, body.into),
-  "POST /admin/premium": (ctx, { body }) => grantPremium(ctx, body.email, new Date(body.until)),
+  "POST /admin/premium": (ctx, { body }) => grantPremium(ctx, body.address, new Date(body.until)),
   "POST /admin/void": (ctx, { body }) => voidFilm(ctx, body.weekend, body.title),
 } satisfies Partial<Routes>;

@@ -126,3 +126,15 @@ export async function moveChartRows(ctx: Context, strayId: number, intoId: numbe
     await saveChart(ctx, { market, weekendStart, final }, moved);
   }
 }
+
+export async function finalTotalBefore(
+  ctx: Context,
+  titleId: number,
+  market: Market,
+  weekend: string,
+): Promise<number> {
+  const earlier = (await queries.runOf(ctx.db, titleId)).filter(
+    (row) => row.final && row.market === market && row.weekendStart < weekend,
+  );
+  return Math.max(0, ...earlier.map((row) => row.totalGross ?? 0));
+}

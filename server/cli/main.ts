@@ -117,13 +117,13 @@ program
   .description("manage Premium")
   .command("grant")
   .description("set when an account's Premium ends; a past date ends it")
-  .argument("<email>")
+  .argument("<address>", "its email address or phone number")
   .argument("<until>", "a date or an ISO 8601 instant")
   .addOption(asJson())
-  .action(async (email: string, until: string, flags: Output) => {
+  .action(async (address: string, until: string, flags: Output) => {
     print(
-      await callAdmin("POST /admin/premium", { body: { email, until } }),
-      (user) => [`${user.email} has Premium until ${user.premiumUntil}.`],
+      await callAdmin("POST /admin/premium", { body: { address, until } }),
+      (user) => [`${user.email ?? user.phone} has Premium until ${user.premiumUntil}.`],
       flags,
     );
   });

@@ -1,4 +1,4 @@
-import { outboxFile } from "../accounts/mail";
+import { outboxFile } from "../accounts/messages";
 import { openContext, type ContextOptions } from "../context";
 import { hasWebApp } from "../http/web-app";
 import { JOBS, startJobs, type Job } from "../jobs/schedule";

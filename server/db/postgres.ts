@@ -5,6 +5,7 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import { Client, Pool } from "pg";
 import type { Logger } from "pino";
 import type { ContentCache } from "../content-cache";
+import { Refusal } from "../errors";
 import { MIGRATIONS_DIR } from "../paths";
 import { createTurns, type Store } from "./store";
 
@@ -59,6 +60,9 @@ export async function openPostgres(url: string, cache: ContentCache, log: Logger
       }
     });
 
+  await pool.query("select").catch((error: Error) => {
+    throw new Refusal("unavailable", `Cannot reach the database in DATABASE_URL: ${error.message}`);
+  });
   await exclusively("upkeep", () => migrate(db, { migrationsFolder: MIGRATIONS_DIR }));
   const stopListening = await listen(url, self, cache);
 

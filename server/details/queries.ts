@@ -1,4 +1,4 @@
-import { and, arrayOverlaps, desc, eq, getTableColumns, isNull, ne, sql } from "drizzle-orm";
+import { and, arrayOverlaps, between, desc, eq, getTableColumns, isNull, ne, sql } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import type { Language } from "@/shared/rules/languages";
 import { titles } from "../db/schema/catalog";
@@ -67,4 +67,12 @@ export function sharingGenres(
     isNull(titles.mergedInto),
   );
   return db.select().from(titles).where(alike).orderBy(desc(titles.id)).limit(SIMILAR_POOL);
+}
+
+export async function cinemaReleases(db: Database, from: string, to: string): Promise<number[]> {
+  const rows = await db
+    .selectDistinct({ id: releases.titleId })
+    .from(releases)
+    .where(and(eq(releases.type, "cinema"), between(releases.date, from, to)));
+  return rows.map(({ id }) => id);
 }

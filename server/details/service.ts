@@ -91,3 +91,7 @@ export async function detailsOf(
       (local ? isShowing(ctx.now(), local.date) : isShowing(ctx.now(), title.releaseDate, lastCharted)),
   };
 }
+
+export function cinemaReleases(ctx: Context, from: string, to: string): Promise<number[]> {
+  return queries.cinemaReleases(ctx.db, from, to);
+}

@@ -1,6 +1,7 @@
 import type { ImportOptions, ImportReport } from "@/shared/contracts/admin";
 import { groupBy } from "@/shared/lists";
 import { addWeeks } from "@/shared/rules/weekends";
+import { announceMilestones } from "../alerts/service";
 import { chartRowsBetween, chartsOf, saveChart, type StoredRow } from "../charts/service";
 import type { Context } from "../context";
 import { readCharts, type ChartRecord, type GivenChart } from "./chart-file";
@@ -85,7 +86,9 @@ export async function importCharts(
     const films = await matchFilms(ctx, index, chart, report);
     await index.save(ctx);
     await warnOfOddities(ctx, chart, films, report);
-    const differs = await saveChart(ctx, { market, weekendStart, final }, storedRows(chart, films));
+    const rows = storedRows(chart, films);
+    const differs = await saveChart(ctx, { market, weekendStart, final }, rows);
+    if (differs && final) await announceMilestones(ctx, market, weekendStart, rows);
     report[!stored ? "created" : differs ? "changed" : "unchanged"] += films.size;
   }
 }

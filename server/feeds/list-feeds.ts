@@ -2,6 +2,7 @@ import type { CountryRelease, Credit, Offer, Video } from "@/shared/contracts/de
 import { LANGUAGES, type Language } from "@/shared/rules/languages";
 import { isAppLink, isWebLink } from "@/shared/rules/links";
 import { foldName } from "@/shared/rules/names";
+import { announceStreaming } from "../alerts/service";
 import { countryCode } from "../countries";
 import { date } from "./dates";
 import { listImporter } from "./lists";
@@ -148,6 +149,15 @@ export const releases = listImporter({
 
 export const availability = listImporter({
   kind: "availability",
+  onChange(ctx, before, after) {
+    const keyOf = ({ titleId, region: where, service, type }: (typeof after)[number]): string =>
+      `${titleId} ${where} ${type} ${service}`;
+    const known = new Set(before.map(keyOf));
+    return announceStreaming(
+      ctx,
+      after.filter((offer) => offer.type === "stream" && !known.has(keyOf(offer))),
+    );
+  },
   part: "region",
   fields: {
     region,

@@ -40,6 +40,8 @@ export type ListFeed<K extends ListKind, F extends Fields> = {
   /** At most one row for each title and part. */
   single?: true;
   peopleIn?(record: FeedRecord<F>): Wanted;
+  /** Told of the lists that changed, as they were and as they are. */
+  onChange?(ctx: Context, before: ListRow<K>[], after: ListRow<K>[]): Promise<void>;
   order?(record: FeedRecord<F>): number;
 };
 
@@ -118,7 +120,7 @@ type Entry<K extends ListKind> = { owner: number | string; part: string | undefi
 
 async function saveLists<K extends ListKind, F extends Fields>(
   ctx: Context,
-  { kind, part }: ListFeed<K, F>,
+  { kind, part, onChange }: ListFeed<K, F>,
   entries: Entry<K>[],
   report: ImportReport,
 ): Promise<void> {
@@ -149,4 +151,9 @@ async function saveLists<K extends ListKind, F extends Fields>(
       );
   }
   await replaceLists(ctx, kind, [...changed.keys()], [...changed.values()].flat());
+  await onChange?.(
+    ctx,
+    [...changed.keys()].flatMap((owner) => stored.get(owner) ?? []),
+    [...changed.values()].flat(),
+  );
 }

@@ -8,6 +8,8 @@ function helmetHeaders(): [string, string][] {
   helmet({
     // Upgrading would break a phone that reaches a development server over plain HTTP.
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null, imgSrc: ["'self'", "data:", "blob:"] } },
+    // Google's sign-in window must be able to answer the page that opened it.
+    crossOriginOpenerPolicy: false,
     crossOriginResourcePolicy: { policy: "same-site" },
   })(request, response, () => undefined);
   return Object.entries(response.getHeaders()).map(([name, value]) => [name, String(value)]);

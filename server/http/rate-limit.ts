@@ -6,7 +6,7 @@ import type { Settings } from "../settings";
 
 /** Calls that send mail or take a guessable code get this share of the limit. */
 const GUARDED_SHARE = 1 / 40;
-const GUARDED = /^\/api\/+(auth\/|leagues\/join)/i;
+const GUARDED = /^\/api\/+(auth\/(?!methods)|leagues\/join)/i;
 
 export type RateLimit = { allows(request: IncomingMessage): Promise<boolean>; stop(): void };
 

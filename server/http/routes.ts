@@ -1,5 +1,6 @@
 import { accountRoutes } from "../accounts/router";
 import { adminRoutes } from "../admin/router";
+import { billingRoutes } from "../billing/router";
 import { browsingRoutes } from "../browsing/router";
 import { chartRoutes } from "../charts/router";
 import { demoRoutes } from "../demo/router";
@@ -19,6 +20,7 @@ export const routes: Routes = {
   "GET /health": async (ctx) => ({ serverTime: ctx.now().toISOString(), demo: ctx.demo }),
   ...accountRoutes,
   ...adminRoutes,
+  ...billingRoutes,
   ...browsingRoutes,
   ...chartRoutes,
   ...demoRoutes,

@@ -1,5 +1,6 @@
 import { Cron } from "croner";
 import { forgetExpiredSignIns } from "../accounts/service";
+import { sendReleaseAlerts } from "../alerts/service";
 import type { Context } from "../context";
 import { loggable } from "../errors";
 import { forgetOldNotifications } from "../notifications/service";
@@ -21,6 +22,7 @@ export const JOBS: Job[] = [
       ctx.store.exclusively("alerts", async () => {
         await sendLockReminders(ctx);
         await sendAiringAlerts(ctx);
+        await sendReleaseAlerts(ctx);
       }),
   },
   {

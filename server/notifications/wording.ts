@@ -1,5 +1,7 @@
+import type { Market } from "@/shared/contracts/catalog";
 import type { Message } from "@/shared/contracts/notifications";
 import type { VoidReason } from "@/shared/contracts/predictions";
+import { formatFor } from "@/shared/format";
 import { viewerDate, type Airing } from "@/shared/rules/episodes";
 import type { Account } from "../accounts/service";
 import { translatorFor } from "../i18n";
@@ -7,14 +9,27 @@ import { translatorFor } from "../i18n";
 /** Episodes go by number and never by name, which could be a spoiler. */
 type EpisodeNews = { showId: number; show: string; season: number; number: number | null; count: number };
 
+type TitleNews = { titleId: number; name: string };
+
 export type Notice =
   | { kind: "reminder"; details: { weekend: string } }
   | { kind: "result" | "correction"; details: { weekend: string; points?: number; earlierPoints?: number } }
   | { kind: "void"; details: { weekend: string; film: string; reason: VoidReason } }
   | { kind: "episodeAired"; details: EpisodeNews & { timed: boolean } }
-  | { kind: "episodeMoved"; details: EpisodeNews & Airing };
+  | { kind: "episodeMoved"; details: EpisodeNews & Airing }
+  | { kind: "release"; details: TitleNews }
+  | { kind: "streaming"; details: TitleNews & { service: string } }
+  | { kind: "milestone"; details: TitleNews & { market: Market; usd: number } };
 
-export function wordingOf({ kind, details }: Notice, reader: Account): Pick<Message, "title" | "body" | "link"> {
+type Wording = Pick<Message, "title" | "body" | "link">;
+
+const aboutTitle = ({ titleId, name }: TitleNews, body: string): Wording => ({
+  title: name,
+  body,
+  link: `/title/${titleId}`,
+});
+
+export function wordingOf({ kind, details }: Notice, reader: Account): Wording {
   const t = translatorFor(reader.language);
   switch (kind) {
     case "reminder":
@@ -38,6 +53,15 @@ export function wordingOf({ kind, details }: Notice, reader: Account): Pick<Mess
         body: t(`notice.void.${details.reason}`, details),
         link: `/play?weekend=${details.weekend}`,
       };
+    case "release":
+      return aboutTitle(details, t("notice.release"));
+    case "streaming":
+      return aboutTitle(details, t("notice.streaming", details));
+    case "milestone":
+      return aboutTitle(
+        details,
+        t(`notice.milestone.${details.market}`, { amount: formatFor(reader.language).usdShort(details.usd) }),
+      );
     case "episodeAired":
     case "episodeMoved": {
       const code = t("tv.code", { season: details.season, number: details.number ?? 0 });
@@ -50,7 +74,7 @@ export function wordingOf({ kind, details }: Notice, reader: Account): Pick<Mess
           : date
             ? t("notice.movedTo", { what, date })
             : t("notice.movedToTba", { what });
-      return { title: details.show, body, link: `/title/${details.showId}` };
+      return aboutTitle({ titleId: details.showId, name: details.show }, body);
     }
   }
 }

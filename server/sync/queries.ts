@@ -2,7 +2,7 @@ import { and, eq, gt, isNull, lt, sql, type SQL } from "drizzle-orm";
 import type { Collection } from "@/shared/contracts/sync";
 import { WATCH_LATER, watchlistItemId } from "@/shared/rules/merge";
 import { clampedEdits, syncCounters, syncRecords, users } from "../db/schema/accounts";
-import { isAnyOf, rowsOf, writeMany } from "../db/sql";
+import { intArray, isAnyOf, rowsOf, writeMany } from "../db/sql";
 import type { Database } from "../db/store";
 import type { Audience } from "../notifications/service";
 
@@ -104,4 +104,37 @@ export function followers(showId: number, timeZone?: string): Audience {
   return {
     users: sql`select item.user_id ${listeningTo(showId)} ${timeZone ? sql`and follower.time_zone = ${timeZone}` : sql``}`,
   };
+}
+
+export type Place = { zone: string; region: string };
+
+const listing = (titleId: number): SQL => sql`
+  from ${syncRecords} item join ${users} lister on lister.id = item.user_id
+  where item.collection = 'watchlist-items' and split_part(item.id, ':', 2) = ${String(titleId)} and item.deleted_at is null`;
+
+export function placesOfListers(db: Database, titleId: number): Promise<Place[]> {
+  return rowsOf(db, sql`select distinct lister.time_zone as zone, lister.region ${listing(titleId)}`);
+}
+
+/** Those who have a title on any of their lists. */
+export function listers(titleId: number, place?: Place): Audience {
+  const there = place ? sql`and lister.time_zone = ${place.zone} and lister.region = ${place.region}` : sql``;
+  return { users: sql`select distinct item.user_id ${listing(titleId)} ${there}` };
+}
+
+/** Those who have a title in Watch Later, and a service in a region. */
+export function subscribers(titleId: number, region: string, service: string): Audience {
+  return {
+    users: sql`select item.user_id ${listeningTo(titleId)} and follower.region = ${region} and ${service} = any(follower.services)`,
+  };
+}
+
+export async function listedAmong(db: Database, titleIds: number[]): Promise<number[]> {
+  const rows = await rowsOf<{ id: number }>(
+    db,
+    sql`
+    select distinct split_part(id, ':', 2)::int as id from ${syncRecords}
+    where collection = 'watchlist-items' and split_part(id, ':', 2) = any(${intArray(titleIds)}::text[])`,
+  );
+  return rows.map(({ id }) => id);
 }

@@ -14,7 +14,7 @@ import * as queries from "./queries";
 
 const CLAMPED_EDIT_DAYS = 400;
 
-export { followers } from "./queries";
+export { followers, listers, subscribers } from "./queries";
 
 /**
  * A cursor is `sequence.purgedThrough`. Its second half says which purges the device's listing already reflects,
@@ -112,4 +112,13 @@ export function followerZones(ctx: Context, showId: number): Promise<string[]> {
 export async function purgeTombstones(ctx: Context): Promise<void> {
   await queries.forgetClampedEdits(ctx.db, new Date(+ctx.now() - CLAMPED_EDIT_DAYS * DAY_MS));
   await queries.purgeTombstones(ctx.db, new Date(+ctx.now() - TOMBSTONE_DAYS * DAY_MS));
+}
+
+export function placesOfListers(ctx: Context, titleId: number): Promise<queries.Place[]> {
+  return queries.placesOfListers(ctx.db, titleId);
+}
+
+/** Those of the titles that anyone has on a list. */
+export function listedAmong(ctx: Context, titleIds: number[]): Promise<number[]> {
+  return queries.listedAmong(ctx.db, titleIds);
 }

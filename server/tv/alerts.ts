@@ -1,8 +1,7 @@
-import { DateTime } from "luxon";
 import { groupBy } from "@/shared/lists";
 import { addDays, HOUR_MS, utcDate } from "@/shared/rules/calendar";
 import { airState, groupByDay, isSpecial, type Drop } from "@/shared/rules/episodes";
-import { zoneNamed } from "@/shared/rules/zones";
+import { morningOf } from "@/shared/rules/zones";
 import type { Context } from "../context";
 import { notify, notifyOnce } from "../notifications/service";
 import { digest } from "../secrets";
@@ -15,18 +14,12 @@ export type Move = { before: queries.EpisodeRow; after: queries.EpisodeRow };
 
 /** After an outage, older airings are no longer news. */
 const NEWS_MS = 6 * HOUR_MS;
-/** An episode with a date alone is announced at this hour of the viewer's day. */
-const MORNING_HOUR = 9;
 
 const timed = (row: queries.ListedEpisode): Timed => ({ ...row, airsAt: row.airsAt?.toISOString() ?? null });
 
 function isNews({ date, episodes }: Drop<Timed>, timeZone: string, now: Date): boolean {
   return episodes.some(({ airsAt, createdAt }) => {
-    const moment = airsAt
-      ? Date.parse(airsAt)
-      : DateTime.fromISO(date, { zone: zoneNamed(timeZone) })
-          .set({ hour: MORNING_HOUR })
-          .toMillis();
+    const moment = airsAt ? Date.parse(airsAt) : morningOf(date, timeZone);
     // An episode that was imported after it aired is history.
     return moment <= +now && +now < moment + NEWS_MS && +createdAt <= moment;
   });

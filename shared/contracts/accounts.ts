@@ -1,14 +1,23 @@
 import { z } from "zod";
 import { plainDigits } from "../rules/digits";
 
+import { ACCENTS, ICON_IDS, TEXT_COLORS } from "../rules/theming";
 import { instant, language, line, region, timeZone, type EndpointTable } from "./common";
 
-export const email = z.string().trim().toLowerCase().max(254).pipe(z.email());
+const email = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
 const code = z
   .string()
   .max(32)
   .transform((typed) => plainDigits(typed).replace(/[\s-]/g, ""));
+
+const phone = z.string().max(40);
+const provider = z.enum(["google", "apple"]);
+const colorAmong = (choices: Record<string, { dark: string }>): z.ZodType<string, string> =>
+  z
+    .string()
+    .toUpperCase()
+    .pipe(z.enum(Object.values(choices).map(({ dark }) => dark)));
 
 const profile = z.object({
   displayName: line(30),
@@ -17,15 +26,22 @@ const profile = z.object({
   region,
   services: z.array(line(60)).max(100),
   hideSpoilers: z.boolean(),
+  iconId: z.enum(ICON_IDS),
+  accent: colorAmong(ACCENTS),
+  textColor: colorAmong(TEXT_COLORS),
 });
 export const user = profile.extend({
   premiumUntil: instant.nullable(),
   id: z.uuid(),
   email: z.string().nullable(),
+  phone: z.string().nullable(),
   createdAt: instant,
 });
+const firstChoices = profile.pick({ timeZone: true, region: true, language: true }).partial();
+const clientId = z.string().nullable();
 const session = z.object({ token: z.string(), user });
 
+export type Provider = z.infer<typeof provider>;
 export type Profile = z.infer<typeof profile>;
 export type User = z.infer<typeof user>;
 export type Session = z.infer<typeof session>;
@@ -36,16 +52,37 @@ export const accountEndpoints = {
     access: "public",
     body: z.object({ email, language: language.optional() }),
   },
+  "GET /auth/methods": {
+    summary: "The other ways to sign in that this server offers",
+    access: "public",
+    response: z.object({
+      phone: z.boolean(),
+      google: z.object({ web: clientId, ios: clientId, android: clientId }),
+      apple: z.boolean(),
+    }),
+  },
+  "POST /auth/phone/code": {
+    summary: "Send a sign-in code by text. A number with no country code is read as one of `region`",
+    access: "public",
+    body: firstChoices.extend({ phone }),
+  },
+  "POST /auth/nonce": {
+    summary: "A nonce for one sign-in with Google or Apple",
+    access: "public",
+    response: z.object({ nonce: z.string() }),
+  },
+  "POST /auth/token": {
+    summary: "Trade a Google or Apple ID token for a token",
+    access: "public",
+    body: firstChoices.extend({ provider, idToken: z.string().max(8000), nonce: line(100) }),
+    response: session,
+  },
   "POST /auth/verify": {
     summary: "Trade a code for a token. The zone, region and language set up a new account",
     access: "public",
-    body: z.object({
-      email,
-      code,
-      timeZone: timeZone.optional(),
-      region: region.optional(),
-      language: language.optional(),
-    }),
+    body: firstChoices
+      .extend({ email: email.optional(), phone: phone.optional(), code })
+      .refine((given) => !given.email !== !given.phone, "must have either email or phone"),
     response: session,
   },
   "POST /auth/sample": {

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { email, user } from "./accounts";
+import { user } from "./accounts";
 import { date, id, instant, line, weekend, type EndpointTable } from "./common";
 
 export const feedKind = z.enum([
@@ -103,7 +103,10 @@ export const adminEndpoints = {
   "POST /admin/premium": {
     summary: "Set when an account's Premium ends",
     access: "admin",
-    body: z.object({ email, until: z.union([date, instant], "must be a date or an ISO 8601 instant") }),
+    body: z.object({
+      address: line(254).toLowerCase().describe("An email address, or a phone number as +447400123456"),
+      until: z.union([date, instant], "must be a date or an ISO 8601 instant"),
+    }),
     response: user,
   },
   "POST /admin/void": {

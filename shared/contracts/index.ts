@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { accountEndpoints } from "./accounts";
 import { adminEndpoints } from "./admin";
+import { billingEndpoints } from "./billing";
 import { browsingEndpoints } from "./browsing";
 import { catalogEndpoints } from "./catalog";
 import { instant, type EndpointTable } from "./common";
@@ -19,6 +20,7 @@ export const endpoints = {
     response: z.object({ serverTime: instant, demo: z.boolean() }),
   },
   ...accountEndpoints,
+  ...billingEndpoints,
   ...catalogEndpoints,
   ...browsingEndpoints,
   ...predictionEndpoints,

@@ -1,7 +1,17 @@
 import { z } from "zod";
 import { id, instant, line, type EndpointTable } from "./common";
 
-const kind = z.enum(["reminder", "result", "correction", "void", "episodeAired", "episodeMoved"]);
+const kind = z.enum([
+  "reminder",
+  "result",
+  "correction",
+  "void",
+  "episodeAired",
+  "episodeMoved",
+  "release",
+  "streaming",
+  "milestone",
+]);
 const preferences = z.object({ enabled: z.record(kind, z.boolean()) });
 const message = z.object({
   id,

@@ -7,7 +7,10 @@ export type TypedAmount = { usd: number } | { usd: null; didYouMean: number | nu
 
 const UNITS: [RegExp, number][] = [
   [/^(k|thousand|ألف|الف)$/, 1e3],
-  [/^(m|mm|mn|mil|mio|million|م|مليون)$/, 1e6],
+  [/^(万|만)$/, 1e4],
+  // Not "mil", which is a thousand in Spanish and Portuguese.
+  [/^(m|mm|mn|mi|mio\.?|mln|million|млн|م|مليون)$/, 1e6],
+  [/^(億|亿|억)$/, 1e8],
   [/^(b|bn|billion)$/, 1e9],
 ];
 

@@ -1,4 +1,4 @@
-import { IANAZone } from "luxon";
+import { DateTime, IANAZone } from "luxon";
 import { DAY_MS } from "./calendar";
 
 const MAX_DAYS = 50_000;
@@ -26,4 +26,13 @@ export function zoneNamed(name: string): IANAZone {
   const key = name.toLowerCase();
   if (!zones.has(key)) zones.set(key, new QuickZone(name));
   return zones.get(key) as IANAZone;
+}
+
+/** News with a date and no time goes out at this hour of the reader's day. */
+const MORNING_HOUR = 9;
+
+export function morningOf(date: string, timeZone: string): number {
+  return DateTime.fromISO(date, { zone: zoneNamed(timeZone) })
+    .set({ hour: MORNING_HOUR })
+    .toMillis();
 }

@@ -75,6 +75,8 @@ test("deleting an account leaves no row of it", async () => {
   await player.put("/watchlist-items", { records: [followRecord(show.id)] });
   await player.post("/leagues", { name: "Solo" });
   await player.post("/calendar");
+  await world.query("insert into identities values ('google', '1', 1)");
+  await world.query("insert into subscriptions values (1, 'monthly', '2100-01-01', false)");
   world.at(MONDAY_AFTER);
   await world.import("charts", chart({ "Iron Tide": 5e7 }));
   await player.delete("/account");

@@ -18,7 +18,7 @@ describe("Premium", () => {
       [0, 1, 3, 4].flatMap((back) => chart({ Nightjar: 1000 * (back + 1) }, { weekend: weekend(back) })),
     );
     const [free, patron] = [await world.signIn("Free"), await world.signIn("Patron")];
-    await admin.post("/admin/premium", { email: "patron@example.com", until: "2027-01-06" });
+    await admin.post("/admin/premium", { address: "patron@example.com", until: "2027-01-06" });
     expect((await guest.get("/charts/weekends")).weekends.map((one) => one.free)).toEqual([true, true, true, false]);
     expect((await guest.get(`/charts?weekend=${weekend(3)}`)).rows).toHaveLength(1);
     expect((await patron.get("/charts/analytics")).titles[0].weeks.map(({ changePct }) => changePct)).toEqual([

@@ -156,7 +156,7 @@ test("a tier list's higher version wins, the loser keeps a copy, and lapsed Prem
   await late.replica.edit(late.replica.orphans());
   await late.sync();
 
-  await world.admin.post("/admin/premium", { email: ann.user.email, until: "2020-01-01" });
+  await world.admin.post("/admin/premium", { address: ann.user.email, until: "2020-01-01" });
   expect((await ann.get("/tierlists")).records).toHaveLength(2);
   expect(await ann.refusal("PUT", "/tierlists", { records: [{ ...tierList, version: 9, deleted: true }] })).toBe(
     "403 premium_required",

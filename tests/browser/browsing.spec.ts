@@ -21,7 +21,7 @@ test("acceptance 6: a free user who picks a weekend 10 weeks back meets the Payw
   await button(page, /Oct 23/).click();
   await expect(page.getByRole("heading", { name: "Premium" })).toBeVisible();
 
-  await world.admin.post("/admin/premium", { email: "ann@example.com", until: "2100-01-01" });
+  await world.admin.post("/admin/premium", { address: "ann@example.com", until: "2100-01-01" });
   await page.reload();
   await expect(text(page, /^You have Premium until/)).toBeVisible();
   await page.goto("/box-office/archive/US");

@@ -111,7 +111,8 @@ test("acceptance 7: a drag from the tray to the front of S shows on a second dev
 }) => {
   const path = await seedTierList(world);
   const [phone, tablet] = [await signedIn({ device, world }, "Ann"), await signedIn({ device, world }, "Ann")];
-  await tab(tablet, "العربية").click();
+  await button(tablet, /^Language/).click();
+  await button(tablet, "العربية").click();
   await expect(tab(tablet, "حسابي")).toBeVisible();
   await Promise.all([phone.goto(path), tablet.goto(path)]);
   await drag(phone, button(phone, "Iron Tide"), button(phone, "Paper Moons"), { x: 4, y: 30 });
@@ -130,7 +131,7 @@ test("acceptance 8: with Premium lapsed, a tier list shows, dragging does nothin
   world,
 }) => {
   const path = await seedTierList(world);
-  await world.admin.post("/admin/premium", { email: "ann@example.com", until: "2027-01-01" });
+  await world.admin.post("/admin/premium", { address: "ann@example.com", until: "2027-01-01" });
   const page = await signedIn({ device, world }, "Ann");
   await page.goto(path);
   await drag(page, button(page, "Iron Tide"), button(page, "Paper Moons"), { x: 4, y: 30 });

@@ -10,10 +10,11 @@ test("a failed request shows a retry row, which recovers", async ({ device, worl
   await expect(button(page, /Nightjar/)).toContainText("$31.0M");
 });
 
-test("Arabic mirrors the layout, uses its own digits, and lasts", async ({ device, world }) => {
+test("acceptance 10: Arabic mirrors the layout, uses its own digits, and lasts", async ({ device, world }) => {
   await seedSlate(world);
   const page = await device("/profile");
-  await tab(page, "العربية").click();
+  await button(page, /^Language/).click();
+  await button(page, "العربية").click();
   await tab(page, "شباك التذاكر").click();
   await page.reload();
   await expect(text(page, /٣١٫٠/)).toBeVisible();

@@ -6,6 +6,8 @@ import { openURL } from "expo-linking";
 import * as Notifications from "expo-notifications";
 import * as SecureStore from "expo-secure-store";
 import { I18nManager, Platform } from "react-native";
+// Loaded here, since compiling it on demand would outlast a wait.
+import "@/components/gestures";
 import { App } from "@/app/app";
 import { api } from "@/lib/api";
 import { openPath } from "@/lib/navigation";
@@ -97,8 +99,9 @@ test("a sample player walks through every screen, against the demo", async () =>
 
   const forceRTL = jest.spyOn(I18nManager, "forceRTL");
   await visit("/profile", "Enable in settings");
+  await visit("/profile/language", "العربية");
   fireEvent.press(screen.getByText("العربية"));
-  await shows("حسابي");
+  await shows("اللغة");
   await visit("/play/league/1", "٧ لاعبين");
   expect(forceRTL).toHaveBeenLastCalledWith(true);
   expect(logged.mock.calls.filter(([text]) => !String(text).includes("act("))).toEqual([]);

@@ -5,7 +5,8 @@ import { PALETTES } from "@/constants/theme";
 import en from "@/locales/en.json";
 import { translatorFor } from "@/server/i18n";
 import { formatFor } from "@/shared/format";
-import { LANGUAGES } from "@/shared/rules/languages";
+
+import { ACCENTS, TEXT_COLORS } from "@/shared/rules/theming";
 
 const flatten = (strings, prefix = "") =>
   Object.entries(strings).flatMap(([key, value]) =>
@@ -13,26 +14,29 @@ const flatten = (strings, prefix = "") =>
   );
 const placeholders = (text) => (text.match(/\{\{.*?\}\}/g) ?? []).filter((one) => !one.includes("count")).sort();
 
-test.each(LANGUAGES)("%s has every string, plural form and placeholder", (language) => {
-  const forms = new Intl.PluralRules(language).resolvedOptions().pluralCategories;
-  const expected = flatten(en)
-    .filter(([key]) => !key.endsWith("_one"))
-    .flatMap(([key, text]) =>
-      (key.endsWith("_other") ? forms.map((form) => key.replace(/other$/, form)) : [key]).map((one) => [
-        one,
-        placeholders(text),
-      ]),
+test.each(fs.readdirSync("locales").map((file) => file.replace(".json", "")))(
+  "%s has every string, plural form and placeholder",
+  (language) => {
+    const forms = new Intl.PluralRules(language).resolvedOptions().pluralCategories;
+    const expected = flatten(en)
+      .filter(([key]) => !key.endsWith("_one"))
+      .flatMap(([key, text]) =>
+        (key.endsWith("_other") ? forms.map((form) => key.replace(/other$/, form)) : [key]).map((one) => [
+          one,
+          placeholders(text),
+        ]),
+      );
+    const strings = flatten(JSON.parse(fs.readFileSync(`locales/${language}.json`, "utf8")));
+    expect(Object.fromEntries(strings.map(([key, text]) => [key, placeholders(text)]))).toEqual(
+      Object.fromEntries(expected),
     );
-  const strings = flatten(JSON.parse(fs.readFileSync(`locales/${language}.json`, "utf8")));
-  expect(Object.fromEntries(strings.map(([key, text]) => [key, placeholders(text)]))).toEqual(
-    Object.fromEntries(expected),
-  );
-  // Only Arabic spells out none, one and two.
-  const counted = strings.filter(([key]) =>
-    (language === "ar" ? /_(few|many|other)$/ : /_(one|few|many|other)$/).test(key),
-  );
-  expect(counted.filter(([, text]) => !text.includes("{{count, n}}"))).toEqual([]);
-});
+    // Only Arabic spells out none, one and two.
+    const counted = strings.filter(([key]) =>
+      (language === "ar" ? /_(few|many|other)$/ : /_(one|few|many|other)$/).test(key),
+    );
+    expect(counted.filter(([, text]) => !text.includes("{{count, n}}"))).toEqual([]);
+  },
+);
 
 test("Arabic has its own digits and plurals, and the Gregorian calendar", () => {
   expect(translatorFor("ar")("tv.episodes", { count: 8 })).toBe("٨ حلقات");
@@ -47,7 +51,16 @@ function luminance(hex) {
   return 0.2126 * r + 0.7152 * g + 0.0722 * b + 0.05;
 }
 
-test.each(Object.entries(PALETTES))("every %s text colour has a contrast of 4.8", (_name, palette) => {
+const palettes = Object.entries(PALETTES).flatMap(([scheme, base]) =>
+  Object.entries(ACCENTS).flatMap(([accent, accents]) =>
+    Object.entries(TEXT_COLORS).map(([text, texts]) => [
+      `${scheme} ${accent} ${text}`,
+      { ...base, accent: accents[scheme], text: texts[scheme] },
+    ]),
+  ),
+);
+
+test.each(palettes)("every %s text colour has a contrast of 4.8", (_name, palette) => {
   const pairs = ["text", "quiet", "accent", "up", "down", "note"].flatMap((ink) =>
     ["page", "card", "raised"].map((ground) => [ink, ground]),
   );

@@ -18,6 +18,9 @@ const ICONS = {
   void: "alert",
   episodeAired: "tv",
   episodeMoved: "calendar",
+  release: "film",
+  streaming: "play",
+  milestone: "chart",
 } as const;
 
 export function InboxScreen(): ReactElement {

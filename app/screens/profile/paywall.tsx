@@ -1,38 +1,126 @@
-import type { ReactElement } from "react";
+import { useQuery } from "@tanstack/react-query";
+import { useState, type ReactElement } from "react";
+import { Button } from "@/components/ui/button";
 import { CardList } from "@/components/ui/card";
+import { ChipGroup } from "@/components/ui/chip-group";
+import { ErrorText } from "@/components/ui/field";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
 import { Header, Screen } from "@/components/ui/screen";
-import { Notice } from "@/components/ui/states";
-import { useUser } from "@/hooks/use-api";
+import { Loaded, Notice } from "@/components/ui/states";
+import { Text } from "@/components/ui/text";
+import { useAction, useOnline, useUser } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
 import { usePremium } from "@/hooks/use-premium";
+import { rereadProfile } from "@/lib/account";
+import type { ScreenProps } from "@/lib/navigation";
+import { refresh } from "@/lib/queries";
+import { accountKey } from "@/lib/session";
+import { localBilling as billing, useForcedOutcome } from "@/services/local-billing";
+import type { PlanId } from "@/shared/contracts/billing";
 
 const BENEFITS = [
+  ["noAds", "close"],
   ["archive", "history"],
   ["analytics", "chart"],
-  ["trending", "globe"],
   ["tiers", "table"],
+  ["trending", "globe"],
   ["forYou", "premium"],
+  ["theming", "moon"],
 ] as const;
+const SETBACKS = { purchased: null, failed: "failed", cancelled: "abandoned" } as const;
 
-export function PaywallScreen(): ReactElement {
+type Setback = "failed" | "abandoned" | "nothingToRestore" | null;
+
+export function PaywallScreen({ navigation }: ScreenProps<"Paywall">): ReactElement {
   const { t, format } = useLocale();
-  const until = useUser()?.premiumUntil;
+  const user = useUser();
+  const online = useOnline();
   const { premium } = usePremium();
+  const { outcome } = useForcedOutcome();
+  const [setback, setSetback] = useState<Setback>(null);
+  const plans = useQuery({ queryKey: ["plans"], queryFn: billing.getPlans });
+  const subscription = useQuery({
+    queryKey: [accountKey(user), "subscription"],
+    queryFn: billing.status,
+    enabled: user !== null,
+  }).data;
+
+  const action = useAction(async (step: () => Promise<Setback>) => {
+    setSetback(await step());
+    await rereadProfile();
+    await refresh();
+  });
+  const run = (step: () => Promise<Setback>) => () => (user ? action.mutate(step) : navigation.navigate("SignIn"));
+  const buy = (plan: PlanId): (() => void) => run(async () => SETBACKS[await billing.purchase(plan)]);
+  const restore = run(async () =>
+    ((await billing.restore())?.status ?? "expired") === "expired" ? "nothingToRestore" : null,
+  );
+  const disabled = !online || action.isPending;
+
   return (
     <Screen>
       <Header back title={t("premium.title")} subtitle={t("premium.about")} />
+      {premium && user?.premiumUntil && (!subscription || subscription.status === "expired") ? (
+        <Notice
+          icon="premium"
+          tone="accent"
+          text={t("premium.until", { date: format.date(user.premiumUntil, "medium") })}
+        />
+      ) : (
+        subscription && (
+          <Notice
+            icon="premium"
+            tone="accent"
+            text={t(`premium.status.${subscription.status}`, { date: format.date(subscription.periodEnd, "medium") })}
+          />
+        )
+      )}
       <CardList>
         {BENEFITS.map(([name, icon]) => (
           <Row key={name} title={t(`premium.benefit.${name}`)} start={<Icon name={icon} tone="accent" />} />
         ))}
       </CardList>
-      <Notice
-        icon="premium"
-        tone="accent"
-        text={premium && until ? t("premium.until", { date: format.date(until, "medium") }) : t("premium.notForSale")}
-      />
+      {!online && <ErrorText>{t("premium.offline")}</ErrorText>}
+      {setback && <ErrorText>{t(`premium.${setback}`)}</ErrorText>}
+      <Loaded query={plans} rows={1}>
+        {(onSale) => (
+          <>
+            {onSale.length === 0 && !premium && <Notice icon="lock" text={t("premium.notForSale")} />}
+            {subscription?.status === "active" ? (
+              <Button
+                kind="danger"
+                label={t("premium.cancel")}
+                disabled={disabled}
+                onPress={run(() => billing.cancel().then(() => null))}
+              />
+            ) : (
+              onSale.map(({ id, priceUsd }) => (
+                <Button
+                  key={id}
+                  label={t(`premium.plan.${id}`, { price: format.price(priceUsd) })}
+                  disabled={disabled}
+                  onPress={buy(id)}
+                />
+              ))
+            )}
+            <Button kind="plain" label={t("premium.restore")} disabled={disabled} onPress={restore} />
+            {onSale.length > 0 && (
+              <>
+                <Text variant="caption" tone="quiet">
+                  {t("premium.testMode")}
+                </Text>
+                <ChipGroup
+                  values={["succeed", "fail", "cancel"] as const}
+                  labelOf={(one) => t(`premium.outcome.${one}`)}
+                  isSelected={(one) => one === outcome}
+                  onPress={(one) => useForcedOutcome.setState({ outcome: one })}
+                />
+              </>
+            )}
+          </>
+        )}
+      </Loaded>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react";
+import { Appearance } from "@/components/premium/appearance";
 import { NotificationToggles } from "@/components/profile/notification-toggles";
 import { SampleEntry } from "@/components/profile/sample-entry";
 import { ServicePicker } from "@/components/profile/service-picker";
@@ -7,44 +8,21 @@ import { CardList } from "@/components/ui/card";
 import { Row, SwitchRow } from "@/components/ui/row";
 import { Header, Screen } from "@/components/ui/screen";
 import { SectionHeader } from "@/components/ui/section-header";
-import { Segmented } from "@/components/ui/segmented";
+
 import { ConfirmSheet, PromptSheet } from "@/components/ui/sheet";
 import { SignInPrompt } from "@/components/ui/states";
-import { useAction, useUser } from "@/hooks/use-api";
+import { useAction } from "@/hooks/use-api";
 import { useCountries } from "@/hooks/use-countries";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
 import { usePreferences } from "@/hooks/use-preferences";
 import { usePremium } from "@/hooks/use-premium";
 import { deleteAccount, signOut, updateProfile } from "@/lib/account";
-import { APP_LANGUAGES, chooseLanguage, type AppLanguage } from "@/lib/language";
+import { APP_LANGUAGES, appLanguage } from "@/lib/language";
 import { zoneName } from "@/lib/phrases";
 import { useSession } from "@/lib/session";
 import { useSynced } from "@/lib/sync/engine";
 import type { User } from "@/shared/contracts/accounts";
-
-function LanguagePicker(): ReactElement {
-  const { t, language } = useLocale();
-  const user = useUser();
-  const changing = useAction(async (chosen: AppLanguage) => {
-    // First the account, for its messages: on a phone the change may reload the app.
-    try {
-      if (user) await updateProfile({ language: chosen });
-    } finally {
-      await chooseLanguage(chosen);
-    }
-  });
-  const options = Object.entries(APP_LANGUAGES).map(([value, { name }]) => ({
-    value: value as AppLanguage,
-    label: name,
-  }));
-  return (
-    <>
-      <SectionHeader title={t("profile.language")} />
-      <Segmented options={options} value={language as AppLanguage} onChange={changing.mutate} />
-    </>
-  );
-}
 
 /** What guests can set too. */
 function Preferences(): ReactElement {
@@ -60,9 +38,14 @@ function Preferences(): ReactElement {
           onPress={() => go.navigate("Paywall")}
         />
         <Row title={t("profile.region")} detail={region} onPress={() => go.push("Country", { choosing: "home" })} />
+        <Row
+          title={t("profile.language")}
+          detail={APP_LANGUAGES[appLanguage()].name}
+          onPress={() => go.push("Language")}
+        />
       </CardList>
       <ServicePicker />
-      <LanguagePicker />
+      <Appearance />
     </>
   );
 }
@@ -138,7 +121,10 @@ export function ProfileScreen(): ReactElement {
   const { user, expired } = useSession();
   return (
     <Screen>
-      <Header title={t("profile.title")} subtitle={user?.email ?? t("profile.guest")} />
+      <Header
+        title={t("profile.title")}
+        subtitle={user ? (user.email ?? user.phone ?? user.displayName) : t("profile.guest")}
+      />
       {user ? (
         <Account user={user} />
       ) : (

@@ -3,15 +3,16 @@ import { SampleEntry } from "@/components/profile/sample-entry";
 import { Button } from "@/components/ui/button";
 import { Field } from "@/components/ui/field";
 import { Header, Screen } from "@/components/ui/screen";
+import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
 import { useAction, useUser } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
-import { usePreferences } from "@/hooks/use-preferences";
+import { useFirstChoices, useSignInMethods } from "@/hooks/use-sign-in";
 import { beginSession } from "@/lib/account";
 import { api } from "@/lib/api";
-import { deviceTimeZone } from "@/lib/clock";
+
 import { failureCode } from "@/lib/http";
-import { appLanguage } from "@/lib/language";
+
 import type { ScreenProps } from "@/lib/navigation";
 import { plainDigits } from "@/shared/rules/digits";
 
@@ -20,8 +21,10 @@ const CODE_LENGTH = 6;
 export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElement {
   const { t } = useLocale();
   const signedIn = useUser() !== null;
-  const { region } = usePreferences();
-  const [email, setEmail] = useState("");
+  const choices = useFirstChoices();
+  const methods = useSignInMethods();
+  const [by, setBy] = useState<"email" | "phone">("email");
+  const [address, setAddress] = useState("");
   const [sentTo, setSentTo] = useState<string | null>(null);
   const [code, setCode] = useState("");
   useEffect(() => void (signedIn && navigation.goBack()), [signedIn, navigation]);
@@ -30,15 +33,16 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
     async (typed: string) =>
       beginSession(
         await api("POST /auth/verify", {
-          body: { email, code: typed, timeZone: deviceTimeZone(), region, language: appLanguage() },
+          body: { [by]: address, code: typed, ...choices },
         }),
       ),
     { showsOwnError: true },
   );
   const sending = useAction(
     async () => {
-      await api("POST /auth/email/code", { body: { email, language: appLanguage() } });
-      setSentTo(email.trim());
+      if (by === "email") await api("POST /auth/email/code", { body: { email: address, language: choices.language } });
+      else await api("POST /auth/phone/code", { body: { phone: address, ...choices } });
+      setSentTo(address.trim());
       setCode("");
       verifying.reset();
     },
@@ -51,7 +55,9 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
       failure === "unauthenticated"
         ? "signIn.badCode"
         : failure === "invalid"
-          ? "signIn.badEmail"
+          ? by === "email"
+            ? "signIn.badEmail"
+            : "signIn.badPhone"
           : `errors.${failure}`,
     );
 
@@ -59,6 +65,12 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
     const digits = plainDigits(typed).replace(/\D/g, "").slice(0, CODE_LENGTH);
     setCode(digits);
     if (digits.length === CODE_LENGTH && digits !== code) verifying.mutate(digits);
+  }
+
+  function changeMethod(method: typeof by): void {
+    sending.reset();
+    setAddress("");
+    setBy(method);
   }
 
   function changeAddress(): void {
@@ -93,18 +105,37 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
         </>
       ) : (
         <>
+          {methods.phone && (
+            <Segmented
+              value={by}
+              onChange={changeMethod}
+              options={[
+                { value: "email", label: t("signIn.byEmail") },
+                { value: "phone", label: t("signIn.byPhone") },
+              ]}
+            />
+          )}
           <Field
-            key="email"
+            key={by}
             autoFocus
-            label={t("signIn.email")}
-            inputMode="email"
-            autoComplete="email"
-            value={email}
-            onChangeText={setEmail}
+            label={t(`signIn.${by}`)}
+            inputMode={by === "email" ? "email" : "tel"}
+            autoComplete={by === "email" ? "email" : "tel"}
+            value={address}
+            onChangeText={setAddress}
             onSubmitEditing={() => sending.mutate()}
             error={error}
           />
           <Button label={t("signIn.send")} busy={sending.isPending} onPress={() => sending.mutate()} />
+          {methods.providers.map((provider) => (
+            <Button
+              key={provider}
+              kind="secondary"
+              label={t(`signIn.${provider}`)}
+              disabled={methods.busy}
+              onPress={() => methods.signInWith(provider)}
+            />
+          ))}
           <SampleEntry />
         </>
       )}

@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import {
   bigint,
   boolean,
@@ -11,8 +12,11 @@ import {
   unique,
   uuid,
 } from "drizzle-orm/pg-core";
+import type { Provider } from "../../../shared/contracts/accounts";
+import type { PlanId } from "../../../shared/contracts/billing";
 import type { NotificationKind } from "../../../shared/contracts/notifications";
 import type { Language } from "../../../shared/rules/languages";
+import { ACCENTS, TEXT_COLORS, type IconId } from "../../../shared/rules/theming";
 
 export const users = pgTable(
   "users",
@@ -21,12 +25,16 @@ export const users = pgTable(
     id: integer().primaryKey().generatedByDefaultAsIdentity(),
     publicId: uuid().notNull().defaultRandom().unique(),
     email: text().unique(),
+    phone: text().unique(),
     displayName: text().notNull(),
     timeZone: text().notNull(),
     language: text().$type<Language>().notNull(),
     region: text().notNull().default("US"),
     services: text().array().notNull().default([]),
     premiumUntil: timestamp({ withTimezone: true }),
+    iconId: text().$type<IconId>().notNull().default("amber"),
+    accent: text().notNull().default(ACCENTS.amber.dark),
+    textColor: text().notNull().default(TEXT_COLORS.neutral.dark),
     hideSpoilers: boolean().notNull().default(false),
     mutedNotifications: text().array().$type<NotificationKind[]>().notNull().default([]),
     createdAt: timestamp({ withTimezone: true }).notNull(),
@@ -103,6 +111,9 @@ export const syncRecords = pgTable(
     primaryKey({ columns: [table.userId, table.collection, table.id] }),
     index().on(table.userId, table.collection, table.sequence),
     index().on(table.collection, table.id),
+    index("sync_records_listed_title")
+      .on(sql`split_part(${table.id}, ':', 2)`)
+      .where(sql`${table.collection} = 'watchlist-items'`),
   ],
 );
 
@@ -112,3 +123,16 @@ export const clampedEdits = pgTable(
   { userId: ownerId(), digest: text().notNull(), createdAt: timestamp({ withTimezone: true }).notNull() },
   (table) => [primaryKey({ columns: [table.userId, table.digest] })],
 );
+
+export const identities = pgTable(
+  "identities",
+  { provider: text().$type<Provider>().notNull(), subject: text().notNull(), userId: ownerId() },
+  (table) => [primaryKey({ columns: [table.provider, table.subject] }), index().on(table.userId)],
+);
+
+export const subscriptions = pgTable("subscriptions", {
+  userId: ownerId().primaryKey(),
+  plan: text().$type<PlanId>().notNull(),
+  periodEnd: timestamp({ withTimezone: true }).notNull(),
+  canceled: boolean().notNull(),
+});

@@ -58,7 +58,7 @@ export const releases = pgTable(
     date: date().notNull(),
     type: text().$type<CountryRelease["type"]>().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.titleId, table.position] })],
+  (table) => [primaryKey({ columns: [table.titleId, table.position] }), index().on(table.date)],
 );
 
 export const offers = pgTable(

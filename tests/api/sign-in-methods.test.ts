@@ -1,0 +1,97 @@
+import { once } from "node:events";
+import http from "node:http";
+import { exportJWK, generateKeyPair, SignJWT } from "jose";
+import { afterAll, expect, test } from "vitest";
+import { worldForEachTest } from "../support/each-test";
+
+const [keys, strangerKeys] = [await generateKeyPair("RS256"), await generateKeyPair("RS256")];
+const published = JSON.stringify({ keys: [await exportJWK(keys.publicKey)] });
+const texts = [];
+// The providers' key server, and the operator's SMS gateway.
+const outside = http.createServer(async (request, response) => {
+  if (request.method === "POST") texts.push(JSON.parse((await request.toArray()).join("")));
+  response.end(published);
+});
+await once(outside.listen(0, "127.0.0.1"), "listening");
+afterAll(() => outside.close());
+const url = `http://127.0.0.1:${outside.address().port}`;
+const world = await worldForEachTest({
+  env: {
+    GOOGLE_IOS_CLIENT_ID: "ours",
+    GOOGLE_KEYS_URL: url,
+    APPLE_CLIENT_ID: "ours",
+    APPLE_KEYS_URL: url,
+    SMS_WEBHOOK_URL: url,
+  },
+});
+const { guest } = world;
+const ISSUERS = { google: "https://accounts.google.com", apple: "https://appleid.apple.com" };
+
+async function tokenBody(provider, claims = {}, key = keys.privateKey) {
+  const { nonce } = await guest.post("/auth/nonce");
+  const payload = {
+    iss: ISSUERS[provider],
+    aud: "ours",
+    sub: "1",
+    exp: +world.ctx.now() / 1000 + 60,
+    nonce,
+    ...claims,
+  };
+  return { provider, nonce, idToken: await new SignJWT(payload).setProtectedHeader({ alg: "RS256" }).sign(key) };
+}
+
+test("only what is configured is offered", async () =>
+  expect(await guest.get("/auth/methods")).toEqual({
+    phone: true,
+    google: { web: null, ios: "ours", android: null },
+    apple: true,
+  }));
+
+test.each(["google", "apple"])(
+  "a %s token needs the right signature, issuer, audience, expiry and an unused nonce",
+  async (provider) => {
+    const good = await tokenBody(provider);
+    const { user } = await guest.post("/auth/token", good);
+    expect((await guest.post("/auth/token", await tokenBody(provider))).user.id).toBe(user.id);
+    const faults = [
+      { iss: "https://example.com" },
+      { aud: "theirs" },
+      { exp: +world.ctx.now() / 1000 - 1 },
+      { exp: undefined },
+      { nonce: "other" },
+    ];
+    const madeUpNonce = { ...(await tokenBody(provider, { nonce: "a.1" })), nonce: "a.1" };
+    for (const bad of [
+      good,
+      madeUpNonce,
+      await tokenBody(provider, {}, strangerKeys.privateKey),
+      ...(await Promise.all(faults.map((fault) => tokenBody(provider, fault)))),
+    ]) {
+      expect(await guest.refusal("POST", "/auth/token", bad)).toBe("401 unauthenticated");
+    }
+  },
+);
+
+test("two methods share an account only through a verified address", async () => {
+  const { user } = await world.signIn("Ann");
+  const through = async (provider, verified) =>
+    (await guest.post("/auth/token", await tokenBody(provider, { email: "Ann@example.com", email_verified: verified })))
+      .user;
+  expect((await through("apple", "true")).id).toBe(user.id);
+  expect(await through("google", false)).toMatchObject({ email: null, id: expect.not.stringMatching(user.id) });
+});
+
+test("a phone number is checked before a code is sent, and works in any script or spelling", async () => {
+  expect([await guest.refusal("POST", "/auth/phone/code", { phone: "+44 123" }), texts]).toEqual(["422 invalid", []]);
+  await guest.post("/auth/phone/code", { phone: "٠٧٤٠٠ ١٢٣٤٥٦", region: "GB" });
+  expect(texts[0].to).toBe("+447400123456");
+  const { user } = await guest.post("/auth/verify", {
+    phone: "+44 (7400) 123-456",
+    code: /\d{6}/.exec(texts[0].text)[0],
+  });
+  expect(user).toMatchObject({
+    phone: "+447400123456",
+    email: null,
+    displayName: expect.stringMatching(/^Player \d{4}$/),
+  });
+});

@@ -1,0 +1,66 @@
+import ar from "@/locales/ar.json";
+import { button, expect, part, signedIn, tab, test, text } from "../support/browser";
+import { seedSlate } from "../support/fixtures";
+
+test("acceptance 12: a Watch Later title reaching a saved service brings a notification in the user's language", async ({
+  device,
+  world,
+}) => {
+  const { tide } = await seedSlate(world);
+  const offer = (title) => [{ title, region: "US", service: "Owl", url: "https://example.com" }];
+  await world.import("availability", offer("Nightjar"));
+  const page = await signedIn({ device, world }, "Ann");
+  await button(page, "Owl").click();
+  await expect(page.getByRole("switch", { name: "Watch Later arrives on my services" })).toBeChecked();
+  await page.goto(`/title/${tide}`);
+  await button(page, "Add to Watch Later").click();
+  await expect.poll(() => world.query("select id from sync_records")).toHaveLength(1);
+  await page.goto("/profile/language");
+  await button(page, "العربية").click();
+  await expect(tab(page, ar.profile.title)).toBeVisible();
+  await world.import("availability", offer("Iron Tide"));
+  await expect(text(page, ar.notice.streaming.replace("{{service}}", "Owl"))).toBeVisible({ timeout: 30_000 });
+});
+
+test("a purchase can fail, is off offline, and once made removes the ad and unlocks colours", async ({
+  device,
+  world,
+}) => {
+  world.ctx.settings.LOCAL_BILLING = true;
+  const page = await signedIn({ device, world }, "Ann");
+  await expect(part(page, "ad")).toHaveCount(1);
+  await tab(page, "Play").click();
+  await expect(page.getByRole("button", { name: "Remove ads" })).toHaveCount(0);
+  await tab(page, "Profile").click();
+  await button(page, "Rose").click();
+
+  await button(page, "Fail").click();
+  await button(page, "Monthly: $2.99").click();
+  await expect(text(page, /payment failed/)).toBeVisible();
+  await button(page, "Succeed").click();
+  await page.context().setOffline(true);
+  await expect(button(page, "Monthly: $2.99")).toBeDisabled();
+  await page.context().setOffline(false);
+  await button(page, "Monthly: $2.99").click();
+  await expect(text(page, "Your plan runs until Feb 5, 2027.")).toBeVisible();
+  await button(page, "Back").click();
+  await expect(part(page, "ad")).toHaveCount(0);
+  await button(page, "Rose").click();
+  await expect(button(page, "Rose").locator("div").first()).toHaveCSS("background-color", "rgb(168, 33, 92)");
+  world.ctx.settings.LOCAL_BILLING = false;
+});
+
+test("a phone number is checked, and signs in", async ({ device, world }) => {
+  const page = await device("/sign-in");
+  await expect(button(page, /^Continue with/)).toBeHidden();
+  await tab(page, "Phone").click();
+  await page.getByRole("textbox", { name: "Phone number" }).fill("555");
+  await button(page, "Send code").click();
+  await expect(page.getByRole("alert")).toContainText("whole phone number");
+  await page.getByRole("textbox").fill("(212) 555-0123");
+  await button(page, "Send code").click();
+  await expect(text(page, /We sent a code/)).toBeVisible();
+  await page.getByRole("textbox").fill(world.lastCode("+12125550123"));
+  await tab(page, "Profile").click();
+  await expect(text(page, "+12125550123")).toBeVisible();
+});
