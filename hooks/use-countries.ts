@@ -1,5 +1,6 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import { APP_LANGUAGES, type AppLanguage } from "@/lib/language";
+import { APP_LANGUAGES } from "@/lib/language";
+import type { Language } from "@/shared/rules/languages";
 
 import { useOnDemand } from "./use-api";
 import { useLocale } from "./use-locale";
@@ -12,7 +13,7 @@ export function useCountries(): {
 } {
   const { language } = useLocale();
   const query = useOnDemand(`countries ${language}`, async () => {
-    const { countries } = (await APP_LANGUAGES[language as AppLanguage].countries()).default;
+    const { countries } = (await APP_LANGUAGES[language as Language].countries()).default;
     const shortest = (names: string | string[]): string =>
       [names].flat().find((name) => name.length > 4 && name.length < 22) ?? [names].flat()[0] ?? "";
     const { compare } = new Intl.Collator(language);

@@ -1,7 +1,7 @@
 import type { Profile, Session } from "@/shared/contracts/accounts";
 import { api } from "./api";
 import { adoptGuestDrafts, forgetDrafts } from "./drafts";
-import { appLanguage, chooseLanguage, isAppLanguage, useLanguageChoice } from "./language";
+import { appLanguage, chooseLanguage, useLanguageChoice } from "./language";
 import { queryClient, refresh } from "./queries";
 import { accountKey, endSession, useSession, useToken } from "./session";
 import { eraseReplicas } from "./sync/engine";
@@ -19,7 +19,7 @@ export async function beginSession({ token, user }: Session): Promise<void> {
   if (user.language === appLanguage()) return;
   // A language chosen on this device is the newer wish. Otherwise the account's follows it here.
   if (useLanguageChoice.getState().chosen) await updateProfile({ language: appLanguage() }).catch(() => undefined);
-  else if (isAppLanguage(user.language)) await chooseLanguage(user.language);
+  else await chooseLanguage(user.language);
 }
 
 /** Picks up changes made on other devices. */

@@ -1,6 +1,7 @@
 import { getLocales } from "expo-localization";
 import en from "@/locales/en.json";
 
+import type { Language } from "@/shared/rules/languages";
 import { applyDirection } from "./direction";
 import { storedState } from "./stored";
 import { i18n } from "./translator";
@@ -12,39 +13,91 @@ export const APP_LANGUAGES = {
     load: async () => ({ default: en }),
     countries: () => import("i18n-iso-countries/langs/en.json"),
   },
+  es: {
+    name: "Español",
+    load: () => import("@/locales/es.json"),
+    countries: () => import("i18n-iso-countries/langs/es.json"),
+  },
+  fr: {
+    name: "Français",
+    load: () => import("@/locales/fr.json"),
+    countries: () => import("i18n-iso-countries/langs/fr.json"),
+  },
+  de: {
+    name: "Deutsch",
+    load: () => import("@/locales/de.json"),
+    countries: () => import("i18n-iso-countries/langs/de.json"),
+  },
+  it: {
+    name: "Italiano",
+    load: () => import("@/locales/it.json"),
+    countries: () => import("i18n-iso-countries/langs/it.json"),
+  },
+  pt: {
+    name: "Português",
+    load: () => import("@/locales/pt.json"),
+    countries: () => import("i18n-iso-countries/langs/pt.json"),
+  },
+  ru: {
+    name: "Русский",
+    load: () => import("@/locales/ru.json"),
+    countries: () => import("i18n-iso-countries/langs/ru.json"),
+  },
+  tr: {
+    name: "Türkçe",
+    load: () => import("@/locales/tr.json"),
+    countries: () => import("i18n-iso-countries/langs/tr.json"),
+  },
   ar: {
     name: "العربية",
     load: () => import("@/locales/ar.json"),
     countries: () => import("i18n-iso-countries/langs/ar.json"),
   },
-};
+  hi: {
+    name: "हिन्दी",
+    load: () => import("@/locales/hi.json"),
+    countries: () => import("i18n-iso-countries/langs/hi.json"),
+  },
+  ja: {
+    name: "日本語",
+    load: () => import("@/locales/ja.json"),
+    countries: () => import("i18n-iso-countries/langs/ja.json"),
+  },
+  ko: {
+    name: "한국어",
+    load: () => import("@/locales/ko.json"),
+    countries: () => import("i18n-iso-countries/langs/ko.json"),
+  },
+  zh: {
+    name: "中文",
+    load: () => import("@/locales/zh.json"),
+    countries: () => import("i18n-iso-countries/langs/zh.json"),
+  },
+} satisfies Record<Language, object>;
 
-/** An account may name a language that the app has no translation for. */
-export type AppLanguage = keyof typeof APP_LANGUAGES;
+export const useLanguageChoice = storedState<{ chosen: Language | null }>("language", { chosen: null });
 
-export const useLanguageChoice = storedState<{ chosen: AppLanguage | null }>("language", { chosen: null });
-
-export function isAppLanguage(code: string | null): code is AppLanguage {
+function isLanguage(code: string | null): code is Language {
   return code !== null && code in APP_LANGUAGES;
 }
 
-export function appLanguage(): AppLanguage {
+export function appLanguage(): Language {
   return (
     useLanguageChoice.getState().chosen ??
     getLocales()
       .map((locale) => locale.languageCode)
-      .find(isAppLanguage) ??
+      .find(isLanguage) ??
     "en"
   );
 }
 
-export async function applyLanguage(language: AppLanguage): Promise<void> {
+export async function applyLanguage(language: Language): Promise<void> {
   i18n.addResourceBundle(language, "translation", (await APP_LANGUAGES[language].load()).default);
   await i18n.changeLanguage(language);
   await applyDirection(language);
 }
 
-export async function chooseLanguage(language: AppLanguage): Promise<void> {
+export async function chooseLanguage(language: Language): Promise<void> {
   await useLanguageChoice.setState({ chosen: language });
   await applyLanguage(language);
 }

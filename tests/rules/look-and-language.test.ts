@@ -6,6 +6,7 @@ import en from "@/locales/en.json";
 import { translatorFor } from "@/server/i18n";
 import { formatFor } from "@/shared/format";
 
+import { LANGUAGES } from "@/shared/rules/languages";
 import { ACCENTS, TEXT_COLORS } from "@/shared/rules/theming";
 
 const flatten = (strings, prefix = "") =>
@@ -14,29 +15,26 @@ const flatten = (strings, prefix = "") =>
   );
 const placeholders = (text) => (text.match(/\{\{.*?\}\}/g) ?? []).filter((one) => !one.includes("count")).sort();
 
-test.each(fs.readdirSync("locales").map((file) => file.replace(".json", "")))(
-  "%s has every string, plural form and placeholder",
-  (language) => {
-    const forms = new Intl.PluralRules(language).resolvedOptions().pluralCategories;
-    const expected = flatten(en)
-      .filter(([key]) => !key.endsWith("_one"))
-      .flatMap(([key, text]) =>
-        (key.endsWith("_other") ? forms.map((form) => key.replace(/other$/, form)) : [key]).map((one) => [
-          one,
-          placeholders(text),
-        ]),
-      );
-    const strings = flatten(JSON.parse(fs.readFileSync(`locales/${language}.json`, "utf8")));
-    expect(Object.fromEntries(strings.map(([key, text]) => [key, placeholders(text)]))).toEqual(
-      Object.fromEntries(expected),
+test.each(LANGUAGES)("%s has every string, plural form and placeholder", (language) => {
+  const forms = new Intl.PluralRules(language).resolvedOptions().pluralCategories;
+  const expected = flatten(en)
+    .filter(([key]) => !key.endsWith("_one"))
+    .flatMap(([key, text]) =>
+      (key.endsWith("_other") ? forms.map((form) => key.replace(/other$/, form)) : [key]).map((one) => [
+        one,
+        placeholders(text),
+      ]),
     );
-    // Only Arabic spells out none, one and two.
-    const counted = strings.filter(([key]) =>
-      (language === "ar" ? /_(few|many|other)$/ : /_(one|few|many|other)$/).test(key),
-    );
-    expect(counted.filter(([, text]) => !text.includes("{{count, n}}"))).toEqual([]);
-  },
-);
+  const strings = flatten(JSON.parse(fs.readFileSync(`locales/${language}.json`, "utf8")));
+  expect(Object.fromEntries(strings.map(([key, text]) => [key, placeholders(text)]))).toEqual(
+    Object.fromEntries(expected),
+  );
+  // Only Arabic spells out none, one and two.
+  const counted = strings.filter(([key]) =>
+    (language === "ar" ? /_(few|many|other)$/ : /_(one|few|many|other)$/).test(key),
+  );
+  expect(counted.filter(([, text]) => !text.includes("{{count, n}}"))).toEqual([]);
+});
 
 test("Arabic has its own digits and plurals, and the Gregorian calendar", () => {
   expect(translatorFor("ar")("tv.episodes", { count: 8 })).toBe("٨ حلقات");

@@ -7,12 +7,13 @@ import { Text } from "@/components/ui/text";
 import { useAction, useUser } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
 import { updateProfile } from "@/lib/account";
-import { APP_LANGUAGES, chooseLanguage, type AppLanguage } from "@/lib/language";
+import { APP_LANGUAGES, chooseLanguage } from "@/lib/language";
+import { LANGUAGES, type Language } from "@/shared/rules/languages";
 
 export function LanguageScreen(): ReactElement {
   const { t, language } = useLocale();
   const user = useUser();
-  const changing = useAction(async (chosen: AppLanguage) => {
+  const changing = useAction(async (chosen: Language) => {
     // First the account, for its messages: on a phone the change may reload the app.
     try {
       if (user) await updateProfile({ language: chosen });
@@ -27,7 +28,7 @@ export function LanguageScreen(): ReactElement {
         {t("profile.languageText")}
       </Text>
       <CardList>
-        {(Object.keys(APP_LANGUAGES) as AppLanguage[]).map((code) => (
+        {LANGUAGES.map((code) => (
           <Row
             key={code}
             title={APP_LANGUAGES[code].name}
