@@ -25,8 +25,14 @@ export function ZoomablePoster({ title }: { title: TitleRef }): ReactElement {
   }
 
   const gesture = Gesture.Simultaneous(
-    Gesture.Pinch().onChange(({ scaleChange }) => adjust(scaleChange, 0, 0)),
-    Gesture.Pan().onChange(({ changeX, changeY }) => adjust(1, changeX, changeY)),
+    Gesture.Pinch().onChange(({ scaleChange }) => {
+      "worklet";
+      adjust(scaleChange, 0, 0);
+    }),
+    Gesture.Pan().onChange(({ changeX, changeY }) => {
+      "worklet";
+      adjust(1, changeX, changeY);
+    }),
   );
   const placed = useAnimatedStyle(() => ({
     transform: [{ translateX: view.get().x }, { translateY: view.get().y }, { scale: view.get().scale }],
