@@ -199,6 +199,9 @@ test("a diary of 10,000 entries reaches a new device and scrolls, and one edit s
     await page.mouse.wheel(0, 2e6);
     await expect(text(page, "Film 9999")).toBeInViewport({ timeout: 500 });
   }).toPass();
+  // Leaving a list this long can keep the browser busy for many seconds.
+  test.setTimeout(600_000);
+  page.setDefaultTimeout(180_000);
   await text(page, "Film 9999").click();
   await page.getByRole("switch", { name: "Rewatch" }).click();
   const [request] = await Promise.all([

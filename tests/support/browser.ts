@@ -69,7 +69,8 @@ export async function signedIn({ device, world }, name, options) {
   await button(page, /^Display name/).click();
   await page.getByRole("textbox").fill(name);
   await button(page, "Save").click();
-  await page.getByRole("dialog").waitFor({ state: "detached" });
+  // Not the dialog, which has no role until it has faded in.
+  await button(page, "Save").waitFor({ state: "detached" });
   return page;
 }
 
