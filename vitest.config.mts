@@ -16,6 +16,7 @@ export default defineConfig({
       project("embedded", ["api", "process"]),
       ...(process.env.DATABASE_URL ? [project("postgres", ["api", "process"], { TEST_ENGINE: "postgres" })] : []),
       project("real", ["real"]),
+      project("package", ["package"]),
     ],
   },
 });

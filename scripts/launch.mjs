@@ -32,6 +32,7 @@ async function browserTests(project, env) {
 
 const tasks = {
   build,
+  prepare: build,
   async start() {
     await build();
     await boxoffice(["demo"]);
@@ -43,7 +44,7 @@ const tasks = {
   phone: () => run(tool("expo"), ["start", ...args]),
   async test() {
     await buildServer();
-    run(tool("vitest"), ["run", "--project=!real"]);
+    run(tool("vitest"), ["run", "--project=!real", "--project=!package"]);
     run(tool("jest"), []);
     await browserTests("app");
   },
@@ -54,11 +55,23 @@ const tasks = {
     run(tool("vitest"), ["run", "--project=real"], env);
     await browserTests("real", env);
   },
+  async "test-kills"() {
+    await buildServer();
+    run(tool("vitest"), ["run", "tests/process/kills"], { KILLS: args[0] ?? "100" });
+  },
+  "test-package": () => run(tool("vitest"), ["run", "--project=package"]),
   async bench() {
     await build();
     run(tool("tsx"), [path.join(ROOT, "bench", "main.ts"), ...args]);
   },
 };
 
-install();
-await tasks[task]();
+// npm prepares a package when it packs it or installs it from git, and also on an install in the checkout, which needs no build.
+const isInstallingHere =
+  ["ci", "install"].includes(process.env.npm_command) &&
+  path.resolve(process.env.npm_config_local_prefix ?? "") === path.resolve(ROOT);
+
+if (task !== "prepare" || !isInstallingHere) {
+  install();
+  await tasks[task]();
+}

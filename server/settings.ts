@@ -34,8 +34,12 @@ const schema = z
     RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(0).default(1200),
     TRUST_PROXY: list.default([]),
     CORS_ORIGINS: list.default([]),
+    FEEDS: z
+      .string()
+      .transform((file) => path.resolve(file))
+      .optional(),
     FETCH_MEDIA: z.stringbool().default(true),
-    LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("warn"),
+    LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
   })
   .refine((settings) => !settings.SMTP_URL || settings.MAIL_FROM, {
     path: ["MAIL_FROM"],

@@ -12,6 +12,7 @@ import { newSecret } from "./secrets";
 import type { Settings } from "./settings";
 
 const GRACE_MS = 5000;
+const SWEEP_MS = 100;
 /** Longer than the usual proxy's idle time, so that it never reuses a connection that we are closing. */
 const KEEP_ALIVE_MS = 65_000;
 const PRIVATE = { mode: 0o600 };
@@ -59,8 +60,12 @@ export async function listen(ctx: Context): Promise<RunningServer> {
     url,
     async stop() {
       const impatient = setTimeout(() => server.closeAllConnections(), GRACE_MS);
+      // A connection that is busy now would be kept alive after its answer.
+      const sweeper = setInterval(() => server.closeIdleConnections(), SWEEP_MS);
+      server.prependListener("request", (_request, response) => void (response.shouldKeepAlive = false));
       await once(server.close(), "close");
       clearTimeout(impatient);
+      clearInterval(sweeper);
       rateLimit?.stop();
     },
   };

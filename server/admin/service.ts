@@ -3,9 +3,10 @@ import { DAY_MS } from "@/shared/rules/calendar";
 import { openingWeekend } from "@/shared/rules/slate";
 import { isLocked, lastLock } from "@/shared/rules/weekends";
 import { latestChart, moveChartRows } from "../charts/service";
-import { changeContent, type Context } from "../context";
+import { changeContentAlone, type Context } from "../context";
 import { Refusal } from "../errors";
 import { feedFreshness } from "../feeds/service";
+import { polledFeeds } from "../polling/service";
 import { replaceTitleInRounds, voidOpener } from "../predictions/changes";
 import { countCrowd } from "../predictions/closing";
 import { chartedRounds, isUpToDate, reviewChart, type ChartedRound } from "../settlement/review";
@@ -41,8 +42,10 @@ export async function statusOf(ctx: Context): Promise<Status> {
     if (waiting) unsettled.push(waiting);
   }
   const chart = await latestChart(ctx, "US");
+  const polled = await polledFeeds(ctx);
   return {
-    overdue: unsettled.some((round) => round.overdue),
+    overdue: unsettled.some((round) => round.overdue) || polled.some((feed) => feed.failures > 0),
+    polled,
     feeds: await feedFreshness(ctx),
     latestChart: chart ? { weekendStart: chart.weekendStart, final: chart.final } : null,
     unsettled,
@@ -50,7 +53,7 @@ export async function statusOf(ctx: Context): Promise<Status> {
 }
 
 async function changeThenSettle(ctx: Context, change: (ctx: Context) => Promise<void>): Promise<SettlementReport> {
-  await ctx.store.exclusively("content", () => changeContent(ctx, change));
+  await changeContentAlone(ctx, change);
   return settle(ctx);
 }
 

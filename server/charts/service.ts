@@ -63,6 +63,10 @@ export function chartRowsBetween(ctx: Context, from: string, to: string): Promis
   return queries.rowsBetween(ctx.db, from, to);
 }
 
+export async function chartRowsOf(ctx: Context, market: Market, weekend: string): Promise<StoredRow[]> {
+  return (await chartRowsBetween(ctx, weekend, weekend)).filter((row) => row.market === market);
+}
+
 export async function grossesOf(
   ctx: Context,
   film: Release & { id: number },
@@ -115,7 +119,7 @@ export async function saveChart(ctx: Context, chart: Omit<Chart, "digest">, rows
 
 export async function moveChartRows(ctx: Context, strayId: number, intoId: number): Promise<void> {
   for (const { market, weekendStart, final } of await queries.runOf(ctx.db, strayId)) {
-    const rows = (await chartRowsBetween(ctx, weekendStart, weekendStart)).filter((row) => row.market === market);
+    const rows = await chartRowsOf(ctx, market, weekendStart);
     if (rows.some((row) => row.titleId === intoId)) {
       throw new Refusal(
         "invalid",

@@ -1,4 +1,4 @@
-import type { ImportReport, NamedTitle, SettlementReport, Status } from "@/shared/contracts/admin";
+import type { ImportReport, NamedTitle, PolledFeed, SettlementReport, Status } from "@/shared/contracts/admin";
 
 const MAX_LISTED = 10;
 
@@ -44,7 +44,14 @@ export function describeImport(report: ImportReport): string[] {
   ];
 }
 
-export function describeStatus({ feeds, latestChart, unsettled }: Status): string[] {
+export function describePoll({ name, checkedAt, importedAt, nextAt, failures, error }: PolledFeed): string {
+  const times = `checked ${checkedAt}, ${importedAt ? `imported ${importedAt}` : "never imported"}${nextAt ? `, next ${nextAt}` : ""}`;
+  return error
+    ? `${name}: FAILED (${failures} in a row), ${times}\n${error.replace(/^/gm, "  ")}`
+    : `${name}: ${times}`;
+}
+
+export function describeStatus({ feeds, polled, latestChart, unsettled }: Status): string[] {
   const reasons = {
     open: "open for predictions",
     no_chart: "waiting for its chart",
@@ -53,6 +60,7 @@ export function describeStatus({ feeds, latestChart, unsettled }: Status): strin
   };
   return [
     ...feeds.map(({ kind, importedAt }) => `${kind}: ${importedAt ? `last imported ${importedAt}` : "never imported"}`),
+    ...polled.map(describePoll),
     `Latest US chart: ${latestChart ? `${latestChart.weekendStart} (${latestChart.final ? "final" : "estimates"})` : "none"}`,
     ...unsettled.map(
       ({ weekendStart, reason, missing, overdue }) =>

@@ -4,6 +4,9 @@ import { hasWebApp } from "../http/web-app";
 import { JOBS, startJobs, type Job } from "../jobs/schedule";
 import { adminTokenFile, listen } from "../start";
 
+/** Within the ten seconds that container runtimes allow before they kill. */
+const DEADLINE_MS = 9000;
+
 export async function serve(options: ContextOptions): Promise<void> {
   const { settings, demo } = options;
   console.log(
@@ -11,6 +14,8 @@ export async function serve(options: ContextOptions): Promise<void> {
       ? "Opening the demo's store…"
       : `Opening ${settings.DATABASE_URL ? "PostgreSQL" : `the store in ${settings.DATA_DIR}`}…`,
   );
+  // A mistake in the list stops the start, where it will be seen.
+  if (settings.FEEDS && !demo) (await import("../polling/feed-list")).readFeedList(settings.FEEDS);
   const ctx = await openContext(options);
   const demoJobs: Job[] = [];
   if (demo) {
@@ -24,6 +29,11 @@ export async function serve(options: ContextOptions): Promise<void> {
 
   let stopping: Promise<void> | undefined;
   const stop = async (): Promise<void> => {
+    ctx.log.info("stopping");
+    setTimeout(() => {
+      ctx.log.warn("stopped with work unfinished, which is rolled back or taken up again");
+      process.exit(0);
+    }, DEADLINE_MS);
     await Promise.all([server.stop(), stopJobs()]);
     await ctx.store.close();
     process.exit(0);

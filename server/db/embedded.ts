@@ -66,6 +66,8 @@ export async function openEmbedded(folder: string): Promise<Store> {
     db,
     batches: { size: 2000, atOnce: 1 },
     exclusively: createTurns(),
+    confirmHeld: () => Promise.resolve(),
+    isReachable: () => Promise.resolve(true),
     announceChange: () => Promise.resolve(),
     async maintain() {
       const tables = await client.query<{ name: string }>(

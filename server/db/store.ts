@@ -3,7 +3,7 @@ import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
 export type Database = PgDatabase<PgQueryResultHKT>;
 
 /** `content` is held by imports, settlement and the back office, so none of them sees another half done. */
-export type LockName = "content" | "alerts" | "upkeep";
+export type LockName = "content" | "feeds" | "alerts" | "upkeep";
 
 export type Store = {
   db: Database;
@@ -11,6 +11,9 @@ export type Store = {
   batches: { size: number; atOnce: number };
   /** Runs the work while no other holder of the name does, on this server or any other. */
   exclusively<T>(name: LockName, work: () => Promise<T>): Promise<T>;
+  /** Fails if this process took that lock and has since lost it. */
+  confirmHeld(name: LockName): Promise<void>;
+  isReachable(): Promise<boolean>;
   /** Tells the other servers, when the transaction commits, that public content changed. */
   announceChange(transaction: Database): Promise<void>;
   /** Vacuum, analyze and checkpoint, where the engine does not do so by itself. */

@@ -2,12 +2,14 @@ import type { ImportOptions, ImportReport } from "@/shared/contracts/admin";
 import type { Market } from "@/shared/contracts/catalog";
 import { groupBy } from "@/shared/lists";
 import { isLocked, isWeekend, lastLock, weekendOf } from "@/shared/rules/weekends";
+import type { Context } from "../context";
 import type { Fields } from "./columns";
 import { date } from "./dates";
 import { describePlace, Problems } from "./problems";
-import { readFeed, recordsOrRefuse, SUMMARY_LABEL, type FeedRecord, type Reading } from "./records";
+import { eachRow } from "./progress";
+import { openFeed, recordOf, SUMMARY_LABEL, type FeedRecord, type Reading } from "./records";
 import { withoutRepeats } from "./repeats";
-import type { FeedFile } from "./table";
+import type { FeedFile } from "./rows";
 import * as read from "./values";
 
 const total = read.nonZero(read.money);
@@ -48,6 +50,8 @@ export type GivenChart = { market: Market; weekendStart: string; final: boolean;
 /** Published totals are rounded, and may leave out a late row. */
 const SUMMARY_TOLERANCE = 0.98;
 
+const chartKey = ({ market, weekendStart }: ChartRecord): string => `${market ?? "US"} ${weekendStart}`;
+
 function isLabelled({ row, record }: Reading<typeof FIELDS>): boolean {
   const labels = [record.name, Array.isArray(row.cells) ? row.cells[0] : null];
   return (
@@ -58,15 +62,15 @@ function isLabelled({ row, record }: Reading<typeof FIELDS>): boolean {
 
 function withoutSummaries(readings: Reading<typeof FIELDS>[], report: ImportReport): Reading<typeof FIELDS>[] {
   const labelled = new Set(readings.filter(isLabelled));
+  const films = groupBy(
+    readings.filter((one) => !labelled.has(one)),
+    ({ record }) => chartKey(record),
+  );
   return readings.filter((reading, at) => {
     if (!labelled.has(reading)) return true;
     // A summary with no date of its own sums up the chart above it.
-    const { weekendStart, market } = reading.record.weekendStart
-      ? reading.record
-      : (readings[at - 1] ?? reading).record;
-    const others = readings.filter(
-      (one) => !labelled.has(one) && one.record.weekendStart === weekendStart && one.record.market === market,
-    );
+    const others =
+      films.get(chartKey((reading.record.weekendStart ? reading : (readings[at - 1] ?? reading)).record)) ?? [];
     const sum = others.reduce((gross, { record }) => gross + (record.weekendGross ?? 0), 0);
     if (!others.length || (reading.record.weekendGross ?? Infinity) < sum * SUMMARY_TOLERANCE) return true;
     report.skipped.push(`${describePlace(reading.row)}: "${reading.record.name ?? "Total"}" is a summary, not a film`);
@@ -78,14 +82,20 @@ function finalityOf({ final, estimate }: ChartRecord): boolean {
   return final ?? estimate === false;
 }
 
-export function readCharts(file: FeedFile, options: ImportOptions, now: Date, report: ImportReport): GivenChart[] {
-  const { readings } = readFeed(file, FIELDS, options);
+export async function readCharts(
+  ctx: Context,
+  file: FeedFile,
+  options: ImportOptions,
+  report: ImportReport,
+): Promise<GivenChart[]> {
+  const feed = openFeed(file, FIELDS, options);
+  const readings: Reading<typeof FIELDS>[] = [];
+  await eachRow(ctx, feed.length, (at) => readings.push(feed.at(at)));
   report.rows += readings.length;
   const problems = new Problems();
-  const groups = groupBy(
-    recordsOrRefuse(withoutSummaries(readings, report)),
-    (one) => `${one.market ?? "US"} ${one.weekendStart}`,
-  );
+  const rows = withoutSummaries(readings, report).map((reading) => recordOf(reading, problems));
+  problems.refuseIfAny();
+  const groups = groupBy(rows, chartKey);
 
   const charts = [...groups.values()].map((records) => {
     const { place, weekendStart, market } = records[0];
@@ -95,7 +105,7 @@ export function readCharts(file: FeedFile, options: ImportOptions, now: Date, re
         "weekendStart",
         `${weekendStart} is not a Friday. That week's Friday is ${weekendOf(weekendStart)}.`,
       );
-    } else if (!isLocked(lastLock(weekendStart), now)) {
+    } else if (!isLocked(lastLock(weekendStart), ctx.now())) {
       problems.add(
         place,
         "weekendStart",

@@ -2,12 +2,13 @@ import type { ImportOptions, ImportReport } from "@/shared/contracts/admin";
 import { groupBy } from "@/shared/lists";
 import { addWeeks } from "@/shared/rules/weekends";
 import { announceMilestones } from "../alerts/service";
-import { chartRowsBetween, chartsOf, saveChart, type StoredRow } from "../charts/service";
+import { chartRowsOf, chartsOf, saveChart, type StoredRow } from "../charts/service";
 import type { Context } from "../context";
 import { readCharts, type ChartRecord, type GivenChart } from "./chart-file";
 import { matchFilms } from "./chart-matching";
 import { describePlace } from "./problems";
-import type { FeedFile } from "./table";
+import { advance } from "./progress";
+import type { FeedFile } from "./rows";
 import { TitleIndex } from "./title-index";
 
 function storedRows({ market, weekendStart }: GivenChart, films: Map<ChartRecord, number>): StoredRow[] {
@@ -45,7 +46,7 @@ async function warnOfOddities(
       );
   }
   const previous = addWeeks(chart.weekendStart, -1);
-  const rows = (await chartRowsBetween(ctx, previous, previous)).filter((row) => row.market === chart.market);
+  const rows = await chartRowsOf(ctx, chart.market, previous);
   const totals = new Map(rows.map((row) => [row.titleId, row.totalGross]));
   for (const [{ place, name, totalGross }, id] of films) {
     if (totalGross && totalGross < (totals.get(id) ?? 0))
@@ -61,7 +62,8 @@ export async function importCharts(
   options: ImportOptions,
   report: ImportReport,
 ): Promise<void> {
-  const given = files.flatMap((file) => readCharts(file, options, ctx.now(), report));
+  const given: GivenChart[] = [];
+  for (const file of files) given.push(...(await readCharts(ctx, file, options, report)));
   const index = await TitleIndex.load(
     ctx,
     given.flatMap((chart) => chart.records),
@@ -69,7 +71,10 @@ export async function importCharts(
   // Oldest first, so that each chart's names are matched against the weeks before it.
   given.sort((a, b) => a.weekendStart.localeCompare(b.weekendStart));
 
+  let done = 0;
   for (const versions of groupBy(given, (chart) => `${chart.market} ${chart.weekendStart}`).values()) {
+    await advance(ctx, "storing", done, report.rows);
+    done += versions[0].records.length;
     const chart = versions.findLast((version) => version.final) ?? versions.at(-1) ?? versions[0];
     const { market, weekendStart, final } = chart;
     const [stored] = await chartsOf(ctx, market, [weekendStart]);
@@ -87,6 +92,7 @@ export async function importCharts(
     await index.save(ctx);
     await warnOfOddities(ctx, chart, films, report);
     const rows = storedRows(chart, films);
+    if (stored) report.removed += Math.max(0, (await chartRowsOf(ctx, market, weekendStart)).length - rows.length);
     const differs = await saveChart(ctx, { market, weekendStart, final }, rows);
     if (differs && final) await announceMilestones(ctx, market, weekendStart, rows);
     report[!stored ? "created" : differs ? "changed" : "unchanged"] += films.size;

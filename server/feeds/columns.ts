@@ -4,7 +4,7 @@ import { foldName } from "@/shared/rules/names";
 import { Refusal } from "../errors";
 import type { DateOrder } from "./dates";
 import { fileProblem } from "./problems";
-import type { Column, Table } from "./table";
+import type { Column, Table } from "./rows";
 
 export type Field<T = unknown> = {
   read(value: unknown, order: DateOrder | null): T | null;

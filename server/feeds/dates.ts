@@ -1,6 +1,7 @@
 import { strict as spelledDates } from "chrono-node/en";
 import { DateTime } from "luxon";
 import { isCalendarDate } from "@/shared/rules/calendar";
+import { plainDigits } from "@/shared/rules/digits";
 import { BadValue, figureText } from "./values";
 
 export type DateOrder = "dmy" | "mdy";
@@ -11,10 +12,16 @@ const YEAR_LAST = new RegExp(String.raw`^(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?(\d{4}|
 /** Television begins around 1950, so two-digit years run from there to 2049. */
 const CENTURY_PIVOT = 50;
 
+/** Whether a cell is a date such as 03/04/2026, which cannot be read by itself. */
+export function needsOrder(value: unknown): boolean {
+  return typeof value === "string" && YEAR_LAST.test(plainDigits(value).trim());
+}
+
 /** The order that a column's own values prove, or null if none does. */
-export function orderOfColumn(values: unknown[]): DateOrder | null {
+export function orderOfColumn(values: Iterable<unknown>): DateOrder | null {
   for (const value of values) {
-    const [, first = "0", second = "0"] = (typeof value === "string" && YEAR_LAST.exec(value.trim())) || [];
+    const [, first = "0", second = "0"] =
+      (typeof value === "string" && YEAR_LAST.exec(plainDigits(value).trim())) || [];
     if (Number(first) > 12) return "dmy";
     if (Number(second) > 12) return "mdy";
   }

@@ -1,12 +1,14 @@
-import { DateTime } from "luxon";
 import type { ImportOptions, ImportReport } from "@/shared/contracts/admin";
-import { DAY_MS, MINUTE_MS } from "@/shared/rules/calendar";
-import { zoneNamed } from "@/shared/rules/zones";
+import { daysBetween, MINUTE_MS, utcDate } from "@/shared/rules/calendar";
+import { instantOfWallTime, zoneNamed } from "@/shared/rules/zones";
+import type { Context } from "../context";
 import type { EpisodeRow } from "../tv/storing";
 import type { Fields } from "./columns";
 import { date, stamp, timeOfDay } from "./dates";
-import { readRecords, type FeedRecord } from "./records";
-import type { FeedFile } from "./table";
+import { Problems } from "./problems";
+import { eachRow } from "./progress";
+import { openList, recordOf, type Feed, type FeedRecord } from "./records";
+import type { FeedFile } from "./rows";
 import * as read from "./values";
 
 const FIELDS = {
@@ -32,26 +34,49 @@ const FIELDS = {
 } satisfies Fields;
 
 export type EpisodeRecord = FeedRecord<typeof FIELDS>;
-export type AnnouncedSeason = Pick<EpisodeRecord, "place" | "show" | "showId" | "season">;
+type EpisodeFeed = Feed<typeof FIELDS>;
 
-function isBare({ id, number, name, airDate, airsAt }: EpisodeRecord): boolean {
-  return [id, number, name, airDate, airsAt].every((value) => value === null || value === undefined);
+/** Where a show's rows lie, by file. They are read when its turn comes, so that few are in memory at once. */
+export type ListedShow = Pick<EpisodeRecord, "place" | "show" | "showId"> & {
+  rows: Map<EpisodeFeed, number[]>;
+  /** Announced by a nested season with no episodes. */
+  seasons: number[];
+};
+
+const SHOW_FIELDS = new Set(["show", "showId"] as const);
+
+/** A row with only a show and a season announces that season. */
+export function isBare({ id, number, name, airDate, airsAt }: EpisodeRecord): boolean {
+  return (id ?? number ?? name ?? airDate ?? airsAt ?? null) === null;
 }
 
-/** A row with only a show and a season announces that season, as does a nested season with no episodes. */
-export function readEpisodes(
-  file: FeedFile,
+export async function listShows(
+  ctx: Context,
+  files: FeedFile[],
   options: ImportOptions,
   report: ImportReport,
-): { episodes: EpisodeRecord[]; seasons: AnnouncedSeason[] } {
-  const { records, childless } = readRecords(file, FIELDS, options, report);
-  const nested = childless.flatMap(({ record, row }) => {
-    const season = record.season ?? (row.parents.length > 1 ? (row.parents[0] as { number?: unknown }).number : null);
-    return record.show && typeof season === "number" && Number.isInteger(season) && season >= 0 && season < 1e5
-      ? [{ ...record, season }]
-      : [];
-  });
-  return { episodes: records.filter((record) => !isBare(record)), seasons: [...records.filter(isBare), ...nested] };
+): Promise<ListedShow[]> {
+  const shows = new Map<string, ListedShow>();
+  const showOf = ({ place, show, showId }: EpisodeRecord): ListedShow => {
+    const key = showId ? `id ${showId}` : `name ${show}`;
+    if (!shows.has(key)) shows.set(key, { place, show, showId, rows: new Map(), seasons: [] });
+    return shows.get(key) as ListedShow;
+  };
+  const problems = new Problems();
+  for (const file of files) {
+    const feed = openList(file, FIELDS, options, report);
+    await eachRow(ctx, feed.length, (at) => {
+      const { rows } = showOf(recordOf(feed.at(at, SHOW_FIELDS), problems));
+      if (!rows.get(feed)?.push(at)) rows.set(feed, [at]);
+    });
+    for (const { record, row } of feed.childless) {
+      const season = record.season ?? (row.parents.length > 1 ? (row.parents[0] as { number?: unknown }).number : null);
+      if (record.show && typeof season === "number" && Number.isInteger(season) && season >= 0 && season < 1e5)
+        showOf(record).seasons.push(season);
+    }
+  }
+  problems.refuseIfAny();
+  return [...shows.values()];
 }
 
 type Airing = Partial<Pick<EpisodeRow, "airDate" | "airsAt">>;
@@ -63,14 +88,17 @@ export function airingOf({ airDate, airTime, airsAt }: EpisodeRecord, zone: stri
   const day = airDate ?? (airsAt && "dateAlone" in airsAt ? airsAt.dateAlone : stamped?.time.toISODate()) ?? null;
   // Beside a blank air time, an instant is a filler that the feed made up.
   if (day === null || airTime === null) return { airDate: day, airsAt: null };
-  const wall =
-    stamped?.time ??
-    (airTime === undefined ? null : DateTime.fromMillis(Date.parse(day) + airTime * MINUTE_MS, { zone: "utc" }));
-  if (!wall) return { airDate: day, airsAt: null };
-  if (!zone && !stamped?.hasOffset) return "needs a zone";
-  const local = zone ? wall.setZone(zoneNamed(zone), { keepLocalTime: !stamped?.hasOffset }) : wall;
-  const instant = local.toJSDate();
+  const wall = stamped ? +stamped.time : airTime === undefined ? null : Date.parse(day) + airTime * MINUTE_MS;
+  if (wall === null) return { airDate: day, airsAt: null };
+  if (zone) {
+    const instant = stamped?.hasOffset ? wall : instantOfWallTime(wall, zone);
+    return {
+      airDate: utcDate(new Date(instant + zoneNamed(zone).offset(instant) * MINUTE_MS)),
+      airsAt: new Date(instant),
+    };
+  }
+  if (!stamped?.hasOffset) return "needs a zone";
   // With no zone to say otherwise, a listed date within a day of the instant is the origin's.
-  const keepsListed = !zone && Math.abs(Date.parse(day) - Date.parse(local.toISODate() ?? "")) <= DAY_MS;
-  return { airDate: keepsListed ? day : local.toISODate(), airsAt: instant };
+  const written = stamped.time.toISODate();
+  return { airDate: Math.abs(daysBetween(day, written)) <= 1 ? day : written, airsAt: new Date(wall) };
 }

@@ -1,5 +1,5 @@
 import type { ImportOptions, ImportReport } from "@/shared/contracts/admin";
-import { chunks, groupBy } from "@/shared/lists";
+
 import { SPECIALS } from "@/shared/rules/episodes";
 import { foldName } from "@/shared/rules/names";
 import type { Context } from "../context";
@@ -14,31 +14,20 @@ import {
   type EpisodeRow,
   type NewEpisode,
 } from "../tv/storing";
-import { airingOf, readEpisodes, type AnnouncedSeason, type EpisodeRecord } from "./episode-file";
+import { airingOf, isBare, listShows, type EpisodeRecord, type ListedShow } from "./episode-file";
 import { matchEpisodes } from "./episode-matching";
 import { Problems } from "./problems";
-import { overlay } from "./records";
+import { advance, ROWS_PER_STEP } from "./progress";
+import { overlay, recordOf } from "./records";
 import { withoutRepeats } from "./repeats";
-import type { FeedFile } from "./table";
+import type { FeedFile } from "./rows";
 import { TitleIndex } from "./title-index";
 
 const SHOWS_PER_BATCH = 200;
-const BLANK_EPISODE = {
-  feedKey: null,
-  number: null,
-  name: null,
-  airDate: null,
-  airsAt: null,
-  timeZone: null,
-  runtime: null,
-  overview: null,
-  still: null,
-};
 
+type MatchedShow = { title: TitleRow; listings: ListedShow[]; rowCount: number };
 type GivenShow = { title: TitleRow; episodes: EpisodeRecord[]; seasons: number[] };
 type GivenEpisode = Partial<EpisodeRow> & { season: number };
-
-const showKey = ({ showId, show }: AnnouncedSeason): string => (showId ? `id ${showId}` : `name ${show}`);
 
 function episodeKey(record: EpisodeRecord): string | null {
   const show = `${record.show}${record.showId ? ` (${record.showId})` : ""}`;
@@ -46,38 +35,69 @@ function episodeKey(record: EpisodeRecord): string | null {
   return typeof record.number === "number" ? `${show} season ${record.season} episode ${record.number}` : null;
 }
 
-async function matchShows(
-  ctx: Context,
-  episodes: EpisodeRecord[],
-  seasons: AnnouncedSeason[],
-  report: ImportReport,
-): Promise<GivenShow[]> {
-  const [episodesByShow, seasonsByShow] = [groupBy(episodes, showKey), groupBy(seasons, showKey)];
-  const samples = [...new Map([...seasonsByShow, ...episodesByShow]).values()].map(([first]) => first);
+async function matchShows(ctx: Context, listed: ListedShow[], report: ImportReport): Promise<MatchedShow[]> {
   const index = await TitleIndex.load(
     ctx,
-    samples.map(({ showId, show }) => ({ id: showId, name: show })),
+    listed.map(({ showId, show }) => ({ id: showId, name: show })),
   );
   const problems = new Problems();
-  const shows = new Map<number, GivenShow>();
-
-  for (const sample of samples) {
-    const wanted = { id: sample.showId, name: sample.show };
+  const shows = new Map<number, MatchedShow>();
+  for (const listing of listed) {
+    const wanted = { id: listing.showId, name: listing.show };
     const keyed = index.withKey("tv", wanted.id);
     const [match, rival] = keyed ? [keyed] : index.namesakes("tv", wanted);
-    if (rival) problems.add(sample.place, "show", `several shows are named "${sample.show}". Give its showId.`);
+    if (rival) problems.add(listing.place, "show", `several shows are named "${listing.show}". Give its showId.`);
     const title = match ? index.adopt(match, wanted.id) : index.create("tv", wanted);
     if (!match) report.newTitles.push(`#${title.id} ${title.name}`);
-    const known = shows.get(title.id);
+    const { listings = [], rowCount = 0 } = shows.get(title.id) ?? {};
     shows.set(title.id, {
       title,
-      episodes: (known?.episodes ?? []).concat(episodesByShow.get(showKey(sample)) ?? []),
-      seasons: (known?.seasons ?? []).concat(seasonsByShow.get(showKey(sample))?.map(({ season }) => season) ?? []),
+      listings: [...listings, listing],
+      rowCount: [...listing.rows.values()].reduce((count, rows) => count + rows.length, rowCount),
     });
   }
   problems.refuseIfAny();
   await index.save(ctx);
   return [...shows.values()];
+}
+
+function* inBatches(shows: MatchedShow[]): Generator<MatchedShow[]> {
+  let [start, rows] = [0, 0];
+  for (const [at, show] of shows.entries()) {
+    rows += show.rowCount;
+    if (rows < ROWS_PER_STEP && at + 1 - start < SHOWS_PER_BATCH && at + 1 < shows.length) continue;
+    yield shows.slice(start, at + 1);
+    [start, rows] = [at + 1, 0];
+  }
+}
+
+function readShows(shows: MatchedShow[], report: ImportReport): GivenShow[] {
+  const problems = new Problems();
+  const read = shows.map(({ title, listings }) => ({
+    title,
+    listings,
+    byFile: listings.flatMap(({ rows }) =>
+      [...rows].map(([feed, all]) => all.map((at) => recordOf(feed.at(at), problems))),
+    ),
+  }));
+  problems.refuseIfAny();
+  return read.map(({ title, listings, byFile }) => ({
+    title,
+    episodes: byFile.flatMap((records) =>
+      withoutRepeats(
+        records.filter((record) => !isBare(record)),
+        episodeKey,
+        report,
+      ),
+    ),
+    seasons: [
+      ...listings.flatMap(({ seasons }) => seasons),
+      ...byFile
+        .flat()
+        .filter(isBare)
+        .map(({ season }) => season),
+    ],
+  }));
 }
 
 function givenEpisodes({ title, episodes }: GivenShow, images: ImageSources, report: ImportReport): GivenEpisode[] {
@@ -120,6 +140,36 @@ function givenEpisodes({ title, episodes }: GivenShow, images: ImageSources, rep
   return given.sort((a, b) => a.season - b.season || (a.number ?? 0) - (b.number ?? 0));
 }
 
+function newEpisode(showId: number, row: GivenEpisode, now: Date): NewEpisode {
+  const {
+    season,
+    feedKey = null,
+    number = null,
+    name = null,
+    airDate = null,
+    airsAt = null,
+    timeZone = null,
+    runtime = null,
+    overview = null,
+    still = null,
+  } = row;
+  return {
+    showId,
+    season,
+    feedKey,
+    number,
+    name,
+    airDate,
+    airsAt,
+    timeZone,
+    runtime,
+    overview,
+    still,
+    createdAt: now,
+    updatedAt: now,
+  };
+}
+
 function planShow(
   show: TitleRow,
   given: GivenEpisode[],
@@ -132,9 +182,9 @@ function planShow(
   const moves: Move[] = [];
   for (const row of given) {
     const before = matches.get(row);
-    const fresh: NewEpisode = { ...BLANK_EPISODE, showId: show.id, season: row.season, createdAt: now, updatedAt: now };
+
     const after = before && overlay(before, row);
-    if (!before) added.push(overlay(fresh, row) ?? fresh);
+    if (!before) added.push(newEpisode(show.id, row, now));
     else if (after) moves.push({ before, after: { ...after, updatedAt: now } });
   }
   const kept = new Set(matches.values());
@@ -148,16 +198,10 @@ export async function importEpisodes(
   options: ImportOptions,
   report: ImportReport,
 ): Promise<void> {
-  const read = files.map((file) => readEpisodes(file, options, report));
-  const episodes = read.flatMap((one) => withoutRepeats(one.episodes, episodeKey, report));
-  const shows = await matchShows(
-    ctx,
-    episodes,
-    read.flatMap((one) => one.seasons),
-    report,
-  );
-
-  for (const batch of chunks(shows, SHOWS_PER_BATCH)) {
+  const shows = await matchShows(ctx, await listShows(ctx, files, options, report), report);
+  for (const matched of inBatches(shows)) {
+    await advance(ctx, "storing", report.created + report.changed + report.unchanged, report.rows);
+    const batch = readShows(matched, report);
     const ids = batch.map(({ title }) => title.id);
     const stored = await storedEpisodes(ctx, ids);
     const images = new ImageSources();

@@ -1,5 +1,7 @@
+import { jsonDocuments } from "./json-documents";
+import { limitRows } from "./limits";
 import { fileProblem } from "./problems";
-import type { Column, Row, Table } from "./table";
+import { each, mapOnDemand, type Column, type OnDemand, type Row, type Table } from "./rows";
 
 /** Values nested deeper than this within a row are not columns. */
 const MAX_DEPTH = 6;
@@ -11,24 +13,9 @@ function isObject(value: unknown): value is JsonObject {
   return typeof value === "object" && value !== null && !Array.isArray(value);
 }
 
-function parseDocuments(file: string | null, text: string): Located[] {
-  const parse = (json: string, where: string): unknown => {
-    try {
-      return JSON.parse(json);
-    } catch (error) {
-      throw fileProblem(file, `${where} is not valid JSON, or is cut off: ${(error as Error).message}`);
-    }
-  };
-  const isJsonLines = /^\s*\{.*\}[ \t]*[\r\n]\s*\{/.test(text);
-  if (!isJsonLines) return [parse(text, "it")].flat().map((cells) => ({ cells, parents: [] }));
-  return text
-    .split(/\r\n?|\n/)
-    .flatMap((json, at) => (json.trim() ? [{ cells: parse(json, `line ${at + 1}`), parents: [], line: at + 1 }] : []));
-}
-
 /** A lone wrapper such as `{"date": …, "chart": […]}` needs no `--rows`. One with a name is a row itself. */
-function obviousPath(documents: Located[]): string[] {
-  const wrapper = documents.length === 1 && documents[0]?.cells;
+function obviousPath(documents: OnDemand<Located>): string[] {
+  const wrapper = documents.length === 1 && documents.at(0).cells;
   if (!isObject(wrapper)) return [];
   const lists = Object.keys(wrapper).filter((key) => Array.isArray(wrapper[key]) && wrapper[key].every(isObject));
   const isNamed = "name" in wrapper || "title" in wrapper;
@@ -75,8 +62,12 @@ function columnsOf(objects: Iterable<unknown>, level: number, via = ""): Column[
   });
 }
 
-export function jsonTable(file: string | null, text: string, rowsPath: string | undefined): Table {
-  let found = parseDocuments(file, text);
+export function jsonTable(file: string | null, utf8: Buffer, rowsPath: string | undefined): Table {
+  let found = mapOnDemand(jsonDocuments(file, utf8), ({ value, line }): Located => ({
+    cells: value,
+    parents: [],
+    line,
+  }));
   const steps = rowsPath
     ? rowsPath
         .replace(/\[\*?\]|^\$/g, "")
@@ -86,17 +77,19 @@ export function jsonTable(file: string | null, text: string, rowsPath: string | 
   let childless: Located[] = [];
 
   for (const step of steps) {
-    if (!found.some(({ cells }) => isObject(cells) && step in cells))
+    const above = [...each(found)];
+    if (!above.some(({ cells }) => isObject(cells) && step in cells))
       throw fileProblem(file, `--rows: it has no "${step}" at that place.`);
     childless = [];
-    found = found.flatMap(({ cells, parents, line }) => {
+    const below = above.flatMap(({ cells, parents, line }) => {
       const children = isObject(cells) ? [cells[step] ?? []].flat() : [];
       const lineage = [cells, ...parents];
       if (children.length === 0) childless.push({ cells: {}, parents: lineage, line });
       return children.map((child) => ({ cells: child, parents: lineage, line }));
     });
+    found = { length: below.length, at: (at) => below[at] as Located };
   }
-
+  limitRows(file, found.length);
   const toRow = ({ cells, parents, line }: Located, at: number): Row => {
     const fault = isObject(cells) ? undefined : "it is not an object.";
     return { file, line: line ?? at + 1, unit: line ? "line" : "row", cells, parents, fault };
@@ -104,17 +97,11 @@ export function jsonTable(file: string | null, text: string, rowsPath: string | 
   const inherited = steps
     .toReversed()
     .flatMap((step, up) =>
-      columnsOf(new Set([...found, ...childless].map(({ parents }) => parents[up])), up + 1, step),
+      columnsOf(new Set([...each(found), ...childless].map(({ parents }) => parents[up])), up + 1, step),
     );
   return {
-    columns: [
-      ...columnsOf(
-        found.map(({ cells }) => cells),
-        0,
-      ),
-      ...inherited,
-    ],
-    rows: found.map(toRow),
+    columns: [...columnsOf(each(mapOnDemand(found, ({ cells }) => cells)), 0), ...inherited],
+    rows: mapOnDemand(found, toRow),
     childless: childless.map(toRow),
   };
 }

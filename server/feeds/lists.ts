@@ -7,7 +7,8 @@ import { listsOf, replaceLists, type ListKind, type ListRow } from "../details/s
 import type { TitleRow } from "../titles/service";
 import type { Fields } from "./columns";
 import { Problems, type Place } from "./problems";
-import { readRecords, type FeedRecord } from "./records";
+import { storeInSteps } from "./progress";
+import { openList, readRecords, type FeedRecord } from "./records";
 import { withoutRepeats } from "./repeats";
 import type { Importer } from "./service";
 import { candidatesFor, TitleIndex, type Wanted } from "./title-index";
@@ -54,10 +55,10 @@ function wantedBy({ title, titleId, titleYear }: FeedRecord<typeof TITLE_FIELDS>
 export function listImporter<K extends ListKind, F extends Fields>(feed: ListFeed<K, F>): Importer {
   return async (ctx, files, options, report) => {
     type Given = FeedRecord<F> & FeedRecord<typeof TITLE_FIELDS>;
-    const given = files.flatMap(
-      (file) => readRecords(file, { ...TITLE_FIELDS, ...feed.fields }, options, report).records,
-    ) as Given[];
-    const records = withoutRepeats(given, () => null, report).sort(
+    const fields = { ...TITLE_FIELDS, ...feed.fields };
+    const given: Given[][] = [];
+    for (const file of files) given.push((await readRecords(ctx, openList(file, fields, options, report))) as Given[]);
+    const records = withoutRepeats(given.flat(), () => null, report).sort(
       (a, b) => (feed.order?.(a) ?? 0) - (feed.order?.(b) ?? 0),
     );
     const index = await TitleIndex.load(
@@ -150,7 +151,14 @@ async function saveLists<K extends ListKind, F extends Fields>(
         [...before.filter((row) => !isReplaced(row)), ...rows].map((row, position) => ({ ...row, position })),
       );
   }
-  await replaceLists(ctx, kind, [...changed.keys()], [...changed.values()].flat());
+  await storeInSteps(ctx, [...changed], (step) =>
+    replaceLists(
+      ctx,
+      kind,
+      step.map(([owner]) => owner),
+      step.flatMap(([, rows]) => rows),
+    ),
+  );
   await onChange?.(
     ctx,
     [...changed.keys()].flatMap((owner) => stored.get(owner) ?? []),

@@ -1,8 +1,11 @@
 import type { ImportOptions, ImportReport } from "@/shared/contracts/admin";
+import type { Context } from "../context";
 import { chooseColumns, knownHeadings, readChoices, type Field, type Fields } from "./columns";
-import { date, orderOfColumn, stamp } from "./dates";
+import { date, needsOrder, orderOfColumn, stamp, type DateOrder } from "./dates";
 import { describePlace, Problems, type Place } from "./problems";
-import { readTable, type Column, type FeedFile, type Row } from "./table";
+import { eachRow } from "./progress";
+import { each, mapOnDemand, type Column, type FeedFile, type OnDemand, type Row } from "./rows";
+import { readTable } from "./table";
 import { BadValue } from "./values";
 
 type ValueOf<F> = F extends Field<infer T> ? T : never;
@@ -12,13 +15,22 @@ export type FeedRecord<F extends Fields> = { place: Place } & {
   [K in keyof F]: F[K]["required"] extends true ? ValueOf<F[K]> : ValueOf<F[K]> | null | undefined;
 };
 
-export type Fault = { column: string | null; cause: string };
+type Fault = { column: string | null; cause: string };
 export type Reading<F extends Fields> = { row: Row; record: FeedRecord<F>; faults: Fault[] };
-export type FeedReading<F extends Fields> = { readings: Reading<F>[]; childless: Reading<F>[] };
+
+/** A file's rows, each read when it is asked for. */
+export type Feed<F extends Fields> = {
+  length: number;
+  /** With `only`, the record holds just those fields. */
+  at(index: number, only?: Set<keyof F>): Reading<F>;
+  childless: Reading<F>[];
+};
 
 /** The whole cell must be the label: "Total Recall" is a film. */
 export const SUMMARY_LABEL =
   /^((grand|weekend|overall) )?(totals?|sum|reporting|all films|all movies)( gross)?\W*((of |top )?\d+( films| movies| titles)?\W*)?$/i;
+
+const [KNOWN_DATES, KNOWN_VALUES] = [40_000, 100];
 
 function firstValue(columns: Column[], row: Row): unknown {
   let blank: unknown;
@@ -30,16 +42,29 @@ function firstValue(columns: Column[], row: Row): unknown {
   return blank;
 }
 
-function cellReader(field: Field, columns: Column[], rows: Row[], options: ImportOptions): (value: unknown) => unknown {
-  if (field.read !== date && field.read !== stamp) return (value) => field.read(value, null);
-  const order = options.dateOrder ?? orderOfColumn(rows.map((row) => firstValue(columns, row)));
-  // A column repeats its dates, and spelled ones are slow to read.
+function cellReader(
+  field: Field,
+  columns: Column[],
+  rows: OnDemand<Row>,
+  options: ImportOptions,
+): (value: unknown) => unknown {
+  const isDate = field.read === date || field.read === stamp;
+  let order: DateOrder | null | undefined = options.dateOrder;
+  // A column repeats its shows, zones and dates, which are slower to read than to look up.
   const known = new Map<unknown, unknown>();
-  return (value) => known.get(value) ?? known.set(value, field.read(value, order)).get(value);
+  return (value) => {
+    if (known.has(value)) return known.get(value);
+    if (isDate && order === undefined && needsOrder(value))
+      order = orderOfColumn(each(mapOnDemand(rows, (row) => firstValue(columns, row))));
+    const read = field.read(value, order ?? null);
+    if (known.size >= (isDate ? KNOWN_DATES : KNOWN_VALUES)) known.clear();
+    known.set(value, read);
+    return read;
+  };
 }
 
-/** Reads every row, and keeps its faults beside it so that an importer can first set aside rows that are not data. */
-export function readFeed<F extends Fields>(file: FeedFile, fields: F, options: ImportOptions): FeedReading<F> {
+/** A row's faults are kept beside it, so that an importer can first set aside rows that are not data. */
+export function openFeed<F extends Fields>(file: FeedFile, fields: F, options: ImportOptions): Feed<F> {
   const choices = readChoices(fields, options);
   const table = readTable(file, options, knownHeadings(fields, choices));
   const readers = [...chooseColumns(file.name, table, fields, choices)].map(([name, columns]) => {
@@ -47,10 +72,13 @@ export function readFeed<F extends Fields>(file: FeedFile, fields: F, options: I
     return { name, columns, field, read: cellReader(field, columns, table.rows, options) };
   });
 
-  const readRow = (row: Row): Reading<F> => {
-    const record: Record<string, unknown> = { place: { file: row.file, line: row.line, unit: row.unit } };
+  // Records of one shape are several times smaller and faster.
+  const blank = Object.fromEntries(["place", ...readers.map(({ name }) => name)].map((name) => [name, undefined]));
+  const readRow = (row: Row, only?: Set<keyof F>): Reading<F> => {
+    const record: Record<string, unknown> = { ...blank, place: { file: row.file, line: row.line, unit: row.unit } };
     const faults: Fault[] = row.fault ? [{ column: null, cause: row.fault }] : [];
     for (const { name, columns, field, read } of row.fault ? [] : readers) {
+      if (only && !only.has(name)) continue;
       const value = firstValue(columns, row);
       const column = columns[0]?.name ?? null;
       try {
@@ -67,30 +95,39 @@ export function readFeed<F extends Fields>(file: FeedFile, fields: F, options: I
     }
     return { row, record: record as FeedRecord<F>, faults };
   };
-  return { readings: table.rows.map(readRow), childless: table.childless.map(readRow) };
+  return {
+    length: table.rows.length,
+    at: (index, only) => readRow(table.rows.at(index), only),
+    childless: table.childless.map((row) => readRow(row)),
+  };
 }
 
-export function recordsOrRefuse<F extends Fields>(readings: Reading<F>[]): FeedRecord<F>[] {
-  const problems = new Problems();
-  for (const { row, faults } of readings) for (const { column, cause } of faults) problems.add(row, column, cause);
-  problems.refuseIfAny();
-  return readings.map(({ record }) => record);
+export function recordOf<F extends Fields>({ row, record, faults }: Reading<F>, problems: Problems): FeedRecord<F> {
+  for (const { column, cause } of faults) problems.add(row, column, cause);
+  return record;
 }
 
-/** The records of a feed that sums nothing, so that a closing "Total" row can only be a spreadsheet's. */
-export function readRecords<F extends Fields>(
+/** A feed that sums nothing, so that a closing "Total" row can only be a spreadsheet's. */
+export function openList<F extends Fields>(
   file: FeedFile,
   fields: F,
   options: ImportOptions,
   report: ImportReport,
-): { records: FeedRecord<F>[]; childless: Reading<F>[] } {
-  const { readings, childless } = readFeed(file, fields, options);
-  report.rows += readings.length;
-  const last = readings.at(-1)?.row;
-  const hasFooter =
-    readings.length > 1 && Array.isArray(last?.cells) && SUMMARY_LABEL.test(String(last.cells[0]).trim());
-  if (hasFooter) report.skipped.push(`${describePlace(last)}: it is a total`);
-  return { records: recordsOrRefuse(hasFooter ? readings.slice(0, -1) : readings), childless };
+): Feed<F> {
+  const feed = openFeed(file, fields, options);
+  report.rows += feed.length;
+  const last = feed.length > 1 ? feed.at(feed.length - 1).row : null;
+  if (!Array.isArray(last?.cells) || !SUMMARY_LABEL.test(String(last.cells[0]).trim())) return feed;
+  report.skipped.push(`${describePlace(last)}: it is a total`);
+  return { ...feed, length: feed.length - 1 };
+}
+
+export async function readRecords<F extends Fields>(ctx: Context, feed: Feed<F>): Promise<FeedRecord<F>[]> {
+  const problems = new Problems();
+  const records: FeedRecord<F>[] = [];
+  await eachRow(ctx, feed.length, (at) => records.push(recordOf(feed.at(at), problems)));
+  problems.refuseIfAny();
+  return records;
 }
 
 /** The stored values with the given ones laid over them, or null if that changes nothing. */

@@ -1,10 +1,10 @@
 import { feedKind, type FeedKind, type ImportOptions, type ImportReport, type Status } from "@/shared/contracts/admin";
-import { changeContent, type Context } from "../context";
+import { changeContentAlone, type Context } from "../context";
 import type { ListKind } from "../details/service";
 import { Refusal } from "../errors";
 import { scoreDueRounds, settle } from "../settlement/service";
 import * as queries from "./queries";
-import type { FeedFile } from "./table";
+import type { FeedFile } from "./rows";
 
 export type Importer = (ctx: Context, files: FeedFile[], options: ImportOptions, report: ImportReport) => Promise<void>;
 
@@ -29,11 +29,16 @@ const IMPORTERS: Record<FeedKind, () => Promise<Importer>> = {
 /** Thrown to roll a dry run back. */
 class DryRun extends Error {}
 
+/** After this many rows, plans that were made for the smaller tables would be slow. */
+const LARGE_IMPORT = 10_000;
+
+/** `vet` sees the report before anything is stored, and may throw to refuse the import. */
 export async function importFeed(
   ctx: Context,
   kind: FeedKind,
   files: FeedFile[],
   options: ImportOptions,
+  vet?: (report: ImportReport) => void,
 ): Promise<ImportReport> {
   if (options.replace && kind !== "episodes") throw new Refusal("invalid", "--replace is only for episodes.");
   const { dryRun } = options;
@@ -52,20 +57,18 @@ export async function importFeed(
     held: [],
   };
   const importer = await IMPORTERS[kind]();
-  await ctx.store
-    .exclusively("content", () =>
-      changeContent(ctx, async (inner) => {
-        await importer(inner, files, options, report);
-        if (dryRun) {
-          Object.assign(report, await scoreDueRounds(inner, { dryRun }));
-          throw new DryRun();
-        }
-        await queries.recordImport(inner.db, { kind, importedAt: ctx.now() });
-      }),
-    )
-    .catch((error: unknown) => (error instanceof DryRun ? undefined : Promise.reject(error)));
+  await changeContentAlone(ctx, async (inner) => {
+    await queries.preferIndexes(inner.db);
+    await importer(inner, files, options, report).finally(() => (ctx.importing.progress = null));
+    vet?.(report);
+    if (dryRun) {
+      Object.assign(report, await scoreDueRounds(inner, { dryRun }));
+      throw new DryRun();
+    }
+    await queries.recordImport(inner.db, { kind, importedAt: ctx.now() });
+  }).catch((error: unknown) => (error instanceof DryRun ? undefined : Promise.reject(error)));
   if (dryRun) return report;
-
+  if (report.created + report.changed >= LARGE_IMPORT) await queries.refreshStatistics(ctx.db);
   // A chart is what settlement waits for, and a moved release can end a hold.
   const { settled, held } = kind === "charts" || kind === "titles" ? await settle(ctx) : report;
   return { ...report, settled, held };

@@ -1,45 +1,39 @@
+import { isUtf8 } from "node:buffer";
 import { legacyHookDecode, normalizeEncoding } from "@exodus/bytes/encoding.js";
 import type { ImportOptions } from "@/shared/contracts/admin";
 import { Refusal } from "../errors";
 import { csvTable } from "./csv";
 import { jsonTable } from "./json";
-import { fileProblem, type Place } from "./problems";
+import { fileProblem } from "./problems";
+import type { FeedFile, Table } from "./rows";
 
-const MAX_ROWS = 2_000_000;
+const BYTE_ORDER_MARK = Buffer.from("\ufeff");
+/** No Western word has four accented letters in a row, or a capital Ã or Â before a sign. */
+const NOT_WESTERN = /[À-ÿ]{4}|[ÂÃ][\x80-\xbf]/g;
 
-export type FeedFile = { name: string | null; bytes: ArrayBuffer | Uint8Array };
-export type Row = Place & { cells: unknown; parents: unknown[]; fault?: string };
-
-export type Column = {
-  /** As the file spells it. A parent's value in nested JSON has `../` for each level up. */
-  name: string;
-  /** The last two keys of a deep path, by which `_embedded.show.name` is known as `show.name`. */
-  shortName?: string;
-  inherited: boolean;
-  /** `undefined` where the row has no such key, which is different from a blank. */
-  valueIn(row: Row): unknown;
-};
-
-/** Any feed file as rows and columns. `childless` are parents in nested JSON whose list of rows is empty. */
-export type Table = { columns: Column[]; rows: Row[]; childless: Row[] };
+/** Rows are cut from these bytes as they are needed. A byte order mark overrules the encoding. */
+function utf8Of({ bytes }: FeedFile, encoding: string | undefined): Buffer {
+  if (encoding && !normalizeEncoding(encoding))
+    throw new Refusal("invalid", `--encoding: "${encoding}" is not a known encoding.`);
+  if (encoding) return Buffer.from(legacyHookDecode(bytes, encoding));
+  return isUtf8(bytes)
+    ? bytes.subarray(BYTE_ORDER_MARK.equals(bytes.subarray(0, 3)) ? 3 : 0)
+    : Buffer.from(legacyHookDecode(bytes, "windows-1252").replace(NOT_WESTERN, "\ufffd"));
+}
 
 export function readTable(file: FeedFile, options: ImportOptions, isKnownColumn: (heading: string) => boolean): Table {
-  const encoding = normalizeEncoding(options.encoding);
-  if (!encoding) throw new Refusal("invalid", `--encoding: "${options.encoding}" is not a known encoding.`);
-  const text = legacyHookDecode(file.bytes, encoding);
-  const garbled = text.search(/[\ufffd\0]/);
+  const utf8 = utf8Of(file, options.encoding);
+  const garbled = Math.max(utf8.indexOf(0), utf8.indexOf("\ufffd"));
   if (garbled >= 0) {
-    const line = text.slice(0, garbled).split("\n").length;
+    const line = utf8.toString("latin1", 0, garbled).split("\n").length;
     throw fileProblem(
       file.name,
-      `line ${line} is not ${encoding} text. Save it as UTF-8, or name its encoding, as in --encoding windows-1252.`,
+      `line ${line} is not readable text. Save the file as CSV in UTF-8, or name its encoding, as in --encoding windows-1251.`,
     );
   }
-  const table = /^\s*[[{]/.test(text)
-    ? jsonTable(file.name, text, options.rows)
-    : csvTable(file.name, text, isKnownColumn);
-  if (table.rows.length > MAX_ROWS)
-    throw new Refusal("too_large", `A file may hold at most ${MAX_ROWS.toLocaleString("en")} rows.`);
+  const table = /^\s*[[{]/.test(utf8.toString("utf8", 0, 1024))
+    ? jsonTable(file.name, utf8, options.rows)
+    : csvTable(file.name, utf8, isKnownColumn);
   if (table.rows.length + table.childless.length === 0) throw fileProblem(file.name, "it has no rows.");
   return table;
 }

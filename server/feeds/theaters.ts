@@ -2,7 +2,8 @@ import { foldName } from "@/shared/rules/names";
 import { digest } from "../secrets";
 import { saveTheaters, storedTheaters, type TheaterRow } from "../theaters/service";
 import type { Fields } from "./columns";
-import { overlay, readRecords } from "./records";
+import { storeInSteps } from "./progress";
+import { openList, overlay, readRecords } from "./records";
 import { withoutRepeats } from "./repeats";
 import type { Importer } from "./service";
 import * as read from "./values";
@@ -29,7 +30,7 @@ const FIELDS = {
 export const importTheaters: Importer = async (ctx, files, options, report) => {
   for (const file of files) {
     // Without a key, a cinema is known by its name and place.
-    const keyed = readRecords(file, FIELDS, options, report).records.map((record) => ({
+    const keyed = (await readRecords(ctx, openList(file, FIELDS, options, report))).map((record) => ({
       ...record,
       id: record.id ?? digest(`${foldName(record.name)} ${record.lat} ${record.lng}`).slice(0, 16),
     }));
@@ -48,6 +49,6 @@ export const importTheaters: Importer = async (ctx, files, options, report) => {
       report[!before ? "created" : after ? "changed" : "unchanged"] += 1;
       return after ? [after] : [];
     });
-    await saveTheaters(ctx, rows);
+    await storeInSteps(ctx, rows, (step) => saveTheaters(ctx, step));
   }
 };

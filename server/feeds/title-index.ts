@@ -4,6 +4,8 @@ import { foldName } from "@/shared/rules/names";
 import type { Context } from "../context";
 import { highestTitleId, saveTitles, titlesById, titlesByKeyOrName, type TitleRow } from "../titles/service";
 
+import { storeInSteps } from "./progress";
+
 const BLANK_TITLE = {
   year: null,
   chartedYear: null,
@@ -110,9 +112,11 @@ export class TitleIndex {
   }
 
   async save(ctx: Context): Promise<void> {
-    await saveTitles(
-      ctx,
-      [...this.unsaved].map((id) => this.get(id)),
+    await storeInSteps(ctx, [...this.unsaved], (ids) =>
+      saveTitles(
+        ctx,
+        ids.map((id) => this.get(id)),
+      ),
     );
     this.unsaved.clear();
   }

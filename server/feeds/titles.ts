@@ -10,9 +10,9 @@ import type { TitleRow } from "../titles/service";
 import type { Fields } from "./columns";
 import { date } from "./dates";
 import { describePlace, Problems } from "./problems";
-import { overlay, readRecords, type FeedRecord } from "./records";
+import { openList, overlay, readRecords, type FeedRecord } from "./records";
 import { withoutRepeats } from "./repeats";
-import type { FeedFile } from "./table";
+import type { FeedFile } from "./rows";
 import { candidatesFor, roughYear, TitleIndex } from "./title-index";
 import * as read from "./values";
 
@@ -118,7 +118,7 @@ export async function importTitles(
   report: ImportReport,
 ): Promise<void> {
   for (const file of files) {
-    const all = readRecords(file, FIELDS, options, report).records;
+    const all = await readRecords(ctx, openList(file, FIELDS, options, report));
     const records = withoutRepeats(all, ({ id, kind }) => (id ? `${kind ?? "movie"} id "${id}"` : null), report);
 
     warnOfOddities(records, report);

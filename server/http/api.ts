@@ -8,7 +8,7 @@ import express, {
 import { endpoints, type Call } from "@/shared/contracts";
 import { contentLanguage, type Access, type Endpoint } from "@/shared/contracts/common";
 import { identify, type Caller } from "../accounts/service";
-import type { Context } from "../context";
+import { requireDatabase, type Context } from "../context";
 import { translated } from "../details/translating";
 import { loggable, Refusal, validated } from "../errors";
 import { sameSecret } from "../secrets";
@@ -51,6 +51,7 @@ function handlerFor(ctx: Context, call: Call, adminTokens: string[]): RequestHan
       params: endpoint.params && validated(endpoint.params, request.params),
       query: endpoint.query && validated(endpoint.query, request.query),
       body: endpoint.body && validated(endpoint.body, await readJson(request, response)),
+      upload: request,
       files: endpoint.accepts && (await readFiles(request, response)),
     });
 
@@ -78,23 +79,42 @@ function sendMedia(media: Media | Stream, type: string, request: Request, respon
   );
 }
 
+/** The route's pattern, since a URL may hold a secret or the caller's position. */
+function routeOf({ method, route }: Request): string {
+  return `${method} ${(route as { path?: string } | undefined)?.path ?? "(unknown)"}`;
+}
+
 function errorHandler(ctx: Context): ErrorRequestHandler {
-  return (error: unknown, request, response, _next) => {
+  return async (error: unknown, request, response, _next) => {
     if (error instanceof Refusal) return Reply.refusal(error).send(request, response);
     if (error instanceof URIError)
       return Reply.refusal(new Refusal("invalid", "The address is malformed.")).send(request, response);
-    // The route's pattern, since a URL may hold a secret.
-    ctx.log.error(
-      { route: (request.route as { path?: string } | undefined)?.path, ...loggable(error) },
-      "request failed",
+    ctx.log.error({ route: routeOf(request), ...loggable(error) }, "request failed");
+    const refusal = await requireDatabase(ctx).then(
+      () => new Refusal("internal", "Something went wrong on the server."),
+      (outage: Refusal) => outage,
     );
-    Reply.refusal(new Refusal("internal", "Something went wrong on the server.")).send(request, response);
+    Reply.refusal(refusal).send(request, response);
+  };
+}
+
+function requestLog(ctx: Context): RequestHandler {
+  return (request, response, next) => {
+    const started = performance.now();
+    response.once("finish", () =>
+      ctx.log.debug(
+        { route: routeOf(request), status: response.statusCode, ms: Math.round(performance.now() - started) },
+        "request",
+      ),
+    );
+    next();
   };
 }
 
 export function createApi(ctx: Context, adminTokens: string[]): Express {
   const api = express().disable("x-powered-by").disable("etag");
   let openApi: Reply | undefined;
+  if (ctx.log.isLevelEnabled("debug")) api.use(requestLog(ctx));
   for (const call of Object.keys(endpoints) as Call[]) {
     const [method = "", path = ""] = call.split(" ");
     api[method.toLowerCase() as Method](`/api${path.replace(/\{(\w+)\}/g, ":$1")}`, handlerFor(ctx, call, adminTokens));

@@ -6,6 +6,7 @@ import { createApi } from "./api";
 import type { RateLimit } from "./rate-limit";
 import { Reply } from "./reply";
 import { keptReply } from "./shared-replies";
+import { createTurnstile } from "./turnstile";
 import { createWebApp } from "./web-app";
 
 const API_PATH = /^\/api([/?]|$)/;
@@ -14,6 +15,7 @@ const TOO_MANY = Reply.refusal(new Refusal("rate_limited", "Too many requests. T
 /** CORS, then the rate limit, then a kept reply if there is one. Express is slower than all three, so it comes last. */
 export function createListener(ctx: Context, adminTokens: string[], rateLimit: RateLimit | null): RequestListener {
   const api = createApi(ctx, adminTokens);
+  const inTurn = createTurnstile();
   const webApp = createWebApp();
   const allowOrigins = ctx.settings.CORS_ORIGINS.length ? cors({ origin: ctx.settings.CORS_ORIGINS }) : null;
 
@@ -22,7 +24,7 @@ export function createListener(ctx: Context, adminTokens: string[], rateLimit: R
       return TOO_MANY.send(request, response.setHeader("retry-after", 60));
     const kept = keptReply(ctx, request);
     if (kept) kept.send(request, response);
-    else api(request, response);
+    else inTurn(() => api(request, response));
   };
 
   return (request, response) => {

@@ -16,10 +16,11 @@ function rawContent(types: string[]): Record<string, { schema: { type: "string" 
 
 function describe(
   call: string,
-  { summary, access, params, query, body, response, accepts, produces }: Endpoint,
+  { summary, access, params, query, body, response, accepts, uploads, produces }: Endpoint,
 ): RouteConfig {
   const [method = "", path = ""] = call.split(" ");
-  const sent = accepts ? rawContent(accepts) : body && { "application/json": { schema: body } };
+  const raw = uploads ? [uploads] : accepts;
+  const sent = raw ? rawContent(raw) : body && { "application/json": { schema: body } };
   const answered = produces ? rawContent([produces]) : response && { "application/json": { schema: response } };
   return {
     method: method.toLowerCase() as RouteConfig["method"],

@@ -3,7 +3,7 @@ import type { Answer, Call, Endpoints, Received } from "@/shared/contracts";
 import { addDays, utcDate } from "@/shared/rules/calendar";
 import type { Caller } from "../accounts/service";
 import type { Context } from "../context";
-import type { FeedFile } from "../feeds/table";
+import type { FeedFile } from "../feeds/rows";
 
 /** An answer that is the same for everyone until content changes, or `until`. A `personal` one is the same only for guests. */
 export class Shared<T> {
@@ -27,7 +27,11 @@ type CallerOf<C extends Call> = Endpoints[C]["access"] extends "user"
   : Endpoints[C]["access"] extends "optional"
     ? { caller: Caller | null }
     : unknown;
-type FilesOf<C extends Call> = Endpoints[C] extends { accepts: unknown } ? { files: FeedFile[] } : unknown;
+type FilesOf<C extends Call> = Endpoints[C] extends { accepts: unknown }
+  ? { files: FeedFile[] }
+  : Endpoints[C] extends { uploads: string }
+    ? { upload: Readable }
+    : unknown;
 type Output<C extends Call> = Endpoints[C] extends { produces: string }
   ? Media | Stream
   : Answer<C> | Shared<Answer<C>>;

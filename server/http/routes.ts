@@ -3,6 +3,7 @@ import { adminRoutes } from "../admin/router";
 import { billingRoutes } from "../billing/router";
 import { browsingRoutes } from "../browsing/router";
 import { chartRoutes } from "../charts/router";
+import { requireDatabase } from "../context";
 import { demoRoutes } from "../demo/router";
 import { imageRoutes } from "../images/router";
 import { leaderboardRoutes } from "../leaderboards/router";
@@ -17,7 +18,10 @@ import { tvRoutes } from "../tv/router";
 import type { Routes } from "./route";
 
 export const routes: Routes = {
-  "GET /health": async (ctx) => ({ serverTime: ctx.now().toISOString(), demo: ctx.demo }),
+  async "GET /health"(ctx) {
+    await requireDatabase(ctx);
+    return { serverTime: ctx.now().toISOString(), demo: ctx.demo };
+  },
   ...accountRoutes,
   ...adminRoutes,
   ...billingRoutes,

@@ -4,17 +4,24 @@ import { sendReleaseAlerts } from "../alerts/service";
 import type { Context } from "../context";
 import { loggable } from "../errors";
 import { forgetOldNotifications } from "../notifications/service";
+import { forgetIdlePolls, pollFeeds } from "../polling/service";
 import { sendLockReminders } from "../predictions/reminders";
 import { settle } from "../settlement/service";
 import { purgeTombstones } from "../sync/service";
 import { sendAiringAlerts } from "../tv/alerts";
 
-export type Job = { name: string; pattern: string; run(ctx: Context): Promise<unknown> };
+export type Job = { name: string; pattern: string; atStart?: true; run(ctx: Context): Promise<unknown> };
 
 const EVERY_MINUTE = "* * * * *";
 
 export const JOBS: Job[] = [
   { name: "settle", pattern: EVERY_MINUTE, run: (ctx) => settle(ctx) },
+  {
+    name: "feeds",
+    pattern: EVERY_MINUTE,
+    atStart: true,
+    run: async (ctx) => ctx.settings.FEEDS && !ctx.demo && pollFeeds(ctx),
+  },
   {
     name: "alerts",
     pattern: EVERY_MINUTE,
@@ -33,6 +40,7 @@ export const JOBS: Job[] = [
         await purgeTombstones(ctx);
         await forgetExpiredSignIns(ctx);
         await forgetOldNotifications(ctx);
+        await forgetIdlePolls(ctx);
       }),
   },
   { name: "maintain", pattern: "*/10 * * * *", run: (ctx) => ctx.store.maintain() },
@@ -50,6 +58,7 @@ export function startJobs(ctx: Context, jobs: Job[]): () => Promise<void> {
         running.delete(work);
       }),
   );
+  for (const [at, { atStart }] of jobs.entries()) if (atStart) void timers[at]?.trigger();
   return async () => {
     for (const timer of timers) timer.stop();
     await Promise.all(running);

@@ -1,5 +1,5 @@
 import type { VoidReason } from "@/shared/contracts/predictions";
-import { chartRowsBetween } from "../charts/service";
+import { chartRowsOf } from "../charts/service";
 import type { Context } from "../context";
 import { Refusal } from "../errors";
 import { notify } from "../notifications/service";
@@ -10,7 +10,7 @@ import { liveSlate } from "./slate";
 export type ReleaseMove = { film: TitleRow; from: string | null; to: string | null };
 
 async function isCharted(ctx: Context, weekend: string, film: TitleRow): Promise<boolean> {
-  return (await chartRowsBetween(ctx, weekend, weekend)).some((row) => row.market === "US" && row.titleId === film.id);
+  return (await chartRowsOf(ctx, "US", weekend)).some((row) => row.titleId === film.id);
 }
 
 async function withdraw(ctx: Context, weekend: string, film: TitleRow, reason: VoidReason): Promise<void> {

@@ -2,7 +2,7 @@ import type { SettlementReport } from "@/shared/contracts/admin";
 import { totalPoints, type Outcome } from "@/shared/rules/points";
 import { isLocked, lastLock } from "@/shared/rules/weekends";
 import { inUserBatches, type UserRange } from "../accounts/batches";
-import { changeContent, type Context } from "../context";
+import { changeLockedContent, type Context } from "../context";
 import { announceScores, buildBoards, publishBoards, sweepBoards, type Scores } from "../leaderboards/building";
 import { closeRound, countCrowd, entriesOf, playedRounds, recordOnRound } from "../predictions/closing";
 import { chartedRounds, isUpToDate, namesOf, reviewChart, type ChartedRound } from "./review";
@@ -36,7 +36,7 @@ async function settleRound(ctx: Context, round: ChartedRound, report: Settlement
   } else {
     const boards = await buildBoards(ctx, weekend, chart.final, score);
     const frozen = chart.final && { slate, firstOutcome: closed?.firstOutcome ?? outcome, announced: false };
-    await changeContent(ctx, async (inner) => {
+    await changeLockedContent(ctx, async (inner) => {
       await publishBoards(inner, boards);
       await recordOnRound(inner, weekend, { chartDigest: chart.digest, outcome, final: chart.final, ...frozen });
     });
@@ -74,6 +74,8 @@ export function settle(ctx: Context, options: SettleOptions = {}): Promise<Settl
     const report = await scoreDueRounds(ctx, options);
     await announceResults(ctx);
     await sweepBoards(ctx);
+    for (const { weekendStart, stage, players } of report.settled)
+      ctx.log.info({ weekendStart, stage, players }, "weekend settled");
     return report;
   });
 }

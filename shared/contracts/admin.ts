@@ -22,12 +22,12 @@ const assignments = z
   .union([z.string().transform((one) => [one]), z.array(z.string())])
   .pipe(z.array(z.string().regex(/^[^=]+=/, "must be field=value")))
   .default([]);
-const importOptions = z.object({
+export const importOptions = z.object({
   map: assignments.describe("field=column"),
   set: assignments.describe("field=value"),
   rows: z.string().optional().describe("Where the rows lie in nested JSON"),
   dateOrder: z.enum(["dmy", "mdy"]).optional(),
-  encoding: z.string().default("utf-8"),
+  encoding: z.string().optional(),
   dryRun: flag,
   replace: flag,
 });
@@ -60,9 +60,21 @@ const importReport = settlementReport.extend({
   warnings: z.array(z.string()),
 });
 
+const progress = z.object({ stage: z.enum(["reading", "storing"]), done: z.int(), total: z.int() });
+
+const polledFeed = z.object({
+  name: z.string(),
+  checkedAt: instant,
+  importedAt: instant.nullable(),
+  nextAt: instant.nullable(),
+  failures: z.int().describe("In a row"),
+  error: z.string().nullable(),
+});
+
 const status = z.object({
   overdue: z.boolean(),
   feeds: z.array(z.object({ kind: feedKind, importedAt: instant.nullable() })),
+  polled: z.array(polledFeed),
   latestChart: z.object({ weekendStart: date, final: z.boolean() }).nullable(),
   unsettled: z.array(
     held.extend({ reason: z.enum(["open", "no_chart", "estimates_only", "held", "due"]), overdue: z.boolean() }),
@@ -72,6 +84,8 @@ const status = z.object({
 export type FeedKind = z.infer<typeof feedKind>;
 export type ImportOptions = z.infer<typeof importOptions>;
 export type ImportReport = z.infer<typeof importReport>;
+export type PolledFeed = z.infer<typeof polledFeed>;
+export type Progress = z.infer<typeof progress>;
 export type NamedTitle = z.infer<typeof named>;
 export type SettlementReport = z.infer<typeof settlementReport>;
 export type Status = z.infer<typeof status>;
@@ -87,6 +101,11 @@ export const adminEndpoints = {
     accepts: ["text/csv", "application/json", "application/x-ndjson", "multipart/form-data"],
     response: importReport,
   },
+  "GET /admin/progress": {
+    summary: "How far this server's running import has come",
+    access: "admin",
+    response: z.object({ progress: progress.nullable() }),
+  },
   "POST /admin/settle": {
     summary: "Settle what is due",
     access: "admin",
@@ -94,6 +113,22 @@ export const adminEndpoints = {
     response: settlementReport,
   },
   "GET /admin/status": { summary: "Feed freshness and unsettled weekends", access: "admin", response: status },
+  "POST /admin/poll": {
+    summary: "Fetch every feed in FEEDS now",
+    access: "admin",
+    response: z.object({ polled: z.array(polledFeed) }),
+  },
+  "GET /admin/backup": {
+    summary: "The whole store, as it is at one moment",
+    access: "admin",
+    produces: "application/gzip",
+  },
+  "POST /admin/restore": {
+    summary: "Load a backup into an empty store",
+    access: "admin",
+    uploads: "application/gzip",
+    response: z.object({ createdAt: instant, rows: z.int() }),
+  },
   "POST /admin/link": {
     summary: "Merge a chart's stray film into the right one",
     access: "admin",

@@ -86,6 +86,8 @@ export type Endpoint = {
   /** Absent for a 204, and for the media types below. */
   response?: z.ZodType;
   accepts?: string[];
+  /** The media type of a body that is too large to hold, and so is streamed. */
+  uploads?: string;
   produces?: string;
 };
 export type EndpointTable = Record<`${"GET" | "POST" | "PUT" | "PATCH" | "DELETE"} /${string}`, Endpoint>;

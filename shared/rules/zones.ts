@@ -1,5 +1,5 @@
 import { DateTime, IANAZone } from "luxon";
-import { DAY_MS } from "./calendar";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "./calendar";
 
 const MAX_DAYS = 50_000;
 
@@ -28,11 +28,21 @@ export function zoneNamed(name: string): IANAZone {
   return zones.get(key) as IANAZone;
 }
 
+/** `wall` is a clock's reading, held as if it were UTC. */
+export function instantOfWallTime(wall: number, timeZone: string): number {
+  const zone = zoneNamed(timeZone);
+  const offset = zone.offset(wall - DAY_MS);
+  if (offset === zone.offset(wall + DAY_MS)) return wall - offset * MINUTE_MS;
+  // Around a change of the clocks, a reading may be skipped or repeated. The earlier one counts.
+  const readings = DateTime.fromMillis(wall, { zone: "utc" })
+    .setZone(zone, { keepLocalTime: true })
+    .getPossibleOffsets();
+  return Math.min(...readings.map(Number));
+}
+
 /** News with a date and no time goes out at this hour of the reader's day. */
 const MORNING_HOUR = 9;
 
 export function morningOf(date: string, timeZone: string): number {
-  return DateTime.fromISO(date, { zone: zoneNamed(timeZone) })
-    .set({ hour: MORNING_HOUR })
-    .toMillis();
+  return instantOfWallTime(Date.parse(date) + MORNING_HOUR * HOUR_MS, timeZone);
 }

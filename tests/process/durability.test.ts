@@ -7,24 +7,11 @@ import { openContext } from "@/server/context";
 import { readSettings } from "@/server/settings";
 import { boxoffice, launch, serve } from "../support/cli";
 import { chart } from "../support/fixtures";
-import { onPostgres, scratchStore } from "../support/scratch";
+import { onPostgres } from "../support/scratch";
+import { addPlayers, query, scratch } from "../support/stores";
 
 const PLAYERS = 120_000;
 const WEEKEND = "2025-03-14";
-
-async function scratch() {
-  const { env, remove } = await scratchStore();
-  onTestFinished(remove);
-  return env;
-}
-
-async function query(env, ...statements) {
-  const ctx = await openContext({ settings: readSettings(env) });
-  let result;
-  for (const statement of statements) result = await ctx.db.execute(sql.raw(statement));
-  await ctx.store.close();
-  return result.rows;
-}
 
 test.skipIf(onPostgres)("the embedded store syncs each commit to the disk", async () => {
   const ctx = await openContext({ settings: readSettings(await scratch()) });
@@ -49,12 +36,7 @@ test.skipIf(onPostgres)("a kill during the first start leaves a store that opens
 test("a settlement killed half-way leaves no partial table, and the API answers meanwhile", async () => {
   const env = await scratch();
   await boxoffice(env, "import", "titles", "docs/samples/titles.csv");
-  await query(
-    env,
-    `insert into users (display_name, time_zone, language, created_at) select 'P' || n, 'UTC', 'en', '2025-01-01' from generate_series(1, ${PLAYERS}) n`,
-    `insert into predictions select '${WEEKEND}', id, 1, '[]', '2025-03-14', 'UTC', '2025-03-13' from users`,
-    "analyze",
-  );
+  await addPlayers(env, PLAYERS, WEEKEND);
   const totals = (server) =>
     Promise.all(
       [WEEKEND, "2025-Q1"].map(async (period) => (await server.guest.get(`/leaderboard?period=${period}`)).total),

@@ -96,3 +96,18 @@ test("every decimal digit of the basic plane is read", () => {
   );
   expect(plainDigits(digits.join(""))).toBe("0123456789".repeat(digits.length / 10));
 });
+
+test("an accepted amount has exactly the digits that were typed, on the scale of its unit", () => {
+  const figures = fc.string({ unit: fc.constantFrom(..."000123459.,' "), minLength: 1, maxLength: 12 });
+  fc.assert(
+    fc.property(figures, fc.constantFrom("", "k", "m"), (figure, unit) => {
+      const { usd } = parseAmount(figure + unit);
+      const [digits, scale] = [figure.replace(/\D/g, ""), { "": 1, k: 1e3, m: 1e6 }[unit]];
+      const decimals = /[.,](\d+) *$/.exec(figure)?.[1].length ?? 0;
+      // Only a last group of three can be thousands.
+      const readings = [Number(digits) / 10 ** decimals, ...(decimals === 3 ? [Number(digits)] : [])];
+      expect([null, ...readings.map((reading) => Math.round(reading * scale))]).toContain(usd);
+    }),
+    { numRuns: 20_000 },
+  );
+});

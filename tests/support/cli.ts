@@ -16,13 +16,17 @@ export function boxoffice(env, ...args) {
   );
 }
 
+/** `env.BOXOFFICE` names an installed command, to run in place of the checkout's. */
 export function launch(env, ...args) {
-  const child = spawn(process.execPath, [BUNDLE, ...args], {
+  const child = spawn(process.execPath, [env.BOXOFFICE ?? BUNDLE, ...args], {
+    cwd: env.BOXOFFICE && env.DATA_DIR,
     env: { ...process.env, ...env },
-    stdio: ["ignore", "pipe", "inherit"],
+    stdio: ["ignore", "pipe", "pipe"],
   });
-  const exited = once(child, "exit");
-  return { child, exited, stop: (signal = "SIGTERM") => (child.kill(signal), exited) };
+  let log = "";
+  child.stderr.on("data", (chunk) => (log += chunk));
+  const exited = once(child, "close");
+  return { child, exited, log: () => log, stop: (signal = "SIGTERM") => (child.kill(signal), exited) };
 }
 
 /** A server in a process of its own, on the real clock. */
@@ -34,7 +38,7 @@ export async function serve(env, command = "serve") {
       const address = /Ready at (\S+)/.exec((output += chunk))?.[1];
       if (address) resolve(address);
     });
-    running.exited.then(() => reject(new Error(`The server stopped: ${output}`)));
+    running.exited.then(() => reject(new Error(`The server stopped: ${output}${running.log()}`)));
   });
   return { ...usersOf(url, env.DATA_DIR), ...running, output };
 }

@@ -6,7 +6,7 @@ import { Client } from "pg";
 
 export const onPostgres = process.env.TEST_ENGINE === "postgres";
 
-async function administer(statement: string): Promise<void> {
+export async function administer(statement: string): Promise<void> {
   const client = new Client(process.env.DATABASE_URL);
   await client.connect();
   await client.query(statement).finally(() => client.end());

@@ -6,11 +6,11 @@ import { listen } from "@/server/start";
 import { usersOf } from "./client";
 import { scratchStore } from "./scratch";
 
-export const TUESDAY = "2027-01-05T12:00:00Z";
+const TUESDAY = "2027-01-05T12:00:00Z";
 
 /** The real server on a real store, with a clock that the test sets and jobs that the test runs. */
-export async function startWorld({ env = {}, demo = false } = {}) {
-  const scratch = await scratchStore();
+export async function startWorld({ env = {}, demo = false, postgres = undefined } = {}) {
+  const scratch = await scratchStore(postgres);
   let clock = () => Date.parse(TUESDAY);
   const ctx = await openContext({
     settings: readSettings({ ...scratch.env, ...env }),

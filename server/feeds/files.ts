@@ -1,7 +1,9 @@
 import fs from "node:fs";
 import path from "node:path";
 import { Refusal } from "../errors";
-import type { FeedFile } from "../feeds/table";
+import { MAX_FEED_BYTES, pastLimit } from "./limits";
+
+import type { FeedFile } from "./rows";
 
 const FEED_FILE = /^[^.~].*\.(csv|tsv|json|jsonl|ndjson)$/i;
 
@@ -14,6 +16,11 @@ function filesAt(target: string): string[] {
   return names.sort().map((name) => path.join(target, name));
 }
 
-export function readFeedFiles(paths: string[]): FeedFile[] {
-  return paths.flatMap(filesAt).map((file) => ({ name: path.basename(file), bytes: fs.readFileSync(file) }));
+export async function readFeedFiles(paths: string[]): Promise<FeedFile[]> {
+  const found = paths.flatMap(filesAt);
+  if (found.reduce((bytes, file) => bytes + fs.statSync(file).size, 0) > MAX_FEED_BYTES)
+    throw pastLimit(paths.join(" with "), `${MAX_FEED_BYTES / 2 ** 20} MB`);
+  const files = [];
+  for (const file of found) files.push({ name: path.basename(file), bytes: await fs.promises.readFile(file) });
+  return files;
 }

@@ -1,0 +1,20 @@
+import fs from "node:fs";
+import os from "node:os";
+import path from "node:path";
+import type { Readable, Writable } from "node:stream";
+import { newSecret } from "../secrets";
+
+/** Takes a whole stream onto disk first, so that a slow client never holds a transaction open. */
+export async function spooled(fill: (file: Writable) => Promise<void>): Promise<{ body: Readable; bytes: number }> {
+  const name = path.join(os.tmpdir(), `boxoffice-${newSecret()}`);
+  const writing = fs.openSync(name, "wx", 0o600);
+  const reading = fs.openSync(name, "r");
+  // With no name, it is gone as soon as it is closed, even by a kill.
+  fs.unlinkSync(name);
+  const body = fs.createReadStream("", { fd: reading });
+  await fill(fs.createWriteStream("", { fd: writing })).catch((error: unknown) => {
+    body.destroy();
+    throw error;
+  });
+  return { body, bytes: fs.fstatSync(reading).size };
+}

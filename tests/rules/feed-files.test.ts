@@ -1,0 +1,63 @@
+import fc from "fast-check";
+import Papa from "papaparse";
+import { expect, test } from "vitest";
+import { Refusal } from "@/server/errors";
+import { csvTable } from "@/server/feeds/csv";
+import { jsonDocuments } from "@/server/feeds/json-documents";
+import { each } from "@/server/feeds/rows";
+
+const documentsOf = (text) => [...each(jsonDocuments(null, Buffer.from(text)))].map(({ value }) => value);
+const cell = fc.string({ unit: fc.constantFrom(...'aé千😀 ,;"\n'), maxLength: 12 });
+
+test("CSV that spans many chunks reads cell for cell, with the right line numbers", () => {
+  const files = fc.tuple(
+    fc.array(fc.tuple(cell, cell), { minLength: 1, maxLength: 20 }),
+    fc.constantFrom(",", ";", "\t"),
+    fc.constantFrom("\n", "\r\n"),
+    fc.boolean(),
+  );
+  fc.assert(
+    fc.property(files, ([pattern, delimiter, newline, quotes]) => {
+      const rows = Array.from({ length: 30_000 }, (_, at) => [`row ${at}`, ...pattern[at % pattern.length]]);
+      const text = Papa.unparse([["name", "b", "c"], ...rows], { delimiter, newline, quotes });
+      const read = [...each(csvTable(null, Buffer.from(text), (heading) => heading === "name").rows)];
+      expect(JSON.stringify(read.map(({ cells, fault }) => fault ?? cells))).toBe(JSON.stringify(rows));
+      expect(read.at(-1).line).toBe(text.slice(0, text.indexOf("row 29999")).split("\n").length);
+    }),
+    { numRuns: 12 },
+  );
+});
+
+test("a JSON list, or JSON Lines, reads as JSON.parse reads it", () => {
+  fc.assert(
+    fc.property(fc.array(fc.jsonValue({ maxDepth: 3 }), { minLength: 2 }), fc.nat(2), (values, indent) => {
+      const rows = JSON.parse(JSON.stringify(values.map((value) => ({ value }))));
+      expect(documentsOf(JSON.stringify(rows, null, indent))).toEqual(rows);
+      expect(documentsOf(rows.map((row) => JSON.stringify(row)).join(["\n", "\r\n\r\n", "\r"][indent]))).toEqual(rows);
+    }),
+  );
+});
+
+test("a damaged JSON list is refused exactly when JSON.parse refuses it", () => {
+  const whole = JSON.stringify([{ a: 'x,"]' }, { b: [1, { c: "\\" }] }, {}]);
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 1, max: whole.length }),
+      fc.nat(40),
+      fc.constantFrom("", ...',"[]{}\\'),
+      (at, cut, put) => {
+        const text = whole.slice(0, at) + put + whole.slice(at + cut);
+        const expected = (() => {
+          try {
+            return JSON.parse(text);
+          } catch {
+            return null;
+          }
+        })();
+        if (expected) expect(documentsOf(text)).toEqual(expected);
+        else expect(() => documentsOf(text)).toThrow(Refusal);
+      },
+    ),
+    { numRuns: 3000 },
+  );
+});
