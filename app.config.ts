@@ -1,14 +1,41 @@
 import type { ConfigContext, ExpoConfig } from "expo/config";
 import { withGradleProperties } from "expo/config-plugins";
+import fs from "node:fs";
+import path from "node:path";
+import type english from "./locales/en.json";
+
+/** The system shows these itself, so each language's text is built into the app. */
+function systemTexts(): ExpoConfig["locales"] {
+  const folder = path.join(__dirname, "locales");
+  return Object.fromEntries(
+    fs.readdirSync(folder).map((file) => {
+      const { theaters } = JSON.parse(fs.readFileSync(path.join(folder, file), "utf8")) as typeof english;
+      return [
+        path.basename(file, ".json").replace("zh", "zh-Hans"),
+        { ios: { NSLocationWhenInUseUsageDescription: theaters.whyLocation } },
+      ];
+    }),
+  );
+}
 
 /** Android's AsyncStorage holds 6 MB unless told otherwise, and a long diary with notes needs more. */
-export default function appConfig({ config }: ConfigContext): ExpoConfig {
-  return withGradleProperties(config as ExpoConfig, (gradle) => {
+function withRoomyStorage(config: ExpoConfig): ExpoConfig {
+  return withGradleProperties(config, (gradle) => {
     const key = "AsyncStorage_db_size_in_MB";
     gradle.modResults = [
       ...gradle.modResults.filter((item) => !("key" in item) || item.key !== key),
       { type: "property", key, value: "200" },
     ];
     return gradle;
+  });
+}
+
+export default function appConfig({ config }: ConfigContext): ExpoConfig {
+  const mapsKey = process.env.ANDROID_MAPS_KEY;
+  return withRoomyStorage({
+    ...(config as ExpoConfig),
+    locales: systemTexts(),
+    plugins: [...(config.plugins ?? []), ["react-native-maps", { androidGoogleMapsApiKey: mapsKey }]],
+    extra: { hasMapsKey: Boolean(mapsKey) },
   });
 }

@@ -34,12 +34,13 @@ const IO = { group: ["node:*", "axios", "react", "react-native"], message: "`sha
 export default defineConfig([
   { ignores: ["dist/", "test-results/", ".expo/", "ios/", "android/"] },
   expo,
-  { settings: { "import/resolver": { typescript: {} } } },
+  { settings: { "import/resolver": { typescript: {} }, "import/ignore": ["node_modules"] } },
   {
     files: ["**/*.ts", "**/*.tsx"],
     rules: {
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
+      "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": ["error", { zones }],
       // tsc checks these, and faster.
       "import/namespace": "off",

@@ -3,7 +3,7 @@ const project = (platform) => {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    transform,
+    transform: { ...transform, "\\.mjs$": transform["\\.[jt]sx?$"] },
     testMatch: ["<rootDir>/tests/native/*.test.tsx"],
     modulePathIgnorePatterns: ["<rootDir>/dist"],
     setupFilesAfterEnv: ["<rootDir>/tests/native/set-up.ts"],
@@ -15,7 +15,7 @@ const project = (platform) => {
       "^axios$": "<rootDir>/node_modules/axios/dist/node/axios.cjs",
     },
     transformIgnorePatterns: [
-      "/node_modules/(?!(.*react-native|@?expo|@react-navigation|standard-navigation|nativewind|@shopify|@formatjs))",
+      "/node_modules/(?!(.*react-native|@?expo|@react-navigation|standard-navigation|nativewind|@shopify|@formatjs|d3-|internmap))",
     ],
   };
 };

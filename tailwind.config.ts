@@ -1,5 +1,10 @@
 import type { Config } from "tailwindcss";
-import { PALETTES, RADII, TYPE_SCALE } from "./constants/theme";
+import defaultTheme from "tailwindcss/defaultTheme";
+import { PALETTES, RADII, REM, TYPE_SCALE } from "./constants/theme";
+
+function mapValues<From, To>(values: Record<string, From>, convert: (value: From) => To): Record<string, To> {
+  return Object.fromEntries(Object.entries(values).map(([name, value]) => [name, convert(value)]));
+}
 
 export default {
   content: ["./app/**/*.tsx", "./components/**/*.tsx"],
@@ -7,7 +12,11 @@ export default {
   presets: [require("nativewind/preset")],
   darkMode: "class",
   theme: {
-    fontSize: TYPE_SCALE,
+    // Only text is in rem, so a browser's text size works as a phone's does.
+    fontSize: mapValues(TYPE_SCALE, (sizes) => sizes.map((size) => `${size / REM}rem`) as [string, string]),
+    spacing: mapValues(defaultTheme.spacing as Record<string, string>, (size) =>
+      size.replace(/(.*)rem/, (_, rems) => `${rems * REM}px`),
+    ),
     extend: {
       colors: Object.fromEntries(
         Object.keys(PALETTES.light).map((token) => [token, `rgb(var(--${token}) / <alpha-value>)`]),

@@ -11,6 +11,7 @@ import { isOnline, useConnection } from "@/lib/connection";
 import { endSession, useSession, useToken } from "@/lib/session";
 import { loadStoredState } from "@/lib/stored";
 import { openAccount, syncNow } from "@/lib/sync/engine";
+import { watchAppIcon } from "@/services/app-icon";
 import { localPush } from "@/services/local-push";
 import { notifier } from "@/services/notifier";
 
@@ -63,6 +64,7 @@ export async function startUp(): Promise<Stop> {
     stopAccount,
     startClock(),
     watchNetwork(),
+    watchAppIcon(),
     focusManager.subscribe((focused) => focused && catchUp()),
     useConnection.subscribe((now, before) => isOnline(now) && !isOnline(before) && catchUp()),
   ];

@@ -30,16 +30,18 @@ export const PALETTES = {
 export type Palette = (typeof PALETTES)["light"];
 export type Token = keyof Palette;
 
-/** Size and line height. */
+export const REM = 16;
+
+/** Size and line height, in points at the reader's usual text size. */
 export const TYPE_SCALE = {
-  micro: ["11px", "15px"],
-  caption: ["13px", "18px"],
-  body: ["15px", "21px"],
-  heading: ["18px", "24px"],
-  title: ["23px", "29px"],
-  display: ["30px", "38px"],
-  hero: ["56px", "66px"],
-} satisfies Record<string, [string, string]>;
+  micro: [11, 15],
+  caption: [13, 18],
+  body: [15, 21],
+  heading: [18, 24],
+  title: [23, 29],
+  display: [30, 38],
+  hero: [56, 66],
+} satisfies Record<string, [number, number]>;
 
 export const RADII = { thumb: "8px", control: "14px", card: "16px", sheet: "24px" };
 

@@ -24,9 +24,12 @@ export function useSignInMethods(): {
   const choices = useFirstChoices();
   const googleId = methods?.google[Platform.OS as "web" | "ios" | "android"];
   const signingIn = useAction(async (provider: Provider) => {
-    const { nonce } = await api("POST /auth/nonce", {});
-    const idToken = await (provider === "google" ? googleIdToken(googleId ?? "", nonce) : appleIdToken(nonce));
-    if (idToken) await beginSession(await api("POST /auth/token", { body: { provider, idToken, nonce, ...choices } }));
+    const nonce = api("POST /auth/nonce", {}).then((issued) => issued.nonce);
+    const idToken = await (provider === "google" ? googleIdToken(googleId ?? "", nonce) : appleIdToken(await nonce));
+    if (idToken)
+      await beginSession(
+        await api("POST /auth/token", { body: { provider, idToken, nonce: await nonce, ...choices } }),
+      );
   });
   const providers: Provider[] = [
     ...(methods?.apple && Platform.OS === "ios" ? (["apple"] as const) : []),

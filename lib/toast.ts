@@ -1,6 +1,6 @@
 import { create } from "zustand";
 
-export type Toast = { title?: string; text: string; action?: { label: string; run(): void } };
+type Toast = { title?: string; text: string; action?: { label: string; run(): void } };
 
 export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 

@@ -23,6 +23,16 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout. With none, a list finds every row 0 high and draws them all. */
+      #root [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
+      /* Tailwind's reset would make them too pale. */
+      body input::placeholder,
+      body input:placeholder-shown {
+        color: rgb(var(--quiet));
+      }
       body * {
         font-family: "Inter Variable", system-ui, sans-serif !important;
       }

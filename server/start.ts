@@ -17,7 +17,7 @@ const SWEEP_MS = 100;
 const KEEP_ALIVE_MS = 65_000;
 const PRIVATE = { mode: 0o600 };
 
-export type RunningServer = { url: string; stop(): Promise<void> };
+type RunningServer = { url: string; stop(): Promise<void> };
 
 export function adminTokenFile(settings: Settings): string {
   return path.join(settings.DATA_DIR, "admin-token");

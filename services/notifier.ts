@@ -1,4 +1,5 @@
 import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
 import { i18n } from "@/lib/translator";
 import { openPath } from "@/lib/navigation";
 import type { Notifier } from "./notifier-types";
@@ -17,15 +18,19 @@ function open(response: Notifications.NotificationResponse | null): void {
   openPath(link);
 }
 
+async function openChannel(): Promise<void> {
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: i18n.t("inbox.title"),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
 export const notifier: Notifier = {
   permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
 
   async requestPermission() {
     // Android 13 shows its prompt only once the app has a channel.
-    await Notifications.setNotificationChannelAsync(CHANNEL, {
-      name: i18n.t("inbox.title"),
-      importance: Notifications.AndroidImportance.HIGH,
-    });
+    await openChannel();
     return permissionOf(await Notifications.requestPermissionsAsync());
   },
 
@@ -37,11 +42,13 @@ export const notifier: Notifier = {
   },
 
   watchTaps() {
+    void openChannel();
     Notifications.setNotificationHandler({
       handleNotification: async () => ({
         shouldShowBanner: true,
         shouldShowList: true,
-        shouldPlaySound: false,
+        // Android shows no banner for a silent message.
+        shouldPlaySound: Platform.OS === "android",
         shouldSetBadge: false,
       }),
     });

@@ -41,6 +41,9 @@ function createFormat(locale: string): Format {
     numbers({ style: "currency", currency: "USD", ...options })
       .format(value)
       .replace("US$", "$");
+  const digits = Array.from({ length: 10 }, (_, digit) => numbers({}).format(digit));
+  // On iOS, Hermes ignores the locale's digits in dates.
+  const ownDigits = (text: string): string => text.replace(/\d/g, (digit) => digits[Number(digit)] ?? digit);
   const tenths = { minimumFractionDigits: 1, maximumFractionDigits: 1 };
   const whole = { minimumFractionDigits: 0, maximumFractionDigits: 0 };
 
@@ -51,16 +54,16 @@ function createFormat(locale: string): Format {
     price: (value) => money(value, {}),
     usdShort: (value) => money(value, { notation: "compact", ...(value < 1e6 ? whole : tenths) }),
     percent: (share, decimals = 0) => numbers({ style: "percent", maximumFractionDigits: decimals }).format(share),
-    date: (date, style) => dates({ ...DATE_STYLES[style], timeZone: "UTC" }).format(new Date(date)),
+    date: (date, style) => ownDigits(dates({ ...DATE_STYLES[style], timeZone: "UTC" }).format(new Date(date))),
     weekend(friday, withYear) {
       const format = dates({ ...DATE_STYLES[withYear ? "medium" : "short"], timeZone: "UTC" });
       const [from, to] = [new Date(friday), new Date(addDays(friday, 2))];
       // Hermes has no formatRange.
       const range = format.formatRange?.(from, to) ?? `${format.format(from)} – ${format.format(to)}`;
-      return range.replace(/(\d)\s–\s(\d)/, "$1–$2");
+      return ownDigits(range).replace(/(\d)\s–\s(\d)/, "$1–$2");
     },
     time: (instant, timeZone) =>
-      dates({ hour: "2-digit", minute: "2-digit", hourCycle: "h23", timeZone }).format(new Date(instant)),
+      ownDigits(dates({ hour: "2-digit", minute: "2-digit", hourCycle: "h23", timeZone }).format(new Date(instant))),
   };
 }
 

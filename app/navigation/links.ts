@@ -37,7 +37,7 @@ const tabs = TABS.map(({ name, first, path }) => [
 ]);
 
 export const linking: LinkingOptions<RootParams> = {
-  prefixes: [createURL("/"), SERVER_URL],
+  prefixes: [createURL("/", { scheme: "boxoffice" }), SERVER_URL],
   config: {
     initialRouteName: "Tabs",
     screens: {

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { useLargeText } from "@/hooks/use-large-text";
 import { useLocale } from "@/hooks/use-locale";
 import { cn } from "@/lib/cn";
 import type { LeaderboardEntry } from "@/shared/contracts/leaderboards";
@@ -18,7 +19,7 @@ export function Avatar({ name, mine }: { name: string; mine?: boolean }): ReactE
       <Text
         variant="strong"
         tone={mine ? "on-accent" : "text"}
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
         className="font-bold uppercase"
       >
         {[...name][0]}
@@ -37,13 +38,14 @@ export function EntryRow({
   label?: string;
 }): ReactElement {
   const { format } = useLocale();
+  const largeText = useLargeText();
   return (
     <View accessible className="min-h-14 flex-row items-center gap-3">
       <Text variant="strong" tone={mine || rank <= PODIUM ? "accent" : "quiet"} figures className="min-w-7 font-bold">
         {format.number(rank)}
       </Text>
-      <Avatar name={displayName} mine={mine} />
-      <Text variant="strong" tone={mine ? "accent" : "text"} numberOfLines={1} className="flex-1">
+      {!largeText && <Avatar name={displayName} mine={mine} />}
+      <Text variant="strong" tone={mine ? "accent" : "text"} numberOfLines={largeText ? 2 : 1} className="flex-1">
         {label}
       </Text>
       {isSeason(period) && <Change amount={movement} size={format.number(Math.abs(movement ?? 0))} />}

@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from "react";
 import { Platform, View } from "react-native";
 import { useGo } from "@/hooks/use-go";
+import { useLargeText } from "@/hooks/use-large-text";
 import { useLocale } from "@/hooks/use-locale";
+import { cn } from "@/lib/cn";
 import type { PredictionForm } from "@/hooks/use-prediction-form";
 import { dotted } from "@/lib/phrases";
 import type { Comp, Opener } from "@/shared/contracts/predictions";
@@ -22,6 +24,7 @@ type Props = { opener: Opener; form: PredictionForm; comps: Comp[]; crowdUsd: nu
 export function GuessCard({ opener, form, comps, crowdUsd }: Props): ReactElement {
   const { t, format } = useLocale();
   const go = useGo();
+  const largeText = useLargeText();
   const [typing, setTyping] = useState(false);
   const [showsComps, setShowsComps] = useState(false);
   const text = form.draft.amounts[opener.id] ?? "";
@@ -33,7 +36,7 @@ export function GuessCard({ opener, form, comps, crowdUsd }: Props): ReactElemen
 
   return (
     <Card className="gap-1 py-3">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
         <Press aria-label={opener.name} onPress={() => go.push("Title", { id: opener.id })}>
           <Poster title={opener} width={44} />
         </Press>
@@ -64,7 +67,7 @@ export function GuessCard({ opener, form, comps, crowdUsd }: Props): ReactElemen
             </Press>
           )}
         </View>
-        <View className="w-28 gap-1">
+        <View className={cn("gap-1", largeText ? "w-full" : "w-28")}>
           <Input
             label={t("play.guessFor", { film: opener.name })}
             value={text}

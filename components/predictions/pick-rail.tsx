@@ -1,6 +1,7 @@
 import { selectionAsync } from "expo-haptics";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
+import { useLargeText } from "@/hooks/use-large-text";
 import { useLocale, type Locale } from "@/hooks/use-locale";
 import type { PredictionForm } from "@/hooks/use-prediction-form";
 import { cn } from "@/lib/cn";
@@ -35,6 +36,7 @@ function LastWeekend({ title: { lastGrossUsd, changePct } }: { title: Holdover }
 export function PickRail({ round, form }: { round: Round; form: PredictionForm }): ReactElement {
   const locale = useLocale();
   const { t, format } = locale;
+  const largeText = useLargeText();
   const picked = form.locked ? form.draft.pickNo1 : form.review.pickNo1;
   // The pick starts in view, and posters then stay put under the thumb.
   const [first] = useState(picked);
@@ -61,11 +63,11 @@ export function PickRail({ round, form }: { round: Round; form: PredictionForm }
             aria-checked={title.id === picked}
             disabled={!form.editable}
             onPress={() => pick(title.id)}
-            className="w-[106px] gap-1"
+            className={largeText ? "w-44 gap-1" : "w-[106px] gap-1"}
           >
             <View
               className={cn(
-                "rounded-card border-2 p-0.5",
+                "self-start rounded-card border-2 p-0.5",
                 title.id === picked ? "border-accent" : "border-transparent",
               )}
             >

@@ -11,7 +11,7 @@ import { topPercent } from "@/shared/rules/ranks";
 
 import { Card } from "../ui/card";
 
-import { Tile } from "../ui/figures";
+import { Tile, Tiles } from "../ui/figures";
 import { ShareSheet } from "../ui/share-sheet";
 import { Text } from "../ui/text";
 
@@ -33,7 +33,7 @@ export function ScoreSummary({ round: { prediction, result, voids }, points }: P
         </Text>
       </Card>
       {week && (
-        <View className="flex-row gap-2.5">
+        <Tiles>
           <Tile
             tone="note"
             figure={t("result.rank", { rank: week.rank })}
@@ -61,7 +61,7 @@ export function ScoreSummary({ round: { prediction, result, voids }, points }: P
               )}
             />
           )}
-        </View>
+        </Tiles>
       )}
     </>
   );

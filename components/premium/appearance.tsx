@@ -38,7 +38,7 @@ export function Appearance(): ReactElement {
             onPress={() => change({ iconId })}
             className={cn("rounded-card border-2 p-0.5", iconId === user?.iconId ? "border-accent" : "border-line")}
           >
-            <Image source={ICONS[iconId]} alt="" style={{ width: 52, height: 52, borderRadius: 12 }} />
+            <Image source={ICONS[iconId]} accessibilityLabel="" style={{ width: 52, height: 52, borderRadius: 12 }} />
           </Press>
         ))}
       </View>

@@ -11,7 +11,7 @@ import { TitleRow } from "../titles/title-row";
 import { ChooseTitleSheet } from "../titles/title-search";
 import { Button } from "../ui/button";
 import { CardList } from "../ui/card";
-import { Tile } from "../ui/figures";
+import { Tile, Tiles } from "../ui/figures";
 import { Icon } from "../ui/icon";
 import { Picture } from "../ui/picture";
 import { Row } from "../ui/row";
@@ -63,10 +63,10 @@ export function DailyPoster(): ReactElement {
               ) : (
                 <Button label={t("result.share")} onPress={() => sharing.mutate(puzzle)} />
               )}
-              <View className="flex-row gap-2.5" testID="streak">
+              <Tiles testID="streak">
                 <Tile tone="accent" figure={format.number(streak.current)} caption={t("puzzle.streak")} />
                 <Tile tone="note" figure={format.number(streak.best)} caption={t("puzzle.best")} />
-              </View>
+              </Tiles>
               {guesses.length > 0 && (
                 <CardList>
                   {answer && <TitleRow title={answer} />}

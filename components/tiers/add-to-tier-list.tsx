@@ -14,12 +14,13 @@ export function AddToTierListSheet({ title, onClose }: { title: TitleRef; onClos
   const { t } = useLocale();
   const go = useGo();
   const lists = [...useSynced((synced) => synced.tierlists).values()].filter(({ kind }) => kind === title.kind);
-  const [creating, setCreating] = useState(lists.length === 0);
+  const [hadNone] = useState(lists.length === 0);
+  const [creating, setCreating] = useState(false);
   function open(id: string): void {
     onClose();
     go.push("TierList", { id });
   }
-  if (creating) return <NewTierListSheet first={title} onCreated={open} onClose={onClose} />;
+  if (hadNone) return <NewTierListSheet first={title} onCreated={open} onClose={onClose} />;
   return (
     <Sheet title={t("tiers.addTo")} onClose={onClose}>
       <CardList>
@@ -35,6 +36,8 @@ export function AddToTierListSheet({ title, onClose }: { title: TitleRef; onClos
         ))}
       </CardList>
       <Button kind="secondary" label={t("tiers.new")} onPress={() => setCreating(true)} />
+      {/* Within this sheet, since iOS cannot show one while another is closing. */}
+      {creating && <NewTierListSheet first={title} onCreated={open} onClose={() => setCreating(false)} />}
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useGo } from "@/hooks/use-go";
+import { useLargeText } from "@/hooks/use-large-text";
 import type { TitleRef } from "@/shared/contracts/common";
 import { Poster } from "../ui/picture";
 import { Press } from "../ui/press";
@@ -10,7 +11,7 @@ type Props = { title: Pick<TitleRef, "id" | "name" | "posterPath">; caption?: st
 export function PosterTile({ title, caption, detail }: Props): ReactElement {
   const go = useGo();
   return (
-    <Press onPress={() => go.push("Title", { id: title.id })} className="me-1 w-[104px]">
+    <Press onPress={() => go.push("Title", { id: title.id })} className={useLargeText() ? "w-44" : "me-1 w-[104px]"}>
       <Poster title={title} width={104} />
       <Text variant="label" numberOfLines={1} className="mt-1.5">
         {title.name}

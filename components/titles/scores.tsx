@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useLocale } from "@/hooks/use-locale";
 import type { Title } from "@/shared/contracts/catalog";
+import { Tiles } from "../ui/figures";
 import { Text } from "../ui/text";
 
 export function Scores({ ratings }: Pick<Title, "ratings">): ReactElement {
@@ -15,9 +16,9 @@ export function Scores({ ratings }: Pick<Title, "ratings">): ReactElement {
   ].filter(([, figure]) => figure);
   if (scores.length === 0) return <Text tone="quiet">{t("title.noScores")}</Text>;
   return (
-    <View className="flex-row gap-2">
+    <Tiles>
       {scores.map(([source, figure], at) => (
-        <View key={at} accessible testID="score" className="flex-1 rounded-card border border-line bg-card px-1 py-2">
+        <View key={at} accessible testID="score" className="grow rounded-card border border-line bg-card px-1 py-2">
           <Text variant="strong" align="center" figures className="font-bold">
             {figure}
           </Text>
@@ -26,6 +27,6 @@ export function Scores({ ratings }: Pick<Title, "ratings">): ReactElement {
           </Text>
         </View>
       ))}
-    </View>
+    </Tiles>
   );
 }

@@ -6,7 +6,7 @@ import { dotted } from "@/lib/phrases";
 import type { Title } from "@/shared/contracts/catalog";
 import { TitleRail } from "../home/title-rail";
 import { Card } from "../ui/card";
-import { Bar, Tile } from "../ui/figures";
+import { Bar, Tile, Tiles } from "../ui/figures";
 import { Icon } from "../ui/icon";
 import { Row } from "../ui/row";
 import { SectionHeader } from "../ui/section-header";
@@ -25,7 +25,7 @@ function Revenue({ title: { openingUsd, domesticUsd, internationalUsd } }: { tit
         title={t("charts.title")}
         note={worldwide ? t("title.worldwide", { amount: format.usdShort(worldwide) }) : undefined}
       />
-      <View className="flex-row gap-2.5">
+      <Tiles>
         {openingUsd !== null && <Tile tone="up" figure={format.usdShort(openingUsd)} caption={t("title.opening")} />}
         {domesticUsd !== null && (
           <Tile tone="accent" figure={format.usdShort(domesticUsd)} caption={t("title.domestic")} />
@@ -33,7 +33,7 @@ function Revenue({ title: { openingUsd, domesticUsd, internationalUsd } }: { tit
         {internationalUsd !== null && (
           <Tile tone="note" figure={format.usdShort(internationalUsd)} caption={t("title.international")} />
         )}
-      </View>
+      </Tiles>
       {worldwide && (
         <View className="gap-1">
           <Bar share={homeShare} />

@@ -1,7 +1,7 @@
 import { useEvent } from "expo";
 import { useVideoPlayer, VideoView } from "expo-video";
 import { useEffect, type ReactElement } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { useLocale } from "@/hooks/use-locale";
 import { SERVER_URL } from "@/lib/server-url";
 import { Notice } from "../ui/states";
@@ -10,7 +10,10 @@ export function VideoPlayer({ path }: { path: string }): ReactElement {
   const { t } = useLocale();
   const player = useVideoPlayer(SERVER_URL + path);
   const { status } = useEvent(player, "statusChange", { status: player.status });
-  useEffect(() => player.play(), [player]);
+  // A browser refuses to play before the page has been touched, as when the address is opened directly.
+  useEffect(() => {
+    if (Platform.OS !== "web" || navigator.userActivation?.hasBeenActive !== false) player.play();
+  }, [player]);
   return (
     <View className="flex-1">
       <VideoView player={player} nativeControls contentFit="contain" style={{ width: "100%", height: "100%" }} />

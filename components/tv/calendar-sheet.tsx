@@ -4,12 +4,11 @@ import type { ReactElement } from "react";
 import { useAction, useRead } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
 import { api } from "@/lib/api";
-import { failureCode } from "@/lib/http";
 import { refresh } from "@/lib/queries";
 import { SERVER_URL } from "@/lib/server-url";
 import { Button } from "../ui/button";
 import { Card } from "../ui/card";
-import { ErrorText } from "../ui/field";
+import { Failure, ErrorText } from "../ui/field";
 import { Sheet } from "../ui/sheet";
 import { Loaded } from "../ui/states";
 import { Text } from "../ui/text";
@@ -59,7 +58,7 @@ export function CalendarSheet({ onClose }: { onClose(): void }): ReactElement {
           )
         }
       </Loaded>
-      {change.error && <ErrorText>{t(`errors.${failureCode(change.error)}`)}</ErrorText>}
+      <Failure error={change.error} />
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { useGo } from "@/hooks/use-go";
+import { useLargeText } from "@/hooks/use-large-text";
 import { useLocale } from "@/hooks/use-locale";
 import { useIsSpoiler } from "@/hooks/use-shows";
 import { useIsWatched, useMarkWatched } from "@/hooks/use-synced";
@@ -30,6 +31,7 @@ export const EpisodeRow = memo(function EpisodeRow({
   const { t, format } = locale;
   const viewer = useViewer();
   const go = useGo();
+  const largeText = useLargeText();
   const watched = useIsWatched()(episode.id);
   const hidden = useIsSpoiler(episode.id);
   const mark = useMarkWatched(showId);
@@ -46,7 +48,7 @@ export const EpisodeRow = memo(function EpisodeRow({
             {format.plain(episode.number)}
           </Text>
         )}
-        {withStill && (
+        {withStill && !largeText && (
           <View className="h-9 overflow-hidden rounded-thumb bg-raised" style={{ width: STILL_WIDTH }}>
             <Picture path={hidden ? null : episode.stillPath} width={STILL_WIDTH / 2} />
           </View>

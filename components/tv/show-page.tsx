@@ -15,8 +15,8 @@ import { outlookOf, SPECIALS } from "@/shared/rules/episodes";
 import { airedEpisodes, upNext, type EpisodePlace } from "@/shared/rules/progress";
 import { TitleAbout } from "../titles/title-about";
 import { TitleHero } from "../titles/title-hero";
-import { Card, CardSlice } from "../ui/card";
-import { ListScreen } from "../ui/screen";
+import { Card } from "../ui/card";
+import { CardListScreen } from "../ui/screen";
 import { PromptSheet } from "../ui/sheet";
 import { Notice, Waiting } from "../ui/states";
 import { EpisodeRow } from "./episode-row";
@@ -76,14 +76,12 @@ export function ShowPage({ title, query }: { title: Title; query: UseQueryResult
 
   return (
     <>
-      <ListScreen
+      <CardListScreen
         listRef={list}
         data={episodes}
         keyExtractor={({ id }) => String(id)}
-        renderItem={({ item, index }) => (
-          <CardSlice first={index === 0} last={index === episodes.length - 1}>
-            <EpisodeRow showId={title.id} episode={item} isNext={item.id === next?.id} withStill={withStills} />
-          </CardSlice>
+        renderItem={({ item }) => (
+          <EpisodeRow showId={title.id} episode={item} isNext={item.id === next?.id} withStill={withStills} />
         )}
         above={
           <>

@@ -18,15 +18,20 @@ export function Chip({
 }): ReactElement {
   const tone = selected ? "on-accent" : "text";
   return (
-    <Press onPress={onPress} aria-pressed={selected} accessibilityState={{ selected }} className="justify-center">
+    <Press
+      onPress={onPress}
+      aria-pressed={selected}
+      accessibilityState={{ selected }}
+      className="max-w-80 justify-center py-0.5"
+    >
       <View
         className={cn(
-          "min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5",
+          "min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5 py-1",
           selected ? "border-accent bg-accent" : "border-line bg-card",
         )}
       >
         {icon && <Icon name={icon} tone={tone} size={15} />}
-        <Text variant="label" tone={tone} numberOfLines={1} className="max-w-48">
+        <Text variant="label" tone={tone} numberOfLines={1} className="shrink">
           {label}
         </Text>
       </View>
@@ -37,7 +42,7 @@ export function Chip({
 export function Badge({ label, tone = "text" }: { label: string; tone?: Tone }): ReactElement {
   return (
     <View className="rounded-full bg-raised px-2.5 py-1">
-      <Text variant="label" tone={tone} figures>
+      <Text variant="label" tone={tone} figures maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
     </View>

@@ -23,7 +23,7 @@ export function ColumnChart({ columns, height }: { columns: Column[]; height: nu
           aria-label={`${format.weekend(weekendStart)}: ${figure}`}
           className="flex-1 items-center gap-1"
         >
-          <Text variant="micro" align="center" allowFontScaling={false} className="-mx-2">
+          <Text variant="micro" align="center" maxFontSizeMultiplier={1} className="-mx-2">
             {figure}
           </Text>
           <View

@@ -1,5 +1,5 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
-import { useState, type ReactElement } from "react";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import type { ReactElement } from "react";
 import { Platform, View } from "react-native";
 import { useLocale } from "@/hooks/use-locale";
 import { utcDate } from "@/shared/rules/calendar";
@@ -9,26 +9,24 @@ export type DateFieldProps = { label: string; value: string; latest: string; onC
 
 export function DateField({ label, value, latest, onChange }: DateFieldProps): ReactElement {
   const { format, language } = useLocale();
-  const [open, setOpen] = useState(false);
-  // iOS draws its own button. Android's picker is a dialog, shown for as long as it is mounted.
-  const isDialog = Platform.OS === "android";
+  const picker = {
+    mode: "date",
+    timeZoneName: "UTC",
+    value: new Date(`${value}T12:00:00Z`),
+    maximumDate: new Date(`${latest}T12:00:00Z`),
+    onValueChange: (_event: unknown, date: Date) => onChange(utcDate(date)),
+  } as const;
+  // iOS draws its own button. Android's dialog, as a component, would jump back to the old date at every render.
   return (
     <View className="items-start">
-      {isDialog && <Button kind="secondary" label={format.date(value, "medium")} onPress={() => setOpen(true)} />}
-      {(open || !isDialog) && (
-        <DateTimePicker
-          accessibilityLabel={label}
-          mode="date"
-          locale={language}
-          timeZoneName="UTC"
-          value={new Date(`${value}T12:00:00Z`)}
-          maximumDate={new Date(`${latest}T12:00:00Z`)}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_event, date) => {
-            setOpen(false);
-            onChange(utcDate(date));
-          }}
+      {Platform.OS === "android" ? (
+        <Button
+          kind="secondary"
+          label={format.date(value, "medium")}
+          onPress={() => DateTimePickerAndroid.open(picker)}
         />
+      ) : (
+        <DateTimePicker accessibilityLabel={label} locale={language} {...picker} />
       )}
     </View>
   );

@@ -9,7 +9,7 @@ export function DateField({ label, value, latest, onChange }: DateFieldProps): R
       value={value}
       max={latest}
       onChange={(event) => onChange(event.target.value)}
-      className="min-h-12 rounded-control bg-raised px-3.5 text-[16px] text-text"
+      className="min-h-12 rounded-control bg-raised px-3.5 text-[1rem] text-text"
     />
   );
 }

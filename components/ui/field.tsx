@@ -3,6 +3,7 @@ import { TextInput, View, type TextInputProps } from "react-native";
 import { useLocale } from "@/hooks/use-locale";
 import { usePalette } from "@/hooks/use-palette";
 import { cn } from "@/lib/cn";
+import { failureCode } from "@/lib/http";
 import { Text, textAlign, type Align } from "./text";
 
 type InputProps = TextInputProps & { label: string; invalid?: boolean; align?: Align };
@@ -14,12 +15,13 @@ export function Input({ label, invalid, align = "start", className, ...props }: 
     <TextInput
       aria-label={label}
       aria-invalid={invalid}
+
       placeholderTextColor={usePalette().quiet}
       autoCapitalize="none"
       autoCorrect={false}
       style={{ textAlign: textAlign(align, mirrored) }}
       className={cn(
-        "min-h-11 rounded-control border bg-raised px-3.5 text-[16px] text-text",
+        "min-h-11 rounded-control border bg-raised px-3.5 text-[1rem] text-text",
         invalid ? "border-down" : "border-raised",
         className,
       )}
@@ -34,6 +36,12 @@ export function ErrorText({ children }: { children: string }): ReactElement {
       {children}
     </Text>
   );
+}
+
+/** Why an action failed, if it did. */
+export function Failure({ error }: { error: Error | null }): ReactElement | null {
+  const { t } = useLocale();
+  return error && <ErrorText>{t(`errors.${failureCode(error)}`)}</ErrorText>;
 }
 
 export function Field({ error, ...props }: InputProps & { error?: string | null }): ReactElement {

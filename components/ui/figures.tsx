@@ -1,5 +1,6 @@
-import type { ReactElement } from "react";
+import { Children, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
+import { useLargeText } from "@/hooks/use-large-text";
 import { useLocale } from "@/hooks/use-locale";
 import { cn } from "@/lib/cn";
 import { Text } from "./text";
@@ -7,6 +8,20 @@ import { Text } from "./text";
 /** A longer figure, as Arabic money is, would break in mid-word at full size. */
 const ROOMY_FIGURE = 9;
 const TINTS = { note: "bg-note/10", up: "bg-up/10", accent: "bg-accent/10" };
+
+/** Figures side by side, or two to a line where the text is large. */
+export function Tiles({ children, testID }: { children: ReactNode; testID?: string }): ReactElement {
+  const cell = useLargeText() ? "grow basis-2/5" : "flex-1";
+  return (
+    <View testID={testID} className="flex-row flex-wrap gap-2.5">
+      {Children.toArray(children).map((tile) => (
+        <View key={(tile as ReactElement).key} className={cell}>
+          {tile}
+        </View>
+      ))}
+    </View>
+  );
+}
 
 export function Tile({
   figure,
@@ -18,7 +33,7 @@ export function Tile({
   tone: keyof typeof TINTS;
 }): ReactElement {
   return (
-    <View accessible className={cn("flex-1 justify-center rounded-card px-2 py-3", TINTS[tone])}>
+    <View accessible className={cn("grow justify-center rounded-card px-2 py-3", TINTS[tone])}>
       <Text variant={figure.length > ROOMY_FIGURE ? "label" : "heading"} tone={tone} align="center" figures>
         {figure}
       </Text>

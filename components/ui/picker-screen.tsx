@@ -2,11 +2,10 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { useLocale } from "@/hooks/use-locale";
 import { foldName } from "@/shared/rules/names";
-import { CardSlice } from "./card";
 import { Input } from "./field";
 import { Icon } from "./icon";
 import { Row } from "./row";
-import { Header, ListScreen } from "./screen";
+import { Header, CardListScreen } from "./screen";
 import { EmptyState, Loaded } from "./states";
 import { Text } from "./text";
 
@@ -30,13 +29,11 @@ export function PickerScreen({ title, about, hint, query, choices, chosen, onCho
     foldName(`${choice.title} ${choice.detail ?? ""} ${choice.value}`).includes(wanted),
   );
   return (
-    <ListScreen
+    <CardListScreen
       data={shown}
       keyExtractor={({ value }) => value}
-      renderItem={({ item: { value, ...row }, index }) => (
-        <CardSlice first={index === 0} last={index === shown.length - 1}>
-          <Row {...row} end={value === chosen && <Icon name="check" tone="accent" />} onPress={() => onChoose(value)} />
-        </CardSlice>
+      renderItem={({ item: { value, ...row } }) => (
+        <Row {...row} end={value === chosen && <Icon name="check" tone="accent" />} onPress={() => onChoose(value)} />
       )}
       above={
         <>

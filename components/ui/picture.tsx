@@ -22,7 +22,7 @@ export function Picture({ path, width }: { path: string | null; width: number })
     <Image
       source={{ uri }}
       recyclingKey={uri}
-      alt=""
+      accessibilityLabel=""
       contentFit="cover"
       cachePolicy="memory-disk"
       style={StyleSheet.absoluteFill}
@@ -49,7 +49,7 @@ export function Poster({
         variant={lettered ? "label" : "heading"}
         align={lettered ? "start" : "center"}
         numberOfLines={4}
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
         className="font-extrabold uppercase text-white"
       >
         {lettered ? title.name : [...title.name.replace(/^the /i, "")][0]}

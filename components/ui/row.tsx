@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
-import { Switch, View } from "react-native";
-import { usePalette } from "@/hooks/use-palette";
+import { View } from "react-native";
+import { useLargeText } from "@/hooks/use-large-text";
 import { Icon } from "./icon";
 import { Press } from "./press";
 import { Text } from "./text";
+import { Toggle } from "./toggle";
 
 type Props = {
   title: string;
@@ -16,12 +17,13 @@ type Props = {
 
 /** A list row. One that can be pressed ends in a chevron, unless it has an end of its own. */
 export function Row({ title, detail, start, end, children, onPress }: Props): ReactElement {
+  const largeText = useLargeText();
   const classes = "min-h-14 flex-row items-center gap-3 py-2.5";
   const content = (
     <>
       {start}
       <View className="flex-1">
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={largeText ? 4 : 2}>
           {title}
         </Text>
         {detail ? (
@@ -30,8 +32,9 @@ export function Row({ title, detail, start, end, children, onPress }: Props): Re
           </Text>
         ) : null}
         {children}
+        {largeText && end ? <View className="items-end">{end}</View> : null}
       </View>
-      {end ?? (onPress && <Icon name="forward" tone="quiet" size={18} />)}
+      {(largeText ? null : end) ?? (onPress && !end && <Icon name="forward" tone="quiet" size={18} />)}
     </>
   );
   return onPress ? (
@@ -54,20 +57,9 @@ export function SwitchRow({
   value: boolean;
   onChange(value: boolean): void;
 }): ReactElement {
-  const { accent, quiet } = usePalette();
-  const toggle = (
-    <View aria-hidden className="pointer-events-none">
-      <Switch
-        value={value}
-        trackColor={{ true: accent, false: quiet }}
-        thumbColor="white"
-        {...{ activeThumbColor: "white", tabIndex: -1 }}
-      />
-    </View>
-  );
   return (
     <Press role="switch" aria-checked={value} onPress={() => onChange(!value)}>
-      <Row title={title} detail={detail} end={toggle} />
+      <Row title={title} detail={detail} end={<Toggle on={value} />} />
     </Press>
   );
 }

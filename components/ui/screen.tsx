@@ -14,6 +14,7 @@ import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
 import { refresh } from "@/lib/queries";
 import { IconButton } from "./button";
+import { CardSlice } from "./card";
 import { OfflineBanner } from "./states";
 import { Text } from "./text";
 
@@ -116,5 +117,20 @@ export function ListScreen<T>({ above, below, footer, listRef, ...list }: ListPr
         {...list}
       />
     </Frame>
+  );
+}
+
+/** A long list whose rows together make one card. */
+export function CardListScreen<T>({ renderItem, ...screen }: ListProps<T>): ReactElement {
+  const count = screen.data?.length ?? 0;
+  return (
+    <ListScreen
+      {...screen}
+      renderItem={(row) => (
+        <CardSlice first={row.index === 0} last={row.index === count - 1}>
+          {renderItem?.(row)}
+        </CardSlice>
+      )}
+    />
   );
 }

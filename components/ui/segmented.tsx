@@ -8,16 +8,16 @@ type Props<T> = { options: { value: NoInfer<T>; label: string }[]; value: T; onC
 
 export function Segmented<T extends string>({ options, value, onChange }: Props<T>): ReactElement {
   return (
-    <View role="tablist" className="flex-row rounded-control bg-raised">
+    <View role="tablist" className="flex-row flex-wrap rounded-control bg-raised">
       {options.map((option) => (
         <Press
           key={option.value}
           role="tab"
           aria-selected={option.value === value}
           onPress={() => onChange(option.value)}
-          className="flex-1 p-1"
+          className={cn("max-w-full grow p-1", options.length === 2 ? "min-w-[50%]" : "min-w-[30%]")}
         >
-          <View className={cn("flex-1 justify-center rounded-[11px] px-2", option.value === value && "bg-card")}>
+          <View className={cn("grow justify-center rounded-[11px] px-2", option.value === value && "bg-card")}>
             <Text variant="strong" align="center" tone={option.value === value ? "text" : "quiet"}>
               {option.label}
             </Text>

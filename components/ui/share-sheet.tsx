@@ -2,10 +2,9 @@ import { useRef, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { useAction } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
-import { failureCode } from "@/lib/http";
 import { shareImage } from "@/lib/share";
 import { Button } from "./button";
-import { ErrorText } from "./field";
+import { Failure } from "./field";
 import { Sheet } from "./sheet";
 import { Text } from "./text";
 
@@ -30,7 +29,7 @@ export function ShareSheet({
           {t("common.appName")}
         </Text>
       </View>
-      {sharing.error && <ErrorText>{t(`errors.${failureCode(sharing.error)}`)}</ErrorText>}
+      <Failure error={sharing.error} />
       <Button label={t("result.shareImage")} busy={sharing.isPending} onPress={() => sharing.mutate()} />
     </Sheet>
   );

@@ -5,7 +5,7 @@ import { useAction } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
 import { failureCode, type FailureCode } from "@/lib/http";
 import { Button, IconButton } from "./button";
-import { ErrorText, Field } from "./field";
+import { Failure, Field } from "./field";
 import { Text } from "./text";
 import { ThemeScope } from "./theme-scope";
 
@@ -58,7 +58,7 @@ export function ConfirmSheet({
   return (
     <Sheet {...sheet}>
       <Text tone="quiet">{text}</Text>
-      {action.error && <ErrorText>{t(`errors.${failureCode(action.error)}`)}</ErrorText>}
+      <Failure error={action.error} />
       <Button kind="danger" label={confirm} busy={action.isPending} onPress={() => action.mutate()} />
       <Button kind="secondary" label={t("common.cancel")} onPress={sheet.onClose} />
     </Sheet>

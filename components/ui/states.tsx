@@ -13,7 +13,7 @@ import { Text, type Tone } from "./text";
 type Action = { label: string; onPress(): void };
 type Query = Pick<UseQueryResult, "error" | "isFetching"> & { refetch(): unknown };
 
-export function Skeleton({ rows = 3 }: { rows?: number }): ReactElement {
+function Skeleton({ rows = 3 }: { rows?: number }): ReactElement {
   return (
     <View role="progressbar" aria-label={useLocale().t("common.loading")} className="gap-3">
       {Array.from({ length: rows }, (_, at) => (
@@ -63,7 +63,7 @@ export function SignInPrompt({ icon, text }: { icon: IconName; text: string }): 
   );
 }
 
-export function PremiumPrompt(): ReactElement {
+function PremiumPrompt(): ReactElement {
   const { t } = useLocale();
   const go = useGo();
   return (

@@ -1,3 +1,4 @@
+import { groupBy } from "@/shared/lists";
 import type { Synced } from "@/shared/rules/merge";
 
 /** Android holds 2 MB to a key, and an edit should not rewrite a whole collection, so records are spread over keys. */
@@ -6,10 +7,14 @@ const SHARDS = 64;
 /** `new` has never been sent; `edited` is unsent, of a record that the server has or may have. */
 export type Entry<T> = { record: T; state: "synced" | "new" | "edited" | "orphaned" };
 
-export type KeyValueStorage = {
+type KeyValueStorage = {
   multiGet(keys: string[]): Promise<readonly (readonly [string, string | null])[]>;
   multiSet(pairs: [string, string][]): Promise<void>;
 };
+
+function entriesIn<T>(text: string | null | undefined): Entry<T>[] {
+  return JSON.parse(text ?? "[]") as Entry<T>[];
+}
 
 function shardOf(id: string): number {
   return [...id].reduce((hash, character) => (hash * 31 + character.charCodeAt(0)) % SHARDS, 0);
@@ -19,7 +24,7 @@ function shardOf(id: string): number {
 export class Shelf<T extends Synced> {
   cursor = "";
   private readonly shards = Array.from({ length: SHARDS }, () => new Map<string, Entry<T>>());
-  private readonly unsaved = new Set<number>();
+  private readonly unsaved = new Set<string>();
   private saving: Promise<void> = Promise.resolve();
 
   private constructor(
@@ -39,8 +44,7 @@ export class Shelf<T extends Synced> {
     );
     shelf.cursor = stored.get(`${prefix}:cursor`) ?? "";
     for (const [at, shard] of shelf.shards.entries()) {
-      for (const entry of JSON.parse(stored.get(`${prefix}:${at}`) ?? "[]") as Entry<T>[])
-        shard.set(entry.record.id, entry);
+      for (const entry of entriesIn<T>(stored.get(`${prefix}:${at}`))) shard.set(entry.record.id, entry);
     }
     return shelf;
   }
@@ -68,12 +72,9 @@ export class Shelf<T extends Synced> {
       const changed = [...this.unsaved];
       this.unsaved.clear();
       try {
-        if (changed.length)
-          await this.storage.multiSet(
-            changed.map((at) => [`${this.prefix}:${at}`, JSON.stringify([...(this.shards[at]?.values() ?? [])])]),
-          );
+        if (changed.length) await this.store(changed);
       } catch (error) {
-        for (const at of changed) this.unsaved.add(at);
+        for (const id of changed) this.unsaved.add(id);
         throw error;
       }
       if (cursor === undefined || cursor === this.cursor) return;
@@ -84,8 +85,21 @@ export class Shelf<T extends Synced> {
     return this.saving;
   }
 
+  /** Lays the changed entries over what is stored now, where another tab of the browser may have put its own. */
+  private async store(ids: string[]): Promise<void> {
+    const byKey = groupBy(ids, (id) => `${this.prefix}:${shardOf(id)}`);
+    const stored = await this.storage.multiGet([...byKey.keys()]);
+    await this.storage.multiSet(
+      stored.map(([key, text]) => {
+        const changed = new Set(byKey.get(key));
+        const others = entriesIn<T>(text).filter(({ record }) => !changed.has(record.id));
+        return [key, JSON.stringify([...others, ...[...changed].flatMap((id) => this.get(id) ?? [])])];
+      }),
+    );
+  }
+
   private changing(id: string): Map<string, Entry<T>> | undefined {
-    this.unsaved.add(shardOf(id));
+    this.unsaved.add(id);
     return this.shards[shardOf(id)];
   }
 }

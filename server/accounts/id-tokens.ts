@@ -4,7 +4,7 @@ import type { Context } from "../context";
 import { Refusal } from "../errors";
 import type { Settings } from "../settings";
 
-export type Identity = { subject: string; verifiedEmail: string | null };
+type Identity = { subject: string; verifiedEmail: string | null };
 
 function termsOf(provider: Provider, settings: Settings): { issuer: string[]; audience: string[]; keysUrl: string } {
   const { GOOGLE_WEB_CLIENT_ID, GOOGLE_IOS_CLIENT_ID, GOOGLE_ANDROID_CLIENT_ID, APPLE_CLIENT_ID } = settings;

@@ -5,7 +5,7 @@ import { preparedOnce } from "../db/sql";
 import type { Database } from "../db/store";
 
 export type Account = typeof users.$inferSelect;
-export type NewAccount = typeof users.$inferInsert;
+type NewAccount = typeof users.$inferInsert;
 type SignInCode = typeof signInCodes.$inferSelect;
 
 /** Replaces the address's code, unless it has had `most` since `windowStart`. */

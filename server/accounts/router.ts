@@ -1,6 +1,7 @@
 import type { Routes } from "../http/route";
+import { deleteAccount } from "./deleting";
 import { requirePremium } from "./premium";
-import { deleteAccount, signOut, toUser, updateAccount } from "./service";
+import { signOut, toUser, updateAccount } from "./service";
 import { issueNonce, sendEmailCode, sendPhoneCode, signInMethods, signInWithCode, signInWithToken } from "./signing-in";
 
 export const accountRoutes = {

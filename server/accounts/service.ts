@@ -5,8 +5,6 @@ import { DAY_MS, HOUR_MS } from "@/shared/rules/calendar";
 import { changeContent, type Context } from "../context";
 import { found, Refusal } from "../errors";
 import { translatorFor } from "../i18n";
-import { removeFromBoards } from "../leaderboards/building";
-import { leaveAllLeagues } from "../leagues/service";
 import { digest, newSecret } from "../secrets";
 
 import * as queries from "./queries";
@@ -81,14 +79,6 @@ export async function updateAccount(
   const update = ({ db }: Context): Promise<Account | undefined> => queries.updateAccount(db, account.id, changes);
   const renamed = changes.displayName !== undefined && changes.displayName !== account.displayName;
   return found(await (renamed ? changeContent(ctx, update) : update(ctx)), "account");
-}
-
-export function deleteAccount(ctx: Context, account: Account): Promise<void> {
-  return changeContent(ctx, async (inner) => {
-    await removeFromBoards(inner, account.id);
-    await leaveAllLeagues(inner, account);
-    await queries.deleteAccount(inner.db, account);
-  });
 }
 
 export function zonesInUse(ctx: Context): Promise<string[]> {

@@ -5,7 +5,7 @@ import { isAnyOf } from "../db/sql";
 import type { Database } from "../db/store";
 import type { TitleRow } from "../titles/service";
 
-export type Wish = { genres: string[]; minutes: number | undefined; region: string; services: string[]; today: string };
+type Wish = { genres: string[]; minutes: number | undefined; region: string; services: string[]; today: string };
 
 const isFilm = and(eq(titles.kind, "movie"), isNull(titles.mergedInto));
 

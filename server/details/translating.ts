@@ -14,6 +14,15 @@ function mentionsIn(value: unknown, found: Mention[] = []): Mention[] {
   return found;
 }
 
+export async function translationsOf(
+  ctx: Context,
+  language: Language,
+  titleIds: number[],
+): Promise<Map<number, queries.ListRow<"translations">>> {
+  const rows = titleIds.length ? await queries.translationsInto(ctx.db, language, titleIds) : [];
+  return new Map(rows.map((row) => [row.titleId, row]));
+}
+
 /** Any answer, with its titles' names and overviews in a language. Each field falls back to English by itself. */
 export async function translated<T>(ctx: Context, answer: T, language: Language | undefined): Promise<T> {
   if (!language || language === "en") return answer;
@@ -21,8 +30,7 @@ export async function translated<T>(ctx: Context, answer: T, language: Language 
   const copy = structuredClone(answer);
   const mentions = mentionsIn(copy);
   const idOf = (mention: Mention): number => mention.id ?? mention.titleId ?? 0;
-  const rows = mentions.length ? await queries.translationsInto(ctx.db, language, mentions.map(idOf)) : [];
-  const byTitle = new Map(rows.map((row) => [row.titleId, row]));
+  const byTitle = await translationsOf(ctx, language, mentions.map(idOf));
   for (const mention of mentions) {
     const { name, overview } = byTitle.get(idOf(mention)) ?? {};
     if (name) mention.name = name;

@@ -17,7 +17,7 @@ export type Field<T = unknown> = {
   fromRoot?: string;
 };
 export type Fields = Record<string, Field>;
-export type Choices = { map: Map<string, string[]>; set: Map<string, string> };
+type Choices = { map: Map<string, string[]>; set: Map<string, string> };
 
 const namesOf = (name: string, field: Field): string[] => [foldName(name), ...(field.aliases?.split(" ") ?? [])];
 const bare = (heading: string): string => foldName(heading.replace(/\((us\$|usd|\$|%|min\w*)\)/i, ""));

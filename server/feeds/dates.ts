@@ -75,7 +75,7 @@ export function timeOfDay(value: unknown): number | null {
 }
 
 /** A date and time with the offset that it was written in, if any. Without one, its wall time is held as UTC. */
-export type Stamp = { time: DateTime<true>; hasOffset: boolean } | { dateAlone: string };
+type Stamp = { time: DateTime<true>; hasOffset: boolean } | { dateAlone: string };
 
 export function stamp(value: unknown, order: DateOrder | null): Stamp | null {
   const written = figureText(value);

@@ -1,7 +1,7 @@
 import { groupBy } from "@/shared/lists";
 import { foldName } from "@/shared/rules/names";
 
-export type Identifiable = {
+type Identifiable = {
   feedKey?: string | null;
   season: number;
   number?: number | null;

@@ -6,7 +6,7 @@ import type { OnDemand } from "./rows";
 const SAMPLE_BYTES = 1024 * 1024;
 const LINE_FEED = 10;
 
-export type Document = { value: unknown; line?: number };
+type Document = { value: unknown; line?: number };
 
 /** The outermost values of a file: the lines of JSON Lines, the items of a list, or its one object. */
 export function jsonDocuments(file: string | null, utf8: Buffer): OnDemand<Document> {

@@ -1,7 +1,7 @@
 import { Refusal } from "../errors";
 
 export const MAX_FEED_BYTES = 256 * 1024 * 1024;
-export const MAX_ROWS = 2_000_000;
+const MAX_ROWS = 2_000_000;
 
 export function pastLimit(file: string | null, limit: string): Refusal {
   return new Refusal("too_large", `Nothing was imported. ${file ?? "The file"} is over the limit of ${limit}.`);

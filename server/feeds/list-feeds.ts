@@ -35,7 +35,7 @@ const country = recognised("a country's code or English name", countryCode);
 const region = { read: country, required: true, inherits: true, aliases: "country countrycode" } as const;
 const name = { read: read.text, inherits: true } as const;
 
-export const credits = listImporter({
+const credits = listImporter({
   kind: "credits",
   fields: {
     person: { read: read.text, required: true, aliases: "personname name actor" },
@@ -58,7 +58,7 @@ export const credits = listImporter({
   }),
 });
 
-export const ratings = listImporter({
+const ratings = listImporter({
   kind: "ratings",
   single: true,
   fields: {
@@ -95,7 +95,7 @@ const videoFile = recognised(
 const webLink = recognised("an http or https address", (text) => isWebLink(text) && text);
 const appLink = recognised("a link to an app, such as service://title/12", (text) => isAppLink(text) && text);
 
-export const videos = listImporter({
+const videos = listImporter({
   kind: "videos",
   fields: {
     name: { read: read.text, required: true, aliases: "video videoname" },
@@ -114,7 +114,7 @@ export const videos = listImporter({
   rowOf: (record) => ({ name: record.name, type: record.type ?? "trailer", source: record.url }),
 });
 
-export const awards = listImporter({
+const awards = listImporter({
   kind: "awards",
   fields: {
     award: { read: read.text, required: true, aliases: "ceremony" },
@@ -125,7 +125,7 @@ export const awards = listImporter({
   rowOf: ({ award, category = null, year = null, won }) => ({ award, category, year, won: won ?? false }),
 });
 
-export const releases = listImporter({
+const releases = listImporter({
   kind: "releases",
   part: "country",
   fields: {
@@ -147,7 +147,7 @@ export const releases = listImporter({
         : null,
 });
 
-export const availability = listImporter({
+const availability = listImporter({
   kind: "availability",
   onChange(ctx, before, after) {
     const keyOf = ({ titleId, region: where, service, type }: (typeof after)[number]): string =>
@@ -183,7 +183,7 @@ export const availability = listImporter({
   },
 });
 
-export const trending = listImporter({
+const trending = listImporter({
   kind: "trending",
   part: "region",
   single: true,
@@ -192,7 +192,7 @@ export const trending = listImporter({
   rowOf: (record) => ({ region: record.region }),
 });
 
-export const translations = listImporter({
+const translations = listImporter({
   kind: "translations",
   part: "language",
   single: true,
@@ -215,3 +215,5 @@ export const translations = listImporter({
     overview: record.overview ?? null,
   }),
 });
+
+export const LIST_IMPORTERS = { credits, ratings, videos, awards, releases, availability, trending, translations };

@@ -10,7 +10,7 @@ import { Problems, type Place } from "./problems";
 import { storeInSteps } from "./progress";
 import { openList, readRecords, type FeedRecord } from "./records";
 import { withoutRepeats } from "./repeats";
-import type { Importer } from "./service";
+import type { Importer } from "./importer";
 import { candidatesFor, TitleIndex, type Wanted } from "./title-index";
 import * as read from "./values";
 
@@ -29,9 +29,9 @@ const TITLE_FIELDS = {
 } satisfies Fields;
 
 type Content<K extends ListKind> = Omit<ListRow<K>, "titleId" | "position">;
-export type Tools = { personId(wanted: Wanted): number; refuse(column: string, cause: string): null; now: Date };
+type Tools = { personId(wanted: Wanted): number; refuse(column: string, cause: string): null; now: Date };
 
-export type ListFeed<K extends ListKind, F extends Fields> = {
+type ListFeed<K extends ListKind, F extends Fields> = {
   kind: K;
   fields: F;
   /** Null for a row that only says that its list is now empty. */

@@ -3,12 +3,11 @@ import { changeContentAlone, type Context } from "../context";
 import type { ListKind } from "../details/service";
 import { Refusal } from "../errors";
 import { scoreDueRounds, settle } from "../settlement/service";
+import type { Importer } from "./importer";
 import * as queries from "./queries";
 import type { FeedFile } from "./rows";
 
-export type Importer = (ctx: Context, files: FeedFile[], options: ImportOptions, report: ImportReport) => Promise<void>;
-
-const listFeed = (kind: ListKind) => async (): Promise<Importer> => (await import("./list-feeds"))[kind];
+const listFeed = (kind: ListKind) => async (): Promise<Importer> => (await import("./list-feeds")).LIST_IMPORTERS[kind];
 
 // Loaded on first use: their parsers would add to the start of every command.
 const IMPORTERS: Record<FeedKind, () => Promise<Importer>> = {

@@ -5,7 +5,7 @@ import type { Fields } from "./columns";
 import { storeInSteps } from "./progress";
 import { openList, overlay, readRecords } from "./records";
 import { withoutRepeats } from "./repeats";
-import type { Importer } from "./service";
+import type { Importer } from "./importer";
 import * as read from "./values";
 
 function degrees(most: number): (value: unknown) => number | null {

@@ -4,7 +4,7 @@ import type { Reply } from "./reply";
 
 const ENTRY_OVERHEAD_BYTES = 2048;
 
-export type KeptReply = { reply: Reply; from: number; until: number; guestsOnly: boolean };
+type KeptReply = { reply: Reply; from: number; until: number; guestsOnly: boolean };
 
 export function keepReply(ctx: Context, url: string, kept: KeptReply, version: number): void {
   ctx.cache?.put(`GET ${url}`, kept, kept.reply.bytes + ENTRY_OVERHEAD_BYTES, version);

@@ -3,7 +3,7 @@ import { users } from "../db/schema/accounts";
 import { leagueMembers, leagues } from "../db/schema/game";
 import type { Database } from "../db/store";
 
-export type LeagueRow = typeof leagues.$inferSelect;
+type LeagueRow = typeof leagues.$inferSelect;
 export type Member = { id: number; publicId: string; displayName: string };
 
 export function leaguesOf(

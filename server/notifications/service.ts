@@ -3,8 +3,9 @@ import { NOTIFICATION_KINDS, type Message, type NotificationPreferences } from "
 import { DAY_MS } from "@/shared/rules/calendar";
 import type { Account } from "../accounts/service";
 import { inTransaction, type Context } from "../context";
+import { translationsOf } from "../details/translating";
 import * as queries from "./queries";
-import { wordingOf, type Notice } from "./wording";
+import { titleIdOf, wordingOf, type Notice } from "./wording";
 
 const INBOX_SIZE = 50;
 const KEPT_MS = 30 * DAY_MS;
@@ -31,10 +32,16 @@ export function notifyOnce(
 }
 
 export async function inboxOf(ctx: Context, reader: Account): Promise<Message[]> {
-  return (await queries.latestFor(ctx.db, reader.id, INBOX_SIZE)).map(({ id, kind, details, createdAt }) => ({
+  const stored = (await queries.latestFor(ctx.db, reader.id, INBOX_SIZE)) as (queries.Stored & Notice)[];
+  const names = await translationsOf(
+    ctx,
+    reader.language,
+    stored.flatMap((notice) => titleIdOf(notice) ?? []),
+  );
+  return stored.map(({ id, createdAt, ...notice }) => ({
     id,
-    kind,
-    ...wordingOf({ kind, details } as Notice, reader),
+    kind: notice.kind,
+    ...wordingOf(notice, reader, names.get(titleIdOf(notice) ?? 0)?.name),
     createdAt: createdAt.toISOString(),
   }));
 }

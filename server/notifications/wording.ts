@@ -14,7 +14,7 @@ type TitleNews = { titleId: number; name: string };
 export type Notice =
   | { kind: "reminder"; details: { weekend: string } }
   | { kind: "result" | "correction"; details: { weekend: string; points?: number; earlierPoints?: number } }
-  | { kind: "void"; details: { weekend: string; film: string; reason: VoidReason } }
+  | { kind: "void"; details: { weekend: string; film: string; titleId?: number; reason: VoidReason } }
   | { kind: "episodeAired"; details: EpisodeNews & { timed: boolean } }
   | { kind: "episodeMoved"; details: EpisodeNews & Airing }
   | { kind: "release"; details: TitleNews }
@@ -23,13 +23,17 @@ export type Notice =
 
 type Wording = Pick<Message, "title" | "body" | "link">;
 
-const aboutTitle = ({ titleId, name }: TitleNews, body: string): Wording => ({
-  title: name,
-  body,
-  link: `/title/${titleId}`,
-});
+export function titleIdOf({ details }: Notice): number | undefined {
+  return "showId" in details ? details.showId : "titleId" in details ? details.titleId : undefined;
+}
 
-export function wordingOf({ kind, details }: Notice, reader: Account): Wording {
+/** `ownName` is what the title is called in the reader's language. */
+export function wordingOf({ kind, details }: Notice, reader: Account, ownName?: string | null): Wording {
+  const aboutTitle = ({ titleId, name }: TitleNews, body: string): Wording => ({
+    title: ownName ?? name,
+    body,
+    link: `/title/${titleId}`,
+  });
   const t = translatorFor(reader.language);
   switch (kind) {
     case "reminder":
@@ -49,8 +53,8 @@ export function wordingOf({ kind, details }: Notice, reader: Account): Wording {
     }
     case "void":
       return {
-        title: t("notice.voidTitle", details),
-        body: t(`notice.void.${details.reason}`, details),
+        title: t("notice.voidTitle", { ...details, film: ownName ?? details.film }),
+        body: t(`notice.void.${details.reason}`, { ...details, film: ownName ?? details.film }),
         link: `/play?weekend=${details.weekend}`,
       };
     case "release":

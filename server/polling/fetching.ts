@@ -4,8 +4,8 @@ import { MAX_FEED_BYTES } from "../feeds/limits";
 import type { FeedFile } from "../feeds/rows";
 import type { ListedFeed } from "./feed-list";
 
-export type Validators = { etag: string | null; lastModified: string | null };
-export type Fetched = Validators & { files: FeedFile[] };
+type Validators = { etag: string | null; lastModified: string | null };
+type Fetched = Validators & { files: FeedFile[] };
 
 /** A feed's files, or null if its server says that they are as they were. */
 export async function fetchFeed(

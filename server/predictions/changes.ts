@@ -16,7 +16,7 @@ async function isCharted(ctx: Context, weekend: string, film: TitleRow): Promise
 async function withdraw(ctx: Context, weekend: string, film: TitleRow, reason: VoidReason): Promise<void> {
   await queries.saveWithdrawal(ctx.db, { weekendStart: weekend, titleId: film.id, reason });
   if (await isCharted(ctx, weekend, film)) return;
-  const notice = { kind: "void", details: { weekend, film: film.name, reason } } as const;
+  const notice = { kind: "void", details: { weekend, film: film.name, titleId: film.id, reason } } as const;
   await notify(ctx, `void ${weekend} ${film.id}`, notice, queries.playersNaming(weekend, film.id));
 }
 

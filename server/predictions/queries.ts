@@ -8,7 +8,7 @@ import type { Audience } from "../notifications/service";
 
 export type StoredPrediction = typeof predictions.$inferSelect;
 export type ClosedRound = typeof closedRounds.$inferSelect;
-export type Withdrawal = typeof withdrawals.$inferSelect;
+type Withdrawal = typeof withdrawals.$inferSelect;
 /** One player's prediction, as compactly as JSON can carry a million of them. */
 export type Entry = [userId: number, pickNo1: number, openings: Guess[]];
 

@@ -13,7 +13,7 @@ import { liveSlate, voidsOf } from "./slate";
 import { correctionsOf, crowdView, predictionView, titlesNamed } from "./views";
 
 /** The part of a round that is the same for everyone. */
-export type RoundFacts = Pick<Round, "weekendStart" | "openers" | "holdovers" | "voids" | "crowd"> & {
+type RoundFacts = Pick<Round, "weekendStart" | "openers" | "holdovers" | "voids" | "crowd"> & {
   closed: queries.ClosedRound | undefined;
 };
 

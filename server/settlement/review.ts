@@ -8,7 +8,7 @@ import type { Crowd, SlateFacts } from "../predictions/types";
 import { refsOf } from "../titles/service";
 
 export type ChartedRound = PlayedRound & { chart: Chart | undefined };
-export type Review = { outcome: Outcome; slate: SlateFacts; missing: NamedTitle[] };
+type Review = { outcome: Outcome; slate: SlateFacts; missing: NamedTitle[] };
 
 export async function chartedRounds(ctx: Context): Promise<ChartedRound[]> {
   const rounds = await playedRounds(ctx);

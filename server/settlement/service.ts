@@ -7,7 +7,7 @@ import { announceScores, buildBoards, publishBoards, sweepBoards, type Scores } 
 import { closeRound, countCrowd, entriesOf, playedRounds, recordOnRound } from "../predictions/closing";
 import { chartedRounds, isUpToDate, namesOf, reviewChart, type ChartedRound } from "./review";
 
-export type SettleOptions = { weekend?: string; dryRun?: boolean };
+type SettleOptions = { weekend?: string; dryRun?: boolean };
 
 async function scoreRange(ctx: Context, weekend: string, outcome: Outcome, range: UserRange): Promise<Scores> {
   const entries = await entriesOf(ctx, weekend, range);

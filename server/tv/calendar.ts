@@ -58,5 +58,6 @@ export async function calendarText(ctx: Context, secret: string): Promise<string
         : { allDay: true, start: day(date), end: day(addDays(date, 1)) }),
     });
   }
-  return calendar.toString();
+  // RFC 5545 ends every line, the last too.
+  return `${calendar.toString()}\r\n`;
 }

@@ -7,7 +7,7 @@ import type { Database } from "../db/store";
 export type EpisodeRow = typeof episodes.$inferSelect;
 export type NewEpisode = typeof episodes.$inferInsert;
 export type ListedEpisode = Omit<EpisodeRow, "overview" | "feedKey">;
-export type SeasonRow = typeof seasons.$inferSelect;
+type SeasonRow = typeof seasons.$inferSelect;
 
 const { overview: _overview, feedKey: _feedKey, ...listed } = getTableColumns(episodes);
 const isRegular = sql`${episodes.season} > 0`;

@@ -17,7 +17,7 @@ const AIRING_SHOWS = 40;
 /** Every zone's midnight falls on a quarter hour. */
 const QUARTER_HOUR_MS = 15 * 60_000;
 
-export function toEpisode(row: queries.ListedEpisode, show: TitleRow): Episode {
+function toEpisode(row: queries.ListedEpisode, show: TitleRow): Episode {
   const { id, season, number, name, airDate, runtime } = row;
   const timeZone = row.timeZone ?? show.timeZone;
   return {

@@ -5,7 +5,7 @@ import * as queries from "./queries";
 
 export type EpisodeRow = queries.EpisodeRow;
 export type NewEpisode = queries.NewEpisode;
-export type SeasonKey = { showId: number; number: number };
+type SeasonKey = { showId: number; number: number };
 export type EpisodeChanges = { added: NewEpisode[]; changed: EpisodeRow[]; removedIds: number[] };
 
 export async function storedEpisodes(ctx: Context, showIds: number[]): Promise<Map<number, EpisodeRow[]>> {

@@ -3,7 +3,7 @@ import { plainDigits, readNumber } from "./digits";
 export const MIN_GUESS_USD = 10_000;
 export const MAX_GUESS_USD = 500_000_000;
 
-export type TypedAmount = { usd: number } | { usd: null; didYouMean: number | null };
+type TypedAmount = { usd: number } | { usd: null; didYouMean: number | null };
 
 const UNITS: [RegExp, number][] = [
   [/^(k|thousand|ألف|الف)$/, 1e3],

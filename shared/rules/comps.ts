@@ -5,8 +5,8 @@ const THEATER_MARGIN = 0.15;
 const SAME_SEASON_DAYS = 21;
 const YEAR_DAYS = 365.25;
 
-export type Opening = { weekendStart: string; genres: string[]; theaters: number | null };
-export type Likeness = { sharedGenres: string[]; similarTheaters: boolean; sameTimeOfYear: boolean };
+type Opening = { weekendStart: string; genres: string[]; theaters: number | null };
+type Likeness = { sharedGenres: string[]; similarTheaters: boolean; sameTimeOfYear: boolean };
 
 function compare(opener: Opening, earlier: Opening): { likeness: Likeness; score: number } {
   const genres = new Set(earlier.genres.map((genre) => genre.toLowerCase()));

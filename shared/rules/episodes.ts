@@ -3,7 +3,7 @@ import { addDays, localDate, utcDate } from "./calendar";
 export type Airing = { airDate: string | null; airsAt: string | null };
 export type Numbered = Airing & { season: number; number: number | null };
 export type Viewer = { now: Date; timeZone: string };
-export type AirState = "aired" | "today" | "upcoming" | "tba";
+type AirState = "aired" | "today" | "upcoming" | "tba";
 export type ShowStatus = "running" | "ended" | "cancelled" | "planned";
 
 export const SPECIALS = 0;
@@ -45,7 +45,7 @@ export function groupByDay<T extends Numbered>(episodes: T[], timeZone: string):
   return [...days.values()].sort((a, b) => a.date.localeCompare(b.date));
 }
 
-export type Outlook<T> = { next: T | null; nextCount: number; last: T | null };
+type Outlook<T> = { next: T | null; nextCount: number; last: T | null };
 
 /** The next regular episode, how many arrive on its day, and the last one aired. */
 export function outlookOf<T extends Numbered>(episodes: T[], viewer: Viewer): Outlook<T> {

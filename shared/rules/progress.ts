@@ -1,7 +1,7 @@
 import { airState, SPECIALS, type Airing, type Viewer } from "./episodes";
 import { fromRuns, type IdRuns } from "./id-runs";
 
-export type ShowOutline = {
+type ShowOutline = {
   seasons: { number: number; episodeIds: IdRuns }[];
   /** Episodes that were undated, or not yet aired everywhere, when the outline was made. */
   pendingIds: IdRuns;

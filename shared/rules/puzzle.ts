@@ -3,7 +3,7 @@ import { addDays } from "./calendar";
 export const PUZZLE_GUESSES = 6;
 const FIRST_BLUR = 40;
 
-export type PuzzleResult = "playing" | "won" | "lost";
+type PuzzleResult = "playing" | "won" | "lost";
 export type Streak = { current: number; best: number; lastPlayed: string | null };
 
 /** Repeating a guess costs nothing, and guesses after the end are ignored. */

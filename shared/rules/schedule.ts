@@ -1,7 +1,7 @@
 import { daysBetween, localDate } from "./calendar";
 import { airState, groupByDay, type Drop, type Numbered, type ShowStatus, type Viewer } from "./episodes";
 
-export const SCHEDULE_SECTIONS = ["justAired", "today", "thisWeek", "later", "tba"] as const;
+const SCHEDULE_SECTIONS = ["justAired", "today", "thisWeek", "later", "tba"] as const;
 export type ScheduleSection = (typeof SCHEDULE_SECTIONS)[number];
 
 const WEEK_DAYS = 7;
@@ -13,7 +13,7 @@ export type ScheduleItem<S extends Scheduled> = {
   drop: Drop<S["nearby"][number]> | null;
 };
 
-export function isOver(status: ShowStatus | null): boolean {
+function isOver(status: ShowStatus | null): boolean {
   return status === "ended" || status === "cancelled";
 }
 

@@ -14,7 +14,7 @@ export function median(values: ArrayLike<number>): number | null {
 }
 
 type ScoredRound = { pickPoints: number | null; openings: { grossUsd: number; actualUsd: number | null }[] };
-export type Accuracy = { hitRate: number | null; medianError: number | null; lean: "high" | "low" | "even" | null };
+type Accuracy = { hitRate: number | null; medianError: number | null; lean: "high" | "low" | "even" | null };
 
 export function accuracyOf(rounds: ScoredRound[]): Accuracy {
   const errors = rounds.flatMap((round) =>

@@ -2,7 +2,7 @@ import { DAY_MS } from "./calendar";
 
 const GRACE_MS = 3 * DAY_MS;
 
-export type SubscriptionStatus = "active" | "grace" | "expired" | "canceled";
+type SubscriptionStatus = "active" | "grace" | "expired" | "canceled";
 type Terms = { periodEnd: Date; canceled: boolean };
 
 /** A cancelled plan lasts to its period's end. One that merely was not renewed gets a few days' grace. */

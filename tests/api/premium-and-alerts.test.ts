@@ -66,6 +66,11 @@ test("a title's arrival on a saved service in the home region is announced once"
   world.at("2027-01-07T00:00Z");
   await world.import("availability", offers.replace("/1", "/moved"));
   expect(await Promise.all(inboxes.map((inbox) => inbox()))).toEqual([["It is now streaming on Owl."], [], []]);
+
+  await world.import("translations", "title,language,name\nIron Tide,fr,Marée de fer");
+  const ann = await world.signIn("Ann");
+  await ann.patch("/me", { language: "fr" });
+  expect((await ann.get("/notifications")).messages).toMatchObject([{ title: "Marée de fer" }]);
 });
 
 test("a listed film's release is announced on the morning of the region's own date", async () => {

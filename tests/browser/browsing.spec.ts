@@ -1,45 +1,6 @@
 import fs from "node:fs";
-import { addWeeks } from "@/shared/rules/weekends";
 import { button, expect, part, signedIn, tab, test, text } from "../support/browser";
-import { chart, seedSlate } from "../support/fixtures";
-
-const CINEMAS = "name,lat,lng\nFar Screen,48.90,2.35\nNear Screen,48.86,2.35";
-
-test("acceptance 6: a free user who picks a weekend 10 weeks back meets the Paywall, and Premium does not", async ({
-  device,
-  world,
-}) => {
-  await world.import(
-    "charts",
-    Array.from({ length: 12 }, (_, back) =>
-      chart({ Nightjar: 1e6 * (back + 1) }, { weekend: addWeeks("2027-01-01", -back) }),
-    ).flat(),
-  );
-  const page = await signedIn({ device, world }, "Ann");
-  await tab(page, "Box Office").click();
-  await button(page, "Archive").click();
-  await button(page, /Oct 23/).click();
-  await expect(page.getByRole("heading", { name: "Premium" })).toBeVisible();
-
-  await world.admin.post("/admin/premium", { address: "ann@example.com", until: "2100-01-01" });
-  await page.reload();
-  await expect(text(page, /^You have Premium until/)).toBeVisible();
-  await page.goto("/box-office/archive/US");
-  await button(page, /Oct 23/).click();
-  await expect(button(page, /Nightjar/)).toContainText("$11.0M");
-  await page.goto("/box-office");
-  await button(page, "Analytics").click();
-  await expect(page.getByRole("img", { name: "Jan 1–3: -50%" })).toBeVisible();
-});
-
-test("acceptance 9: with location denied, a city lists theaters", async ({ device, world }) => {
-  await world.import("theaters", CINEMAS);
-  const page = await device("/", { permissions: [] });
-  await button(page, "Nearby Theaters").click();
-  await expect(text(page, "Your location is not available, so type a city.")).toBeVisible();
-  await page.getByRole("searchbox", { name: "Search a city" }).fill("Paris");
-  await expect(page.getByText(/ Screen$/)).toHaveText(["Near Screen", "Far Screen"]);
-});
+import { CINEMAS, seedSlate } from "../support/fixtures";
 
 test("with location allowed, theaters show by themselves, and the device stores no coordinates", async ({
   device,
@@ -53,20 +14,6 @@ test("with location allowed, theaters show by themselves, and the device stores 
   await expect(page.getByText(/ Screen$/)).toHaveText(["Far Screen", "Near Screen"]);
   await expect(page.getByRole("img", { name: /^Map/ })).toContainText("21");
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain("48.9");
-});
-
-test("acceptance 11: offline, Home reopens with its cached rails and the banner", async ({ device, world }) => {
-  await seedSlate(world);
-  const page = await device("/");
-  await expect(text(page, "Upcoming")).toBeVisible();
-  // A phone carries the app's code, so only the API goes away.
-  await page.route("**/api/**", (route) => route.abort("internetdisconnected"));
-  await page.reload();
-  await expect(text(page, "Offline, showing saved data")).toBeVisible();
-  for (const content of ["Now Playing", "Nightjar", "Upcoming", "Iron Tide"])
-    await expect(text(page, content)).toBeVisible();
-  await page.goto("/box-office/archive/US");
-  await expect(text(page, "The archive needs a connection")).toBeVisible();
 });
 
 test("the region chip leads free users to the Paywall, and Premium to any of 240 countries", async ({

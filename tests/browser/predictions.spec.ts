@@ -1,4 +1,3 @@
-import fs from "node:fs";
 import {
   button,
   enterCode,
@@ -15,53 +14,6 @@ import {
 import { chart, MONDAY_AFTER, picks, seedSlate, WEEKEND } from "../support/fixtures";
 
 const RESULT = `/play/result/${WEEKEND}`;
-
-test("acceptance 4: submitted on Thursday, the form turns read-only and Locked on Friday, with no reload", async ({
-  device,
-  world,
-}) => {
-  await seedSlate(world);
-  world.at("2027-01-07T16:48:00Z");
-  const page = await signedIn({ device, world }, "Ann");
-  await predict(page, "Iron Tide", { "Iron Tide": "40m" });
-  await expect(text(page, /^Locks in 6h 1[12]m$/)).toBeVisible();
-  await expect(text(page, "Friday 00:00, Berlin time")).toBeVisible();
-
-  world.runFrom("2027-01-07T22:59:54Z");
-  await tab(page, "Play").click();
-  await expect(text(page, /^Locks in 0m \ds$/)).toBeVisible();
-  await guessField(page, "Iron Tide").fill("99m");
-  await expect(text(page, "Locked")).toBeVisible();
-  await expect(guessField(page, "Iron Tide")).not.toBeEditable();
-  await expect(guessField(page, "Iron Tide")).toHaveValue("40m");
-  await expect(text(page, /not sent before the lock/)).toBeVisible();
-  await expect(page.getByRole("radio", { name: "Nightjar" })).toBeDisabled();
-  await expect(button(page, "Submit")).toBeHidden();
-  await button(page, "Predict next weekend").click();
-  await expect(text(page, "Weekend of Jan 15–17")).toBeVisible();
-});
-
-test("acceptance 5: 40,000,000 against 50,000,000 shows 30 points, with its arithmetic and a share image", async ({
-  device,
-  world,
-}) => {
-  await seedSlate(world);
-  const page = await signedIn({ device, world }, "Ann");
-  await predict(page, "Nightjar", { "Iron Tide": "40,000,000" });
-  world.at(MONDAY_AFTER);
-  await world.import("charts", chart({ "Iron Tide": 50_000_000 }));
-  await page.reload();
-  await button(page, /Your result/).click();
-  await expect(part(page, "line-points")).toHaveText(["0", "30"]);
-  await text(page, /20% under/).click();
-  await expect(page.getByRole("dialog")).toContainText(/\$10,000,000.*20%.*50 − 20/);
-  await button(page, "Close").click();
-
-  await button(page, "Share your result").click();
-  const [download] = await Promise.all([page.waitForEvent("download"), button(page, "Share image").click()]);
-  const image = fs.readFileSync(await download.path());
-  expect([image.subarray(1, 4).toString(), image.length > 5000]).toEqual(["PNG", true]);
-});
 
 test("a guest fills the form, restarts, signs in and loses nothing", async ({ device, world }) => {
   const { tide } = await seedSlate(world);

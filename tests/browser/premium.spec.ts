@@ -1,26 +1,4 @@
-import ar from "@/locales/ar.json";
 import { button, expect, part, signedIn, tab, test, text } from "../support/browser";
-import { seedSlate } from "../support/fixtures";
-
-test("acceptance 12: a Watch Later title reaching a saved service brings a notification in the user's language", async ({
-  device,
-  world,
-}) => {
-  const { tide } = await seedSlate(world);
-  const offer = (title) => [{ title, region: "US", service: "Owl", url: "https://example.com" }];
-  await world.import("availability", offer("Nightjar"));
-  const page = await signedIn({ device, world }, "Ann");
-  await button(page, "Owl").click();
-  await expect(page.getByRole("switch", { name: "Watch Later arrives on my services" })).toBeChecked();
-  await page.goto(`/title/${tide}`);
-  await button(page, "Add to Watch Later").click();
-  await expect.poll(() => world.query("select id from sync_records")).toHaveLength(1);
-  await page.goto("/profile/language");
-  await button(page, "العربية").click();
-  await expect(tab(page, ar.profile.title)).toBeVisible();
-  await world.import("availability", offer("Iron Tide"));
-  await expect(text(page, ar.notice.streaming.replace("{{service}}", "Owl"))).toBeVisible({ timeout: 30_000 });
-});
 
 test("a purchase can fail, is off offline, and once made removes the ad and unlocks colours", async ({
   device,

@@ -10,18 +10,6 @@ test("a failed request shows a retry row, which recovers", async ({ device, worl
   await expect(button(page, /Nightjar/)).toContainText("$31.0M");
 });
 
-test("acceptance 10: Arabic mirrors the layout, uses its own digits, and lasts", async ({ device, world }) => {
-  await seedSlate(world);
-  const page = await device("/profile");
-  await button(page, /^Language/).click();
-  await button(page, "العربية").click();
-  await tab(page, "شباك التذاكر").click();
-  await page.reload();
-  await expect(text(page, /٣١٫٠/)).toBeVisible();
-  const [home, profile] = await Promise.all(["الرئيسية", "حسابي"].map((name) => tab(page, name).boundingBox()));
-  expect(home.x).toBeGreaterThan(profile.x);
-});
-
 test("the offline cache stays within its cap, and evicts only content", async ({ device, world }) => {
   await seedSlate(world);
   const page = await device("/play");

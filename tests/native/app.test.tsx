@@ -8,6 +8,7 @@ import * as SecureStore from "expo-secure-store";
 import { I18nManager, Platform } from "react-native";
 // Loaded here, since compiling it on demand would outlast a wait.
 import "@/components/gestures";
+import "@/components/theaters/map-canvas";
 import { App } from "@/app/app";
 import { api } from "@/lib/api";
 import { openPath } from "@/lib/navigation";
@@ -66,10 +67,14 @@ test("a sample player walks through every screen, against the demo", async () =>
   await visit("/box-office/analytics/US", "Change from the weekend before");
   await visit("/profile/country/home", "Afghanistan");
   await visit("/theaters", "Near you");
+  await waitFor(() =>
+    expect(screen.UNSAFE_getAllByType(Platform.OS === "ios" ? "Polygon" : "RNSVGPath").length).toBeGreaterThan(0),
+  );
   await press(/^Directions to/);
   await waitFor(() =>
     expect(openURL).toHaveBeenCalledWith(expect.stringMatching(Platform.OS === "ios" ? /^maps:/ : /^geo:52/)),
   );
+  await visit("/box-office/chart/US/2025-03-14", /^Mar 14/);
   await visit("/premium", /^You have Premium until/);
   act(() => openPath(`/poster/${show.id}`));
   await press("Zoom in");

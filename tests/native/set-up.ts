@@ -28,7 +28,19 @@ jest.mock("expo-location", () => ({
   getCurrentPositionAsync: async () => ({ coords: { latitude: 52.52, longitude: 13.4 } }),
 }));
 jest.mock("expo-crypto", () => ({ getRandomValues: (bytes) => require("node:crypto").getRandomValues(bytes) }));
-jest.mock("@react-native-community/datetimepicker", () => () => null);
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock("react-native-maps", () => {
+  const part = (name) => (props) => require("react").createElement(name, props);
+  return {
+    __esModule: true,
+    default: part("MapView"),
+    ...Object.fromEntries(["Circle", "Marker", "Polygon", "UrlTile"].map((name) => [name, part(name)])),
+  };
+});
 jest.mock("expo-video", () => {
   const player = { status: "readyToPlay", play: jest.fn(), addListener: () => ({ remove() {} }) };
   return { player, useVideoPlayer: () => player, VideoView: () => null };

@@ -20,7 +20,7 @@ function compileStyles() {
 module.exports = async () => {
   compileStyles();
   const dataDir = fs.mkdtempSync(path.join(os.tmpdir(), "boxoffice-"));
-  const env = { ...process.env, DATA_DIR: dataDir, PORT: "0", RATE_LIMIT_PER_MINUTE: "0" };
+  const env = { ...process.env, DATA_DIR: dataDir, PORT: "0", LOG_LEVEL: "warn", RATE_LIMIT_PER_MINUTE: "0" };
   const server = spawn(process.execPath, ["dist/boxoffice.js", "demo"], { env, stdio: ["ignore", "pipe", "inherit"] });
   globalThis.demo = { server, dataDir };
   process.env.EXPO_PUBLIC_SERVER_URL = await new Promise((resolve, reject) => {

@@ -18,7 +18,7 @@ export const test = base.extend({
     await server.reset();
     await provide(server);
   },
-  /** Opens the app on a new device. An uncaught error, or a request to anyone but our server, fails the test. */
+  /** Opens the app on a new device. An uncaught or logged error, or a request to anyone but our server, fails the test. */
   async device({ browser, world }, provide) {
     const [contexts, faults] = [[], []];
     await provide(async (path, options = {}) => {
@@ -31,6 +31,12 @@ export const test = base.extend({
       contexts.push(context);
       const page = await context.newPage();
       page.on("pageerror", (error) => faults.push(error.message));
+      // The browser itself reports every refused or failed request.
+      page.on(
+        "console",
+        (line) =>
+          line.type() === "error" && !line.text().startsWith("Failed to load resource") && faults.push(line.text()),
+      );
       page.on(
         "request",
         (request) => /^http/.test(request.url()) && !request.url().startsWith(world.url) && faults.push(request.url()),

@@ -80,3 +80,8 @@ export function seedPuzzle(world) {
     ...[1, 2, 3, 4, 5, 6].map((at) => ({ name: `Wrong ${at}` })),
   ]);
 }
+
+export const STAMP = { updatedAt: "2027-01-01T00:00:00Z" };
+export const film = (id, name) => ({ id, kind: "movie", name, posterPath: null, year: null });
+
+export const CINEMAS = "name,lat,lng\nFar Screen,48.90,2.35\nNear Screen,48.86,2.35";

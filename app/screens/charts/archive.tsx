@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { Icon } from "@/components/ui/icon";
-import { CardSlice } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
-import { Header, ListScreen } from "@/components/ui/screen";
+import { Header, CardListScreen } from "@/components/ui/screen";
 import { ChipGroup } from "@/components/ui/chip-group";
 import { EmptyState, Loaded } from "@/components/ui/states";
 import { useOnline, useRead } from "@/hooks/use-api";
@@ -26,19 +25,17 @@ export function ArchiveScreen({
   // A year is a place to start from, and the list runs on into the years before it.
   const weekends = all.filter(({ weekendStart }) => !year || weekendStart.slice(0, 4) <= year);
   return (
-    <ListScreen
+    <CardListScreen
       data={weekends}
       keyExtractor={({ weekendStart }) => weekendStart}
-      renderItem={({ item: { weekendStart: weekend, free }, index }) => {
+      renderItem={({ item: { weekendStart: weekend, free } }) => {
         const open = (): void => navigation.push("Chart", { market, weekend });
         return (
-          <CardSlice first={index === 0} last={index === weekends.length - 1}>
-            <Row
-              title={format.weekend(weekend, true)}
-              end={free || premium ? undefined : <Icon name="lock" tone="quiet" size={18} />}
-              onPress={() => (free ? open() : gate(open))}
-            />
-          </CardSlice>
+          <Row
+            title={format.weekend(weekend, true)}
+            end={free || premium ? undefined : <Icon name="lock" tone="quiet" size={18} />}
+            onPress={() => (free ? open() : gate(open))}
+          />
         );
       }}
       above={

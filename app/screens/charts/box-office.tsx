@@ -2,9 +2,8 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { ChartRow } from "@/components/charts/chart-row";
 import { IconButton } from "@/components/ui/button";
-import { CardSlice } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
-import { Header, ListScreen } from "@/components/ui/screen";
+import { Header, CardListScreen } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
 import { EmptyState, Loaded } from "@/components/ui/states";
 import { useRead } from "@/hooks/use-api";
@@ -27,14 +26,10 @@ function Chart({ market, weekend, onMarket, children }: Props): ReactElement {
   const chart = query.data;
   const rows = chart?.rows ?? [];
   return (
-    <ListScreen
+    <CardListScreen
       data={rows}
       keyExtractor={({ titleId }) => String(titleId)}
-      renderItem={({ item, index }) => (
-        <CardSlice first={index === 0} last={index === rows.length - 1}>
-          <ChartRow row={item} topGross={rows[0]?.weekendGross ?? 0} />
-        </CardSlice>
-      )}
+      renderItem={({ item }) => <ChartRow row={item} topGross={rows[0]?.weekendGross ?? 0} />}
       above={
         <>
           <Header

@@ -5,8 +5,7 @@ import { TierLists } from "@/components/tiers/tier-lists";
 import { ChooseTitleSheet } from "@/components/titles/title-search";
 import { SyncProblems, SyncState } from "@/components/sync/sync-state";
 import { IconButton } from "@/components/ui/button";
-import { CardSlice } from "@/components/ui/card";
-import { Header, ListScreen } from "@/components/ui/screen";
+import { Header, CardListScreen } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
 import { EmptyState, SignInPrompt } from "@/components/ui/states";
 import { useUser } from "@/hooks/use-api";
@@ -35,14 +34,10 @@ export function DiaryScreen(): ReactElement {
   );
 
   return (
-    <ListScreen
+    <CardListScreen
       data={entries}
       keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => (
-        <CardSlice first={index === 0} last={index === entries.length - 1}>
-          <DiaryRow entry={item} />
-        </CardSlice>
-      )}
+      renderItem={({ item }) => <DiaryRow entry={item} />}
       above={
         <>
           <Header

@@ -5,9 +5,8 @@ import { SyncProblems } from "@/components/sync/sync-state";
 import { TitleRow } from "@/components/titles/title-row";
 import { ChooseTitleSheet } from "@/components/titles/title-search";
 import { Button, IconButton } from "@/components/ui/button";
-import { CardSlice } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
-import { Header, ListScreen } from "@/components/ui/screen";
+import { Header, CardListScreen } from "@/components/ui/screen";
 import { EmptyState } from "@/components/ui/states";
 import { MissingScreen } from "@/components/ui/waiting-screen";
 import { useUser } from "@/hooks/use-api";
@@ -38,29 +37,27 @@ export function WatchlistScreen({
   if (!user || (!list && id !== WATCH_LATER)) return <MissingScreen />;
 
   return (
-    <ListScreen
+    <CardListScreen
       data={items}
       keyExtractor={(item) => item.id}
-      renderItem={({ item, index }) => (
-        <CardSlice first={index === 0} last={index === items.length - 1}>
-          {editing ? (
-            <Row
-              title={item.title.name}
-              end={
-                <ReorderButtons
-                  name={item.title.name}
-                  among={items}
-                  index={index}
-                  onMove={(position) => editRecords("watchlist-items", [{ ...item, position }])}
-                  onRemove={() => deleteWithUndo("watchlist-items", item)}
-                />
-              }
-            />
-          ) : (
-            <TitleRow title={item.title} />
-          )}
-        </CardSlice>
-      )}
+      renderItem={({ item, index }) =>
+        editing ? (
+          <Row
+            title={item.title.name}
+            end={
+              <ReorderButtons
+                name={item.title.name}
+                among={items}
+                index={index}
+                onMove={(position) => editRecords("watchlist-items", [{ ...item, position }])}
+                onRemove={() => deleteWithUndo("watchlist-items", item)}
+              />
+            }
+          />
+        ) : (
+          <TitleRow title={item.title} />
+        )
+      }
       above={
         <>
           <Header

@@ -1,12 +1,10 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { PointsChart } from "@/components/predictions/points-chart";
-import { CardSlice } from "@/components/ui/card";
 import { Badge } from "@/components/ui/chip";
-import { Tile } from "@/components/ui/figures";
+import { Tile, Tiles } from "@/components/ui/figures";
 import { Poster } from "@/components/ui/picture";
 import { Row } from "@/components/ui/row";
-import { Header, ListScreen } from "@/components/ui/screen";
+import { Header, CardListScreen } from "@/components/ui/screen";
 import { EmptyState, Loaded, SignInPrompt } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
 import { useRead, useUser } from "@/hooks/use-api";
@@ -23,13 +21,13 @@ function Record({ rounds }: { rounds: PastRound[] }): ReactElement | null {
   if (hitRate === null) return null;
   return (
     <>
-      <View className="flex-row gap-2.5">
+      <Tiles>
         <Tile tone="up" figure={format.percent(hitRate)} caption={t("history.hitRate")} />
         {medianError !== null && (
           <Tile tone="note" figure={format.percent(medianError)} caption={t("history.medianError")} />
         )}
         {lean && <Tile tone="accent" figure={t(`history.lean.${lean}`)} caption={t("history.leanCaption")} />}
-      </View>
+      </Tiles>
       <PointsChart
         weeks={scored.map(({ weekendStart, prediction }) => ({ weekendStart, points: prediction.points ?? 0 }))}
       />
@@ -79,14 +77,10 @@ export function HistoryScreen(): ReactElement {
   const rounds = query.data?.rounds ?? [];
   const play = { label: t("home.predict"), onPress: () => go.navigate("PlayTab", { screen: "Play", pop: true }) };
   return (
-    <ListScreen
+    <CardListScreen
       data={rounds}
       keyExtractor={({ weekendStart }) => weekendStart}
-      renderItem={({ item, index }) => (
-        <CardSlice first={index === 0} last={index === rounds.length - 1}>
-          <RoundRow round={item} />
-        </CardSlice>
-      )}
+      renderItem={({ item }) => <RoundRow round={item} />}
       above={
         <>
           <Header back title={t("history.title")} />

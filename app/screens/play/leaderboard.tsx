@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { EntryRow } from "@/components/leaderboards/entry-row";
 import { TablePicker } from "@/components/leaderboards/table-picker";
 import { Button, IconButton } from "@/components/ui/button";
-import { Card, CardSlice } from "@/components/ui/card";
-import { Header, ListScreen } from "@/components/ui/screen";
+import { Card } from "@/components/ui/card";
+import { Header, CardListScreen } from "@/components/ui/screen";
 import { EmptyState, Notice, RetryRow, Waiting } from "@/components/ui/states";
 import { useOnline, useRead } from "@/hooks/use-api";
 import { useLeaderboard } from "@/hooks/use-leaderboard";
@@ -35,17 +35,15 @@ export function LeaderboardScreen({ route, navigation }: ScreenProps<"Leaderboar
   }
 
   return (
-    <ListScreen
+    <CardListScreen
       key={String(aroundMe)}
       data={entries}
       keyExtractor={({ userId }) => userId}
       onEndReached={() => void (table.hasNextPage && !table.isFetching && table.fetchNextPage())}
-      renderItem={({ item, index }) => (
-        <CardSlice first={index === 0} last={index === entries.length - 1}>
-          <View testID="entry">
-            <EntryRow entry={item} mine={item.userId === me?.userId} />
-          </View>
-        </CardSlice>
+      renderItem={({ item }) => (
+        <View testID="entry">
+          <EntryRow entry={item} mine={item.userId === me?.userId} />
+        </View>
       )}
       above={
         <>

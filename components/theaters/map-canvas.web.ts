@@ -1,0 +1,1 @@
+export { DrawnMap as MapCanvas } from "./drawn-map";

@@ -1,0 +1,13 @@
+import { changeContent, type Context } from "../context";
+import { removeFromBoards } from "../leaderboards/building";
+import { leaveAllLeagues } from "../leagues/service";
+import * as queries from "./queries";
+import type { Account } from "./service";
+
+export function deleteAccount(ctx: Context, account: Account): Promise<void> {
+  return changeContent(ctx, async (inner) => {
+    await removeFromBoards(inner, account.id);
+    await leaveAllLeagues(inner, account);
+    await queries.deleteAccount(inner.db, account);
+  });
+}

@@ -1,0 +1,157 @@
+import { randomUUID } from "node:crypto";
+import AxeBuilder from "@axe-core/playwright";
+import { emptyTiers } from "@/shared/rules/tiers";
+import { button, expect, test as base } from "../support/browser";
+import { serve } from "../support/cli";
+import { clientFor } from "../support/client";
+import { scratchStore } from "../support/scratch";
+
+/** These tests share one demo, in place of an empty server each. */
+const test = base.extend({
+  demo: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+    async ({}, provide) => {
+      const { env, remove } = await scratchStore(false);
+      const demo = await serve(env, "demo");
+      await provide({ ...demo, visits: await visitsTo(demo) });
+      await demo.stop();
+      await remove();
+    },
+    { scope: "worker", timeout: 180_000 },
+  ],
+  world: ({ demo }, provide) => provide(demo),
+});
+
+/** Every screen with something on it, and the buttons or tabs that open its other parts and its sheets. */
+async function visitsTo(demo) {
+  const player = clientFor(demo.url, (await demo.guest.post("/auth/sample", {})).token);
+  const { pick, weekendStart } = (await player.get("/predictions/history")).rounds.find(
+    ({ prediction }) => prediction.state === "scored" && prediction.openings.length,
+  );
+  const show = await demo.idOf("The Long Thaw");
+  const { lastEpisode } = await player.get(`/tv/${show}/seasons`);
+  const { credits } = await player.get(`/titles/${pick.id}`);
+  const record = { id: randomUUID(), updatedAt: new Date().toISOString() };
+  await player.put("/diary", {
+    records: [{ ...record, title: pick, watchedOn: "2025-03-16", rating: 4.5, note: "Loud and good" }],
+  });
+  await player.put("/tierlists", {
+    records: [{ ...record, name: "Best", kind: "movie", version: 1, tiers: { ...emptyTiers(), S: [pick] } }],
+  });
+  return [
+    ...[
+      "/",
+      "/search",
+      "/inbox",
+      "/tonight",
+      "/box-office",
+      "/box-office/archive/US",
+      "/box-office/analytics/US",
+      "/play?game=poster",
+      "/play/history",
+      "/play/leagues",
+      "/diary/list/watch-later",
+      "/profile/language",
+      "/profile/time-zone",
+      "/profile/country/home",
+      "/premium",
+      "/theaters",
+    ].map((path) => [path]),
+    ["/play", "Next weekend"],
+    [`/play/result/${weekendStart}`, /See the sum/],
+    ["/play/leaderboard", "Season"],
+    ["/play/league/1", "Picks"],
+    [`/box-office/chart/US/${weekendStart}`, "Worldwide"],
+    [`/title/${pick.id}`, "Where to Watch"],
+    [`/title/${credits[0].person.id}`, "Add to Tier List"],
+    [`/title/${show}`, "Share Card"],
+    [`/episode/${lastEpisode.id}`],
+    ["/schedule", /calendar/i],
+    ["/diary", "Watchlists", "Tier Lists"],
+    [`/diary/log/${pick.id}`],
+    [`/diary/tiers/${record.id}`],
+    ["/profile", /^Display name/],
+    [`/poster/${pick.id}`],
+    [`/video/${pick.id}/0`],
+  ];
+}
+
+async function walk({ device, demo }, { fontSize = 16, ...options }, inspect) {
+  const page = await device("/sign-in", {
+    permissions: ["geolocation"],
+    geolocation: { latitude: 52.52, longitude: 13.4 },
+    reducedMotion: "reduce",
+    ...options,
+  });
+  await (await page.context().newCDPSession(page)).send("Page.setFontSizes", { fontSizes: { standard: fontSize } });
+  await page.reload();
+  const look = async (where) => {
+    await page.getByRole("button").first().waitFor();
+    await expect(page.getByRole("progressbar")).toHaveCount(0);
+    await page.evaluate(() => Promise.allSettled(document.getAnimations().map((one) => one.finished)));
+    await inspect(page, where);
+  };
+  await look("/sign-in");
+  await button(page, "Enter as a sample player").click();
+  await page.getByRole("heading", { name: "Your shows" }).waitFor();
+  for (const [path, ...presses] of demo.visits) {
+    await page.goto(path);
+    await look(path);
+    for (const name of presses) {
+      await page.getByRole("button", { name }).or(page.getByRole("tab", { name })).first().click();
+      await look(`${path} ${name}`);
+    }
+  }
+}
+
+test.describe.configure({ timeout: 600_000 });
+
+for (const colorScheme of ["light", "dark"]) {
+  test(`axe finds no serious fault on any screen, ${colorScheme}`, ({ device, demo }) =>
+    walk({ device, demo }, { colorScheme }, async (page, where) => {
+      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+      const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
+      expect
+        .soft(
+          serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`),
+          where,
+        )
+        .toEqual([]);
+    }));
+}
+
+/** Runs in the page: the texts that spill out of the screen or their control, or break within a word. */
+function unreadableTexts() {
+  const isInRail = (element) =>
+    element &&
+    (getComputedStyle(element).overflowY === "hidden" && getComputedStyle(element).overflowX === "auto"
+      ? true
+      : isInRail(element.parentElement));
+  const breaksWord = (node) =>
+    node.nodeType === Node.TEXT_NODE &&
+    [...node.data.matchAll(/[\w$]+([.,]\d+\w?)*/g)].some(({ index, 0: word }) => {
+      const range = new Range();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
+    });
+  return [...document.querySelectorAll("[dir=auto]")]
+    .filter((text) => text.textContent.trim() && !text.closest("[aria-hidden=true]"))
+    .filter((text) => {
+      const box = text.getBoundingClientRect();
+      const control = text.closest("[role=button], [role=tab], [role=radio], button")?.getBoundingClientRect() ?? box;
+      const spills =
+        box.right > control.right + 1 ||
+        box.bottom > control.bottom + 1 ||
+        (!isInRail(text) && (box.left < -1 || box.right > innerWidth + 1));
+      return spills || breaksWord(text.firstChild);
+    })
+    .map((text) => text.textContent);
+}
+
+test("with text at 200%, every screen keeps its text readable", ({ device, demo }) =>
+  walk({ device, demo }, { fontSize: 32 }, async (page, where) => {
+    expect(await page.evaluate(() => getComputedStyle(document.documentElement).fontSize)).toBe("32px");
+    if (process.env.SHOTS) await page.screenshot({ path: `${process.env.SHOTS}/${Date.now()}.png` });
+    expect.soft(await page.evaluate(unreadableTexts), where).toEqual([]);
+  }));
