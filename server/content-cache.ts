@@ -1,11 +1,17 @@
 import { LRUCache } from "lru-cache";
 
-const MAX_BYTES = 128 * 1024 * 1024;
+const MAX_BYTES = 64 * 1024 * 1024;
 const NOMINAL_BYTES = 32 * 1024;
+
+/** Players rename and delete their accounts all day, so what shows them is cleared by itself. */
+export type Topic = "everything" | "players";
 
 /** What was derived from public content, kept until any of that content changes. */
 export class ContentCache {
-  private readonly entries = new LRUCache<string, object>({ maxSize: MAX_BYTES });
+  private readonly entries = {
+    everything: new LRUCache<string, object>({ maxSize: 2 * MAX_BYTES }),
+    players: new LRUCache<string, object>({ maxSize: MAX_BYTES }),
+  };
   private clearings = 0;
   private listening = true;
 
@@ -15,25 +21,26 @@ export class ContentCache {
   }
 
   get<T extends object>(key: string): T | undefined {
-    return this.entries.get(key) as T | undefined;
+    return (this.entries.everything.get(key) ?? this.entries.players.get(key)) as T | undefined;
   }
 
-  put(key: string, value: object, bytes: number, version: number): void {
-    if (this.listening && version === this.clearings) this.entries.set(key, value, { size: bytes });
+  put(key: string, value: object, bytes: number, version: number, topic: Topic = "everything"): void {
+    if (this.listening && version === this.clearings) this.entries[topic].set(key, value, { size: bytes });
   }
 
-  remember<T>(key: string, load: () => Promise<T>): Promise<T> {
+  remember<T>(key: string, load: () => Promise<T>, topic: Topic = "everything"): Promise<T> {
     const known = this.get<Promise<T>>(key);
     if (known) return known;
     const loading = load();
-    this.put(key, loading, NOMINAL_BYTES, this.version);
-    loading.catch(() => this.entries.delete(key));
+    this.put(key, loading, NOMINAL_BYTES, this.version, topic);
+    loading.catch(() => this.entries[topic].delete(key));
     return loading;
   }
 
-  clear(): void {
+  clear(topic: Topic = "everything"): void {
     this.clearings += 1;
-    this.entries.clear();
+    this.entries.players.clear();
+    if (topic === "everything") this.entries.everything.clear();
   }
 
   /** Nothing is kept while changes made by other servers would go unheard. */

@@ -1,6 +1,6 @@
 import pino, { type Logger } from "pino";
 import type { Progress } from "@/shared/contracts/admin";
-import { ContentCache } from "./content-cache";
+import { ContentCache, type Topic } from "./content-cache";
 import { storeFolder } from "./db/folder-lock";
 import type { Database, Store } from "./db/store";
 import { Refusal } from "./errors";
@@ -46,12 +46,16 @@ export function inTransaction<T>(ctx: Context, work: (ctx: Context) => Promise<T
 }
 
 /** A transaction that changes public content, and so clears every server's cache. */
-export async function changeContent<T>(ctx: Context, work: (ctx: Context) => Promise<T>): Promise<T> {
+export async function changeContent<T>(
+  ctx: Context,
+  work: (ctx: Context) => Promise<T>,
+  topic: Topic = "everything",
+): Promise<T> {
   const result = await inTransaction(ctx, async (inner) => {
-    await ctx.store.announceChange(inner.db);
+    await ctx.store.announceChange(inner.db, topic);
     return work(inner);
   });
-  ctx.cache?.clear();
+  ctx.cache?.clear(topic);
   return result;
 }
 
@@ -74,6 +78,6 @@ export async function requireDatabase(ctx: Context): Promise<void> {
     throw new Refusal("unavailable", "The database is not answering. Try again shortly.");
 }
 
-export function remembered<T>(ctx: Context, key: string, load: () => Promise<T>): Promise<T> {
-  return ctx.cache ? ctx.cache.remember(key, load) : load();
+export function remembered<T>(ctx: Context, key: string, load: () => Promise<T>, topic?: Topic): Promise<T> {
+  return ctx.cache ? ctx.cache.remember(key, load, topic) : load();
 }

@@ -1,5 +1,6 @@
 import { and, eq, gt, isNotNull, lt, max, or, sql } from "drizzle-orm";
 import type { Provider } from "@/shared/contracts/accounts";
+import { batched } from "../db/batching";
 import { identities, sessions, signInCodes, users } from "../db/schema/accounts";
 import { preparedOnce } from "../db/sql";
 import type { Database } from "../db/store";
@@ -93,21 +94,19 @@ export async function insertSession(db: Database, session: typeof sessions.$infe
   await db.insert(sessions).values(session);
 }
 
-const sessionByHash = preparedOnce((db) =>
+const sessionsByHash = preparedOnce((db) =>
   db
-    .select({ account: users, lastUsedAt: sessions.lastUsedAt })
+    .select({ account: users, tokenHash: sessions.tokenHash, lastUsedAt: sessions.lastUsedAt })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder("tokenHash")))
-    .prepare("session_by_hash"),
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder("hashes")}::text[])`)
+    .prepare("sessions_by_hash"),
 );
 
-export async function findSession(
-  db: Database,
-  tokenHash: string,
-): Promise<{ account: Account; lastUsedAt: Date } | undefined> {
-  return (await sessionByHash(db).execute({ tokenHash }))[0];
-}
+export const findSession = batched(async (db, hashes: string[]) => {
+  const found = await sessionsByHash(db).execute({ hashes });
+  return hashes.map((hash) => found.find(({ tokenHash }) => tokenHash === hash));
+});
 
 export async function updateSession(
   db: Database,

@@ -78,7 +78,7 @@ export async function updateAccount(
 ): Promise<Account> {
   const update = ({ db }: Context): Promise<Account | undefined> => queries.updateAccount(db, account.id, changes);
   const renamed = changes.displayName !== undefined && changes.displayName !== account.displayName;
-  return found(await (renamed ? changeContent(ctx, update) : update(ctx)), "account");
+  return found(await (renamed ? changeContent(ctx, update, "players") : update(ctx)), "account");
 }
 
 export function zonesInUse(ctx: Context): Promise<string[]> {

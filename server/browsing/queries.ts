@@ -1,11 +1,13 @@
-import { and, desc, eq, getTableColumns, gt, isNotNull, isNull, lte, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, gt, isNotNull, isNull, lte, notExists, sql, type SQL } from "drizzle-orm";
 import { chartRows, titles } from "../db/schema/catalog";
 import { offers, ratings } from "../db/schema/details";
-import { isAnyOf } from "../db/sql";
+import { isAnyOf, rowsOf, sharesWord } from "../db/sql";
 import type { Database } from "../db/store";
 import type { TitleRow } from "../titles/service";
 
 type Wish = { genres: string[]; minutes: number | undefined; region: string; services: string[]; today: string };
+
+export type Fitting = Pick<TitleRow, "id" | "kind" | "name" | "poster" | "year" | "runtime" | "genres">;
 
 const isFilm = and(eq(titles.kind, "movie"), isNull(titles.mergedInto));
 
@@ -39,44 +41,66 @@ export function topGrossing(db: Database, after: string, limit: number): Promise
     .limit(limit);
 }
 
+/** Hops along the index from one service to the next, where `distinct` would read every offer. */
 export async function servicesIn(db: Database, region: string): Promise<string[]> {
-  const rows = await db
-    .selectDistinct({ name: offers.service })
-    .from(offers)
-    .where(and(eq(offers.region, region), eq(offers.type, "stream")))
-    .orderBy(offers.service);
+  const streaming = sql`select min(service) from ${offers} where region = ${region} and type = 'stream'`;
+  const rows = await rowsOf<{ name: string }>(
+    db,
+    sql`
+      with recursive found(name) as (${streaming} union all select (${streaming} and service > name) from found where name is not null)
+      select name from found where name is not null`,
+  );
   return rows.map(({ name }) => name);
 }
 
-export function bestFitting(
-  db: Database,
-  { genres, minutes, region, services, today }: Wish,
-  limit: number,
-): Promise<(TitleRow & { services: string[] })[]> {
-  const streams = and(
-    eq(offers.titleId, titles.id),
+function streamsAs({ region, services }: Pick<Wish, "region" | "services">): SQL | undefined {
+  return and(
     eq(offers.region, region),
     eq(offers.type, "stream"),
     services.length ? isAnyOf(offers.service, services) : undefined,
   );
+}
+
+export function streamingOffers(
+  db: Database,
+  wish: Pick<Wish, "region" | "services">,
+  titleIds: number[],
+): Promise<{ titleId: number; service: string }[]> {
   return db
-    .select({
-      ...getTableColumns(titles),
-      services: sql<
-        string[]
-      >`(select coalesce(json_agg(distinct ${offers.service}), '[]') from ${offers} where ${streams})`,
-    })
+    .selectDistinct({ titleId: offers.titleId, service: offers.service })
+    .from(offers)
+    .where(and(streamsAs(wish), isAnyOf(offers.titleId, titleIds)))
+    .orderBy(offers.service);
+}
+
+/** The best rated and then the unrated. Each part is read in an index's order, so it stops at the limit. */
+export async function bestFitting(db: Database, wish: Wish, limit: number): Promise<Fitting[]> {
+  const { id, kind, name, poster, year, runtime, genres } = titles;
+  const columns = { id, kind, name, poster, year, runtime, genres };
+  const fits = and(
+    isNull(titles.mergedInto),
+    sharesWord(genres, wish.genres),
+    sql`(${titles.releaseDate} <= ${wish.today} or ${titles.releaseDate} is null)`,
+    wish.minutes ? lte(runtime, wish.minutes) : undefined,
+    wish.services.length ? sql`${id} in (select ${offers.titleId} from ${offers} where ${streamsAs(wish)})` : undefined,
+  );
+  const isRated = and(eq(ratings.titleId, id), isNotNull(ratings.audience));
+  const rated = await db
+    .select(columns)
     .from(titles)
-    .leftJoin(ratings, eq(ratings.titleId, titles.id))
-    .where(
-      and(
-        isNull(titles.mergedInto),
-        sql`exists (select from unnest(${titles.genres}) genre where lower(genre) = any(${sql.param(genres)}::text[]))`,
-        sql`coalesce(${titles.releaseDate} <= ${today}, true)`,
-        minutes ? lte(titles.runtime, minutes) : undefined,
-        services.length ? sql`exists (select from ${offers} where ${streams})` : undefined,
-      ),
-    )
-    .orderBy(sql`${ratings.audience} desc nulls last`, desc(titles.id))
+    .innerJoin(ratings, isRated)
+    .where(fits)
+    .orderBy(desc(ratings.audience), desc(ratings.titleId))
     .limit(limit);
+  if (rated.length === limit) return rated;
+  const unrated = and(fits, notExists(db.select().from(ratings).where(isRated)));
+  return [
+    ...rated,
+    ...(await db
+      .select(columns)
+      .from(titles)
+      .where(unrated)
+      .orderBy(desc(id))
+      .limit(limit - rated.length)),
+  ];
 }

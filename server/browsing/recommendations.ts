@@ -1,9 +1,9 @@
 import type { TitleRef } from "@/shared/contracts/common";
 import { utcDate } from "@/shared/rules/calendar";
 import { TIERS } from "@/shared/rules/tiers";
-import type { Context } from "../context";
+import { remembered, type Context } from "../context";
 import { recordsOf } from "../sync/service";
-import { titlesById, toRef, type TitleRow } from "../titles/service";
+import { titlesById, toRef } from "../titles/service";
 import * as queries from "./queries";
 
 const NEUTRAL_RATING = 3;
@@ -42,12 +42,9 @@ export async function recommendationsFor(ctx: Context, userId: number): Promise<
     .sort(([, a], [, b]) => b - a)
     .slice(0, TOP_GENRES)
     .map(([genre]) => genre);
-  const pool = await queries.bestFitting(
-    ctx.db,
-    { genres, minutes: undefined, region: "", services: [], today: utcDate(ctx.now()) },
-    POOL,
-  );
-  const fit = (title: TitleRow): number =>
+  const wish = { genres: genres.sort(), minutes: undefined, region: "", services: [], today: utcDate(ctx.now()) };
+  const pool = await remembered(ctx, `best of ${JSON.stringify(wish)}`, () => queries.bestFitting(ctx.db, wish, POOL));
+  const fit = (title: queries.Fitting): number =>
     (title.genres ?? []).reduce((sum, genre) => sum + (taste.get(genre.toLowerCase()) ?? 0), 0);
   return pool
     .filter((title) => !known.has(title.id) && fit(title) > 0)

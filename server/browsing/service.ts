@@ -65,5 +65,12 @@ export async function picksForTonight(
     { genres: MOOD_GENRES[mood], minutes, region, services, today: utcDate(ctx.now()) },
     TONIGHT_PICKS,
   );
-  return { picks: rows.map((row) => ({ ...toRef(row), runtime: row.runtime, services: row.services })) };
+  const offers = await queries.streamingOffers(
+    ctx.db,
+    { region, services },
+    rows.map(({ id }) => id),
+  );
+  const servicesOf = (id: number): string[] =>
+    offers.filter(({ titleId }) => titleId === id).map(({ service }) => service);
+  return { picks: rows.map((row) => ({ ...toRef(row), runtime: row.runtime, services: servicesOf(row.id) })) };
 }

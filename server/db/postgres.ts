@@ -4,7 +4,7 @@ import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import { Client, Pool, type ClientConfig, type PoolClient } from "pg";
 import type { Logger } from "pino";
-import type { ContentCache } from "../content-cache";
+import type { ContentCache, Topic } from "../content-cache";
 import { Refusal } from "../errors";
 import { MIGRATIONS_DIR } from "../paths";
 import { createTurns, type LockName, type Store } from "./store";
@@ -30,7 +30,10 @@ async function listen(url: string, self: string, cache: ContentCache): Promise<(
 
   async function connect(): Promise<void> {
     client = new Client(connectingTo(url));
-    client.on("notification", ({ payload }) => payload !== self && cache.clear());
+    client.on("notification", ({ payload = "" }) => {
+      const [sender, topic] = payload.split(" ");
+      if (sender !== self) cache.clear(topic as Topic);
+    });
     client.on("error", () => cache.setListening(false));
     client.once("end", () => {
       cache.setListening(false);
@@ -95,7 +98,8 @@ export async function openPostgres(url: string, cache: ContentCache, log: Logger
         () => true,
         () => false,
       ),
-    announceChange: async (transaction) => void (await transaction.execute(sql`select pg_notify(${CHANNEL}, ${self})`)),
+    announceChange: async (transaction, topic) =>
+      void (await transaction.execute(sql`select pg_notify(${CHANNEL}, ${`${self} ${topic}`})`)),
     maintain: () => Promise.resolve(),
     close: async () => void (await Promise.all([stopListening(), pool.end()])),
   };

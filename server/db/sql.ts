@@ -17,6 +17,11 @@ export function isAnyOf(column: PgColumn, values: (string | number)[]): SQL {
   return sql`${column} = any(${sql.param(values)}::${sql.raw(column.getSQLType())}[])`;
 }
 
+/** Whether two lists share a word, in any letter case. A migration defines `lower_each`, so that it can be indexed. */
+export function sharesWord(column: PgColumn, words: string[]): SQL {
+  return sql`lower_each(${column}) && lower_each(${sql.param(words)}::text[])`;
+}
+
 export function intArray(values: number[]): SQLWrapper {
   return sql`${`{${values.join(",")}}`}::int[]`;
 }

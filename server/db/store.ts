@@ -1,5 +1,7 @@
 import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
 
+import type { Topic } from "../content-cache";
+
 export type Database = PgDatabase<PgQueryResultHKT>;
 
 /** `content` is held by imports, settlement and the back office, so none of them sees another half done. */
@@ -15,7 +17,7 @@ export type Store = {
   confirmHeld(name: LockName): Promise<void>;
   isReachable(): Promise<boolean>;
   /** Tells the other servers, when the transaction commits, that public content changed. */
-  announceChange(transaction: Database): Promise<void>;
+  announceChange(transaction: Database, topic: Topic): Promise<void>;
   /** Vacuum, analyze and checkpoint, where the engine does not do so by itself. */
   maintain(): Promise<void>;
   close(): Promise<void>;

@@ -1,9 +1,9 @@
-import { and, arrayOverlaps, between, desc, eq, getTableColumns, isNull, ne, sql } from "drizzle-orm";
+import { and, between, desc, eq, getTableColumns, isNull, sql } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import type { Language } from "@/shared/rules/languages";
 import { titles } from "../db/schema/catalog";
 import { awards, credits, offers, ratings, releases, translations, trending, videos } from "../db/schema/details";
-import { isAnyOf, writeMany } from "../db/sql";
+import { isAnyOf, sharesWord, writeMany } from "../db/sql";
 import type { Database } from "../db/store";
 import type { TitleRow } from "../titles/service";
 
@@ -58,15 +58,21 @@ export function knownFor(db: Database, personId: number, limit: number): Promise
 
 export function sharingGenres(
   db: Database,
-  { id, kind, genres }: TitleRow & { genres: string[] },
-): Promise<TitleRow[]> {
+  kind: TitleRow["kind"],
+  genres: string[],
+): Promise<Pick<TitleRow, "id" | "year" | "genres">[]> {
   const alike = and(
     eq(titles.kind, kind),
-    arrayOverlaps(titles.genres, genres),
-    ne(titles.id, id),
+    sharesWord(titles.genres, genres),
+
     isNull(titles.mergedInto),
   );
-  return db.select().from(titles).where(alike).orderBy(desc(titles.id)).limit(SIMILAR_POOL);
+  return db
+    .select({ id: titles.id, year: titles.year, genres: titles.genres })
+    .from(titles)
+    .where(alike)
+    .orderBy(desc(titles.id))
+    .limit(SIMILAR_POOL);
 }
 
 export async function cinemaReleases(db: Database, from: string, to: string): Promise<number[]> {

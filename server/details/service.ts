@@ -1,7 +1,8 @@
+import type { TitleRef } from "@/shared/contracts/common";
 import type { TitleDetails } from "@/shared/contracts/details";
 import { daysBetween, utcDate } from "@/shared/rules/calendar";
-import type { Context } from "../context";
-import { titlesById, toRef, type TitleRow } from "../titles/service";
+import { remembered, type Context } from "../context";
+import { refsOf, titlesById, toRef, type TitleRow } from "../titles/service";
 import * as queries from "./queries";
 
 const RELATED = 12;
@@ -30,14 +31,25 @@ export function isShowing(now: Date, released: string | null | undefined, lastCh
   return within(released, RUN_DAYS) || within(lastCharted, CHART_DAYS);
 }
 
-async function relatedTo(ctx: Context, title: TitleRow): Promise<TitleRow[]> {
-  if (title.kind === "person") return queries.knownFor(ctx.db, title.id, RELATED);
-  const { genres, year } = title;
+async function relatedTo(ctx: Context, title: TitleRow): Promise<TitleRef[]> {
+  if (title.kind === "person") return (await queries.knownFor(ctx.db, title.id, RELATED)).map(toRef);
+  const { id: ownId, kind, genres, year } = title;
   if (!genres) return [];
-  const shared = (other: TitleRow): number => genres.filter((genre) => other.genres?.includes(genre)).length;
-  const yearsApart = (other: TitleRow): number => Math.abs((other.year ?? 0) - (year ?? 0));
-  const pool = await queries.sharingGenres(ctx.db, { ...title, genres });
-  return pool.sort((a, b) => shared(b) - shared(a) || yearsApart(a) - yearsApart(b)).slice(0, RELATED);
+  const alike = await remembered(ctx, `${kind} like ${genres.join()}`, () =>
+    queries.sharingGenres(ctx.db, kind, genres),
+  );
+  const pool = alike
+    .filter(({ id }) => id !== ownId)
+    .map((other) => ({
+      id: other.id,
+      shared: genres.filter((genre) => other.genres?.includes(genre)).length,
+      yearsApart: Math.abs((other.year ?? 0) - (year ?? 0)),
+    }));
+  pool.sort((a, b) => b.shared - a.shared || a.yearsApart - b.yearsApart);
+  return refsOf(
+    ctx,
+    pool.slice(0, RELATED).map(({ id }) => id),
+  );
 }
 
 export async function detailsOf(
@@ -85,7 +97,7 @@ export async function detailsOf(
     offers: offers
       .filter((offer) => offer.region === region)
       .map(({ service, type, url, appUrl }) => ({ service, type, url, appUrl })),
-    related: related.map(toRef),
+    related,
     inCinemas:
       title.kind === "movie" &&
       (local ? isShowing(ctx.now(), local.date) : isShowing(ctx.now(), title.releaseDate, lastCharted)),

@@ -66,6 +66,7 @@ function handlerFor(ctx: Context, call: Call, adminTokens: string[]): RequestHan
         request.originalUrl,
         { reply, from, until: shared.until?.getTime() ?? Infinity, guestsOnly: shared.personal ?? false },
         version,
+        shared.topic,
       );
     reply.send(request, response);
   };

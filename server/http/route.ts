@@ -2,6 +2,7 @@ import type { Readable } from "node:stream";
 import type { Answer, Call, Endpoints, Received } from "@/shared/contracts";
 import { addDays, utcDate } from "@/shared/rules/calendar";
 import type { Caller } from "../accounts/service";
+import type { Topic } from "../content-cache";
 import type { Context } from "../context";
 import type { FeedFile } from "../feeds/rows";
 
@@ -9,7 +10,7 @@ import type { FeedFile } from "../feeds/rows";
 export class Shared<T> {
   constructor(
     readonly value: T,
-    readonly terms: { until?: Date; personal?: boolean } = {},
+    readonly terms: { until?: Date; personal?: boolean; topic?: Topic } = {},
   ) {}
 }
 

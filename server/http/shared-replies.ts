@@ -1,4 +1,5 @@
 import type { IncomingMessage } from "node:http";
+import type { Topic } from "../content-cache";
 import type { Context } from "../context";
 import type { Reply } from "./reply";
 
@@ -6,8 +7,8 @@ const ENTRY_OVERHEAD_BYTES = 2048;
 
 type KeptReply = { reply: Reply; from: number; until: number; guestsOnly: boolean };
 
-export function keepReply(ctx: Context, url: string, kept: KeptReply, version: number): void {
-  ctx.cache?.put(`GET ${url}`, kept, kept.reply.bytes + ENTRY_OVERHEAD_BYTES, version);
+export function keepReply(ctx: Context, url: string, kept: KeptReply, version: number, topic?: Topic): void {
+  ctx.cache?.put(`GET ${url}`, kept, kept.reply.bytes + ENTRY_OVERHEAD_BYTES, version, topic);
 }
 
 export function keptReply(ctx: Context, request: IncomingMessage): Reply | undefined {

@@ -51,7 +51,7 @@ export function entriesBeside(
     .select({ userId, points, earlierPoints, publicId: users.publicId, displayName: users.displayName })
     .from(boardEntries)
     .innerJoin(users, eq(users.id, userId))
-    .where(and(eq(boardId, board), beyond, among && isAnyOf(userId, among)))
+    .where(and(eq(boardId, board), beyond, among && and(isAnyOf(userId, among), isAnyOf(users.id, among))))
     .orderBy(direction(sql`-${points}`), direction(userId))
     .limit(limit);
 }

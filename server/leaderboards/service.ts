@@ -27,10 +27,15 @@ function rankingOf({ period, tally, earlierTally }: Pick<queries.Board, "period"
 }
 
 function liveBoards(ctx: Context): Promise<Map<string, queries.Board & { ranking: Ranking }>> {
-  return remembered(ctx, "boards", async () => {
-    const boards = await queries.liveBoards(ctx.db);
-    return new Map(boards.map((board) => [board.period, { ...board, ranking: rankingOf(board) }]));
-  });
+  return remembered(
+    ctx,
+    "boards",
+    async () => {
+      const boards = await queries.liveBoards(ctx.db);
+      return new Map(boards.map((board) => [board.period, { ...board, ranking: rankingOf(board) }]));
+    },
+    "players",
+  );
 }
 
 export function weekendsWithTables(ctx: Context): ReturnType<typeof queries.liveWeekends> {

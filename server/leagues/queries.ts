@@ -27,10 +27,17 @@ export function leaguesOf(
 
 /** The owner comes first. */
 export function membersOf(db: Database, leagueId: number): Promise<Member[]> {
+  // Looked up one by one. As a plain join, the planner may walk through every user to reach a new one.
+  const member = db
+    .select({ publicId: users.publicId, displayName: users.displayName })
+    .from(users)
+    .where(eq(users.id, leagueMembers.userId))
+    .limit(1)
+    .as("member");
   return db
-    .select({ id: users.id, publicId: users.publicId, displayName: users.displayName })
+    .select({ id: leagueMembers.userId, publicId: member.publicId, displayName: member.displayName })
     .from(leagueMembers)
-    .innerJoin(users, eq(users.id, leagueMembers.userId))
+    .crossJoinLateral(member)
     .where(eq(leagueMembers.leagueId, leagueId))
     .orderBy(leagueMembers.seniority);
 }

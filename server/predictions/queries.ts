@@ -1,5 +1,6 @@
 import { and, desc, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 import type { Guess } from "@/shared/rules/points";
+import { batched } from "../db/batching";
 import { users } from "../db/schema/accounts";
 import { closedRounds, predictions, withdrawals } from "../db/schema/game";
 import { isAnyOf, preparedOnce, rowsOf } from "../db/sql";
@@ -36,9 +37,11 @@ const upsert = preparedOnce((db) =>
   db
     .insert(predictions)
     .select(
-      sql`select ${given("weekendStart")}::date, ${given("userId")}::int, ${given("pickNo1")}::int, ${given("openings")}::text::jsonb,
-        ${given("lockAt")}::timestamptz, ${given("timeZone")}::text, ${given("submittedAt")}::timestamptz
-      where not exists (select from ${closedRounds} where ${closedRounds.weekendStart} = ${given("weekendStart")}::date)`,
+      // In one order, so that two batches never wait for each other.
+      sql`select * from json_to_recordset(${given("rows")}::text::json) as given(
+            "weekendStart" date, "userId" int, "pickNo1" int, openings jsonb, "lockAt" timestamptz, "timeZone" text, "submittedAt" timestamptz)
+          where not exists (select from ${closedRounds} where ${closedRounds.weekendStart} = given."weekendStart")
+          order by 1, 2`,
     )
     .onConflictDoUpdate({
       target: [predictions.weekendStart, predictions.userId],
@@ -49,17 +52,25 @@ const upsert = preparedOnce((db) =>
       },
       setWhere: sql`excluded.submitted_at < ${predictions.lockAt}`,
     })
-    .returning()
-    .prepare("save_prediction"),
+    .returning({
+      weekendStart: predictions.weekendStart,
+      userId: predictions.userId,
+      lockAt: predictions.lockAt,
+      timeZone: predictions.timeZone,
+    })
+    .prepare("save_predictions"),
 );
 
 /** Keeps a pinned lock. Stores nothing once that lock has passed or the round is closed. */
-export async function savePrediction(
-  db: Database,
-  prediction: StoredPrediction,
-): Promise<StoredPrediction | undefined> {
-  return (await upsert(db).execute({ ...prediction, openings: JSON.stringify(prediction.openings) }))[0];
-}
+export const savePrediction = batched(
+  async (db, rows: StoredPrediction[]): Promise<(StoredPrediction | undefined)[]> => {
+    const keyOf = ({ weekendStart, userId }: Pick<StoredPrediction, "weekendStart" | "userId">): string =>
+      `${weekendStart} ${userId}`;
+    if (new Set(rows.map(keyOf)).size < rows.length) throw new Error("A player's saves are judged one at a time.");
+    const saved = new Map((await upsert(db).execute({ rows: JSON.stringify(rows) })).map((row) => [keyOf(row), row]));
+    return rows.map((row) => (saved.has(keyOf(row)) ? { ...row, ...saved.get(keyOf(row)) } : undefined));
+  },
+);
 
 /** The table lock waits out writes in flight, and later ones see the new row: each is either counted or refused. */
 export function closeRound(db: Database, weekendStart: string): Promise<void> {
@@ -116,7 +127,7 @@ export function predictionsOfPlayers(
     .select({ ...getTableColumns(predictions), publicId: users.publicId, displayName: users.displayName })
     .from(predictions)
     .innerJoin(users, eq(users.id, predictions.userId))
-    .where(and(eq(predictions.weekendStart, weekend), isAnyOf(predictions.userId, userIds)))
+    .where(and(eq(predictions.weekendStart, weekend), isAnyOf(predictions.userId, userIds), isAnyOf(users.id, userIds)))
     .orderBy(users.displayName);
 }
 

@@ -1,15 +1,20 @@
-import { between, eq } from "drizzle-orm";
+import { and, between, eq, sql } from "drizzle-orm";
+import type { Point } from "@/shared/contracts/browsing";
 import { theaters } from "../db/schema/details";
 import { isAnyOf, writeMany } from "../db/sql";
 import type { Database } from "../db/store";
 
 export type TheaterRow = typeof theaters.$inferSelect;
 
-export function inLatitudes(db: Database, south: number, north: number): Promise<TheaterRow[]> {
+/** Those within so many degrees of arc of the centre, north to south and east to west. */
+export function around(db: Database, { lat, lng }: Point, degrees: number): Promise<TheaterRow[]> {
+  const eastWest = Math.min(180, degrees / Math.cos((Math.min(90, Math.abs(lat) + degrees) * Math.PI) / 180));
+  // By cosines, which do not mind the date line.
+  const isBeside = sql`cosd(${theaters.lng} - ${lng}) >= cosd(${eastWest})`;
   return db
     .select()
     .from(theaters)
-    .where(between(theaters.lat, south, north));
+    .where(and(between(theaters.lat, lat - degrees, lat + degrees), isBeside));
 }
 
 export async function firstInCity(db: Database, foldedCity: string): Promise<TheaterRow | undefined> {

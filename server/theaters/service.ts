@@ -31,8 +31,7 @@ function citiesByName(): Promise<Map<string, City[]>> {
 }
 
 async function theatersNear(ctx: Context, centre: Point): Promise<Theater[]> {
-  const span = RADIUS_KM / KM_PER_DEGREE;
-  return (await queries.inLatitudes(ctx.db, centre.lat - span, centre.lat + span))
+  return (await queries.around(ctx.db, centre, RADIUS_KM / KM_PER_DEGREE))
     .map(({ id, name, lat, lng, address, city }) => ({
       id,
       name,

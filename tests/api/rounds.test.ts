@@ -218,3 +218,24 @@ test("recent players with no prediction are reminded once, three hours before th
     link: "/play?weekend=2027-01-15",
   });
 });
+
+test("in a rush, each submission gets its own answer, whatever happens to those beside it", async () => {
+  const { tide, moons } = await seedSlate(world);
+  const players = [];
+  for (let at = 0; at < 12; at += 1) players.push(await world.signIn(`P${at}`, at ? "UTC" : "Pacific/Kiritimati"));
+  const [pinned, leaving, ...others] = players;
+  const submit = (player, usd) => player.request("PUT", `/predictions/${WEEKEND}`, picks(tide, { [moons]: usd }));
+  await submit(pinned, 10_000);
+  await pinned.patch("/me", { timeZone: "UTC" });
+  world.at("2027-01-07T12:00:00Z");
+
+  const twice = others.flatMap((player, at) => [submit(player, 20_000 + at), submit(player, 20_000 + at)]);
+  const [late] = await Promise.all([submit(pinned, 99_999), leaving.delete("/account"), submit(leaving, 50_000)]);
+  expect(late.status).toBe(409);
+  const guessIn = ({ prediction }) => prediction.openings[0].grossUsd;
+  expect((await Promise.all(twice)).map(({ body }) => guessIn(body))).toEqual(
+    others.flatMap((_, at) => [20_000 + at, 20_000 + at]),
+  );
+  const stored = await Promise.all([pinned, ...others].map((player) => player.get(`/predictions/${WEEKEND}`)));
+  expect(stored.map(guessIn)).toEqual([10_000, ...others.map((_, at) => 20_000 + at)]);
+});

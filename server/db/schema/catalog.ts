@@ -57,6 +57,8 @@ export const titles = pgTable(
     index("titles_name_prefix").on(table.foldedName.op("text_pattern_ops")),
     index("titles_name_trigrams").using("gin", table.foldedName.op("gin_trgm_ops")),
     index().on(table.releaseDate),
+    index().on(table.kind, table.id),
+    index("titles_genres").using("gin", sql`lower_each(${table.genres})`),
   ],
 );
 

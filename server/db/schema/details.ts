@@ -35,7 +35,7 @@ export const ratings = pgTable(
     audience: doublePrecision(),
     fetchedAt: timestamp({ withTimezone: true }).notNull(),
   },
-  (table) => [primaryKey({ columns: [table.titleId] }), index().on(table.audience)],
+  (table) => [primaryKey({ columns: [table.titleId] }), index().on(table.audience, table.titleId)],
 );
 
 export const videos = pgTable(
@@ -71,7 +71,10 @@ export const offers = pgTable(
     url: text().notNull(),
     appUrl: text(),
   },
-  (table) => [primaryKey({ columns: [table.titleId, table.position] }), index().on(table.region, table.service)],
+  (table) => [
+    primaryKey({ columns: [table.titleId, table.position] }),
+    index().on(table.region, table.type, table.service),
+  ],
 );
 
 export const translations = pgTable(
@@ -98,5 +101,5 @@ export const theaters = pgTable(
     city: text(),
     foldedCity: text(),
   },
-  (table) => [index().on(table.lat), index().on(table.foldedCity)],
+  (table) => [index().on(table.lat, table.lng), index().on(table.foldedCity)],
 );
