@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { useLargeText } from "@/hooks/use-large-text";
 import { useLocale } from "@/hooks/use-locale";
@@ -28,7 +28,7 @@ export function Avatar({ name, mine }: { name: string; mine?: boolean }): ReactE
   );
 }
 
-export function EntryRow({
+export const EntryRow = memo(function EntryRow({
   entry: { rank, displayName, points, movement, period },
   mine,
   label = displayName,
@@ -54,4 +54,4 @@ export function EntryRow({
       </Text>
     </View>
   );
-}
+});

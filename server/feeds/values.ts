@@ -25,7 +25,10 @@ export function cellText(value: unknown): string | null {
 /** Like `cellText`, for cells that cannot be a name, so that "N/A" or "None" means no value too. */
 export function figureText(value: unknown): string | null {
   const content = cellText(value);
-  return content === null || NO_FIGURE.test(content) ? null : plainDigits(content).replace(/\s+/g, " ");
+  if (content === null || NO_FIGURE.test(content)) return null;
+  // 3.900E+03 has all its digits. 2.57E+07 may have lost some, so it stays unreadable.
+  const [, decimals = "", exponent] = /^-?\d(?:\.(\d+))?e\+?(\d+)$/i.exec(content) ?? [];
+  return decimals.length >= Number(exponent) ? String(Number(content)) : plainDigits(content).replace(/\s+/g, " ");
 }
 
 export function text(value: unknown): string | null {

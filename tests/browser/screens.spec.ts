@@ -152,6 +152,6 @@ function unreadableTexts() {
 test("with text at 200%, every screen keeps its text readable", ({ device, demo }) =>
   walk({ device, demo }, { fontSize: 32 }, async (page, where) => {
     expect(await page.evaluate(() => getComputedStyle(document.documentElement).fontSize)).toBe("32px");
-    if (process.env.SHOTS) await page.screenshot({ path: `${process.env.SHOTS}/${Date.now()}.png` });
+
     expect.soft(await page.evaluate(unreadableTexts), where).toEqual([]);
   }));

@@ -3,6 +3,7 @@ import path from "node:path";
 import { afterAll, expect, onTestFinished, test } from "vitest";
 import { boxoffice, serve } from "../support/cli";
 import { onPostgres, scratchStore } from "../support/scratch";
+import { addPlayers, scratch } from "../support/stores";
 
 const { env, remove } = await scratchStore();
 afterAll(remove);
@@ -61,4 +62,16 @@ test.skipIf(onPostgres)("a second server is refused, and a kill loses no acknowl
   expect(
     (await second.guest.request("GET", "/me", undefined, { authorization: `Bearer ${token}` })).body.displayName,
   ).toBe("Ann");
+});
+
+test("the runbook's samples take a weekend from estimates to a correction", async () => {
+  const store = await scratch();
+  const take = async (kind, file, ...flags) =>
+    (await boxoffice(store, "import", kind, `docs/samples/${file}.csv`, ...flags)).stdout;
+  await take("titles", "titles");
+  await addPlayers(store, 1, "2025-03-14");
+  expect(await take("charts", "estimates")).toContain("(provisional): 1 players, best score 97");
+  expect(await take("charts", "chart", "--set", "final=true")).toContain("(final): 1 players, best score 100");
+  expect(await take("charts", "correction", "--set", "final=true")).toContain("(corrected)");
+  expect(await take("titles", "postponement")).toContain("0 created, 1 changed");
 });
