@@ -44,7 +44,7 @@ const tasks = {
   phone: () => run(tool("expo"), ["start", ...args]),
   async test() {
     await buildServer();
-    run(tool("vitest"), ["run", "--project=!real", "--project=!package"]);
+    run(tool("vitest"), ["run", "tests/rules/", "tests/client/", "tests/api/", "tests/process/"]);
     run(tool("jest"), []);
     await browserTests("app");
   },

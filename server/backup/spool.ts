@@ -11,8 +11,9 @@ export async function spooled(fill: (file: Writable) => Promise<void>): Promise<
   const reading = fs.openSync(name, "r");
   // With no name, it is gone as soon as it is closed, even by a kill.
   fs.unlinkSync(name);
-  const body = fs.createReadStream("", { fd: reading });
-  await fill(fs.createWriteStream("", { fd: writing })).catch((error: unknown) => {
+  const [file, body] = [fs.createWriteStream("", { fd: writing }), fs.createReadStream("", { fd: reading })];
+  await fill(file).catch((error: unknown) => {
+    file.destroy();
     body.destroy();
     throw error;
   });

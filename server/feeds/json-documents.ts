@@ -4,7 +4,9 @@ import { fileProblem } from "./problems";
 import type { OnDemand } from "./rows";
 
 const SAMPLE_BYTES = 1024 * 1024;
-const LINE_FEED = 10;
+const [LINE_FEED, CARRIAGE_RETURN] = [10, 13];
+/** A whole object on the first line, and another after it. */
+const JSON_LINES = /^\s*\{.*\}[ \t]*[\r\n]\s*\{/;
 
 type Document = { value: unknown; line?: number };
 
@@ -41,12 +43,8 @@ export function jsonDocuments(file: string | null, utf8: Buffer): OnDemand<Docum
     throw pastLimit(file, `${MAX_NESTING} levels of nesting`);
 
   if (!isList) {
-    if (
-      /^\{.*\}[ \t]*[\r\n]\s*\{/.test(
-        utf8.toString("utf8", 0, utf8.indexOf(LINE_FEED, SAMPLE_BYTES) + SAMPLE_BYTES).trimStart(),
-      )
-    )
-      return lines(utf8.includes(LINE_FEED) ? LINE_FEED : "\r".charCodeAt(0));
+    const firstLines = utf8.toString("utf8", 0, utf8.indexOf(LINE_FEED, SAMPLE_BYTES) + SAMPLE_BYTES);
+    if (JSON_LINES.test(firstLines)) return lines(utf8.includes(LINE_FEED) ? LINE_FEED : CARRIAGE_RETURN);
     const value = parse("it");
     return { length: 1, at: () => ({ value }) };
   }

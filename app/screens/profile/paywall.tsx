@@ -15,9 +15,10 @@ import { usePremium } from "@/hooks/use-premium";
 import { rereadProfile } from "@/lib/account";
 import type { ScreenProps } from "@/lib/navigation";
 import { refresh } from "@/lib/queries";
+import { showToast } from "@/lib/toast";
 import { accountKey } from "@/lib/session";
 import { localBilling as billing, useForcedOutcome } from "@/services/local-billing";
-import type { PlanId } from "@/shared/contracts/billing";
+import type { PlanId, Subscription } from "@/shared/contracts/billing";
 
 const BENEFITS = [
   ["noAds", "close"],
@@ -51,11 +52,16 @@ export function PaywallScreen({ navigation }: ScreenProps<"Paywall">): ReactElem
     await rereadProfile();
     await refresh();
   });
+  const standing = ({ status, periodEnd }: Subscription): string =>
+    t(`premium.status.${status}`, { date: format.date(periodEnd, "medium") });
   const run = (step: () => Promise<Setback>) => () => (user ? action.mutate(step) : navigation.navigate("SignIn"));
   const buy = (plan: PlanId): (() => void) => run(async () => SETBACKS[await billing.purchase(plan)]);
-  const restore = run(async () =>
-    ((await billing.restore())?.status ?? "expired") === "expired" ? "nothingToRestore" : null,
-  );
+  const restore = run(async () => {
+    const restored = await billing.restore();
+    if (!restored || restored.status === "expired") return "nothingToRestore";
+    showToast({ text: standing(restored) });
+    return null;
+  });
   const disabled = !online || action.isPending;
 
   return (
@@ -68,13 +74,7 @@ export function PaywallScreen({ navigation }: ScreenProps<"Paywall">): ReactElem
           text={t("premium.until", { date: format.date(user.premiumUntil, "medium") })}
         />
       ) : (
-        subscription && (
-          <Notice
-            icon="premium"
-            tone="accent"
-            text={t(`premium.status.${subscription.status}`, { date: format.date(subscription.periodEnd, "medium") })}
-          />
-        )
+        subscription && <Notice icon="premium" tone="accent" text={standing(subscription)} />
       )}
       <CardList>
         {BENEFITS.map(([name, icon]) => (
