@@ -32,7 +32,7 @@ let running: Promise<void> | null = null;
 const due = new Set<Collection>();
 const failing = new Set<Collection>();
 
-const prefixOf = (account: string): string => `sync:${account}:`;
+const storedName = (account: string, collection: Collection): string => `sync:${account}:${collection}`;
 const allReplicas = (): Replica<Records[Collection]>[] => Object.values(open?.replicas ?? {});
 
 function publish(collection: Collection): void {
@@ -55,7 +55,7 @@ async function openReplica(
     push: (records) => api(`PUT /${collection}`, { body: { records } }, token),
   };
   return new Replica(
-    await Shelf.open(syncStorage, prefixOf(account) + collection, () => publish(collection)),
+    await Shelf.open(syncStorage, storedName(account, collection), () => publish(collection)),
     remote,
     () => new Date(),
     newId,
@@ -139,5 +139,5 @@ export function resolveOrphans(keep: boolean): void {
 
 export async function eraseReplicas(account: string): Promise<void> {
   await Promise.all([opening, running]);
-  await syncStorage.multiRemove((await syncStorage.getAllKeys()).filter((key) => key.startsWith(prefixOf(account))));
+  await Promise.all(COLLECTIONS.map((collection) => syncStorage.erase(storedName(account, collection))));
 }

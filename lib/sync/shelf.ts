@@ -1,105 +1,66 @@
-import { groupBy } from "@/shared/lists";
 import type { Synced } from "@/shared/rules/merge";
-
-/** Android holds 2 MB to a key, and an edit should not rewrite a whole collection, so records are spread over keys. */
-const SHARDS = 64;
 
 /** `new` has never been sent; `edited` is unsent, of a record that the server has or may have. */
 export type Entry<T> = { record: T; state: "synced" | "new" | "edited" | "orphaned" };
 
-type KeyValueStorage = {
-  multiGet(keys: string[]): Promise<readonly (readonly [string, string | null])[]>;
-  multiSet(pairs: [string, string][]): Promise<void>;
+/** By id. No entry means that it was removed. */
+export type Changes<T> = ReadonlyMap<string, Entry<T> | undefined>;
+
+/** Where a device keeps collections, each under a name. Writes land in the order in which they were asked for. */
+export type SyncStorage = {
+  read<T extends Synced>(name: string): Promise<{ entries: Entry<T>[]; cursor: string }>;
+  write<T extends Synced>(name: string, changes: Changes<T>): Promise<void>;
+  writeCursor(name: string, cursor: string): Promise<void>;
+  erase(name: string): Promise<void>;
 };
-
-function entriesIn<T>(text: string | null | undefined): Entry<T>[] {
-  return JSON.parse(text ?? "[]") as Entry<T>[];
-}
-
-function shardOf(id: string): number {
-  return [...id].reduce((hash, character) => (hash * 31 + character.charCodeAt(0)) % SHARDS, 0);
-}
 
 /** A collection's entries and cursor, in memory and in the device's storage. */
 export class Shelf<T extends Synced> {
-  cursor = "";
-  private readonly shards = Array.from({ length: SHARDS }, () => new Map<string, Entry<T>>());
-  private readonly unsaved = new Set<string>();
-  private saving: Promise<void> = Promise.resolve();
+  private readonly unsaved = new Map<string, Entry<T> | undefined>();
 
   private constructor(
-    private readonly storage: KeyValueStorage,
-    private readonly prefix: string,
+    private readonly storage: SyncStorage,
+    private readonly name: string,
     private readonly onChange: () => void,
+    private readonly byId: Map<string, Entry<T>>,
+    public cursor: string,
   ) {}
 
-  static async open<T extends Synced>(
-    storage: KeyValueStorage,
-    prefix: string,
-    onChange: () => void,
-  ): Promise<Shelf<T>> {
-    const shelf = new Shelf<T>(storage, prefix, onChange);
-    const stored = new Map(
-      await storage.multiGet([`${prefix}:cursor`, ...shelf.shards.map((_, at) => `${prefix}:${at}`)]),
-    );
-    shelf.cursor = stored.get(`${prefix}:cursor`) ?? "";
-    for (const [at, shard] of shelf.shards.entries()) {
-      for (const entry of entriesIn<T>(stored.get(`${prefix}:${at}`))) shard.set(entry.record.id, entry);
-    }
-    return shelf;
+  static async open<T extends Synced>(storage: SyncStorage, name: string, onChange: () => void): Promise<Shelf<T>> {
+    const { entries, cursor } = await storage.read<T>(name);
+    return new Shelf(storage, name, onChange, new Map(entries.map((entry) => [entry.record.id, entry])), cursor);
   }
 
   entries(): Entry<T>[] {
-    return this.shards.flatMap((shard) => [...shard.values()]);
+    return [...this.byId.values()];
   }
 
   get(id: string): Entry<T> | undefined {
-    return this.shards[shardOf(id)]?.get(id);
+    return this.byId.get(id);
   }
 
   set(entry: Entry<T>): void {
-    this.changing(entry.record.id)?.set(entry.record.id, entry);
+    this.byId.set(entry.record.id, entry);
+    this.unsaved.set(entry.record.id, entry);
   }
 
   delete(id: string): void {
-    this.changing(id)?.delete(id);
+    this.byId.delete(id);
+    this.unsaved.set(id, undefined);
   }
 
-  /** Writes what changed, and the cursor after it, so that a crash between the two only repeats a pull. */
-  save(cursor?: string): Promise<void> {
-    if (this.unsaved.size) this.onChange();
-    const write = async (): Promise<void> => {
-      const changed = [...this.unsaved];
-      this.unsaved.clear();
-      try {
-        if (changed.length) await this.store(changed);
-      } catch (error) {
-        for (const id of changed) this.unsaved.add(id);
-        throw error;
-      }
-      if (cursor === undefined || cursor === this.cursor) return;
-      await this.storage.multiSet([[`${this.prefix}:cursor`, cursor]]);
-      this.cursor = cursor;
-    };
-    this.saving = this.saving.then(write, write);
-    return this.saving;
-  }
-
-  /** Lays the changed entries over what is stored now, where another tab of the browser may have put its own. */
-  private async store(ids: string[]): Promise<void> {
-    const byKey = groupBy(ids, (id) => `${this.prefix}:${shardOf(id)}`);
-    const stored = await this.storage.multiGet([...byKey.keys()]);
-    await this.storage.multiSet(
-      stored.map(([key, text]) => {
-        const changed = new Set(byKey.get(key));
-        const others = entriesIn<T>(text).filter(({ record }) => !changed.has(record.id));
-        return [key, JSON.stringify([...others, ...[...changed].flatMap((id) => this.get(id) ?? [])])];
-      }),
-    );
-  }
-
-  private changing(id: string): Map<string, Entry<T>> | undefined {
-    this.unsaved.add(id);
-    return this.shards[shardOf(id)];
+  /** Writes what is not yet known to be stored, and the cursor after it, so that a crash between the two only repeats a pull. */
+  async save(cursor = this.cursor): Promise<void> {
+    const moved = cursor !== this.cursor;
+    const changes = new Map(this.unsaved);
+    if (changes.size) {
+      const written = this.storage.write(this.name, changes);
+      this.onChange();
+      await written;
+      for (const [id, entry] of changes) if (this.unsaved.get(id) === entry) this.unsaved.delete(id);
+    }
+    if (!moved) return;
+    await this.storage.writeCursor(this.name, cursor);
+    this.cursor = cursor;
   }
 }

@@ -1,10 +1,40 @@
-import { delMany, getMany, keys, setMany } from "idb-keyval";
+import { createStore, get, promisifyRequest, set } from "idb-keyval";
+import type { Entry, SyncStorage } from "./shelf";
 
-/** IndexedDB, because a large diary outgrows a browser's 5 MB of localStorage. */
-export const syncStorage = {
-  multiGet: async (wanted: string[]) =>
-    (await getMany<string | undefined>(wanted)).map((value, at) => [wanted[at] as string, value ?? null] as const),
-  multiSet: (pairs: [string, string][]) => setMany(pairs),
-  multiRemove: (unwanted: string[]) => delMany(unwanted),
-  getAllKeys: () => keys<string>(),
+// IndexedDB, because a large diary outgrows a browser's 5 MB of localStorage.
+// A record has a key of its own, so one tab's write never covers another's.
+const store = createStore("sync", "records");
+
+const entriesOf = (name: string): IDBKeyRange => IDBKeyRange.bound(`${name}/`, `${name}/\uffff`);
+
+/** Commits at once. Left to itself, a transaction waits to hear from the page again, and a reload would undo it. */
+function change(work: (records: IDBObjectStore) => void): Promise<void> {
+  return store("readwrite", (records) => {
+    work(records);
+    records.transaction.commit();
+    return promisifyRequest(records.transaction);
+  });
+}
+
+export const syncStorage: SyncStorage = {
+  async read<T>(name: string) {
+    const [cursor = "", texts] = await Promise.all([
+      get<string>(name, store),
+      store("readonly", (records) => promisifyRequest<string[]>(records.getAll(entriesOf(name)))),
+    ]);
+    return { cursor, entries: texts.map((text) => JSON.parse(text) as Entry<T>) };
+  },
+  write: (name, changes) =>
+    change((records) => {
+      for (const [id, entry] of changes) {
+        if (entry) records.put(JSON.stringify(entry), `${name}/${id}`);
+        else records.delete(`${name}/${id}`);
+      }
+    }),
+  writeCursor: (name, cursor) => set(name, cursor, store),
+  erase: (name) =>
+    change((records) => {
+      records.delete(name);
+      records.delete(entriesOf(name));
+    }),
 };

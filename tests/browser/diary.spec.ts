@@ -2,6 +2,11 @@ import { randomUUID } from "node:crypto";
 import { button, expect, signedIn, tab, test, text } from "../support/browser";
 import { film, STAMP } from "../support/fixtures";
 
+async function startList(page, name) {
+  await button(page, "New list").click();
+  await page.getByRole("textbox", { name: "List name" }).fill(name);
+}
+
 test("lists made offline survive a restart and then sync, and Watch Later cannot be deleted", async ({
   device,
   world,
@@ -11,8 +16,7 @@ test("lists made offline survive a restart and then sync, and Watch Later cannot
   await tab(page, "Diary").click();
   await tab(page, "Watchlists").click();
   for (const name of ["Noir", "Westerns"]) {
-    await button(page, "New list").click();
-    await page.getByRole("textbox", { name: "List name" }).fill(name);
+    await startList(page, name);
     await button(page, "Save").click();
   }
   await button(page, "Reorder").click();
@@ -27,6 +31,31 @@ test("lists made offline survive a restart and then sync, and Watch Later cannot
   await page.goto("/diary/list/watch-later");
   await expect(text(page, "This list is empty")).toBeVisible();
   await expect(button(page, "Delete list")).toBeHidden();
+});
+
+test("an edit that has been shown survives an instant reload, and one in another tab", async ({ device, world }) => {
+  const page = await signedIn({ device, world }, "Ann");
+  await page.context().route("**/api/watchlists*", (route) => route.abort());
+  const tabs = [page, await page.context().newPage()];
+  for (const one of tabs) {
+    await one.goto("/diary");
+    await tab(one, "Watchlists").click();
+  }
+  for (const [at, one] of tabs.entries()) {
+    await startList(one, `List ${at}`);
+    // The page stalls as soon as it shows the edit, so only a write that needs no more of it can land.
+    await one.evaluate(() =>
+      new MutationObserver((_, observer) => {
+        if (!document.body.innerText.includes("waiting to sync")) return;
+        observer.disconnect();
+        location.reload();
+        for (const until = performance.now() + 500; performance.now() < until;);
+      }).observe(document.body, { subtree: true, childList: true, characterData: true }),
+    );
+    await Promise.all([one.waitForEvent("load"), button(one, "Save").click()]);
+  }
+  await page.reload();
+  await expect(text(page, "2 changes waiting to sync")).toBeVisible();
 });
 
 test("a diary of 10,000 entries reaches a new device and scrolls, and one edit sends one record", async ({
