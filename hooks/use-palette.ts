@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { createContext, useContext, useMemo } from "react";
 import { useColorScheme } from "react-native";
 import { PALETTES, type Palette } from "@/constants/theme";
 import { useClock } from "@/lib/clock";
@@ -7,7 +7,7 @@ import { isPremium } from "@/shared/rules/premium";
 import { ACCENTS, shadesOf, TEXT_COLORS } from "@/shared/rules/theming";
 
 /** The colours in force: the system's light or dark, with the user's own while they have Premium. */
-export function usePalette(): Palette {
+export function useChosenPalette(): Palette {
   const scheme = useColorScheme() === "dark" ? "dark" : "light";
   const user = useSession((session) => session.user);
   const { accent, textColor } = (useClock(({ now }) => isPremium(user?.premiumUntil, new Date(now))) && user) || {};
@@ -19,4 +19,11 @@ export function usePalette(): Palette {
       text: shadesOf(TEXT_COLORS, textColor)?.[scheme] ?? base.text,
     };
   }, [scheme, accent, textColor]);
+}
+
+/** `ThemeScope` provides the chosen palette, so that each icon need not watch the clock for Premium to lapse. */
+export const PaletteContext = createContext<Palette>(PALETTES.light);
+
+export function usePalette(): Palette {
+  return useContext(PaletteContext);
 }
