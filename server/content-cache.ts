@@ -31,7 +31,8 @@ export class ContentCache {
   remember<T>(key: string, load: () => Promise<T>, topic: Topic = "everything"): Promise<T> {
     const known = this.get<Promise<T>>(key);
     if (known) return known;
-    const loading = load();
+    // A Drizzle query is not a promise: it runs again each time that it is awaited.
+    const loading = Promise.resolve(load());
     this.put(key, loading, NOMINAL_BYTES, this.version, topic);
     loading.catch(() => this.entries[topic].delete(key));
     return loading;

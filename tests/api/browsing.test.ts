@@ -1,4 +1,6 @@
+import { sql } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
+import { remembered } from "@/server/context";
 import { addWeeks } from "@/shared/rules/weekends";
 import { worldForEachTest } from "../support/each-test";
 import { chart, seedSlate } from "../support/fixtures";
@@ -159,6 +161,17 @@ describe("a title's page", () => {
     );
     expect(await guest.get("/titles/1")).toMatchObject({ domesticUsd: 30, internationalUsd: 70 });
   });
+});
+
+test("a remembered query runs once, until content changes", async () => {
+  const next = () =>
+    remembered(world.ctx, "a draw", () =>
+      world.ctx.db.select({ draw: sql`random()` }).from(sql`generate_series(1, 1)`),
+    );
+  const first = await next();
+  expect(await next()).toEqual(first);
+  await world.import("titles", "name\nNew");
+  expect(await next()).not.toEqual(first);
 });
 
 test.each([
