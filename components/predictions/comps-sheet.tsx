@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useLocale } from "@/hooks/use-locale";
+import { genreName } from "@/lib/genres";
 import { dotted } from "@/lib/phrases";
 import type { Comp, Opener } from "@/shared/contracts/predictions";
 import { CardList } from "../ui/card";
@@ -36,7 +37,7 @@ export function CompsSheet({
           >
             <Text variant="caption" tone="note">
               {dotted(
-                ...sharedGenres,
+                ...sharedGenres.map((genre) => genreName(t, genre)),
                 similarTheaters && t("comps.similarTheaters"),
                 sameTimeOfYear && t("comps.sameTimeOfYear"),
               )}

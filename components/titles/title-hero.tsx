@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
 import { usePalette } from "@/hooks/use-palette";
+import { genreName } from "@/lib/genres";
 
 import { dotted } from "@/lib/phrases";
 import type { Title } from "@/shared/contracts/catalog";
@@ -42,7 +43,7 @@ export function TitleHero({ title }: { title: Title }): ReactElement {
           <Text variant="caption" tone="quiet">
             {dotted(
               title.year && format.plain(title.year),
-              title.genres[0],
+              title.genres[0] && genreName(t, title.genres[0]),
               title.network,
               title.status && t(`tv.status.${title.status}`),
               title.kind === "movie" && title.runtime && t("time.runtime", { minutes: title.runtime }),

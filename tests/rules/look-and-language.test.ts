@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import { expect, test } from "vitest";
 import { PALETTES } from "@/constants/theme";
-
+import { genreName } from "@/lib/genres";
 import en from "@/locales/en.json";
 import { translatorFor } from "@/server/i18n";
 import { formatFor } from "@/shared/format";
@@ -40,6 +40,17 @@ test("Arabic has its own digits and plurals, and the Gregorian calendar", () => 
   expect(translatorFor("ar")("tv.episodes", { count: 8 })).toBe("٨ حلقات");
   expect(formatFor("ar").date("2027-01-08", "medium")).toBe("٨ يناير ٢٠٢٧");
   expect(formatFor("ar").usd(40_000_000)).toContain("٤٠٬٠٠٠٬٠٠٠");
+});
+
+test("common genres are translated however a feed spells them, and others stay as they are", () => {
+  const genres = ["COMEDY", "Science-Fiction", "Sci-Fi", "Noir: $t(genres.war)", "constructor"];
+  expect(genres.map((genre) => genreName(translatorFor("es"), genre))).toEqual([
+    "Comedia",
+    "Ciencia ficción",
+    "Ciencia ficción",
+    "Noir: $t(genres.war)",
+    "constructor",
+  ]);
 });
 
 function luminance(hex) {
