@@ -4,6 +4,7 @@ import { openingWeekend } from "@/shared/rules/slate";
 import { isLocked, lastLock } from "@/shared/rules/weekends";
 import { latestChart, moveChartRows } from "../charts/service";
 import { changeContentAlone, type Context } from "../context";
+import { moveLists } from "../details/service";
 import { Refusal } from "../errors";
 import { feedFreshness } from "../feeds/service";
 import { polledFeeds } from "../polling/service";
@@ -11,7 +12,8 @@ import { replaceTitleInRounds, voidOpener } from "../predictions/changes";
 import { countCrowd } from "../predictions/closing";
 import { chartedRounds, isUpToDate, reviewChart, type ChartedRound } from "../settlement/review";
 import { settle } from "../settlement/service";
-import { filmNamed, markMerged } from "../titles/service";
+import { replaceTitleInLists } from "../sync/service";
+import { filmNamed, markMerged, toRef } from "../titles/service";
 
 type Unsettled = Status["unsettled"][number];
 
@@ -68,6 +70,8 @@ export function linkFilms(ctx: Context, strayName: string, intoName: string): Pr
       );
     }
     await moveChartRows(inner, stray.id, into.id);
+    await moveLists(inner, stray.id, into.id);
+    await replaceTitleInLists(inner, stray.id, toRef(into));
     await replaceTitleInRounds(inner, stray.id, into.id);
     await markMerged(inner, stray.id, into.id);
   });

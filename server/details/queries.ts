@@ -35,6 +35,14 @@ export async function replaceLists<K extends ListKind>(
   await writeMany(db, TABLES[kind] as PgTable, rows);
 }
 
+/** The film keeps any list that it has already. Each region's trending list is one list, so its rows all move. */
+export async function moveLists(db: Database, strayId: number, intoId: number): Promise<void> {
+  for (const table of Object.values(TABLES)) {
+    const lacksOne = table === trending ? sql`true` : sql`not exists (select from ${table} where title_id = ${intoId})`;
+    await db.execute(sql`update ${table} set title_id = ${intoId} where title_id = ${strayId} and ${lacksOne}`);
+  }
+}
+
 export function translationsInto(
   db: Database,
   language: Language,

@@ -25,6 +25,10 @@ export function replaceLists<K extends ListKind>(
   return queries.replaceLists(ctx.db, kind, owners, rows);
 }
 
+export function moveLists(ctx: Context, strayId: number, intoId: number): Promise<void> {
+  return queries.moveLists(ctx.db, strayId, intoId);
+}
+
 export function isShowing(now: Date, released: string | null | undefined, lastCharted?: string | null): boolean {
   const within = (day: string | null | undefined, days: number): boolean =>
     Boolean(day && day <= utcDate(now) && daysBetween(day, utcDate(now)) <= days);

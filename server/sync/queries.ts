@@ -1,5 +1,5 @@
 import { and, eq, gt, isNull, lt, sql, type SQL } from "drizzle-orm";
-import type { Collection } from "@/shared/contracts/sync";
+import type { Collection, WatchlistItem } from "@/shared/contracts/sync";
 import { WATCH_LATER, watchlistItemId } from "@/shared/rules/merge";
 import { clampedEdits, syncCounters, syncRecords, users } from "../db/schema/accounts";
 import { intArray, isAnyOf, rowsOf, writeMany } from "../db/sql";
@@ -114,6 +114,10 @@ const listing = (titleId: number): SQL => sql`
 
 export function placesOfListers(db: Database, titleId: number): Promise<Place[]> {
   return rowsOf(db, sql`select distinct lister.time_zone as zone, lister.region ${listing(titleId)}`);
+}
+
+export function itemsNaming(db: Database, titleId: number): Promise<{ userId: number; record: WatchlistItem }[]> {
+  return rowsOf(db, sql`select item.user_id as "userId", item.record ${listing(titleId)} order by item.user_id`);
 }
 
 /** Those who have a title on any of their lists. */

@@ -1,11 +1,14 @@
+import type { TitleRef } from "@/shared/contracts/common";
 import type { Collection, Pulled, Records } from "@/shared/contracts/sync";
 import { DAY_MS } from "@/shared/rules/calendar";
 import {
   isFromFuture,
   MAX_RECORDS_PER_CALL,
   mergeEdit,
+  stampEdit,
   TOMBSTONE_DAYS,
   WATCH_LATER,
+  watchlistItemId,
   type Synced,
 } from "@/shared/rules/merge";
 import { inTransaction, type Context } from "../context";
@@ -103,6 +106,16 @@ export async function followedShowIds(ctx: Context, userId: number): Promise<num
   return items
     .filter(({ listId, title }) => listId === WATCH_LATER && title.kind === "tv")
     .map((item) => item.title.id);
+}
+
+/** After `link`: each list names the right film. The new item keeps the old stamp, so a user's later edit to it stands. */
+export async function replaceTitleInLists(ctx: Context, strayId: number, into: TitleRef): Promise<void> {
+  for (const { userId, record } of await queries.itemsNaming(ctx.db, strayId)) {
+    await push(ctx, userId, "watchlist-items", [
+      { ...record, deleted: true, updatedAt: stampEdit(ctx.now(), record) },
+      { ...record, id: watchlistItemId(record.listId, into.id), title: into },
+    ]);
+  }
 }
 
 export function followerZones(ctx: Context, showId: number): Promise<string[]> {

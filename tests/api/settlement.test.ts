@@ -3,7 +3,7 @@ import { buildBoards, publishBoards } from "@/server/leaderboards/building";
 import { changeContent } from "@/server/context";
 import { importCharts } from "@/server/feeds/charts";
 import { worldForEachTest } from "../support/each-test";
-import { chart, MONDAY_AFTER, picks, seedSlate, tableOf, WEEKEND } from "../support/fixtures";
+import { chart, film, followRecord, MONDAY_AFTER, picks, seedSlate, tableOf, WEEKEND } from "../support/fixtures";
 
 const world = await worldForEachTest();
 const { guest, admin } = world;
@@ -101,6 +101,25 @@ describe("an opener that is missing from the final chart", () => {
       films.moons,
       [],
     ]);
+  });
+
+  test("a link brings along the stray's place on watchlists, and the details that the film lacks", async () => {
+    const stray = await world.idOf("Papper Moons");
+    await ann.put("/watchlist-items", { records: [followRecord(stray, { title: film(stray, "Papper Moons") })] });
+    const { cursor } = await ann.get("/watchlist-items");
+    await world.import("ratings", "title,audience\nPapper Moons,6\nPaper Moons,8");
+    await world.import("availability", "title,region,service,url\nPapper Moons,US,Owl,https://example.com");
+    await world.import("trending", "title,region\nPapper Moons,US\nPaper Moons,DE");
+    await admin.post("/admin/link", { stray: "Papper Moons", into: "Paper Moons" });
+    expect((await ann.get(`/watchlist-items?since=${cursor}`)).records).toMatchObject([
+      { id: `watch-later:${stray}`, deleted: true },
+      { id: `watch-later:${films.moons}`, title: { name: "Paper Moons" }, deleted: false },
+    ]);
+    expect(await guest.get(`/titles/${films.moons}`)).toMatchObject({
+      ratings: { audience: 8 },
+      offers: [{ service: "Owl" }],
+    });
+    expect((await guest.get("/trending?region=US")).titles).toMatchObject([{ id: films.moons }]);
   });
 
   test("or a void", async () => {
