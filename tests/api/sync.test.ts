@@ -78,6 +78,20 @@ test("a stamp from 2099 counts as now, and resending it changes nothing", async 
   expect((await ann.put(URL, future)).records[0].deleted).toBe(true);
 });
 
+test("two tabs on one storage keep each other's unsent edits and pulled records", async () => {
+  const ann = await world.signIn("Ann");
+  const device = await deviceOf(ann);
+  const firstTab = device.replica;
+  await device.restart();
+  const marks = (from) => Array.from({ length: 100 }, (_, at) => mark(from + at, "2027-01-02T00:00:00Z"));
+  await ann.put(URL, { records: marks(100) });
+  await device.sync();
+  await device.replica.edit(marks(200));
+  await firstTab.edit(marks(300));
+  await device.restart();
+  expect([device.replica.records().length, device.replica.unsent().length]).toEqual([300, 200]);
+});
+
 test("edits made at once all reach the device's storage, and so does one whose first write failed", async () => {
   const device = await deviceOf(await world.signIn("Ann"));
   vi.spyOn(device.disk, "set").mockImplementationOnce(() => {

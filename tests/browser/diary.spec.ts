@@ -58,6 +58,16 @@ test("an edit that has been shown survives an instant reload, and one in another
   await expect(text(page, "2 changes waiting to sync")).toBeVisible();
 });
 
+test("deleting an account leaves none of its records in the browser", async ({ device, world }) => {
+  await (await world.signIn("Ann")).put("/watchlists", { records: [{ id: randomUUID(), name: "Noir", ...STAMP }] });
+  const page = await signedIn({ device, world }, "Ann");
+  const stored = async () => JSON.stringify((await page.context().storageState({ indexedDB: true })).origins);
+  await expect.poll(stored).toContain("Noir");
+  await button(page, "Delete account").click();
+  await button(page, "Delete for good").click();
+  await expect.poll(stored).not.toMatch(/Noir|sync:/);
+});
+
 test("a diary of 10,000 entries reaches a new device and scrolls, and one edit sends one record", async ({
   device,
   world,
