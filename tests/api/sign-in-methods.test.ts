@@ -1,33 +1,32 @@
 import { once } from "node:events";
 import http from "node:http";
-import { exportJWK, generateKeyPair, SignJWT } from "jose";
+import { generateKeyPair } from "jose";
 import { afterAll, expect, test } from "vitest";
 import { worldForEachTest } from "../support/each-test";
+import { startKeyServer } from "../support/key-server";
 
-const [keys, strangerKeys] = [await generateKeyPair("RS256"), await generateKeyPair("RS256")];
-const published = JSON.stringify({ keys: [await exportJWK(keys.publicKey)] });
+const [keyServer, strangerKeys] = [await startKeyServer(), await generateKeyPair("RS256")];
+afterAll(keyServer.stop);
 const texts = [];
-// The providers' key server, and the operator's SMS gateway.
-const outside = http.createServer(async (request, response) => {
+const smsGateway = http.createServer(async (request, response) => {
   if (request.method === "POST") texts.push(JSON.parse((await request.toArray()).join("")));
-  response.end(published);
+  response.end();
 });
-await once(outside.listen(0, "127.0.0.1"), "listening");
-afterAll(() => outside.close());
-const url = `http://127.0.0.1:${outside.address().port}`;
+await once(smsGateway.listen(0, "127.0.0.1"), "listening");
+afterAll(() => smsGateway.close());
 const world = await worldForEachTest({
   env: {
     GOOGLE_IOS_CLIENT_ID: "ours",
-    GOOGLE_KEYS_URL: url,
+    GOOGLE_KEYS_URL: keyServer.url,
     APPLE_CLIENT_ID: "ours",
-    APPLE_KEYS_URL: url,
-    SMS_WEBHOOK_URL: url,
+    APPLE_KEYS_URL: keyServer.url,
+    SMS_WEBHOOK_URL: `http://127.0.0.1:${smsGateway.address().port}`,
   },
 });
 const { guest } = world;
 const ISSUERS = { google: "https://accounts.google.com", apple: "https://appleid.apple.com" };
 
-async function tokenBody(provider, claims = {}, key = keys.privateKey) {
+async function tokenBody(provider, claims = {}, key) {
   const { nonce } = await guest.post("/auth/nonce");
   const payload = {
     iss: ISSUERS[provider],
@@ -37,7 +36,7 @@ async function tokenBody(provider, claims = {}, key = keys.privateKey) {
     nonce,
     ...claims,
   };
-  return { provider, nonce, idToken: await new SignJWT(payload).setProtectedHeader({ alg: "RS256" }).sign(key) };
+  return { provider, nonce, idToken: await keyServer.sign(payload, key) };
 }
 
 test("only what is configured is offered", async () =>
