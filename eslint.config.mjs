@@ -50,7 +50,7 @@ export default defineConfig([
   },
   {
     files: ["**/*.ts", "**/*.tsx"],
-    ignores: ["tests/**", "server/db/schema/**"],
+    ignores: ["tests/**", "server/base/db/schema/**"],
     rules: { "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }] },
   },
   {
@@ -70,5 +70,5 @@ export default defineConfig([
   { files: ["shared/**"], rules: restrict(IO) },
   { files: ["shared/rules/**"], rules: restrict(IO, ZOD) },
   { files: ["server/**"], rules: restrict(OTHER_QUERIES, TABLES) },
-  { files: ["server/**/queries.ts", "server/db/**"], rules: restrict(OTHER_QUERIES) },
+  { files: ["server/**/queries.ts", "server/base/db/**"], rules: restrict(OTHER_QUERIES) },
 ]);

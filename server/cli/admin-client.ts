@@ -6,12 +6,12 @@ import { endpoints, type Answer, type Endpoints } from "@/shared/contracts";
 import type { Progress } from "@/shared/contracts/admin";
 import type { Endpoint, ErrorBody } from "@/shared/contracts/common";
 import { requestLine } from "@/shared/request-line";
-import type { adminRoutes } from "../admin/router";
-import type { Context } from "../context";
-import { lockFolder, ownerFile, storeFolder, StoreInUse, type Owner } from "../db/folder-lock";
-import { Refusal, validated } from "../errors";
-import type { FeedFile } from "../feeds/rows";
-import { readSettings, type Settings } from "../settings";
+import type { adminRoutes } from "@/server/office/admin/router";
+import type { Context } from "@/server/base/context";
+import { lockFolder, ownerFile, storeFolder, StoreInUse, type Owner } from "@/server/base/db/folder-lock";
+import { Refusal, validated } from "@/server/base/errors";
+import type { FeedFile } from "@/server/feeds/formats/rows";
+import { readSettings, type Settings } from "@/server/base/settings";
 
 import { withProgress } from "./progress-line";
 
@@ -37,8 +37,8 @@ function queryPairs({ query = {} }: Request): [string, string][] {
 
 async function callDirectly(settings: Settings, call: AdminCall, request: Request): Promise<unknown> {
   const [{ openContext }, { adminRoutes: routes }] = await Promise.all([
-    import("../context"),
-    import("../admin/router"),
+    import("@/server/base/context"),
+    import("@/server/office/admin/router"),
   ]);
   const { params, query, body }: Endpoint = endpoints[call];
   const flags = Object.entries(request.query ?? {}).map(([name, value]) => [

@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import type { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
-import { Refusal } from "../errors";
+import { Refusal } from "@/server/base/errors";
 
 function refusal(error: unknown): Refusal {
   return new Refusal("invalid", (error as Error).message);

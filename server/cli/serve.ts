@@ -1,8 +1,8 @@
-import { outboxFile } from "../accounts/messages";
-import { openContext, type ContextOptions } from "../context";
-import { hasWebApp } from "../http/web-app";
-import { JOBS, startJobs, type Job } from "../jobs/schedule";
-import { adminTokenFile, listen } from "../start";
+import { outboxFile } from "@/server/members/accounts/messages";
+import { openContext, type ContextOptions } from "@/server/base/context";
+import { hasWebApp } from "@/server/app/web-app";
+import { JOBS, startJobs, type Job } from "@/server/app/jobs";
+import { adminTokenFile, listen } from "@/server/app/start";
 
 /** Within the ten seconds that container runtimes allow before they kill. */
 const DEADLINE_MS = 9000;
@@ -15,11 +15,11 @@ export async function serve(options: ContextOptions): Promise<void> {
       : `Opening ${settings.DATABASE_URL ? "PostgreSQL" : `the store in ${settings.DATA_DIR}`}…`,
   );
   // A mistake in the list stops the start, where it will be seen.
-  if (settings.FEEDS && !demo) (await import("../polling/feed-list")).readFeedList(settings.FEEDS);
+  if (settings.FEEDS && !demo) (await import("@/server/office/polling/feed-list")).readFeedList(settings.FEEDS);
   const ctx = await openContext(options);
   const demoJobs: Job[] = [];
   if (demo) {
-    const { rollDemo } = await import("../demo/roll");
+    const { rollDemo } = await import("@/server/office/demo/roll");
     console.log("Bringing the sample catalogue up to today…");
     await rollDemo(ctx);
     demoJobs.push({ name: "demo", pattern: "1 * * * *", run: rollDemo });

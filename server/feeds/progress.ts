@@ -1,6 +1,6 @@
 import type { Progress } from "@/shared/contracts/admin";
-import type { Context } from "../context";
-import { letOthersRun } from "../db/sql";
+import type { Context } from "@/server/base/context";
+import { letOthersRun } from "@/server/base/db/sql";
 
 export const ROWS_PER_STEP = 2000;
 

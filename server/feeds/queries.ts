@@ -1,7 +1,7 @@
 import { sql } from "drizzle-orm";
-import { chartRows, episodes, feedImports, images, seasons, titles } from "../db/schema/catalog";
-import * as details from "../db/schema/details";
-import type { Database } from "../db/store";
+import { chartRows, episodes, feedImports, images, seasons, titles } from "@/server/base/db/schema/catalog";
+import * as details from "@/server/base/db/schema/details";
+import type { Database } from "@/server/base/db/store";
 
 type FeedImport = typeof feedImports.$inferSelect;
 

@@ -1,12 +1,12 @@
 import type { ImportOptions, ImportReport } from "@/shared/contracts/admin";
-import type { Context } from "../context";
-import { chooseColumns, knownHeadings, readChoices, type Field, type Fields } from "./columns";
-import { date, needsOrder, orderOfColumn, stamp, type DateOrder } from "./dates";
-import { describePlace, Problems, type Place } from "./problems";
+import type { Context } from "@/server/base/context";
+import { chooseColumns, knownHeadings, readChoices, type Field, type Fields } from "./formats/columns";
+import { date, needsOrder, orderOfColumn, stamp, type DateOrder } from "./formats/dates";
+import { describePlace, Problems, type Place } from "./formats/problems";
 import { eachRow } from "./progress";
-import { each, mapOnDemand, type Column, type FeedFile, type OnDemand, type Row } from "./rows";
-import { readTable } from "./table";
-import { BadValue } from "./values";
+import { each, mapOnDemand, type Column, type FeedFile, type OnDemand, type Row } from "./formats/rows";
+import { readTable } from "./formats/table";
+import { BadValue } from "./formats/values";
 
 type ValueOf<F> = F extends Field<infer T> ? T : never;
 

@@ -1,20 +1,21 @@
 import { feedKind, type FeedKind, type ImportOptions, type ImportReport, type Status } from "@/shared/contracts/admin";
-import { changeContentAlone, type Context } from "../context";
-import type { ListKind } from "../details/service";
-import { Refusal } from "../errors";
-import { scoreDueRounds, settle } from "../settlement/service";
-import type { Importer } from "./importer";
+import { changeContentAlone, type Context } from "@/server/base/context";
+import type { ListKind } from "@/server/catalog/details/service";
+import { Refusal } from "@/server/base/errors";
+import { scoreDueRounds, settle } from "@/server/game/settlement/service";
+import type { Importer } from "./importers/importer";
 import * as queries from "./queries";
-import type { FeedFile } from "./rows";
+import type { FeedFile } from "./formats/rows";
 
-const listFeed = (kind: ListKind) => async (): Promise<Importer> => (await import("./list-feeds")).LIST_IMPORTERS[kind];
+const listFeed = (kind: ListKind) => async (): Promise<Importer> =>
+  (await import("./importers/list-feeds")).LIST_IMPORTERS[kind];
 
 // Loaded on first use: their parsers would add to the start of every command.
 const IMPORTERS: Record<FeedKind, () => Promise<Importer>> = {
-  titles: async () => (await import("./titles")).importTitles,
-  charts: async () => (await import("./charts")).importCharts,
-  episodes: async () => (await import("./episodes")).importEpisodes,
-  theaters: async () => (await import("./theaters")).importTheaters,
+  titles: async () => (await import("./importers/titles")).importTitles,
+  charts: async () => (await import("./importers/charts")).importCharts,
+  episodes: async () => (await import("./importers/episodes")).importEpisodes,
+  theaters: async () => (await import("./importers/theaters")).importTheaters,
   credits: listFeed("credits"),
   ratings: listFeed("ratings"),
   videos: listFeed("videos"),

@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
-import { remembered } from "@/server/context";
+import { remembered } from "@/server/base/context";
 import { addWeeks } from "@/shared/rules/weekends";
 import { worldForEachTest } from "../support/each-test";
 import { chart, seedSlate } from "../support/fixtures";

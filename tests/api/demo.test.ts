@@ -1,5 +1,5 @@
 import { afterAll, expect, test } from "vitest";
-import { rollDemo } from "@/server/demo/roll";
+import { rollDemo } from "@/server/office/demo/roll";
 import { clientFor } from "../support/client";
 import { startWorld } from "../support/world";
 

@@ -2,7 +2,7 @@ import { once } from "node:events";
 import http from "node:http";
 import { expect, onTestFinished, test } from "vitest";
 
-import { listen } from "@/server/start";
+import { listen } from "@/server/app/start";
 import { endpoints } from "@/shared/contracts";
 import { requestLine } from "@/shared/request-line";
 import { clientFor } from "../support/client";

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { settle } from "@/server/settlement/service";
+import { settle } from "@/server/game/settlement/service";
 import { worldForEachTest } from "../support/each-test";
 import { chart, MONDAY_AFTER, picks, seedSlate, WEEKEND } from "../support/fixtures";
 

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, test } from "vitest";
-import { buildBoards, publishBoards } from "@/server/leaderboards/building";
-import { changeContent } from "@/server/context";
-import { importCharts } from "@/server/feeds/charts";
+import { buildBoards, publishBoards } from "@/server/game/leaderboards/building";
+import { changeContent } from "@/server/base/context";
+import { importCharts } from "@/server/feeds/importers/charts";
 import { worldForEachTest } from "../support/each-test";
 import { chart, film, followRecord, MONDAY_AFTER, picks, seedSlate, tableOf, WEEKEND } from "../support/fixtures";
 

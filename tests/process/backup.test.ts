@@ -2,7 +2,7 @@ import fs from "node:fs";
 import path from "node:path";
 import { gunzipSync, gzipSync } from "node:zlib";
 import { afterAll, expect, onTestFinished, test } from "vitest";
-import { rollDemo } from "@/server/demo/roll";
+import { rollDemo } from "@/server/office/demo/roll";
 import { endpoints } from "@/shared/contracts";
 import { requestLine } from "@/shared/request-line";
 import { boxoffice } from "../support/cli";

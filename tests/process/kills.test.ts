@@ -1,6 +1,6 @@
 import { setTimeout } from "node:timers/promises";
 import { expect, test } from "vitest";
-import { diceFor } from "@/server/demo/random";
+import { diceFor } from "@/server/office/demo/random";
 import { guessPoints } from "@/shared/rules/points";
 import { addWeeks, currentWeekend } from "@/shared/rules/weekends";
 import { boxoffice } from "../support/cli";

@@ -4,7 +4,7 @@ import { DateTime } from "luxon";
 import Papa from "papaparse";
 import { afterAll, expect, test } from "vitest";
 import { airsWhen } from "@/lib/episode-phrases";
-import { translatorFor } from "@/server/i18n";
+import { translatorFor } from "@/server/base/i18n";
 import { formatFor } from "@/shared/format";
 import { outcomeOf } from "@/shared/rules/points";
 import { boxoffice } from "../support/cli";

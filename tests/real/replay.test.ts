@@ -1,5 +1,5 @@
 import { afterAll, expect, test } from "vitest";
-import { diceFor } from "@/server/demo/random";
+import { diceFor } from "@/server/office/demo/random";
 import { startWorld } from "../support/world";
 import { importFile, jsonFiles, readJson } from "./data";
 

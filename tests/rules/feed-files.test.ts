@@ -1,10 +1,10 @@
 import fc from "fast-check";
 import Papa from "papaparse";
 import { expect, test } from "vitest";
-import { Refusal } from "@/server/errors";
-import { csvTable } from "@/server/feeds/csv";
-import { jsonDocuments } from "@/server/feeds/json-documents";
-import { each } from "@/server/feeds/rows";
+import { Refusal } from "@/server/base/errors";
+import { csvTable } from "@/server/feeds/formats/csv";
+import { jsonDocuments } from "@/server/feeds/formats/json-documents";
+import { each } from "@/server/feeds/formats/rows";
 
 const documentsOf = (text) => [...each(jsonDocuments(null, Buffer.from(text)))].map(({ value }) => value);
 const cell = fc.string({ unit: fc.constantFrom(...'aé千😀 ,;"\n'), maxLength: 12 });

@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import { DateTime } from "luxon";
 import { expect, test } from "vitest";
-import { date, orderOfColumn, stamp, timeOfDay } from "@/server/feeds/dates";
-import { matchEpisodes } from "@/server/feeds/episode-matching";
-import * as read from "@/server/feeds/values";
+import { date, orderOfColumn, stamp, timeOfDay } from "@/server/feeds/formats/dates";
+import { matchEpisodes } from "@/server/feeds/matching/episode-matching";
+import * as read from "@/server/feeds/formats/values";
 
 test.each([
   ["money", "$25,655,440", 25_655_440],

@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { PALETTES } from "@/constants/theme";
 import { genreName } from "@/lib/genres";
 import en from "@/locales/en.json";
-import { translatorFor } from "@/server/i18n";
+import { translatorFor } from "@/server/base/i18n";
 import { formatFor } from "@/shared/format";
 
 import { LANGUAGES } from "@/shared/rules/languages";

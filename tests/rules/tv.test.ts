@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { airsWhen, airsWhenInFull } from "@/lib/episode-phrases";
-import { translatorFor } from "@/server/i18n";
+import { translatorFor } from "@/server/base/i18n";
 import { formatFor } from "@/shared/format";
 import { airState, outlookOf, showStatus } from "@/shared/rules/episodes";
 import { fromRuns, toRuns } from "@/shared/rules/id-runs";

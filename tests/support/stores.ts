@@ -1,7 +1,7 @@
 import { sql } from "drizzle-orm";
 import { onTestFinished } from "vitest";
-import { openContext } from "@/server/context";
-import { readSettings } from "@/server/settings";
+import { openContext } from "@/server/base/context";
+import { readSettings } from "@/server/base/settings";
 import { serve } from "./cli";
 import { scratchStore } from "./scratch";
 

@@ -1,8 +1,8 @@
 import { sql } from "drizzle-orm";
-import { openContext } from "@/server/context";
-import { JOBS } from "@/server/jobs/schedule";
-import { readSettings } from "@/server/settings";
-import { listen } from "@/server/start";
+import { openContext } from "@/server/base/context";
+import { JOBS } from "@/server/app/jobs";
+import { readSettings } from "@/server/base/settings";
+import { listen } from "@/server/app/start";
 import { usersOf } from "./client";
 import { scratchStore } from "./scratch";
 

@@ -1,0 +1,35 @@
+import type { RequestListener } from "node:http";
+import cors from "cors";
+import type { Context } from "@/server/base/context";
+import { Refusal } from "@/server/base/errors";
+import { createApi } from "./api";
+import type { RateLimit } from "./rate-limit";
+import { Reply } from "@/server/base/http/reply";
+import { keptReply } from "./shared-replies";
+import { createTurnstile } from "./turnstile";
+import { createWebApp } from "./web-app";
+
+const API_PATH = /^\/api([/?]|$)/;
+const TOO_MANY = Reply.refusal(new Refusal("rate_limited", "Too many requests. Try again in a minute."));
+
+/** CORS, then the rate limit, then a kept reply if there is one. Express is slower than all three, so it comes last. */
+export function createListener(ctx: Context, adminTokens: string[], rateLimit: RateLimit | null): RequestListener {
+  const api = createApi(ctx, adminTokens);
+  const inTurn = createTurnstile();
+  const webApp = createWebApp();
+  const allowOrigins = ctx.settings.CORS_ORIGINS.length ? cors({ origin: ctx.settings.CORS_ORIGINS }) : null;
+
+  const answer: RequestListener = async (request, response) => {
+    if (rateLimit && !(await rateLimit.allows(request)))
+      return TOO_MANY.send(request, response.setHeader("retry-after", 60));
+    const kept = keptReply(ctx, request);
+    if (kept) kept.send(request, response);
+    else inTurn(() => api(request, response));
+  };
+
+  return (request, response) => {
+    if (!API_PATH.test(request.url ?? "")) webApp(request, response);
+    else if (allowOrigins) allowOrigins(request, response, () => answer(request, response));
+    else answer(request, response);
+  };
+}

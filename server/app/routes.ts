@@ -1,0 +1,41 @@
+import { accountRoutes } from "@/server/members/accounts/router";
+import { adminRoutes } from "@/server/office/admin/router";
+import { billingRoutes } from "@/server/members/billing/router";
+import { browsingRoutes } from "@/server/catalog/browsing/router";
+import { chartRoutes } from "@/server/catalog/charts/router";
+import { requireDatabase } from "@/server/base/context";
+import { demoRoutes } from "@/server/office/demo/router";
+import { imageRoutes } from "@/server/catalog/images/router";
+import { leaderboardRoutes } from "@/server/game/leaderboards/router";
+import { leagueRoutes } from "@/server/game/leagues/router";
+import { notificationRoutes } from "@/server/members/notifications/router";
+import { predictionRoutes } from "@/server/game/predictions/router";
+import { puzzleRoutes } from "@/server/game/puzzle/router";
+import { syncRoutes } from "@/server/members/sync/router";
+import { theaterRoutes } from "@/server/catalog/theaters/router";
+import { titleRoutes } from "@/server/catalog/titles/router";
+import { tvRoutes } from "@/server/catalog/tv/router";
+import type { Routes } from "@/server/base/http/route";
+
+export const routes: Routes = {
+  async "GET /health"(ctx) {
+    await requireDatabase(ctx);
+    return { serverTime: ctx.now().toISOString(), demo: ctx.demo };
+  },
+  ...accountRoutes,
+  ...adminRoutes,
+  ...billingRoutes,
+  ...browsingRoutes,
+  ...chartRoutes,
+  ...demoRoutes,
+  ...imageRoutes,
+  ...leaderboardRoutes,
+  ...leagueRoutes,
+  ...notificationRoutes,
+  ...predictionRoutes,
+  ...puzzleRoutes,
+  ...syncRoutes,
+  ...theaterRoutes,
+  ...titleRoutes,
+  ...tvRoutes,
+};

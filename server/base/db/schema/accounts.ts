@@ -1,0 +1,138 @@
+import { sql } from "drizzle-orm";
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  unique,
+  uuid,
+} from "drizzle-orm/pg-core";
+import type { Provider } from "../../../../shared/contracts/accounts";
+import type { PlanId } from "../../../../shared/contracts/billing";
+import type { NotificationKind } from "../../../../shared/contracts/notifications";
+import type { Language } from "../../../../shared/rules/languages";
+import { ACCENTS, TEXT_COLORS, type IconId } from "../../../../shared/rules/theming";
+
+export const users = pgTable(
+  "users",
+  {
+    /** Small, for the tables that grow with every player and week. Only `publicId` names a user in the API. */
+    id: integer().primaryKey().generatedByDefaultAsIdentity(),
+    publicId: uuid().notNull().defaultRandom().unique(),
+    email: text().unique(),
+    phone: text().unique(),
+    displayName: text().notNull(),
+    timeZone: text().notNull(),
+    language: text().$type<Language>().notNull(),
+    region: text().notNull().default("US"),
+    services: text().array().notNull().default([]),
+    premiumUntil: timestamp({ withTimezone: true }),
+    iconId: text().$type<IconId>().notNull().default("amber"),
+    accent: text().notNull().default(ACCENTS.amber.dark),
+    textColor: text().notNull().default(TEXT_COLORS.neutral.dark),
+    hideSpoilers: boolean().notNull().default(false),
+    mutedNotifications: text().array().$type<NotificationKind[]>().notNull().default([]),
+    createdAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [index().on(table.timeZone)],
+);
+
+export const ownerId = () =>
+  integer()
+    .notNull()
+    .references(() => users.id, { onDelete: "cascade" });
+
+export const signInCodes = pgTable("sign_in_codes", {
+  address: text().primaryKey(),
+  salt: text().notNull(),
+  codeHash: text(),
+  tries: integer().notNull(),
+  expiresAt: timestamp({ withTimezone: true }).notNull(),
+  countedSince: timestamp({ withTimezone: true }).notNull(),
+  sent: integer().notNull(),
+});
+
+export const sessions = pgTable(
+  "sessions",
+  {
+    tokenHash: text().primaryKey(),
+    userId: ownerId(),
+    pushToken: text(),
+    lastUsedAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const notifications = pgTable(
+  "notifications",
+  {
+    id: bigint({ mode: "number" }).primaryKey().generatedByDefaultAsIdentity(),
+    userId: ownerId(),
+    event: text().notNull(),
+    kind: text().$type<NotificationKind>().notNull(),
+    details: jsonb().notNull(),
+    createdAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [unique().on(table.userId, table.event)],
+);
+
+/** Timed announcements that have gone out, so that a job does not search for their audience again. */
+export const announcements = pgTable("announcements", {
+  key: text().primaryKey(),
+  createdAt: timestamp({ withTimezone: true }).notNull(),
+});
+
+export const calendars = pgTable("calendars", { userId: ownerId().primaryKey(), secret: text().notNull().unique() });
+
+export const syncCounters = pgTable("sync_counters", {
+  userId: ownerId().primaryKey(),
+  sequence: bigint({ mode: "number" }).notNull().default(0),
+  /** The newest tombstone that has been purged. A cursor from before it has missed a deletion. */
+  purgedThrough: bigint({ mode: "number" }).notNull().default(0),
+});
+
+export const syncRecords = pgTable(
+  "sync_records",
+  {
+    userId: ownerId(),
+    collection: text().notNull(),
+    id: text().notNull(),
+    sequence: bigint({ mode: "number" }).notNull(),
+    record: jsonb().notNull(),
+
+    deletedAt: timestamp({ withTimezone: true }),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.collection, table.id] }),
+    index().on(table.userId, table.collection, table.sequence),
+    index().on(table.collection, table.id),
+    index("sync_records_listed_title")
+      .on(sql`split_part(${table.id}, ':', 2)`)
+      .where(sql`${table.collection} = 'watchlist-items'`),
+  ],
+);
+
+/** Edits whose future stamps were clamped, to know them if they are resent. They outlive the records' tombstones. */
+export const clampedEdits = pgTable(
+  "clamped_edits",
+  { userId: ownerId(), digest: text().notNull(), createdAt: timestamp({ withTimezone: true }).notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.digest] })],
+);
+
+export const identities = pgTable(
+  "identities",
+  { provider: text().$type<Provider>().notNull(), subject: text().notNull(), userId: ownerId() },
+  (table) => [primaryKey({ columns: [table.provider, table.subject] }), index().on(table.userId)],
+);
+
+export const subscriptions = pgTable("subscriptions", {
+  userId: ownerId().primaryKey(),
+  plan: text().$type<PlanId>().notNull(),
+  periodEnd: timestamp({ withTimezone: true }).notNull(),
+  canceled: boolean().notNull(),
+});

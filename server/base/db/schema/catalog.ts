@@ -1,0 +1,182 @@
+import { sql } from "drizzle-orm";
+import {
+  bigint,
+  boolean,
+  customType,
+  date,
+  doublePrecision,
+  foreignKey,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  unique,
+  type AnyPgColumn,
+} from "drizzle-orm/pg-core";
+import type { FeedKind } from "../../../../shared/contracts/admin";
+import type { Market } from "../../../../shared/contracts/catalog";
+import type { TitleKind } from "../../../../shared/contracts/common";
+import type { IdRuns } from "../../../../shared/rules/id-runs";
+
+const usd = () => bigint({ mode: "number" });
+const bytes = customType<{ data: Uint8Array }>({ dataType: () => "bytea" });
+
+export const titles = pgTable(
+  "titles",
+  {
+    /** Given out by imports, which run one at a time. Titles are never deleted, so no id is reused. */
+    id: integer().primaryKey(),
+    kind: text().$type<TitleKind>().notNull(),
+    feedKey: text(),
+    name: text().notNull(),
+    foldedName: text().notNull(),
+    year: integer(),
+    /** The year in which a chart first showed it. Good for matching, but not shown: it may be a re-release. */
+    chartedYear: integer(),
+    releaseDate: date(),
+    theaters: integer(),
+    wide: boolean(),
+    status: text(),
+    network: text(),
+    timeZone: text(),
+    overview: text(),
+    runtime: integer(),
+    genres: text().array(),
+    cast: text().array(),
+    poster: text(),
+    backdrop: text(),
+    language: text(),
+    /** Set by `link`. The row stays so that its key, name and id lead to the right title. */
+    mergedInto: integer().references((): AnyPgColumn => titles.id),
+  },
+  (table) => [
+    unique().on(table.feedKey, table.kind),
+    index("titles_name_prefix").on(table.foldedName.op("text_pattern_ops")),
+    index("titles_name_trigrams").using("gin", table.foldedName.op("gin_trgm_ops")),
+    index().on(table.releaseDate),
+    index().on(table.kind, table.id),
+    index("titles_genres").using("gin", sql`lower_each(${table.genres})`),
+  ],
+);
+
+export const titleId = () =>
+  integer()
+    .notNull()
+    .references(() => titles.id);
+
+export const charts = pgTable(
+  "charts",
+  {
+    market: text().$type<Market>().notNull(),
+    weekendStart: date().notNull(),
+    final: boolean().notNull(),
+    /** Changes whenever the rows or `final` do, which is how settlement knows there is work. */
+    digest: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.market, table.weekendStart] })],
+);
+
+export const chartRows = pgTable(
+  "chart_rows",
+  {
+    market: text().$type<Market>().notNull(),
+    weekendStart: date().notNull(),
+    titleId: titleId(),
+    rank: integer().notNull(),
+    weekendGross: usd().notNull(),
+    totalGross: usd(),
+    domesticTotal: usd(),
+    intlTotal: usd(),
+    theaters: integer(),
+    weekNo: integer(),
+    changePct: doublePrecision(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.market, table.weekendStart, table.titleId] }),
+    foreignKey({
+      name: "chart_rows_chart",
+      columns: [table.market, table.weekendStart],
+      foreignColumns: [charts.market, charts.weekendStart],
+    }),
+    index().on(table.titleId, table.market, table.weekendStart),
+  ],
+);
+
+export const episodes = pgTable(
+  "episodes",
+  {
+    id: integer().primaryKey().generatedByDefaultAsIdentity(),
+    showId: titleId(),
+    feedKey: text(),
+    /** 0 for every special. */
+    season: integer().notNull(),
+    number: integer(),
+    name: text(),
+    airDate: date(),
+    airsAt: timestamp({ withTimezone: true }),
+    timeZone: text(),
+    runtime: integer(),
+    overview: text(),
+    still: text(),
+    createdAt: timestamp({ withTimezone: true }).notNull(),
+    updatedAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [
+    index().on(table.showId, table.season),
+    index().on(table.showId, table.airDate),
+    index("episodes_regular_by_date")
+      .on(table.airDate)
+      .where(sql`${table.season} > 0`),
+  ],
+);
+
+/** Kept in step with `episodes` by the importer, so that a long show opens as fast as a short one. */
+export const seasons = pgTable(
+  "seasons",
+  {
+    showId: titleId(),
+    number: integer().notNull(),
+    episodeCount: integer().notNull(),
+    year: integer(),
+    episodeIds: jsonb().$type<IdRuns>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.showId, table.number] })],
+);
+
+export const images = pgTable("images", { key: text().primaryKey(), source: text().notNull() });
+
+export const imageSizes = pgTable(
+  "image_sizes",
+  {
+    key: text()
+      .notNull()
+      .references(() => images.key),
+    width: integer().notNull(),
+    webp: bytes().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.key, table.width] })],
+);
+
+export const feedImports = pgTable("feed_imports", {
+  kind: text().$type<FeedKind>().primaryKey(),
+  importedAt: timestamp({ withTimezone: true }).notNull(),
+});
+
+/** What came of polling each feed in FEEDS. It is stored so that several servers share one schedule. */
+export const feedPolls = pgTable("feed_polls", {
+  name: text().primaryKey(),
+  fingerprint: text().notNull(),
+  checkedAt: timestamp({ withTimezone: true }).notNull(),
+  nextAt: timestamp({ withTimezone: true }),
+  failures: integer().notNull().default(0),
+  error: text(),
+  /** These describe the last version that was imported. */
+  importedAt: timestamp({ withTimezone: true }),
+  etag: text(),
+  lastModified: text(),
+  contentDigest: text(),
+  endsInLineBreak: boolean().notNull().default(false),
+});

@@ -1,0 +1,123 @@
+import { and, between, desc, eq, getTableColumns, lt, sql, type SQL } from "drizzle-orm";
+import type { Market } from "@/shared/contracts/catalog";
+import { WIDE_THEATERS } from "@/shared/rules/slate";
+import { chartRows, charts, titles } from "@/server/base/db/schema/catalog";
+import { isAnyOf, rowsOf, writeMany } from "@/server/base/db/sql";
+import type { Database } from "@/server/base/db/store";
+
+export type Chart = typeof charts.$inferSelect;
+export type StoredRow = typeof chartRows.$inferSelect;
+type Appearance = Pick<StoredRow, "weekendStart" | "weekendGross" | "weekNo" | "changePct">;
+export type RowInRun = StoredRow & {
+  name: string;
+  poster: string | null;
+  releaseDate: string | null;
+  previous: Appearance | null;
+  numbered: Appearance | null;
+  first: Appearance;
+};
+export type WideOpening = {
+  titleId: number;
+  weekendStart: string;
+  grossUsd: number;
+  theaters: number | null;
+  genres: string[];
+};
+
+const rowsOfChart = (chart: Pick<Chart, "market" | "weekendStart">): SQL | undefined =>
+  and(eq(chartRows.market, chart.market), eq(chartRows.weekendStart, chart.weekendStart));
+
+export function findCharts(db: Database, market: Market, weekends: string[]): Promise<Chart[]> {
+  return db
+    .select()
+    .from(charts)
+    .where(and(eq(charts.market, market), isAnyOf(charts.weekendStart, weekends)));
+}
+
+export async function latestChart(db: Database, market: Market, before?: string): Promise<Chart | undefined> {
+  const [chart] = await db
+    .select()
+    .from(charts)
+    .where(and(eq(charts.market, market), before ? lt(charts.weekendStart, before) : undefined))
+    .orderBy(desc(charts.weekendStart))
+    .limit(1);
+  return chart;
+}
+
+function appearance<T>(condition: string, order: "asc" | "desc"): SQL<T> {
+  return sql<T>`(
+    select json_build_object('weekendStart', run.weekend_start, 'weekendGross', run.weekend_gross, 'weekNo', run.week_no, 'changePct', run.change_pct)
+    from ${chartRows} run where run.title_id = chart_rows.title_id and run.market = chart_rows.market and ${sql.raw(condition)}
+    order by run.weekend_start ${sql.raw(order)} limit 1)`;
+}
+
+/** A chart's rows, each with the points of its run from which a missing week number and change are derived. */
+export function rowsInRun(db: Database, chart: Chart): Promise<RowInRun[]> {
+  return db
+    .select({
+      ...getTableColumns(chartRows),
+      name: titles.name,
+      poster: titles.poster,
+      releaseDate: titles.releaseDate,
+      previous: appearance<Appearance | null>("run.weekend_start = chart_rows.weekend_start - 7", "desc"),
+      numbered: appearance<Appearance | null>(
+        "run.weekend_start <= chart_rows.weekend_start and run.week_no is not null",
+        "desc",
+      ),
+      first: appearance<Appearance>("true", "asc"),
+    })
+    .from(chartRows)
+    .innerJoin(titles, eq(titles.id, chartRows.titleId))
+    .where(rowsOfChart(chart))
+    .orderBy(desc(chartRows.weekendGross), chartRows.rank, titles.name);
+}
+
+export function rowsBetween(db: Database, from: string, to: string): Promise<StoredRow[]> {
+  const inRange = and(isAnyOf(chartRows.market, ["US", "WW"]), between(chartRows.weekendStart, from, to));
+  return db.select().from(chartRows).where(inRange).orderBy(chartRows.weekendStart);
+}
+
+export function runOf(db: Database, titleId: number): Promise<(StoredRow & { final: boolean })[]> {
+  return db
+    .select({ ...getTableColumns(chartRows), final: charts.final })
+    .from(chartRows)
+    .innerJoin(charts, and(eq(charts.market, chartRows.market), eq(charts.weekendStart, chartRows.weekendStart)))
+    .where(eq(chartRows.titleId, titleId))
+    .orderBy(chartRows.weekendStart);
+}
+
+/** Each film's first wide weekend, leaving out those that were already playing wide when the charts begin. */
+export function wideOpenings(db: Database): Promise<WideOpening[]> {
+  return rowsOf(
+    db,
+    sql`
+    select title_id as "titleId", weekend_start::text as "weekendStart", weekend_gross::float8 as "grossUsd", theaters, genres
+    from (
+      select distinct on (r.title_id) r.title_id, r.weekend_start, r.weekend_gross, r.week_no, r.change_pct, t.release_date,
+        coalesce(r.theaters, t.theaters) as theaters, coalesce(to_json(t.genres), '[]') as genres
+      from ${chartRows} r join ${charts} c using (market, weekend_start) join ${titles} t on t.id = r.title_id
+      where r.market = 'US' and c.final and coalesce(r.theaters >= ${WIDE_THEATERS},
+        (t.wide or t.theaters >= ${WIDE_THEATERS}) and t.release_date <= r.weekend_start + 2)
+      order by r.title_id, r.weekend_start
+    ) opening
+    where coalesce(week_no = 1, change_pct is null and release_date is null)
+      or release_date between weekend_start - 4 and weekend_start + 2
+      or exists (select from ${chartRows} limited where limited.title_id = opening.title_id and limited.market = 'US'
+        and limited.weekend_start = opening.weekend_start - 7)`,
+  );
+}
+
+export async function replaceChart(db: Database, chart: Chart, rows: StoredRow[]): Promise<void> {
+  await db
+    .insert(charts)
+    .values(chart)
+    .onConflictDoUpdate({ target: [charts.market, charts.weekendStart], set: chart });
+  await db.delete(chartRows).where(rowsOfChart(chart));
+  await writeMany(db, chartRows, rows);
+}
+
+export async function weekendsOf(db: Database, market: Market): Promise<string[]> {
+  return (await db.select().from(charts).where(eq(charts.market, market)).orderBy(desc(charts.weekendStart))).map(
+    (chart) => chart.weekendStart,
+  );
+}

@@ -1,9 +1,0 @@
-import type { Routes } from "../http/route";
-import { imageOf } from "./service";
-
-export const imageRoutes = {
-  "GET /images/{key}": async (ctx, { params, query }) => ({
-    body: await imageOf(ctx, params.key, query.w),
-    cacheControl: "public, max-age=31536000, immutable",
-  }),
-} satisfies Partial<Routes>;

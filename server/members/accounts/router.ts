@@ -1,0 +1,21 @@
+import type { Routes } from "@/server/base/http/route";
+import { deleteAccount } from "./deleting";
+import { requirePremium } from "./premium";
+import { signOut, toUser, updateAccount } from "./service";
+import { issueNonce, sendEmailCode, sendPhoneCode, signInMethods, signInWithCode, signInWithToken } from "./signing-in";
+
+export const accountRoutes = {
+  "GET /auth/methods": async (ctx) => signInMethods(ctx),
+  "POST /auth/email/code": (ctx, { body }) => sendEmailCode(ctx, body.email, body.language),
+  "POST /auth/phone/code": (ctx, { body }) => sendPhoneCode(ctx, body),
+  "POST /auth/verify": (ctx, { body }) => signInWithCode(ctx, body),
+  "POST /auth/nonce": async (ctx) => ({ nonce: await issueNonce(ctx) }),
+  "POST /auth/token": (ctx, { body }) => signInWithToken(ctx, body),
+  "POST /auth/sign-out": (ctx, { caller }) => signOut(ctx, caller),
+  "GET /me": async (_ctx, { caller }) => toUser(caller),
+  "PATCH /me": async (ctx, { caller, body }) => {
+    if (body.iconId || body.accent || body.textColor) requirePremium(ctx, caller);
+    return toUser(await updateAccount(ctx, caller, body));
+  },
+  "DELETE /account": (ctx, { caller }) => deleteAccount(ctx, caller),
+} satisfies Partial<Routes>;

@@ -1,0 +1,90 @@
+import { randomInt } from "node:crypto";
+import type { Profile, Session, User } from "@/shared/contracts/accounts";
+
+import { DAY_MS, HOUR_MS } from "@/shared/rules/calendar";
+import { changeContent, type Context } from "@/server/base/context";
+import { found, Refusal } from "@/server/base/errors";
+import { translatorFor } from "@/server/base/i18n";
+import { digest, newSecret } from "@/server/base/secrets";
+
+import * as queries from "./queries";
+
+const IDLE_LIMIT_MS = 90 * DAY_MS;
+
+export type Account = queries.Account;
+export type Caller = Account & { tokenHash: string };
+type FirstChoices = Partial<Pick<Profile, "timeZone" | "language" | "region" | "displayName">>;
+
+export function toUser({ publicId, premiumUntil, createdAt, ...account }: Account): User {
+  const { email, phone, displayName, timeZone, language, region, services, hideSpoilers, iconId, accent, textColor } =
+    account;
+  const profile = { displayName, timeZone, language, region, services, hideSpoilers, iconId, accent, textColor };
+  return {
+    id: publicId,
+    email,
+    phone,
+    ...profile,
+    premiumUntil: premiumUntil?.toISOString() ?? null,
+    createdAt: createdAt.toISOString(),
+  };
+}
+
+/** The choices set up a new account, and leave an existing one as it is. */
+export function accountFor(
+  ctx: Context,
+  address: { email: string | null } | { phone: string },
+  choices: FirstChoices,
+): Promise<Account> {
+  const { timeZone = "UTC", language = "en" } = choices;
+  const displayName =
+    choices.displayName ?? translatorFor(language)("account.defaultName", { number: randomInt(1000, 10_000) });
+  return queries.findOrCreateAccount(ctx.db, {
+    ...address,
+    displayName,
+    timeZone,
+    language,
+    region: choices.region,
+    createdAt: ctx.now(),
+  });
+}
+
+export async function startSession(ctx: Context, account: Account): Promise<Session> {
+  const token = newSecret();
+  await queries.insertSession(ctx.db, { tokenHash: digest(token), userId: account.id, lastUsedAt: ctx.now() });
+  return { token, user: toUser(account) };
+}
+
+export async function identify(ctx: Context, token: string): Promise<Caller> {
+  const tokenHash = digest(token);
+  const session = token ? await queries.findSession(ctx.db, tokenHash) : undefined;
+  const idleMs = session ? +ctx.now() - +session.lastUsedAt : Infinity;
+  if (!session || idleMs >= IDLE_LIMIT_MS) throw new Refusal("unauthenticated", "Sign in to continue.");
+  if (idleMs > HOUR_MS) await queries.updateSession(ctx.db, tokenHash, { lastUsedAt: ctx.now() });
+  return { ...session.account, tokenHash };
+}
+
+export function signOut(ctx: Context, caller: Caller): Promise<void> {
+  return queries.deleteSession(ctx.db, caller.tokenHash);
+}
+
+export function registerDevice(ctx: Context, caller: Caller, pushToken: string): Promise<void> {
+  return queries.updateSession(ctx.db, caller.tokenHash, { pushToken });
+}
+
+export async function updateAccount(
+  ctx: Context,
+  account: Account,
+  changes: Partial<Profile> & Partial<Pick<Account, "mutedNotifications" | "premiumUntil">>,
+): Promise<Account> {
+  const update = ({ db }: Context): Promise<Account | undefined> => queries.updateAccount(db, account.id, changes);
+  const renamed = changes.displayName !== undefined && changes.displayName !== account.displayName;
+  return found(await (renamed ? changeContent(ctx, update, "players") : update(ctx)), "account");
+}
+
+export function zonesInUse(ctx: Context): Promise<string[]> {
+  return queries.zonesInUse(ctx.db);
+}
+
+export function forgetExpiredSignIns(ctx: Context): Promise<void> {
+  return queries.deleteExpired(ctx.db, new Date(+ctx.now() - IDLE_LIMIT_MS), new Date(+ctx.now() - HOUR_MS));
+}

@@ -1,0 +1,64 @@
+import type { Received } from "@/shared/contracts";
+import { NOTIFICATION_KINDS, type Message, type NotificationPreferences } from "@/shared/contracts/notifications";
+import { DAY_MS } from "@/shared/rules/calendar";
+import type { Account } from "../accounts/service";
+import { inTransaction, type Context } from "@/server/base/context";
+import { translationsOf } from "@/server/catalog/details/translating";
+import * as queries from "./queries";
+import { titleIdOf, wordingOf, type Notice } from "./wording";
+
+const INBOX_SIZE = 50;
+const KEPT_MS = 30 * DAY_MS;
+
+export type Audience = queries.Audience;
+
+/** Puts a message in the inbox of everyone in the audience who wants its kind, once for each event. */
+export function notify(ctx: Context, event: string, notice: Notice, audience: Audience): Promise<void> {
+  return queries.insertFor(ctx.db, audience, { event, ...notice, createdAt: ctx.now() });
+}
+
+/** For jobs that run every minute: each part of an event's audience is searched for only once. */
+export function notifyOnce(
+  ctx: Context,
+  event: string,
+  part: string,
+  notice: Notice,
+  audience: Audience,
+): Promise<void> {
+  return inTransaction(ctx, async (inner) => {
+    if (await queries.claimAnnouncement(inner.db, `${event} ${part}`, ctx.now()))
+      await notify(inner, event, notice, audience);
+  });
+}
+
+export async function inboxOf(ctx: Context, reader: Account): Promise<Message[]> {
+  const stored = (await queries.latestFor(ctx.db, reader.id, INBOX_SIZE)) as (queries.Stored & Notice)[];
+  const names = await translationsOf(
+    ctx,
+    reader.language,
+    stored.flatMap((notice) => titleIdOf(notice) ?? []),
+  );
+  return stored.map(({ id, createdAt, ...notice }) => ({
+    id,
+    kind: notice.kind,
+    ...wordingOf(notice, reader, names.get(titleIdOf(notice) ?? 0)?.name),
+    createdAt: createdAt.toISOString(),
+  }));
+}
+
+export function preferencesOf({ mutedNotifications }: Account): NotificationPreferences {
+  const entries = NOTIFICATION_KINDS.map((kind) => [kind, !mutedNotifications.includes(kind)]);
+  return { enabled: Object.fromEntries(entries) as NotificationPreferences["enabled"] };
+}
+
+export function mutedAfter(
+  account: Account,
+  changes: Received<"PATCH /notifications/preferences">["body"]["enabled"],
+): Account["mutedNotifications"] {
+  const enabled = { ...preferencesOf(account).enabled, ...changes };
+  return NOTIFICATION_KINDS.filter((kind) => !enabled[kind]);
+}
+
+export function forgetOldNotifications(ctx: Context): Promise<void> {
+  return queries.deleteBefore(ctx.db, new Date(+ctx.now() - KEPT_MS));
+}

@@ -1,0 +1,144 @@
+import { and, eq, gt, isNull, lt, sql, type SQL } from "drizzle-orm";
+import type { Collection, WatchlistItem } from "@/shared/contracts/sync";
+import { WATCH_LATER, watchlistItemId } from "@/shared/rules/merge";
+import { clampedEdits, syncCounters, syncRecords, users } from "@/server/base/db/schema/accounts";
+import { intArray, isAnyOf, rowsOf, writeMany } from "@/server/base/db/sql";
+import type { Database } from "@/server/base/db/store";
+import type { Audience } from "../notifications/service";
+
+export type StoredRecord = typeof syncRecords.$inferSelect;
+type Counter = typeof syncCounters.$inferSelect;
+
+const inCollection = (userId: number, collection: Collection): SQL | undefined =>
+  and(eq(syncRecords.userId, userId), eq(syncRecords.collection, collection));
+
+export async function findCounter(db: Database, userId: number): Promise<Counter | undefined> {
+  return (await db.select().from(syncCounters).where(eq(syncCounters.userId, userId)))[0];
+}
+
+/** Reserves sequence numbers and returns the last. The row stays locked, so a user's writes commit in their order. */
+export async function reserveSequence(db: Database, userId: number, count: number): Promise<number> {
+  const [counter] = await db
+    .insert(syncCounters)
+    .values({ userId, sequence: count })
+    .onConflictDoUpdate({ target: syncCounters.userId, set: { sequence: sql`${syncCounters.sequence} + ${count}` } })
+    .returning();
+  return (counter as Counter).sequence;
+}
+
+export function changedAfter(
+  db: Database,
+  userId: number,
+  collection: Collection,
+  sequence: number,
+  limit: number,
+): Promise<StoredRecord[]> {
+  return db
+    .select()
+    .from(syncRecords)
+    .where(and(inCollection(userId, collection), gt(syncRecords.sequence, sequence)))
+    .orderBy(syncRecords.sequence)
+    .limit(limit);
+}
+
+export function findRecords(
+  db: Database,
+  userId: number,
+  collection: Collection,
+  ids: string[],
+): Promise<StoredRecord[]> {
+  return db
+    .select()
+    .from(syncRecords)
+    .where(and(inCollection(userId, collection), isAnyOf(syncRecords.id, ids)));
+}
+
+export async function liveRecords(db: Database, userId: number, collection: Collection): Promise<unknown[]> {
+  const rows = await db
+    .select({ record: syncRecords.record })
+    .from(syncRecords)
+    .where(and(inCollection(userId, collection), isNull(syncRecords.deletedAt)));
+  return rows.map((row) => row.record);
+}
+
+export function saveRecords(db: Database, records: StoredRecord[]): Promise<void> {
+  return writeMany(db, syncRecords, records, ["userId", "collection", "id"]);
+}
+
+export async function knownEdits(db: Database, userId: number, digests: string[]): Promise<Set<string>> {
+  const rows = await db
+    .select()
+    .from(clampedEdits)
+    .where(and(eq(clampedEdits.userId, userId), isAnyOf(clampedEdits.digest, digests)));
+  return new Set(rows.map((row) => row.digest));
+}
+
+export function saveClampedEdits(db: Database, edits: (typeof clampedEdits.$inferSelect)[]): Promise<void> {
+  return writeMany(db, clampedEdits, edits);
+}
+
+export async function forgetClampedEdits(db: Database, before: Date): Promise<void> {
+  await db.delete(clampedEdits).where(lt(clampedEdits.createdAt, before));
+}
+
+export async function purgeTombstones(db: Database, before: Date): Promise<void> {
+  await db.execute(sql`
+    with purged as (delete from ${syncRecords} where deleted_at < ${before.toISOString()} returning user_id, sequence)
+    update ${syncCounters} counter set purged_through = greatest(purged_through, newest.sequence)
+    from (select user_id, max(sequence) as sequence from purged group by user_id) newest where counter.user_id = newest.user_id`);
+}
+
+const listeningTo = (showId: number): SQL => sql`
+  from ${syncRecords} item join ${users} follower on follower.id = item.user_id
+  where item.collection = 'watchlist-items' and item.id = ${watchlistItemId(WATCH_LATER, showId)}
+    and item.deleted_at is null and not (item.record->>'muted')::boolean`;
+
+export async function followerZones(db: Database, showId: number): Promise<string[]> {
+  return (
+    await rowsOf<{ zone: string }>(db, sql`select distinct follower.time_zone as zone ${listeningTo(showId)}`)
+  ).map((row) => row.zone);
+}
+
+/** Those who follow a show and have not muted it. */
+export function followers(showId: number, timeZone?: string): Audience {
+  return {
+    users: sql`select item.user_id ${listeningTo(showId)} ${timeZone ? sql`and follower.time_zone = ${timeZone}` : sql``}`,
+  };
+}
+
+export type Place = { zone: string; region: string };
+
+const listing = (titleId: number): SQL => sql`
+  from ${syncRecords} item join ${users} lister on lister.id = item.user_id
+  where item.collection = 'watchlist-items' and split_part(item.id, ':', 2) = ${String(titleId)} and item.deleted_at is null`;
+
+export function placesOfListers(db: Database, titleId: number): Promise<Place[]> {
+  return rowsOf(db, sql`select distinct lister.time_zone as zone, lister.region ${listing(titleId)}`);
+}
+
+export function itemsNaming(db: Database, titleId: number): Promise<{ userId: number; record: WatchlistItem }[]> {
+  return rowsOf(db, sql`select item.user_id as "userId", item.record ${listing(titleId)} order by item.user_id`);
+}
+
+/** Those who have a title on any of their lists. */
+export function listers(titleId: number, place?: Place): Audience {
+  const there = place ? sql`and lister.time_zone = ${place.zone} and lister.region = ${place.region}` : sql``;
+  return { users: sql`select distinct item.user_id ${listing(titleId)} ${there}` };
+}
+
+/** Those who have a title in Watch Later, and a service in a region. */
+export function subscribers(titleId: number, region: string, service: string): Audience {
+  return {
+    users: sql`select item.user_id ${listeningTo(titleId)} and follower.region = ${region} and ${service} = any(follower.services)`,
+  };
+}
+
+export async function listedAmong(db: Database, titleIds: number[]): Promise<number[]> {
+  const rows = await rowsOf<{ id: number }>(
+    db,
+    sql`
+    select distinct split_part(id, ':', 2)::int as id from ${syncRecords}
+    where collection = 'watchlist-items' and split_part(id, ':', 2) = any(${intArray(titleIds)}::text[])`,
+  );
+  return rows.map(({ id }) => id);
+}
