@@ -8,8 +8,8 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { DemoLabel } from "@/components/profile/demo-label";
 import { ThemeScope } from "@/components/ui/theme-scope";
 import { ToastHost } from "@/components/ui/toast";
-import { i18n } from "@/lib/translator";
-import { queryClient } from "@/lib/queries";
+import { i18n } from "@/lib/i18n/translator";
+import { queryClient } from "@/lib/api/queries";
 import { Navigation } from "./navigation/navigation";
 import { restoredPosition } from "./navigation/position";
 import { startUp } from "./start-up";

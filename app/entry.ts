@@ -1,4 +1,4 @@
-import "@/lib/intl-polyfills";
+import "@/lib/i18n/intl-polyfills";
 import "@/global.css";
 import { registerRootComponent } from "expo";
 import { maybeCompleteAuthSession } from "expo-web-browser";

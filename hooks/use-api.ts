@@ -6,13 +6,13 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { api } from "@/lib/api";
-import { isOnline, useConnection } from "@/lib/connection";
-import { failureCode } from "@/lib/http";
-import { i18n } from "@/lib/translator";
-import { queryKey } from "@/lib/queries";
-import { accountKey, useSession } from "@/lib/session";
-import { showToast } from "@/lib/toast";
+import { api } from "@/lib/api/client";
+import { isOnline, useConnection } from "@/lib/api/connection";
+import { failureCode } from "@/lib/api/http";
+import { i18n } from "@/lib/i18n/translator";
+import { queryKey } from "@/lib/api/queries";
+import { accountKey, useSession } from "@/lib/device/session";
+import { showToast } from "@/lib/device/toast";
 import type { Answer, Call, Sent } from "@/shared/contracts";
 import type { User } from "@/shared/contracts/accounts";
 

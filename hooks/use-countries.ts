@@ -1,5 +1,5 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import { APP_LANGUAGES } from "@/lib/language";
+import { APP_LANGUAGES } from "@/lib/i18n/language";
 import type { Language } from "@/shared/rules/languages";
 
 import { useOnDemand } from "./use-api";

@@ -1,7 +1,7 @@
 import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from "@tanstack/react-query";
-import { api } from "@/lib/api";
-import { queryKey } from "@/lib/queries";
-import { accountKey } from "@/lib/session";
+import { api } from "@/lib/api/client";
+import { queryKey } from "@/lib/api/queries";
+import { accountKey } from "@/lib/device/session";
 import type { Leaderboard } from "@/shared/contracts/leaderboards";
 import { useUser } from "./use-api";
 

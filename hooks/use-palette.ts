@@ -1,8 +1,8 @@
 import { createContext, useContext, useMemo } from "react";
 import { useColorScheme } from "react-native";
 import { PALETTES, type Palette } from "@/constants/theme";
-import { useClock } from "@/lib/clock";
-import { useSession } from "@/lib/session";
+import { useClock } from "@/lib/api/clock";
+import { useSession } from "@/lib/device/session";
 import { isPremium } from "@/shared/rules/premium";
 import { ACCENTS, shadesOf, TEXT_COLORS } from "@/shared/rules/theming";
 

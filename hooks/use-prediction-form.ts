@@ -1,10 +1,10 @@
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useState } from "react";
-import { api } from "@/lib/api";
-import { setDraft, useDrafts } from "@/lib/drafts";
-import { failureCode, type FailureCode } from "@/lib/http";
-import { refresh, setAnswer } from "@/lib/queries";
-import { accountKey } from "@/lib/session";
+import { api } from "@/lib/api/client";
+import { setDraft, useDrafts } from "@/lib/device/drafts";
+import { failureCode, type FailureCode } from "@/lib/api/http";
+import { refresh, setAnswer } from "@/lib/api/queries";
+import { accountKey } from "@/lib/device/session";
 import { localPush } from "@/services/local-push";
 import type { Round } from "@/shared/contracts/predictions";
 import { draftOf, reviewDraft, type Draft, type DraftReview } from "@/shared/rules/draft";

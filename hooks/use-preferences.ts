@@ -1,5 +1,5 @@
-import { updateProfile } from "@/lib/account";
-import { deviceRegion, useGuestPreferences, type Preferences } from "@/lib/preferences";
+import { updateProfile } from "@/lib/api/account";
+import { deviceRegion, useGuestPreferences, type Preferences } from "@/lib/device/preferences";
 import { useUser } from "./use-api";
 
 const NO_SERVICES: string[] = [];

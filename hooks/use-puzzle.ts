@@ -1,8 +1,8 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
-import { api } from "@/lib/api";
-import { useGuestPlays, type Play } from "@/lib/guest-plays";
-import { setAnswer } from "@/lib/queries";
+import { api } from "@/lib/api/client";
+import { useGuestPlays, type Play } from "@/lib/sync/guest-plays";
+import { setAnswer } from "@/lib/api/queries";
 import { editRecords, useSynced } from "@/lib/sync/engine";
 import type { Puzzle } from "@/shared/contracts/puzzle";
 import { addDays, utcDate } from "@/shared/rules/calendar";

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { deviceTimeZone } from "@/lib/clock";
+import { deviceTimeZone } from "@/lib/api/clock";
 import type { TitleRef } from "@/shared/contracts/common";
 import type { Round } from "@/shared/contracts/predictions";
 import { currentWeekend } from "@/shared/rules/weekends";

@@ -1,8 +1,8 @@
 import { Platform } from "react-native";
-import { beginSession } from "@/lib/account";
-import { api } from "@/lib/api";
-import { deviceTimeZone } from "@/lib/clock";
-import { appLanguage } from "@/lib/language";
+import { beginSession } from "@/lib/api/account";
+import { api } from "@/lib/api/client";
+import { deviceTimeZone } from "@/lib/api/clock";
+import { appLanguage } from "@/lib/i18n/language";
 import { appleIdToken, googleIdToken } from "@/services/identity";
 import type { Profile, Provider } from "@/shared/contracts/accounts";
 import { useAction, useRead } from "./use-api";

@@ -1,4 +1,4 @@
-import { updateProfile } from "@/lib/account";
+import { updateProfile } from "@/lib/api/account";
 import { setAppIcon } from "@/services/app-icon";
 import type { Profile } from "@/shared/contracts/accounts";
 import { useAction } from "./use-api";

@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { deviceTimeZone, useClock } from "@/lib/clock";
+import { deviceTimeZone, useClock } from "@/lib/api/clock";
 import { MINUTE_MS } from "@/shared/rules/calendar";
 import type { Viewer } from "@/shared/rules/episodes";
 import { isLocked } from "@/shared/rules/weekends";

@@ -1,5 +1,5 @@
 import { AppState, Platform } from "react-native";
-import { storedState } from "@/lib/stored";
+import { storedState } from "@/lib/device/stored";
 import type { IconId } from "@/shared/rules/theming";
 
 const usePendingIcon = storedState<{ id: IconId | null }>("pending-icon", { id: null });

@@ -1,7 +1,7 @@
-import { api } from "@/lib/api";
-import { setAnswer } from "@/lib/queries";
-import { accountKey } from "@/lib/session";
-import { storedState } from "@/lib/stored";
+import { api } from "@/lib/api/client";
+import { setAnswer } from "@/lib/api/queries";
+import { accountKey } from "@/lib/device/session";
+import { storedState } from "@/lib/device/stored";
 import { notifier } from "./notifier";
 import type { Push } from "./push";
 

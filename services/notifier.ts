@@ -1,7 +1,7 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
-import { i18n } from "@/lib/translator";
-import { openPath } from "@/lib/navigation";
+import { i18n } from "@/lib/i18n/translator";
+import { openPath } from "@/lib/device/navigation";
 import type { Notifier } from "./notifier-types";
 import type { Permission } from "./push";
 

@@ -1,6 +1,6 @@
-import { i18n } from "@/lib/translator";
-import { openPath } from "@/lib/navigation";
-import { showToast } from "@/lib/toast";
+import { i18n } from "@/lib/i18n/translator";
+import { openPath } from "@/lib/device/navigation";
+import { showToast } from "@/lib/device/toast";
 import type { Notifier } from "./notifier-types";
 
 /** A browser shows messages inside the app, which needs no permission. */

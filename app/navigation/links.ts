@@ -1,7 +1,7 @@
 import type { LinkingOptions } from "@react-navigation/native";
 import { createURL } from "expo-linking";
-import type { RootParams } from "@/lib/navigation";
-import { SERVER_URL } from "@/lib/server-url";
+import type { RootParams } from "@/lib/device/navigation";
+import { SERVER_URL } from "@/lib/api/server-url";
 import { TABS } from "./tabs";
 
 const byId = (path: string): object => ({ path: `${path}/:id`, parse: { id: Number } });

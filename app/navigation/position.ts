@@ -1,7 +1,7 @@
 import { getPathFromState, getStateFromPath, type InitialState } from "@react-navigation/native";
 import { getInitialURL, parse } from "expo-linking";
-import { navigationRef } from "@/lib/navigation";
-import { storedState } from "@/lib/stored";
+import { navigationRef } from "@/lib/device/navigation";
+import { storedState } from "@/lib/device/stored";
 import { DAY_MS } from "@/shared/rules/calendar";
 import { linking } from "./links";
 

@@ -1,4 +1,4 @@
-import type { RootParams, StackParams } from "@/lib/navigation";
+import type { RootParams, StackParams } from "@/lib/device/navigation";
 import { AnalyticsScreen } from "../screens/charts/analytics";
 import { ArchiveScreen } from "../screens/charts/archive";
 import { BoxOfficeScreen, PastChartScreen } from "../screens/charts/box-office";

@@ -1,5 +1,5 @@
 import type { IconName } from "@/components/ui/icon";
-import type { StackParams, TabParams } from "@/lib/navigation";
+import type { StackParams, TabParams } from "@/lib/device/navigation";
 
 type Tab = { name: keyof TabParams; first: keyof StackParams; path: string; icon: IconName; label: string };
 

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
-import { dotted } from "@/lib/phrases";
+import { dotted } from "@/lib/i18n/phrases";
 import type { ChartRow as Figures } from "@/shared/contracts/catalog";
 import { Bar, Change } from "../ui/figures";
 import { Poster } from "../ui/picture";

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from "react";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
-import { inOrder, itemsOf } from "@/lib/lists";
-import { newId } from "@/lib/new-id";
+import { inOrder, itemsOf } from "@/lib/sync/lists";
+import { newId } from "@/lib/device/new-id";
 import { editRecords, useSynced } from "@/lib/sync/engine";
 import { WATCH_LATER } from "@/shared/rules/merge";
 import { Button } from "../ui/button";

@@ -6,7 +6,7 @@ import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
 import { usePreferences } from "@/hooks/use-preferences";
 import { usePremium } from "@/hooks/use-premium";
-import { useTrendingRegion } from "@/lib/preferences";
+import { useTrendingRegion } from "@/lib/device/preferences";
 import { CardList } from "../ui/card";
 import { Chip } from "../ui/chip";
 import { Icon } from "../ui/icon";

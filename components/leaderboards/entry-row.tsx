@@ -2,7 +2,7 @@ import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { useLargeText } from "@/hooks/use-large-text";
 import { useLocale } from "@/hooks/use-locale";
-import { cn } from "@/lib/cn";
+import { cn } from "@/components/ui/cn";
 import type { LeaderboardEntry } from "@/shared/contracts/leaderboards";
 import { isSeason } from "@/shared/rules/weekends";
 import { Change } from "../ui/figures";

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useLocale } from "@/hooks/use-locale";
-import { api } from "@/lib/api";
-import { refresh } from "@/lib/queries";
+import { api } from "@/lib/api/client";
+import { refresh } from "@/lib/api/queries";
 import type { LeagueDetail } from "@/shared/contracts/leaderboards";
 import { Button, IconButton } from "../ui/button";
 import { CardList } from "../ui/card";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useLocale } from "@/hooks/use-locale";
-import { genreName } from "@/lib/genres";
-import { dotted } from "@/lib/phrases";
+import { genreName } from "@/lib/i18n/genres";
+import { dotted } from "@/lib/i18n/phrases";
 import type { Comp, Opener } from "@/shared/contracts/predictions";
 import { CardList } from "../ui/card";
 import { Poster } from "../ui/picture";

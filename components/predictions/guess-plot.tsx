@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useLocale } from "@/hooks/use-locale";
-import { cn } from "@/lib/cn";
+import { cn } from "@/components/ui/cn";
 import { signedError } from "@/shared/rules/points";
 import { Text } from "../ui/text";
 

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useLocale } from "@/hooks/use-locale";
 import { useSecondsUntil } from "@/hooks/use-time";
-import { countdown, zoneName } from "@/lib/phrases";
+import { countdown, zoneName } from "@/lib/i18n/phrases";
 import type { Round } from "@/shared/contracts/predictions";
 import { Card } from "../ui/card";
 import { Badge } from "../ui/chip";

@@ -3,7 +3,7 @@ import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
 import { useRound } from "@/hooks/use-rounds";
 import { useUser } from "@/hooks/use-api";
-import { dotted } from "@/lib/phrases";
+import { dotted } from "@/lib/i18n/phrases";
 import { Card } from "../ui/card";
 import { Row } from "../ui/row";
 import { Text } from "../ui/text";

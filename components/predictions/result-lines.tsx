@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useLocale, type Locale } from "@/hooks/use-locale";
 import { titleIn } from "@/hooks/use-rounds";
-import { dotted } from "@/lib/phrases";
+import { dotted } from "@/lib/i18n/phrases";
 import type { Prediction, Round } from "@/shared/contracts/predictions";
 import { GUESS_POINTS, signedError } from "@/shared/rules/points";
 import { Card, CardList } from "../ui/card";

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useUser } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
 
-import { dotted } from "@/lib/phrases";
+import { dotted } from "@/lib/i18n/phrases";
 
 import type { Round } from "@/shared/contracts/predictions";
 import { possiblePoints } from "@/shared/rules/points";

@@ -8,7 +8,7 @@ import sky from "@/assets/icon-sky.png";
 import { useUser } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
 import { useChangeLook } from "@/hooks/use-theming";
-import { cn } from "@/lib/cn";
+import { cn } from "@/components/ui/cn";
 import { ACCENTS, ICON_IDS, TEXT_COLORS } from "@/shared/rules/theming";
 import { ChipGroup } from "../ui/chip-group";
 import { Press } from "../ui/press";

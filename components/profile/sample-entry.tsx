@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useAction, useRead, useUser } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
-import { beginSession } from "@/lib/account";
-import { api } from "@/lib/api";
-import { deviceTimeZone } from "@/lib/clock";
-import { appLanguage } from "@/lib/language";
+import { beginSession } from "@/lib/api/account";
+import { api } from "@/lib/api/client";
+import { deviceTimeZone } from "@/lib/api/clock";
+import { appLanguage } from "@/lib/i18n/language";
 import { Button } from "../ui/button";
 import { Card } from "../ui/card";
 import { Text } from "../ui/text";

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from "react";
 import Svg, { Circle, G, Path, Rect, Text as SvgText } from "react-native-svg";
 import { useLocale } from "@/hooks/use-locale";
 import { usePalette } from "@/hooks/use-palette";
-import { drawAround } from "@/lib/outline-map";
+import { drawAround } from "./outline-map";
 import type { Point, Theater } from "@/shared/contracts/browsing";
 
 const [WIDTH, HEIGHT] = [360, 240];

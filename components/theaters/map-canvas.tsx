@@ -5,7 +5,7 @@ import MapView, { Circle, Marker, Polygon, UrlTile, type LatLng } from "react-na
 import seaTile from "@/assets/sea-tile.png";
 import { useLocale } from "@/hooks/use-locale";
 import { usePalette } from "@/hooks/use-palette";
-import { landAround } from "@/lib/outline-map";
+import { landAround } from "./outline-map";
 import type { Point } from "@/shared/contracts/browsing";
 import { DrawnMap, RING, type MapProps } from "./drawn-map";
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
-import { addToTierList } from "@/lib/lists";
+import { addToTierList } from "@/lib/sync/lists";
 import { useSynced } from "@/lib/sync/engine";
 import type { TitleRef } from "@/shared/contracts/common";
 import { Button } from "../ui/button";

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useLocale } from "@/hooks/use-locale";
-import { refOf } from "@/lib/lists";
-import { newId } from "@/lib/new-id";
+import { refOf } from "@/lib/sync/lists";
+import { newId } from "@/lib/device/new-id";
 import { editRecords } from "@/lib/sync/engine";
 import type { TitleKind, TitleRef } from "@/shared/contracts/common";
 import { emptyTiers } from "@/shared/rules/tiers";

@@ -3,7 +3,7 @@ import { Platform, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useLocale } from "@/hooks/use-locale";
-import { cn } from "@/lib/cn";
+import { cn } from "@/components/ui/cn";
 import type { TitleRef } from "@/shared/contracts/common";
 import { dropIndex, TIERS, type Box, type Tier, type Tiers } from "@/shared/rules/tiers";
 import { Poster } from "../ui/picture";

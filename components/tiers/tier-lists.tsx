@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
 import { usePremium } from "@/hooks/use-premium";
-import { dotted } from "@/lib/phrases";
+import { dotted } from "@/lib/i18n/phrases";
 import { useSynced } from "@/lib/sync/engine";
 import { Button } from "../ui/button";
 import { CardList } from "../ui/card";

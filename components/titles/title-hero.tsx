@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
 import { usePalette } from "@/hooks/use-palette";
-import { genreName } from "@/lib/genres";
+import { genreName } from "@/lib/i18n/genres";
 
-import { dotted } from "@/lib/phrases";
+import { dotted } from "@/lib/i18n/phrases";
 import type { Title } from "@/shared/contracts/catalog";
 
 import { Picture, placeholderColor, Poster } from "../ui/picture";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
-import { dotted } from "@/lib/phrases";
+import { dotted } from "@/lib/i18n/phrases";
 import type { TitleRef } from "@/shared/contracts/common";
 import { Poster } from "../ui/picture";
 import { Row } from "../ui/row";

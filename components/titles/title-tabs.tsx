@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useCountries } from "@/hooks/use-countries";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
-import { dotted } from "@/lib/phrases";
+import { dotted } from "@/lib/i18n/phrases";
 import type { Title } from "@/shared/contracts/catalog";
 import { CardList } from "../ui/card";
 import { Badge, Chip } from "../ui/chip";

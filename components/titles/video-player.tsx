@@ -3,7 +3,7 @@ import { useVideoPlayer, VideoView } from "expo-video";
 import { useEffect, type ReactElement } from "react";
 import { Platform, View } from "react-native";
 import { useLocale } from "@/hooks/use-locale";
-import { SERVER_URL } from "@/lib/server-url";
+import { SERVER_URL } from "@/lib/api/server-url";
 import { Notice } from "../ui/states";
 
 export function VideoPlayer({ path }: { path: string }): ReactElement {

@@ -4,7 +4,7 @@ import { useAction } from "@/hooks/use-api";
 import { useCountries } from "@/hooks/use-countries";
 import { useLocale } from "@/hooks/use-locale";
 import { usePreferences } from "@/hooks/use-preferences";
-import { openOffer } from "@/lib/outside-links";
+import { openOffer } from "@/lib/device/outside-links";
 import type { Offer } from "@/shared/contracts/details";
 import { Chip } from "../ui/chip";
 import { Sheet } from "../ui/sheet";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useLocale } from "@/hooks/use-locale";
 import { useViewer } from "@/hooks/use-time";
-import { daysAway, episodeCode } from "@/lib/episode-phrases";
-import { dotted } from "@/lib/phrases";
+import { daysAway, episodeCode } from "@/lib/i18n/episode-phrases";
+import { dotted } from "@/lib/i18n/phrases";
 import type { ScheduledShow } from "@/shared/contracts/tv";
 import { nextToAir } from "@/shared/rules/schedule";
 import { PosterTile } from "../titles/poster-tile";

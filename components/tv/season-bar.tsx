@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { useLocale, type Locale } from "@/hooks/use-locale";
 import { useIsWatched, useMarkWatched } from "@/hooks/use-synced";
-import { dotted } from "@/lib/phrases";
+import { dotted } from "@/lib/i18n/phrases";
 import type { Season } from "@/shared/contracts/tv";
 import { SPECIALS } from "@/shared/rules/episodes";
 import { fromRuns } from "@/shared/rules/id-runs";

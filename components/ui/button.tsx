@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { usePalette } from "@/hooks/use-palette";
-import { cn } from "@/lib/cn";
+import { cn } from "./cn";
 import { Icon, type IconName } from "./icon";
 import { Press } from "./press";
 import { Text } from "./text";

@@ -1,6 +1,6 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
-import { cn } from "@/lib/cn";
+import { cn } from "./cn";
 import { Press } from "./press";
 
 type Props = {

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 import { useLocale } from "@/hooks/use-locale";
 import { usePalette } from "@/hooks/use-palette";
-import { cn } from "@/lib/cn";
-import { failureCode } from "@/lib/http";
+import { cn } from "./cn";
+import { failureCode } from "@/lib/api/http";
 import { Text, textAlign, type Align } from "./text";
 
 type InputProps = TextInputProps & { label: string; invalid?: boolean; align?: Align };

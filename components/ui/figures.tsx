@@ -2,7 +2,7 @@ import { Children, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { useLargeText } from "@/hooks/use-large-text";
 import { useLocale } from "@/hooks/use-locale";
-import { cn } from "@/lib/cn";
+import { cn } from "./cn";
 import { Text } from "./text";
 
 /** A longer figure, as Arabic money is, would break in mid-word at full size. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Pressable, type PressableProps } from "react-native";
-import { cn } from "@/lib/cn";
+import { cn } from "./cn";
 
 /** The base of every control: a role, a 44-point target and press feedback. */
 export function Press({ className, role = "button", ...props }: PressableProps): ReactElement {

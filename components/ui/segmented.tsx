@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { cn } from "@/lib/cn";
+import { cn } from "./cn";
 import { Press } from "./press";
 import { Text } from "./text";
 

@@ -2,7 +2,7 @@ import { useRef, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { useAction } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
-import { shareImage } from "@/lib/share";
+import { shareImage } from "@/lib/device/share";
 import { Button } from "./button";
 import { Failure } from "./field";
 import { Sheet } from "./sheet";

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View, type TextInpu
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAction } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
-import { failureCode, type FailureCode } from "@/lib/http";
+import { failureCode, type FailureCode } from "@/lib/api/http";
 import { Button, IconButton } from "./button";
 import { Failure, Field } from "./field";
 import { Text } from "./text";

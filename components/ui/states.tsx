@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { useOnline } from "@/hooks/use-api";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
-import { failureCode } from "@/lib/http";
+import { failureCode } from "@/lib/api/http";
 import { Button } from "./button";
 import { Card } from "./card";
 import { Icon, type IconName } from "./icon";

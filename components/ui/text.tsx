@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Text as NativeText, Platform, type TextProps, type TextStyle } from "react-native";
 import { REM, TYPE_SCALE } from "@/constants/theme";
 import { useLocale } from "@/hooks/use-locale";
-import { cn } from "@/lib/cn";
+import { cn } from "./cn";
 
 /** Each variant's classes, its size, and how far it grows with the reader's text size. Large type needs less. */
 const VARIANTS = {

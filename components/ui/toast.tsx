@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { showToast, useToast } from "@/lib/toast";
+import { showToast, useToast } from "@/lib/device/toast";
 import { Button } from "./button";
 import { Text } from "./text";
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { cn } from "@/lib/cn";
+import { cn } from "./cn";
 
 /** Drawn, because the web's Switch holds an input that would be a second control within the row. */
 export function Toggle({ on }: { on: boolean }): ReactElement {

@@ -1,10 +1,10 @@
 import { create } from "zustand";
 import type { Collection, Records } from "@/shared/contracts/sync";
-import { api } from "../api";
-import { failureCode } from "../http";
-import { newId } from "../new-id";
-import { refresh } from "../queries";
-import { useToken } from "../session";
+import { api } from "@/lib/api/client";
+import { failureCode } from "@/lib/api/http";
+import { newId } from "@/lib/device/new-id";
+import { refresh } from "@/lib/api/queries";
+import { useToken } from "@/lib/device/session";
 import { Replica, type Edit, type Remote } from "./replica";
 import { Shelf } from "./shelf";
 import { syncStorage } from "./storage";

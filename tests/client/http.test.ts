@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import http from "node:http";
 import { afterEach, expect, test, vi } from "vitest";
-import { send } from "@/lib/http";
+import { send } from "@/lib/api/http";
 
 let server;
 

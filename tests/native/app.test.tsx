@@ -1,4 +1,4 @@
-import "@/lib/intl-polyfills";
+import "@/lib/i18n/intl-polyfills";
 import "@/global.css";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
@@ -10,9 +10,9 @@ import { I18nManager, Platform } from "react-native";
 import "@/components/gestures";
 import "@/components/theaters/map-canvas";
 import { App } from "@/app/app";
-import { api } from "@/lib/api";
-import { openPath } from "@/lib/navigation";
-import { queryClient } from "@/lib/queries";
+import { api } from "@/lib/api/client";
+import { openPath } from "@/lib/device/navigation";
+import { queryClient } from "@/lib/api/queries";
 import { notifier } from "@/services/notifier";
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), reloadAppAsync: jest.fn() }));

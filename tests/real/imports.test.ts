@@ -3,7 +3,7 @@ import ICAL from "ical.js";
 import { DateTime } from "luxon";
 import Papa from "papaparse";
 import { afterAll, expect, test } from "vitest";
-import { airsWhen } from "@/lib/episode-phrases";
+import { airsWhen } from "@/lib/i18n/episode-phrases";
 import { translatorFor } from "@/server/base/i18n";
 import { formatFor } from "@/shared/format";
 import { outcomeOf } from "@/shared/rules/points";

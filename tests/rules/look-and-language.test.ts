@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import { expect, test } from "vitest";
 import { PALETTES } from "@/constants/theme";
-import { genreName } from "@/lib/genres";
+import { genreName } from "@/lib/i18n/genres";
 import en from "@/locales/en.json";
 import { translatorFor } from "@/server/base/i18n";
 import { formatFor } from "@/shared/format";

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { airsWhen, airsWhenInFull } from "@/lib/episode-phrases";
+import { airsWhen, airsWhenInFull } from "@/lib/i18n/episode-phrases";
 import { translatorFor } from "@/server/base/i18n";
 import { formatFor } from "@/shared/format";
 import { airState, outlookOf, showStatus } from "@/shared/rules/episodes";

@@ -5,7 +5,7 @@ import { Header, ListScreen } from "@/components/ui/screen";
 import { EmptyState, Loaded } from "@/components/ui/states";
 import { useRead } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
-import type { ScreenProps } from "@/lib/navigation";
+import type { ScreenProps } from "@/lib/device/navigation";
 
 export function AnalyticsScreen({
   route: {

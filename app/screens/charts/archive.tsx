@@ -7,7 +7,7 @@ import { EmptyState, Loaded } from "@/components/ui/states";
 import { useOnline, useRead } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
 import { usePremium } from "@/hooks/use-premium";
-import type { ScreenProps } from "@/lib/navigation";
+import type { ScreenProps } from "@/lib/device/navigation";
 import { unique } from "@/shared/lists";
 
 export function ArchiveScreen({

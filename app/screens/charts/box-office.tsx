@@ -11,8 +11,8 @@ import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
 import { usePremium } from "@/hooks/use-premium";
 import { useViewer } from "@/hooks/use-time";
-import type { ScreenProps } from "@/lib/navigation";
-import { dotted } from "@/lib/phrases";
+import type { ScreenProps } from "@/lib/device/navigation";
+import { dotted } from "@/lib/i18n/phrases";
 import type { Market } from "@/shared/contracts/catalog";
 import { yearOf } from "@/shared/rules/calendar";
 

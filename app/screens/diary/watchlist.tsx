@@ -12,8 +12,8 @@ import { MissingScreen } from "@/components/ui/waiting-screen";
 import { useUser } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
 import { useLiveSync } from "@/hooks/use-synced";
-import { addToList, deleteList, deleteWithUndo, itemsOf } from "@/lib/lists";
-import type { ScreenProps } from "@/lib/navigation";
+import { addToList, deleteList, deleteWithUndo, itemsOf } from "@/lib/sync/lists";
+import type { ScreenProps } from "@/lib/device/navigation";
 import { editRecords, useSynced } from "@/lib/sync/engine";
 import { WATCH_LATER } from "@/shared/rules/merge";
 

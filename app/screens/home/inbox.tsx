@@ -8,8 +8,8 @@ import { Text } from "@/components/ui/text";
 import { useRead, useUser } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
 import { useViewer } from "@/hooks/use-time";
-import { airsWhen } from "@/lib/episode-phrases";
-import { openPath } from "@/lib/navigation";
+import { airsWhen } from "@/lib/i18n/episode-phrases";
+import { openPath } from "@/lib/device/navigation";
 
 const ICONS = {
   reminder: "clock",

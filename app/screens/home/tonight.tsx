@@ -10,7 +10,7 @@ import { Loaded, Notice } from "@/components/ui/states";
 import { useRead } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
 import { usePreferences } from "@/hooks/use-preferences";
-import { dotted } from "@/lib/phrases";
+import { dotted } from "@/lib/i18n/phrases";
 import { MOODS, TONIGHT_PICKS, type Mood } from "@/shared/rules/moods";
 
 const TIME_LIMITS = ["90", "120", "any"] as const;

@@ -10,7 +10,7 @@ import { Text } from "@/components/ui/text";
 import { useRead, useUser } from "@/hooks/use-api";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
-import { dotted } from "@/lib/phrases";
+import { dotted } from "@/lib/i18n/phrases";
 import type { PastRound } from "@/shared/contracts/predictions";
 import { accuracyOf } from "@/shared/rules/statistics";
 

@@ -10,8 +10,8 @@ import { useOnline, useRead } from "@/hooks/use-api";
 import { useLeaderboard } from "@/hooks/use-leaderboard";
 import { useLocale } from "@/hooks/use-locale";
 import { useCurrentWeekend } from "@/hooks/use-rounds";
-import type { ScreenProps } from "@/lib/navigation";
-import { dotted } from "@/lib/phrases";
+import type { ScreenProps } from "@/lib/device/navigation";
+import { dotted } from "@/lib/i18n/phrases";
 import { isSeason, isWeekend, seasonOf, weekendsOfSeason } from "@/shared/rules/weekends";
 
 export function LeaderboardScreen({ route, navigation }: ScreenProps<"Leaderboard">): ReactElement {

@@ -11,10 +11,10 @@ import { EmptyState, Loaded, SignInPrompt } from "@/components/ui/states";
 import { useAction, useRead, useUser } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
 import { useCurrentWeekend } from "@/hooks/use-rounds";
-import type { ScreenProps } from "@/lib/navigation";
-import { SERVER_URL } from "@/lib/server-url";
-import { shareText } from "@/lib/share";
-import { showToast } from "@/lib/toast";
+import type { ScreenProps } from "@/lib/device/navigation";
+import { SERVER_URL } from "@/lib/api/server-url";
+import { shareText } from "@/lib/device/share";
+import { showToast } from "@/lib/device/toast";
 import type { League } from "@/shared/contracts/leaderboards";
 import { addWeeks } from "@/shared/rules/weekends";
 

@@ -8,9 +8,9 @@ import { PromptSheet } from "@/components/ui/sheet";
 import { EmptyState, Loaded, SignInPrompt } from "@/components/ui/states";
 import { useRead, useUser } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
-import { api } from "@/lib/api";
-import type { ScreenProps } from "@/lib/navigation";
-import { refresh } from "@/lib/queries";
+import { api } from "@/lib/api/client";
+import type { ScreenProps } from "@/lib/device/navigation";
+import { refresh } from "@/lib/api/queries";
 import type { League } from "@/shared/contracts/leaderboards";
 
 export function LeaguesScreen({ route, navigation }: ScreenProps<"Leagues">): ReactElement {

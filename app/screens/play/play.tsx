@@ -10,7 +10,7 @@ import { Loaded } from "@/components/ui/states";
 import { useLocale } from "@/hooks/use-locale";
 import { useCurrentWeekend, useRound } from "@/hooks/use-rounds";
 import { useHasPassed } from "@/hooks/use-time";
-import type { ScreenProps } from "@/lib/navigation";
+import type { ScreenProps } from "@/lib/device/navigation";
 import { addWeeks, lastLock } from "@/shared/rules/weekends";
 
 function Predictions({

@@ -7,8 +7,8 @@ import { EmptyState, Loaded, Notice, SignInPrompt } from "@/components/ui/states
 import { useUser } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
 import { useRound } from "@/hooks/use-rounds";
-import type { ScreenProps } from "@/lib/navigation";
-import { dotted } from "@/lib/phrases";
+import type { ScreenProps } from "@/lib/device/navigation";
+import { dotted } from "@/lib/i18n/phrases";
 import { isWeekend } from "@/shared/rules/weekends";
 
 export function ResultScreen({

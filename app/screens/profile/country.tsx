@@ -5,8 +5,8 @@ import { useCountries } from "@/hooks/use-countries";
 import { useLocale } from "@/hooks/use-locale";
 import { usePreferences } from "@/hooks/use-preferences";
 import { usePremium } from "@/hooks/use-premium";
-import type { ScreenProps } from "@/lib/navigation";
-import { useTrendingRegion } from "@/lib/preferences";
+import type { ScreenProps } from "@/lib/device/navigation";
+import { useTrendingRegion } from "@/lib/device/preferences";
 
 export function CountryScreen({ route, navigation }: ScreenProps<"Country">): ReactElement {
   const { t } = useLocale();

@@ -6,8 +6,8 @@ import { Header, Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useAction, useUser } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
-import { updateProfile } from "@/lib/account";
-import { APP_LANGUAGES, chooseLanguage } from "@/lib/language";
+import { updateProfile } from "@/lib/api/account";
+import { APP_LANGUAGES, chooseLanguage } from "@/lib/i18n/language";
 import { LANGUAGES, type Language } from "@/shared/rules/languages";
 
 export function LanguageScreen(): ReactElement {

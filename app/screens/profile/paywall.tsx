@@ -12,11 +12,11 @@ import { Text } from "@/components/ui/text";
 import { useAction, useOnline, useUser } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
 import { usePremium } from "@/hooks/use-premium";
-import { rereadProfile } from "@/lib/account";
-import type { ScreenProps } from "@/lib/navigation";
-import { refresh } from "@/lib/queries";
-import { showToast } from "@/lib/toast";
-import { accountKey } from "@/lib/session";
+import { rereadProfile } from "@/lib/api/account";
+import type { ScreenProps } from "@/lib/device/navigation";
+import { refresh } from "@/lib/api/queries";
+import { showToast } from "@/lib/device/toast";
+import { accountKey } from "@/lib/device/session";
 import { localBilling as billing, useForcedOutcome } from "@/services/local-billing";
 import type { PlanId, Subscription } from "@/shared/contracts/billing";
 

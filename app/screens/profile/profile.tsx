@@ -17,10 +17,10 @@ import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
 import { usePreferences } from "@/hooks/use-preferences";
 import { usePremium } from "@/hooks/use-premium";
-import { deleteAccount, signOut, updateProfile } from "@/lib/account";
-import { APP_LANGUAGES, appLanguage } from "@/lib/language";
-import { zoneName } from "@/lib/phrases";
-import { useSession } from "@/lib/session";
+import { deleteAccount, signOut, updateProfile } from "@/lib/api/account";
+import { APP_LANGUAGES, appLanguage } from "@/lib/i18n/language";
+import { zoneName } from "@/lib/i18n/phrases";
+import { useSession } from "@/lib/device/session";
 import { useSynced } from "@/lib/sync/engine";
 import type { User } from "@/shared/contracts/accounts";
 

@@ -8,12 +8,12 @@ import { Text } from "@/components/ui/text";
 import { useAction, useUser } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
 import { useFirstChoices, useSignInMethods } from "@/hooks/use-sign-in";
-import { beginSession } from "@/lib/account";
-import { api } from "@/lib/api";
+import { beginSession } from "@/lib/api/account";
+import { api } from "@/lib/api/client";
 
-import { failureCode } from "@/lib/http";
+import { failureCode } from "@/lib/api/http";
 
-import type { ScreenProps } from "@/lib/navigation";
+import type { ScreenProps } from "@/lib/device/navigation";
 import { plainDigits } from "@/shared/rules/digits";
 
 const CODE_LENGTH = 6;

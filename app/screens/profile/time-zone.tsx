@@ -3,9 +3,9 @@ import { PickerScreen } from "@/components/ui/picker-screen";
 import { useAction, useOnDemand, useUser } from "@/hooks/use-api";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
-import { updateProfile } from "@/lib/account";
-import { deviceTimeZone } from "@/lib/clock";
-import { zoneName } from "@/lib/phrases";
+import { updateProfile } from "@/lib/api/account";
+import { deviceTimeZone } from "@/lib/api/clock";
+import { zoneName } from "@/lib/i18n/phrases";
 import { unique } from "@/shared/lists";
 
 /** Hermes cannot list its zones, so the list is a download of its own. Each comes with its country and main cities. */

@@ -13,8 +13,8 @@ import { useCountries } from "@/hooks/use-countries";
 import { useDebounced } from "@/hooks/use-debounced";
 import { useLocale } from "@/hooks/use-locale";
 import { useLocation } from "@/hooks/use-location";
-import { openDirections } from "@/lib/outside-links";
-import { dotted } from "@/lib/phrases";
+import { openDirections } from "@/lib/device/outside-links";
+import { dotted } from "@/lib/i18n/phrases";
 
 const DEBOUNCE_MS = 500;
 

@@ -7,7 +7,7 @@ import { WaitingScreen } from "@/components/ui/waiting-screen";
 
 import { useShow } from "@/hooks/use-shows";
 import { useTitle } from "@/hooks/use-title";
-import type { ScreenProps } from "@/lib/navigation";
+import type { ScreenProps } from "@/lib/device/navigation";
 
 export function TitleScreen({
   route: {

@@ -10,7 +10,7 @@ import { useOnDemand } from "@/hooks/use-api";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
 import { useTitle } from "@/hooks/use-title";
-import type { ScreenProps } from "@/lib/navigation";
+import type { ScreenProps } from "@/lib/device/navigation";
 
 function FullScreen({ needs, children }: { needs: UseQueryResult[]; children: ReactNode }): ReactElement {
   const go = useGo();

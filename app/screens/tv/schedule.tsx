@@ -17,8 +17,8 @@ import { useLocale } from "@/hooks/use-locale";
 import { useFollowedShows, useIsSpoiler } from "@/hooks/use-shows";
 import { useLiveSync } from "@/hooks/use-synced";
 import { useViewer } from "@/hooks/use-time";
-import { airsWhen, daysAway, episodeCode } from "@/lib/episode-phrases";
-import { dotted, zoneName } from "@/lib/phrases";
+import { airsWhen, daysAway, episodeCode } from "@/lib/i18n/episode-phrases";
+import { dotted, zoneName } from "@/lib/i18n/phrases";
 import type { ScheduledShow } from "@/shared/contracts/tv";
 import { scheduleOf, type ScheduleItem } from "@/shared/rules/schedule";
 

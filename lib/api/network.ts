@@ -1,7 +1,7 @@
 import NetInfo from "@react-native-community/netinfo";
 import { focusManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
-import { api } from "./api";
+import { api } from "./client";
 import { isOnline, useConnection } from "./connection";
 import { refresh } from "./queries";
 import { SERVER_URL } from "./server-url";

@@ -4,8 +4,8 @@ import { setServerTime } from "./clock";
 import { useConnection } from "./connection";
 import { failureCode, send } from "./http";
 import { SERVER_URL } from "./server-url";
-import { endSession, useToken } from "./session";
-import { i18n } from "./translator";
+import { endSession, useToken } from "@/lib/device/session";
+import { i18n } from "@/lib/i18n/translator";
 
 type Parts = { params?: Record<string, string | number>; query?: object; body?: unknown };
 

@@ -1,7 +1,7 @@
 import { reloadAppAsync } from "expo";
 import { I18nManager } from "react-native";
 import { isRightToLeft } from "@/shared/rules/languages";
-import { storedState } from "./stored";
+import { storedState } from "@/lib/device/stored";
 
 const useReloads = storedState<{ triedFor: string | null }>("direction", { triedFor: null });
 

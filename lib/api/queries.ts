@@ -1,7 +1,7 @@
 import { QueryClient, type QueryKey } from "@tanstack/react-query";
 import type { Answer, Call, Sent } from "@/shared/contracts";
-import { accountKey } from "./session";
-import { i18n } from "./translator";
+import { accountKey } from "@/lib/device/session";
+import { i18n } from "@/lib/i18n/translator";
 
 export const queryClient = new QueryClient({
   defaultOptions: {

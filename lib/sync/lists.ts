@@ -2,9 +2,9 @@ import type { TitleRef } from "@/shared/contracts/common";
 import type { Records, TierList, Watchlist, WatchlistItem } from "@/shared/contracts/sync";
 import { watchlistItemId } from "@/shared/rules/merge";
 import { placeItem, tierOf } from "@/shared/rules/tiers";
-import { editRecords, useSynced } from "./sync/engine";
-import { showToast } from "./toast";
-import { i18n } from "./translator";
+import { editRecords, useSynced } from "./engine";
+import { showToast } from "@/lib/device/toast";
+import { i18n } from "@/lib/i18n/translator";
 
 /** Only what a synced record keeps of a title, whatever page it came from. */
 export function refOf({ id, kind, name, posterPath, year }: TitleRef): TitleRef {

@@ -1,6 +1,6 @@
 import type { PuzzlePlay } from "@/shared/contracts/sync";
-import { storedState } from "./stored";
-import { adoptRecords } from "./sync/engine";
+import { storedState } from "@/lib/device/stored";
+import { adoptRecords } from "./engine";
 
 export type Play = Pick<PuzzlePlay, "id" | "guesses" | "result">;
 

@@ -3,7 +3,7 @@ import en from "@/locales/en.json";
 
 import type { Language } from "@/shared/rules/languages";
 import { applyDirection } from "./direction";
-import { storedState } from "./stored";
+import { storedState } from "@/lib/device/stored";
 import { i18n } from "./translator";
 
 /** Each under its own name. Only English is in the first download. */

@@ -1,10 +1,10 @@
 import type { Profile, Session } from "@/shared/contracts/accounts";
-import { api } from "./api";
-import { adoptGuestDrafts, forgetDrafts } from "./drafts";
-import { appLanguage, chooseLanguage, useLanguageChoice } from "./language";
+import { api } from "./client";
+import { adoptGuestDrafts, forgetDrafts } from "@/lib/device/drafts";
+import { appLanguage, chooseLanguage, useLanguageChoice } from "@/lib/i18n/language";
 import { queryClient, refresh } from "./queries";
-import { accountKey, endSession, useSession, useToken } from "./session";
-import { eraseReplicas } from "./sync/engine";
+import { accountKey, endSession, useSession, useToken } from "@/lib/device/session";
+import { eraseReplicas } from "@/lib/sync/engine";
 
 export async function updateProfile(changes: Partial<Profile>): Promise<void> {
   const user = await api("PATCH /me", { body: changes });
