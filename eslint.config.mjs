@@ -14,7 +14,13 @@ const LAYERS = {
 };
 const APP = ["app", "components", "hooks", "services", "lib", "constants"].map((layer) => `${layer}/**`);
 
-const zones = Object.entries(LAYERS).map(([layer, allowed]) => ({
+/** A group of the server imports only those after it. */
+const SERVER_GROUPS = ["cli", "app", "office", "feeds", "game", "catalog", "members", "base"].map(
+  (group) => `./server/${group}`,
+);
+
+const groupZones = SERVER_GROUPS.slice(1).map((target, at) => ({ target, from: SERVER_GROUPS.slice(0, at + 1) }));
+const layerZones = Object.entries(LAYERS).map(([layer, allowed]) => ({
   target: `./${layer}`,
   from: [...Object.keys(LAYERS), "tests", "bench"]
     .filter((other) => other !== layer && !allowed.includes(other))
@@ -27,8 +33,15 @@ const ZOD = {
   allowTypeImports: true,
   message: "zod would add 0.5 MB to the app. Import types only.",
 };
-const OTHER_QUERIES = { regex: "^\\.\\./[\\w-]+/queries$", message: "Reach another domain through its service." };
-const TABLES = { group: ["drizzle-orm", "drizzle-orm/*", "**/db/schema/*"], message: "Only queries touch tables." };
+const OTHER_QUERIES = {
+  regex: "^(\\.\\.|@/server/\\w+)/[\\w-]+/[\\w-]*queries$",
+  message: "Reach another domain through its service.",
+};
+const TABLES = {
+  group: ["drizzle-orm", "drizzle-orm/*", "**/db/schema/*"],
+  allowTypeImports: true,
+  message: "Only queries touch tables.",
+};
 const IO = { group: ["node:*", "axios", "react", "react-native"], message: "`shared` does no I/O." };
 
 export default defineConfig([
@@ -41,7 +54,7 @@ export default defineConfig([
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
       "import/no-cycle": ["error", { ignoreExternal: true }],
-      "import/no-restricted-paths": ["error", { zones }],
+      "import/no-restricted-paths": ["error", { zones: [...layerZones, ...groupZones] }],
       // tsc checks these, and faster.
       "import/namespace": "off",
       "import/no-named-as-default": "off",
@@ -70,5 +83,5 @@ export default defineConfig([
   { files: ["shared/**"], rules: restrict(IO) },
   { files: ["shared/rules/**"], rules: restrict(IO, ZOD) },
   { files: ["server/**"], rules: restrict(OTHER_QUERIES, TABLES) },
-  { files: ["server/**/queries.ts", "server/base/db/**"], rules: restrict(OTHER_QUERIES) },
+  { files: ["server/**/*queries.ts", "server/base/db/**"], rules: restrict(OTHER_QUERIES) },
 ]);

@@ -16,6 +16,7 @@ import { theaterRoutes } from "@/server/catalog/theaters/router";
 import { titleRoutes } from "@/server/catalog/titles/router";
 import { tvRoutes } from "@/server/catalog/tv/router";
 import type { Routes } from "@/server/base/http/route";
+import { memberRoutes } from "./member-routes";
 
 export const routes: Routes = {
   async "GET /health"(ctx) {
@@ -31,6 +32,7 @@ export const routes: Routes = {
   ...imageRoutes,
   ...leaderboardRoutes,
   ...leagueRoutes,
+  ...memberRoutes,
   ...notificationRoutes,
   ...predictionRoutes,
   ...puzzleRoutes,

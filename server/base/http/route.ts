@@ -1,10 +1,12 @@
 import type { Readable } from "node:stream";
 import type { Answer, Call, Endpoints, Received } from "@/shared/contracts";
 import { addDays, utcDate } from "@/shared/rules/calendar";
-import type { Caller } from "@/server/members/accounts/service";
 import type { Topic } from "../content-cache";
 import type { Context } from "../context";
-import type { FeedFile } from "@/server/feeds/formats/rows";
+import type { Account } from "../db/schema/accounts";
+
+export type Caller = Account & { tokenHash: string };
+export type UploadedFile = { name: string | null; bytes: Buffer };
 
 /** An answer that is the same for everyone until content changes, or `until`. A `personal` one is the same only for guests. */
 export class Shared<T> {
@@ -29,7 +31,7 @@ type CallerOf<C extends Call> = Endpoints[C]["access"] extends "user"
     ? { caller: Caller | null }
     : unknown;
 type FilesOf<C extends Call> = Endpoints[C] extends { accepts: unknown }
-  ? { files: FeedFile[] }
+  ? { files: UploadedFile[] }
   : Endpoints[C] extends { uploads: string }
     ? { upload: Readable }
     : unknown;

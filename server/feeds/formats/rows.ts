@@ -1,6 +1,7 @@
+import type { UploadedFile } from "@/server/base/http/route";
 import type { Place } from "./problems";
 
-export type FeedFile = { name: string | null; bytes: Buffer };
+export type FeedFile = UploadedFile;
 export type Row = Place & { cells: unknown; parents: unknown[]; fault?: string };
 
 export type Column = {

@@ -2,7 +2,7 @@ import { median } from "@/shared/rules/statistics";
 import { inUserBatches, type UserRange } from "@/server/members/accounts/batches";
 import { changeContent, type Context } from "@/server/base/context";
 import * as queries from "./queries";
-import type { Crowd } from "./types";
+import type { Crowd } from "@/server/base/db/round-facts";
 
 export type ClosedRound = queries.ClosedRound;
 export type PlayedRound = { weekend: string; closed: ClosedRound | undefined };

@@ -5,7 +5,7 @@ import { latestChart, rowsOfChart } from "@/server/catalog/charts/service";
 import type { Context } from "@/server/base/context";
 import { filmsReleased } from "@/server/catalog/titles/service";
 import * as queries from "./queries";
-import type { SlateFacts } from "./types";
+import type { SlateFacts } from "@/server/base/db/round-facts";
 
 async function openersOf(ctx: Context, weekend: string): Promise<SlateFacts["openers"]> {
   const { monday, sunday } = weekAround(weekend);

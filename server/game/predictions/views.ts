@@ -3,7 +3,7 @@ import { openingPoints, pickPoints, totalPoints, type Outcome, type Picks } from
 import { MIN_CROWD } from "@/shared/rules/statistics";
 import { isLocked } from "@/shared/rules/weekends";
 import type { ClosedRound, StoredPrediction } from "./queries";
-import type { Crowd } from "./types";
+import type { Crowd } from "@/server/base/db/round-facts";
 
 export function titlesNamed({ pickNo1, openings }: Picks): number[] {
   return [pickNo1, ...openings.map((guess) => guess.titleId)];

@@ -4,7 +4,7 @@ import { chartsOf, rowsOfChart, type Chart } from "@/server/catalog/charts/servi
 import type { Context } from "@/server/base/context";
 import { playedRounds, type PlayedRound } from "../predictions/closing";
 import { liveSlate, voidsOf } from "../predictions/slate";
-import type { Crowd, SlateFacts } from "../predictions/types";
+import type { Crowd, SlateFacts } from "@/server/base/db/round-facts";
 import { refsOf } from "@/server/catalog/titles/service";
 
 export type ChartedRound = PlayedRound & { chart: Chart | undefined };

@@ -1,11 +1,11 @@
 import { and, eq, gt, isNotNull, lt, max, or, sql } from "drizzle-orm";
 import type { Provider } from "@/shared/contracts/accounts";
 import { batched } from "@/server/base/db/batching";
-import { identities, sessions, signInCodes, users } from "@/server/base/db/schema/accounts";
+import { identities, sessions, signInCodes, users, type Account } from "@/server/base/db/schema/accounts";
 import { preparedOnce } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
 
-export type Account = typeof users.$inferSelect;
+export type { Account };
 type NewAccount = typeof users.$inferInsert;
 type SignInCode = typeof signInCodes.$inferSelect;
 

@@ -1,5 +1,4 @@
 import type { Routes } from "@/server/base/http/route";
-import { deleteAccount } from "./deleting";
 import { requirePremium } from "./premium";
 import { signOut, toUser, updateAccount } from "./service";
 import { issueNonce, sendEmailCode, sendPhoneCode, signInMethods, signInWithCode, signInWithToken } from "./signing-in";
@@ -17,5 +16,4 @@ export const accountRoutes = {
     if (body.iconId || body.accent || body.textColor) requirePremium(ctx, caller);
     return toUser(await updateAccount(ctx, caller, body));
   },
-  "DELETE /account": (ctx, { caller }) => deleteAccount(ctx, caller),
 } satisfies Partial<Routes>;

@@ -4,6 +4,7 @@ import type { Profile, Session, User } from "@/shared/contracts/accounts";
 import { DAY_MS, HOUR_MS } from "@/shared/rules/calendar";
 import { changeContent, type Context } from "@/server/base/context";
 import { found, Refusal } from "@/server/base/errors";
+import type { Caller } from "@/server/base/http/route";
 import { translatorFor } from "@/server/base/i18n";
 import { digest, newSecret } from "@/server/base/secrets";
 
@@ -12,7 +13,7 @@ import * as queries from "./queries";
 const IDLE_LIMIT_MS = 90 * DAY_MS;
 
 export type Account = queries.Account;
-export type Caller = Account & { tokenHash: string };
+export type { Caller };
 type FirstChoices = Partial<Pick<Profile, "timeZone" | "language" | "region" | "displayName">>;
 
 export function toUser({ publicId, premiumUntil, createdAt, ...account }: Account): User {
@@ -79,6 +80,10 @@ export async function updateAccount(
   const update = ({ db }: Context): Promise<Account | undefined> => queries.updateAccount(db, account.id, changes);
   const renamed = changes.displayName !== undefined && changes.displayName !== account.displayName;
   return found(await (renamed ? changeContent(ctx, update, "players") : update(ctx)), "account");
+}
+
+export function deleteAccount(ctx: Context, account: Account): Promise<void> {
+  return queries.deleteAccount(ctx.db, account);
 }
 
 export function zonesInUse(ctx: Context): Promise<string[]> {

@@ -1,9 +1,8 @@
 import { registerDevice, updateAccount } from "../accounts/service";
 import type { Routes } from "@/server/base/http/route";
-import { inboxOf, mutedAfter, preferencesOf } from "./service";
+import { mutedAfter, preferencesOf } from "./service";
 
 export const notificationRoutes = {
-  "GET /notifications": async (ctx, { caller }) => ({ messages: await inboxOf(ctx, caller) }),
   "GET /notifications/preferences": async (_ctx, { caller }) => preferencesOf(caller),
   "PATCH /notifications/preferences": async (ctx, { caller, body }) => {
     if (body.pushToken) await registerDevice(ctx, caller, body.pushToken);

@@ -3,7 +3,6 @@ import { NOTIFICATION_KINDS, type Message, type NotificationPreferences } from "
 import { DAY_MS } from "@/shared/rules/calendar";
 import type { Account } from "../accounts/service";
 import { inTransaction, type Context } from "@/server/base/context";
-import { translationsOf } from "@/server/catalog/details/translating";
 import * as queries from "./queries";
 import { titleIdOf, wordingOf, type Notice } from "./wording";
 
@@ -31,13 +30,12 @@ export function notifyOnce(
   });
 }
 
-export async function inboxOf(ctx: Context, reader: Account): Promise<Message[]> {
+/** What titles are called in the reader's language, which only the catalogue knows. */
+type OwnNames = (titleIds: number[]) => Promise<Map<number, { name: string | null }>>;
+
+export async function inboxOf(ctx: Context, reader: Account, ownNames: OwnNames): Promise<Message[]> {
   const stored = (await queries.latestFor(ctx.db, reader.id, INBOX_SIZE)) as (queries.Stored & Notice)[];
-  const names = await translationsOf(
-    ctx,
-    reader.language,
-    stored.flatMap((notice) => titleIdOf(notice) ?? []),
-  );
+  const names = await ownNames(stored.flatMap((notice) => titleIdOf(notice) ?? []));
   return stored.map(({ id, createdAt, ...notice }) => ({
     id,
     kind: notice.kind,

@@ -42,6 +42,8 @@ export const users = pgTable(
   (table) => [index().on(table.timeZone)],
 );
 
+export type Account = typeof users.$inferSelect;
+
 export const ownerId = () =>
   integer()
     .notNull()

@@ -14,7 +14,7 @@ import {
 import type { VoidReason } from "../../../../shared/contracts/predictions";
 import type { Guess, Outcome } from "../../../../shared/rules/points";
 import type { Tally } from "../../../../shared/rules/ranks";
-import type { Crowd, SlateFacts } from "../../../game/predictions/types";
+import type { Crowd, SlateFacts } from "../round-facts";
 import { ownerId } from "./accounts";
 import { titleId } from "./catalog";
 
