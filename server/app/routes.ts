@@ -16,6 +16,10 @@ import { theaterRoutes } from "@/server/catalog/theaters/router";
 import { titleRoutes } from "@/server/catalog/titles/router";
 import { tvRoutes } from "@/server/catalog/tv/router";
 import type { Routes } from "@/server/base/http/route";
+import { settlementRoutes } from "@/server/game/settlement/router";
+import { backupRoutes } from "@/server/office/backup/router";
+import { importRoutes } from "@/server/office/imports/router";
+import { playerRoutes } from "@/server/office/players/router";
 import { memberRoutes } from "./member-routes";
 
 export const routes: Routes = {
@@ -25,17 +29,21 @@ export const routes: Routes = {
   },
   ...accountRoutes,
   ...adminRoutes,
+  ...backupRoutes,
   ...billingRoutes,
   ...browsingRoutes,
   ...chartRoutes,
   ...demoRoutes,
   ...imageRoutes,
+  ...importRoutes,
   ...leaderboardRoutes,
   ...leagueRoutes,
   ...memberRoutes,
   ...notificationRoutes,
+  ...playerRoutes,
   ...predictionRoutes,
   ...puzzleRoutes,
+  ...settlementRoutes,
   ...syncRoutes,
   ...theaterRoutes,
   ...titleRoutes,

@@ -1,5 +1,5 @@
 import pino, { type Logger } from "pino";
-import type { Progress } from "@/shared/contracts/admin";
+import type { Progress } from "@/shared/contracts/imports";
 import { ContentCache, type Topic } from "./content-cache";
 import { storeFolder } from "./db/folder-lock";
 import type { Database, Store } from "./db/store";

@@ -2,11 +2,10 @@ import fs from "node:fs";
 import type { Readable } from "node:stream";
 import { json } from "node:stream/consumers";
 import { setTimeout } from "node:timers/promises";
-import { endpoints, type Answer, type Endpoints } from "@/shared/contracts";
-import type { Progress } from "@/shared/contracts/admin";
+import { endpoints, type Answer, type Call, type Endpoints } from "@/shared/contracts";
+import type { Progress } from "@/shared/contracts/imports";
 import type { Endpoint, ErrorBody } from "@/shared/contracts/common";
 import { requestLine } from "@/shared/request-line";
-import type { adminRoutes } from "@/server/office/admin/router";
 import type { Context } from "@/server/base/context";
 import { lockFolder, ownerFile, storeFolder, StoreInUse, type Owner } from "@/server/base/db/folder-lock";
 import { Refusal, validated } from "@/server/base/errors";
@@ -15,7 +14,7 @@ import { readSettings, type Settings } from "@/server/base/settings";
 
 import { withProgress } from "./progress-line";
 
-type AdminCall = keyof typeof adminRoutes;
+type AdminCall = Extract<Call, `${string} /admin/${string}`>;
 type Request = {
   params?: Record<string, string>;
   query?: Record<string, string | string[] | boolean | undefined>;
@@ -36,9 +35,9 @@ function queryPairs({ query = {} }: Request): [string, string][] {
 }
 
 async function callDirectly(settings: Settings, call: AdminCall, request: Request): Promise<unknown> {
-  const [{ openContext }, { adminRoutes: routes }] = await Promise.all([
+  const [{ openContext }, { routes: routes }] = await Promise.all([
     import("@/server/base/context"),
-    import("@/server/office/admin/router"),
+    import("@/server/app/routes"),
   ]);
   const { params, query, body }: Endpoint = endpoints[call];
   const flags = Object.entries(request.query ?? {}).map(([name, value]) => [

@@ -1,5 +1,5 @@
 import { setTimeout } from "node:timers/promises";
-import type { Progress } from "@/shared/contracts/admin";
+import type { Progress } from "@/shared/contracts/imports";
 
 /** A terminal's line is rewritten. A log keeps every line, so it gets fewer. */
 const EVERY_MS = process.stderr.isTTY ? 500 : 2000;

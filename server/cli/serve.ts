@@ -1,7 +1,8 @@
 import { outboxFile } from "@/server/members/accounts/messages";
 import { openContext, type ContextOptions } from "@/server/base/context";
 import { hasWebApp } from "@/server/app/web-app";
-import { JOBS, startJobs, type Job } from "@/server/app/jobs";
+import { JOBS } from "@/server/app/jobs";
+import { startJobs, type Job } from "@/server/app/scheduler";
 import { adminTokenFile, listen } from "@/server/app/start";
 
 /** Within the ten seconds that container runtimes allow before they kill. */

@@ -1,4 +1,4 @@
-import type { Progress } from "@/shared/contracts/admin";
+import type { Progress } from "@/shared/contracts/imports";
 import type { Context } from "@/server/base/context";
 import { letOthersRun } from "@/server/base/db/sql";
 

@@ -1,4 +1,4 @@
-import type { ImportOptions, ImportReport } from "@/shared/contracts/admin";
+import type { ImportOptions, ImportReport } from "@/shared/contracts/imports";
 import type { Context } from "@/server/base/context";
 import { chooseColumns, knownHeadings, readChoices, type Field, type Fields } from "./formats/columns";
 import { date, needsOrder, orderOfColumn, stamp, type DateOrder } from "./formats/dates";

@@ -1,4 +1,5 @@
-import { feedKind, type FeedKind, type ImportOptions, type ImportReport, type Status } from "@/shared/contracts/admin";
+import { feedKind, type FeedKind, type ImportOptions, type ImportReport } from "@/shared/contracts/imports";
+import { type Status } from "@/shared/contracts/admin";
 import { changeContentAlone, type Context } from "@/server/base/context";
 import type { ListKind } from "@/server/catalog/details/service";
 import { Refusal } from "@/server/base/errors";

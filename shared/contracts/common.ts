@@ -91,3 +91,6 @@ export type Endpoint = {
   produces?: string;
 };
 export type EndpointTable = Record<`${"GET" | "POST" | "PUT" | "PATCH" | "DELETE"} /${string}`, Endpoint>;
+
+export const flag = z.stringbool().default(false);
+export const titleName = line(500).describe("A title's id, feed key or name");

@@ -1,14 +1,18 @@
 import { z } from "zod";
 import { accountEndpoints } from "./accounts";
 import { adminEndpoints } from "./admin";
+import { backupEndpoints } from "./backup";
 import { billingEndpoints } from "./billing";
 import { browsingEndpoints } from "./browsing";
 import { catalogEndpoints } from "./catalog";
 import { instant, type EndpointTable } from "./common";
+import { importEndpoints } from "./imports";
 import { leaderboardEndpoints } from "./leaderboards";
 import { notificationEndpoints } from "./notifications";
+import { playerEndpoints } from "./players";
 import { predictionEndpoints } from "./predictions";
 import { puzzleEndpoints } from "./puzzle";
+import { settlementEndpoints } from "./settlement";
 import { syncEndpoints } from "./sync";
 import { tvEndpoints } from "./tv";
 
@@ -30,6 +34,10 @@ export const endpoints = {
   ...puzzleEndpoints,
   ...notificationEndpoints,
   ...adminEndpoints,
+  ...importEndpoints,
+  ...settlementEndpoints,
+  ...playerEndpoints,
+  ...backupEndpoints,
 } as const satisfies EndpointTable;
 
 export type Endpoints = typeof endpoints;

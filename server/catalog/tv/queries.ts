@@ -1,5 +1,6 @@
 import { and, between, eq, getTableColumns, gte, isNull, or, sql } from "drizzle-orm";
-import { calendars, users } from "@/server/base/db/schema/accounts";
+import { calendars } from "@/server/base/db/schema/tv";
+import { users } from "@/server/base/db/schema/accounts";
 import { episodes, seasons } from "@/server/base/db/schema/catalog";
 import { intArray, isAnyOf, rowsOf, writeMany } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";

@@ -1,4 +1,4 @@
-import type { ImportOptions } from "@/shared/contracts/admin";
+import type { ImportOptions } from "@/shared/contracts/imports";
 import { groupBy } from "@/shared/lists";
 import { foldName } from "@/shared/rules/names";
 import { Refusal } from "@/server/base/errors";

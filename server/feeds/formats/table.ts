@@ -1,6 +1,6 @@
 import { isUtf8 } from "node:buffer";
 import { legacyHookDecode, normalizeEncoding } from "@exodus/bytes/encoding.js";
-import type { ImportOptions } from "@/shared/contracts/admin";
+import type { ImportOptions } from "@/shared/contracts/imports";
 import { Refusal } from "@/server/base/errors";
 import { csvTable } from "./csv";
 import { jsonTable } from "./json";

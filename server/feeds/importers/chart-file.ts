@@ -1,4 +1,4 @@
-import type { ImportOptions, ImportReport } from "@/shared/contracts/admin";
+import type { ImportOptions, ImportReport } from "@/shared/contracts/imports";
 import type { Market } from "@/shared/contracts/catalog";
 import { groupBy } from "@/shared/lists";
 import { isLocked, isWeekend, lastLock, weekendOf } from "@/shared/rules/weekends";

@@ -1,4 +1,4 @@
-import type { ImportOptions, ImportReport } from "@/shared/contracts/admin";
+import type { ImportOptions, ImportReport } from "@/shared/contracts/imports";
 import { groupBy } from "@/shared/lists";
 import { addWeeks } from "@/shared/rules/weekends";
 import { announceMilestones } from "@/server/catalog/alerts/service";

@@ -1,4 +1,4 @@
-import type { ImportOptions, ImportReport } from "@/shared/contracts/admin";
+import type { ImportOptions, ImportReport } from "@/shared/contracts/imports";
 import { daysBetween, MINUTE_MS, utcDate } from "@/shared/rules/calendar";
 import { instantOfWallTime, zoneNamed } from "@/shared/rules/zones";
 import type { Context } from "@/server/base/context";

@@ -1,4 +1,4 @@
-import type { ImportOptions, ImportReport } from "@/shared/contracts/admin";
+import type { ImportOptions, ImportReport } from "@/shared/contracts/imports";
 
 import { SPECIALS } from "@/shared/rules/episodes";
 import { foldName } from "@/shared/rules/names";

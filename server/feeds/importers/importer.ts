@@ -1,4 +1,4 @@
-import type { ImportOptions, ImportReport } from "@/shared/contracts/admin";
+import type { ImportOptions, ImportReport } from "@/shared/contracts/imports";
 import type { Context } from "@/server/base/context";
 import type { FeedFile } from "../formats/rows";
 

@@ -1,4 +1,4 @@
-import type { ImportReport } from "@/shared/contracts/admin";
+import type { ImportReport } from "@/shared/contracts/imports";
 import type { TitleKind } from "@/shared/contracts/common";
 import { groupBy } from "@/shared/lists";
 import { utcDate } from "@/shared/rules/calendar";

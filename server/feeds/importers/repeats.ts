@@ -1,4 +1,4 @@
-import type { ImportReport } from "@/shared/contracts/admin";
+import type { ImportReport } from "@/shared/contracts/imports";
 import { describePlace, Problems, type Place } from "../formats/problems";
 
 /** Drops rows that repeat another exactly. Rows that share a key but differ are refused: either could be the right one. */

@@ -1,4 +1,4 @@
-import type { ImportOptions, ImportReport } from "@/shared/contracts/admin";
+import type { ImportOptions, ImportReport } from "@/shared/contracts/imports";
 import { groupBy } from "@/shared/lists";
 import { utcDate } from "@/shared/rules/calendar";
 import { foldName } from "@/shared/rules/names";

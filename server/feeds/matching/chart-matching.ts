@@ -1,4 +1,4 @@
-import type { ImportReport } from "@/shared/contracts/admin";
+import type { ImportReport } from "@/shared/contracts/imports";
 import { groupBy } from "@/shared/lists";
 import { yearOf } from "@/shared/rules/calendar";
 import { foldName } from "@/shared/rules/names";

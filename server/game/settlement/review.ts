@@ -1,4 +1,4 @@
-import type { NamedTitle } from "@/shared/contracts/admin";
+import type { NamedTitle } from "@/shared/contracts/settlement";
 import { outcomeOf, type Outcome } from "@/shared/rules/points";
 import { chartsOf, rowsOfChart, type Chart } from "@/server/catalog/charts/service";
 import type { Context } from "@/server/base/context";

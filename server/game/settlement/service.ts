@@ -1,4 +1,4 @@
-import type { SettlementReport } from "@/shared/contracts/admin";
+import type { SettlementReport } from "@/shared/contracts/settlement";
 import { totalPoints, type Outcome } from "@/shared/rules/points";
 import { isLocked, lastLock } from "@/shared/rules/weekends";
 import { inUserBatches, type UserRange } from "@/server/members/accounts/batches";

@@ -1,7 +1,8 @@
 import { and, eq, gt, isNull, lt, sql, type SQL } from "drizzle-orm";
 import type { Collection, WatchlistItem } from "@/shared/contracts/sync";
 import { WATCH_LATER, watchlistItemId } from "@/shared/rules/merge";
-import { clampedEdits, syncCounters, syncRecords, users } from "@/server/base/db/schema/accounts";
+import { clampedEdits, syncCounters, syncRecords } from "@/server/base/db/schema/sync";
+import { users } from "@/server/base/db/schema/accounts";
 import { intArray, isAnyOf, rowsOf, writeMany } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
 import type { Audience } from "../notifications/service";

@@ -1,19 +1,12 @@
-import type { SettlementReport, Status } from "@/shared/contracts/admin";
+import type { Status } from "@/shared/contracts/admin";
 import { DAY_MS } from "@/shared/rules/calendar";
-import { openingWeekend } from "@/shared/rules/slate";
 import { isLocked, lastLock } from "@/shared/rules/weekends";
-import { latestChart, moveChartRows } from "@/server/catalog/charts/service";
-import { changeContentAlone, type Context } from "@/server/base/context";
-import { moveLists } from "@/server/catalog/details/service";
-import { Refusal } from "@/server/base/errors";
+import { latestChart } from "@/server/catalog/charts/service";
+import { type Context } from "@/server/base/context";
 import { feedFreshness } from "@/server/feeds/service";
 import { polledFeeds } from "../polling/service";
-import { replaceTitleInRounds, voidOpener } from "@/server/game/predictions/changes";
 import { countCrowd } from "@/server/game/predictions/closing";
 import { chartedRounds, isUpToDate, reviewChart, type ChartedRound } from "@/server/game/settlement/review";
-import { settle } from "@/server/game/settlement/service";
-import { replaceTitleInLists } from "@/server/members/sync/service";
-import { filmNamed, markMerged, toRef } from "@/server/catalog/titles/service";
 
 type Unsettled = Status["unsettled"][number];
 
@@ -52,31 +45,4 @@ export async function statusOf(ctx: Context): Promise<Status> {
     latestChart: chart ? { weekendStart: chart.weekendStart, final: chart.final } : null,
     unsettled,
   };
-}
-
-async function changeThenSettle(ctx: Context, change: (ctx: Context) => Promise<void>): Promise<SettlementReport> {
-  await changeContentAlone(ctx, change);
-  return settle(ctx);
-}
-
-export function linkFilms(ctx: Context, strayName: string, intoName: string): Promise<SettlementReport> {
-  return changeThenSettle(ctx, async (inner) => {
-    const [stray, into] = [await filmNamed(inner, strayName), await filmNamed(inner, intoName)];
-    if (stray.id === into.id) throw new Refusal("invalid", "Those are the same film.");
-    if (openingWeekend(stray) && !openingWeekend(into)) {
-      throw new Refusal(
-        "invalid",
-        `${stray.name} has the wide release, so it is the film to keep. Name the stray first.`,
-      );
-    }
-    await moveChartRows(inner, stray.id, into.id);
-    await moveLists(inner, stray.id, into.id);
-    await replaceTitleInLists(inner, stray.id, toRef(into));
-    await replaceTitleInRounds(inner, stray.id, into.id);
-    await markMerged(inner, stray.id, into.id);
-  });
-}
-
-export function voidFilm(ctx: Context, weekend: string, name: string): Promise<SettlementReport> {
-  return changeThenSettle(ctx, async (inner) => voidOpener(inner, weekend, await filmNamed(inner, name)));
 }

@@ -5,6 +5,9 @@ import * as accounts from "@/server/base/db/schema/accounts";
 import * as catalog from "@/server/base/db/schema/catalog";
 import * as details from "@/server/base/db/schema/details";
 import * as game from "@/server/base/db/schema/game";
+import * as polls from "@/server/base/db/schema/polls";
+import * as sync from "@/server/base/db/schema/sync";
+import * as tv from "@/server/base/db/schema/tv";
 import { rowsOf } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
 import { MIGRATIONS_DIR } from "@/server/paths";
@@ -12,7 +15,7 @@ import { MIGRATIONS_DIR } from "@/server/paths";
 const BATCH_CHARACTERS = 1_000_000;
 const MOST_ROWS = 5000;
 
-export const TABLES = [accounts, catalog, details, game]
+export const TABLES = [accounts, catalog, details, game, polls, sync, tv]
   .flatMap((schema): unknown[] => Object.values(schema))
   .filter((value) => is(value, PgTable))
   .map(getTableName);

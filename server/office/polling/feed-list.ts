@@ -3,7 +3,7 @@ import path from "node:path";
 import { Cron } from "croner";
 import YAML from "yaml";
 import { z } from "zod";
-import { feedKind, importOptions, type FeedKind, type ImportOptions } from "@/shared/contracts/admin";
+import { feedKind, importOptions, type FeedKind, type ImportOptions } from "@/shared/contracts/imports";
 import { isWebLink } from "@/shared/rules/links";
 import { Refusal, validated } from "@/server/base/errors";
 import { digest } from "@/server/base/secrets";

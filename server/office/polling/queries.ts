@@ -1,5 +1,5 @@
 import { not, sql } from "drizzle-orm";
-import { feedPolls } from "@/server/base/db/schema/catalog";
+import { feedPolls } from "@/server/base/db/schema/polls";
 import { isAnyOf } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
 

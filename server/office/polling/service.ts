@@ -1,4 +1,5 @@
-import type { ImportReport, PolledFeed } from "@/shared/contracts/admin";
+import type { ImportReport } from "@/shared/contracts/imports";
+import type { PolledFeed } from "@/shared/contracts/admin";
 import { HOUR_MS, MINUTE_MS } from "@/shared/rules/calendar";
 import type { Context } from "@/server/base/context";
 import { loggable, Refusal } from "@/server/base/errors";

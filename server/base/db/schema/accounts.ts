@@ -1,4 +1,3 @@
-import { sql } from "drizzle-orm";
 import {
   bigint,
   boolean,
@@ -88,43 +87,6 @@ export const announcements = pgTable("announcements", {
   key: text().primaryKey(),
   createdAt: timestamp({ withTimezone: true }).notNull(),
 });
-
-export const calendars = pgTable("calendars", { userId: ownerId().primaryKey(), secret: text().notNull().unique() });
-
-export const syncCounters = pgTable("sync_counters", {
-  userId: ownerId().primaryKey(),
-  sequence: bigint({ mode: "number" }).notNull().default(0),
-  /** The newest tombstone that has been purged. A cursor from before it has missed a deletion. */
-  purgedThrough: bigint({ mode: "number" }).notNull().default(0),
-});
-
-export const syncRecords = pgTable(
-  "sync_records",
-  {
-    userId: ownerId(),
-    collection: text().notNull(),
-    id: text().notNull(),
-    sequence: bigint({ mode: "number" }).notNull(),
-    record: jsonb().notNull(),
-
-    deletedAt: timestamp({ withTimezone: true }),
-  },
-  (table) => [
-    primaryKey({ columns: [table.userId, table.collection, table.id] }),
-    index().on(table.userId, table.collection, table.sequence),
-    index().on(table.collection, table.id),
-    index("sync_records_listed_title")
-      .on(sql`split_part(${table.id}, ':', 2)`)
-      .where(sql`${table.collection} = 'watchlist-items'`),
-  ],
-);
-
-/** Edits whose future stamps were clamped, to know them if they are resent. They outlive the records' tombstones. */
-export const clampedEdits = pgTable(
-  "clamped_edits",
-  { userId: ownerId(), digest: text().notNull(), createdAt: timestamp({ withTimezone: true }).notNull() },
-  (table) => [primaryKey({ columns: [table.userId, table.digest] })],
-);
 
 export const identities = pgTable(
   "identities",

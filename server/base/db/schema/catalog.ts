@@ -16,7 +16,7 @@ import {
   unique,
   type AnyPgColumn,
 } from "drizzle-orm/pg-core";
-import type { FeedKind } from "../../../../shared/contracts/admin";
+import type { FeedKind } from "../../../../shared/contracts/imports";
 import type { Market } from "../../../../shared/contracts/catalog";
 import type { TitleKind } from "../../../../shared/contracts/common";
 import type { IdRuns } from "../../../../shared/rules/id-runs";
@@ -163,20 +163,4 @@ export const imageSizes = pgTable(
 export const feedImports = pgTable("feed_imports", {
   kind: text().$type<FeedKind>().primaryKey(),
   importedAt: timestamp({ withTimezone: true }).notNull(),
-});
-
-/** What came of polling each feed in FEEDS. It is stored so that several servers share one schedule. */
-export const feedPolls = pgTable("feed_polls", {
-  name: text().primaryKey(),
-  fingerprint: text().notNull(),
-  checkedAt: timestamp({ withTimezone: true }).notNull(),
-  nextAt: timestamp({ withTimezone: true }),
-  failures: integer().notNull().default(0),
-  error: text(),
-  /** These describe the last version that was imported. */
-  importedAt: timestamp({ withTimezone: true }),
-  etag: text(),
-  lastModified: text(),
-  contentDigest: text(),
-  endsInLineBreak: boolean().notNull().default(false),
 });
