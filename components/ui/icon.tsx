@@ -40,6 +40,24 @@ import Sparkles from "lucide-react-native/icons/sparkles";
 import Plus from "lucide-react-native/icons/plus";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Target from "lucide-react-native/icons/target";
+import Flag from "lucide-react-native/icons/flag";
+import ImagePlus from "lucide-react-native/icons/image-plus";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Pencil from "lucide-react-native/icons/pencil";
+import Trash2 from "lucide-react-native/icons/trash-2";
+import Upload from "lucide-react-native/icons/upload";
+import Download from "lucide-react-native/icons/download";
+import Copy from "lucide-react-native/icons/copy";
+import List from "lucide-react-native/icons/list";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import Briefcase from "lucide-react-native/icons/briefcase";
+import Mail from "lucide-react-native/icons/mail";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import Bookmark from "lucide-react-native/icons/bookmark";
+import Star from "lucide-react-native/icons/star";
+import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
 import type { Token } from "@/constants/theme";
 import { useLocale } from "@/hooks/use-locale";
@@ -87,6 +105,24 @@ const ICONS = {
   zoomOut: ZoomOut,
   directions: Navigation,
   premium: Sparkles,
+  more: Ellipsis,
+  practice: Target,
+  flag: Flag,
+  addImage: ImagePlus,
+  attention: CircleAlert,
+  edit: Pencil,
+  remove: Trash2,
+  upload: Upload,
+  download: Download,
+  copy: Copy,
+  list: List,
+  expand: ChevronDown,
+  office: Briefcase,
+  mail: Mail,
+  hide: EyeOff,
+  bookmark: Bookmark,
+  star: Star,
+  undo: Undo2,
 };
 const MIRRORED: Partial<typeof ICONS> = { back: ChevronRight, forward: ChevronLeft };
 

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import Papa from "papaparse";
 import { expect, test } from "vitest";
-import { feedKind } from "@/shared/contracts/admin";
+import { feedKind } from "@/shared/contracts/imports";
 import { worldForEachTest } from "../support/each-test";
 import { anyForm, FORMS, savedAs } from "../support/saved-files";
 
