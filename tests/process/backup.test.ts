@@ -36,7 +36,7 @@ const idFor = (call) =>
   /leagues/.test(call) ? 1 : /episodes/.test(call) ? nextEpisode.id : /tv/.test(call) ? show : openers[0].id;
 const READS = [
   ...Object.keys(endpoints)
-    .filter((call) => call.startsWith("GET") && endpoints[call].response && endpoints[call].access !== "admin")
+    .filter((call) => call.startsWith("GET") && endpoints[call].response && !call.includes("/admin/"))
     .map(
       (call) =>
         `${requestLine(call, { id: idFor(call), weekend: "2026-12-18", number: 1, date: "2027-01-05" }).url}?q=the&mood=funny&city=Berlin`,

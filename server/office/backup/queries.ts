@@ -1,33 +1,43 @@
-import { getTableName, is, sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import { readMigrationFiles } from "drizzle-orm/migrator";
-import { PgTable } from "drizzle-orm/pg-core";
-import * as accounts from "@/server/base/db/schema/accounts";
-import * as catalog from "@/server/base/db/schema/catalog";
-import * as details from "@/server/base/db/schema/details";
-import * as game from "@/server/base/db/schema/game";
-import * as polls from "@/server/base/db/schema/polls";
-import * as sync from "@/server/base/db/schema/sync";
-import * as tv from "@/server/base/db/schema/tv";
 import { rowsOf } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
 import { MIGRATIONS_DIR } from "@/server/paths";
 
 const BATCH_CHARACTERS = 1_000_000;
 const MOST_ROWS = 5000;
+const NAMES_A_TABLE = /(?:create table(?: if not exists)?|rename to) "?(\w+)/gi;
 
-export const TABLES = [accounts, catalog, details, game, polls, sync, tv]
-  .flatMap((schema): unknown[] => Object.values(schema))
-  .filter((value) => is(value, PgTable))
-  .map(getTableName);
-
-const everyTable = sql.join(
-  TABLES.map((name) => sql.identifier(name)),
-  sql`, `,
-);
+function listOf(names: string[]): SQL {
+  return sql.join(
+    names.map((name) => sql.identifier(name)),
+    sql`, `,
+  );
+}
 
 /** The statements of each migration, oldest first. */
 export function migrations(): string[][] {
   return readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR }).map((migration) => migration.sql);
+}
+
+/** The tables that our migrations made. The database may hold another program's too. */
+export async function ourTables(db: Database): Promise<string[]> {
+  const made = [...migrations().flat().join().matchAll(NAMES_A_TABLE)].map(([, name]) => name);
+  const present = await rowsOf<{ name: string }>(
+    db,
+    sql`select tablename as name from pg_tables where schemaname = 'public' order by 1`,
+  );
+  return present.map(({ name }) => name).filter((name) => made.includes(name));
+}
+
+/** Every column but those that the database computes. */
+async function storedColumns(db: Database, table: string): Promise<string[]> {
+  const columns = await rowsOf<{ name: string }>(
+    db,
+    sql`select attname as name from pg_attribute
+      where attrelid = quote_ident(${table})::regclass and attnum > 0 and not attisdropped and attgenerated = ''`,
+  );
+  return columns.map(({ name }) => name);
 }
 
 export async function runAll(db: Database, statements: string[]): Promise<void> {
@@ -69,13 +79,14 @@ export async function setSequences(db: Database, values: Record<string, number>)
 
 /** Holds every table until the transaction ends, and names the first that has rows. */
 export async function lockAndFindFilled(db: Database, ignored: string[]): Promise<string | undefined> {
-  await db.execute(sql`lock table ${everyTable}`);
-  for (const table of TABLES.filter((name) => !ignored.includes(name)))
+  const tables = await ourTables(db);
+  await db.execute(sql`lock table ${listOf(tables)}`);
+  for (const table of tables.filter((name) => !ignored.includes(name)))
     if ((await rowsOf(db, sql`select 1 from ${sql.identifier(table)} limit 1`)).length) return table;
 }
 
 export async function dropTables(db: Database): Promise<void> {
-  await db.execute(sql`drop table ${everyTable}`);
+  await db.execute(sql`drop table ${listOf(await ourTables(db))}`);
 }
 
 /** Lets a table's rows arrive before those that they refer to, and faster. Returns the statements that undo it. */
@@ -100,14 +111,17 @@ export async function suspendKeysAndIndexes(db: Database, table: string): Promis
 /** Returns how many rows the JSON array held. */
 export async function insertRows(db: Database, table: string, rows: string): Promise<number> {
   const name = sql.identifier(table);
+  const columns = listOf(await storedColumns(db, table));
   const [written] = await rowsOf<{ count: number }>(
     db,
-    sql`with written as (insert into ${name} select * from json_populate_recordset(null::${name}, ${rows}::text::json) returning 1)
+    sql`with written as (
+        insert into ${name} (${columns}) overriding system value
+        select ${columns} from json_populate_recordset(null::${name}, ${rows}::text::json) returning 1)
       select count(*)::int from written`,
   );
   return written?.count ?? 0;
 }
 
 export async function analyze(db: Database): Promise<void> {
-  await db.execute(sql`analyze ${everyTable}`);
+  await db.execute(sql`analyze ${listOf(await ourTables(db))}`);
 }

@@ -32,7 +32,7 @@ type Heading = z.infer<typeof heading>;
 async function* linesOf(db: Database, createdAt: string): AsyncGenerator<string> {
   const sequences = await queries.sequences(db);
   yield `${JSON.stringify({ format: FORMAT, createdAt, migrations: queries.migrations().length, sequences } satisfies Heading)}\n`;
-  for (const table of queries.TABLES)
+  for (const table of await queries.ourTables(db))
     for await (const rows of queries.batchesOf(db, table)) yield `{"table":"${table}","rows":[${rows.join()}]}\n`;
 }
 
