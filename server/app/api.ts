@@ -12,6 +12,7 @@ import { requireDatabase, type Context } from "@/server/base/context";
 import { translated } from "@/server/catalog/details/translating";
 import { loggable, Refusal, validated } from "@/server/base/errors";
 import { sameSecret } from "@/server/base/secrets";
+import { arrivalOf } from "./arrival";
 import { readFiles, readJson } from "./bodies";
 import { openApiDocument } from "./openapi";
 import { Reply } from "@/server/base/http/reply";
@@ -30,7 +31,7 @@ async function authorise(
   const header = request.headers.authorization;
   if (access === "public" || (access === "optional" && !header)) return null;
   const token = /^bearer +(\S+)$/i.exec(header ?? "")?.[1] ?? "";
-  if (access !== "admin") return identify(ctx, token);
+  if (access === "optional" || access === "user") return identify(ctx, token);
   if (adminTokens.some((known) => sameSecret(known, token))) return null;
   throw new Refusal("unauthenticated", "This call needs the admin token.");
 }
@@ -53,6 +54,7 @@ function handlerFor(ctx: Context, call: Call, adminTokens: string[]): RequestHan
       body: endpoint.body && validated(endpoint.body, await readJson(request, response)),
       upload: request,
       files: endpoint.accepts && (await readFiles(request, response)),
+      arrivedAt: arrivalOf(ctx, request),
     });
 
     if (endpoint.produces) return sendMedia(output as Media | Stream, endpoint.produces, request, response);

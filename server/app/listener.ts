@@ -3,6 +3,7 @@ import cors from "cors";
 import type { Context } from "@/server/base/context";
 import { Refusal } from "@/server/base/errors";
 import { createApi } from "./api";
+import { watchArrival } from "./arrival";
 import type { RateLimit } from "./rate-limit";
 import { Reply } from "@/server/base/http/reply";
 import { keptReply } from "./shared-replies";
@@ -20,11 +21,12 @@ export function createListener(ctx: Context, adminTokens: string[], rateLimit: R
   const allowOrigins = ctx.settings.CORS_ORIGINS.length ? cors({ origin: ctx.settings.CORS_ORIGINS }) : null;
 
   const answer: RequestListener = async (request, response) => {
+    if (request.method !== "GET") watchArrival(ctx, request);
     if (rateLimit && !(await rateLimit.allows(request)))
       return TOO_MANY.send(request, response.setHeader("retry-after", 60));
     const kept = keptReply(ctx, request);
-    if (kept) kept.send(request, response);
-    else inTurn(() => api(request, response));
+    if (kept) return kept.send(request, response);
+    inTurn(() => api(request, response));
   };
 
   return (request, response) => {

@@ -7,7 +7,8 @@ const SECURITY: Record<Access, Record<string, string[]>[]> = {
   public: [],
   optional: [{}, { session: [] }],
   user: [{ session: [] }],
-  admin: [{ admin: [] }],
+  admin: [{ admin: [] }, { session: [] }],
+  operator: [{ admin: [] }],
 };
 
 function rawContent(types: string[]): Record<string, { schema: { type: "string" } }> {

@@ -4,12 +4,12 @@ import { instant, type EndpointTable } from "./common";
 export const backupEndpoints = {
   "GET /admin/backup": {
     summary: "The whole store, as it is at one moment",
-    access: "admin",
+    access: "operator",
     produces: "application/gzip",
   },
   "POST /admin/restore": {
     summary: "Load a backup into an empty store",
-    access: "admin",
+    access: "operator",
     uploads: "application/gzip",
     response: z.object({ createdAt: instant, rows: z.int() }),
   },

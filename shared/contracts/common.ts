@@ -75,8 +75,11 @@ export type ErrorCode = z.infer<typeof errorCode>;
 export type ErrorBody = z.infer<typeof errorBody>;
 export type RowError = z.infer<typeof rowError>;
 
-/** `optional` answers guests too, and adds the caller's own part when a token is sent. */
-export type Access = "public" | "optional" | "user" | "admin";
+/**
+ * `optional` answers guests too, and adds the caller's own part when a token is sent.
+ * `admin` takes the admin token or an organiser's sign-in. `operator` takes the admin token alone.
+ */
+export type Access = "public" | "optional" | "user" | "admin" | "operator";
 export type Endpoint = {
   summary: string;
   access: Access;

@@ -25,9 +25,10 @@ export async function sharedForToday<T>(ctx: Context, answer: () => Promise<T>):
 export type Stream = { status: number; headers: Record<string, string>; body: Readable };
 export type Media = { body: Uint8Array | string; cacheControl: string };
 
+/** A null caller is a guest on an `optional` route, and the holder of the admin token on an `admin` one. */
 type CallerOf<C extends Call> = Endpoints[C]["access"] extends "user"
   ? { caller: Caller }
-  : Endpoints[C]["access"] extends "optional"
+  : Endpoints[C]["access"] extends "optional" | "admin"
     ? { caller: Caller | null }
     : unknown;
 type FilesOf<C extends Call> = Endpoints[C] extends { accepts: unknown }
@@ -35,11 +36,19 @@ type FilesOf<C extends Call> = Endpoints[C] extends { accepts: unknown }
   : Endpoints[C] extends { uploads: string }
     ? { upload: Readable }
     : unknown;
+/** A shared answer is sent again without asking who calls, so only a route that is open to guests may give one. */
 type Output<C extends Call> = Endpoints[C] extends { produces: string }
   ? Media | Stream
-  : Answer<C> | Shared<Answer<C>>;
+  : Endpoints[C]["access"] extends "public" | "optional"
+    ? Answer<C> | Shared<Answer<C>>
+    : Answer<C>;
+type Delivery = {
+  /** When the whole request had arrived, before any wait for the store. */
+  arrivedAt: Date;
+  range?: string;
+};
 
-export type Input<C extends Call> = Received<C> & CallerOf<C> & FilesOf<C> & { range?: string };
+export type Input<C extends Call> = Received<C> & CallerOf<C> & FilesOf<C> & Delivery;
 
 /** A domain's router: its part of the contract, with requests already validated and callers identified. */
 export type Routes<C extends Call = Call> = { [K in C]: (ctx: Context, input: Input<K>) => Promise<Output<K>> };
