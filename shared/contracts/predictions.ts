@@ -5,7 +5,7 @@ import { date, id, idParam, instant, timeZone, titleRef, usd, weekend, type Endp
 
 const RANGE = "must be from 10,000 to 500,000,000 USD";
 const guess = z.object({ titleId: id, grossUsd: z.int().min(MIN_GUESS_USD, RANGE).max(MAX_GUESS_USD, RANGE) });
-const picks = z.object({
+export const picks = z.object({
   pickNo1: id,
   openings: z
     .array(guess)
@@ -14,14 +14,20 @@ const picks = z.object({
     .default([]),
 });
 
-const opener = titleRef.extend({ releaseDate: date, theaters: z.int().nullable(), midweek: z.boolean() });
-const holdover = titleRef.extend({
+export const opener = titleRef.extend({ releaseDate: date, theaters: z.int().nullable(), midweek: z.boolean() });
+export const holdover = titleRef.extend({
   lastGrossUsd: usd.nullable(),
   changePct: z.number().nullable(),
   weekNo: z.int().nullable().describe("The week that it is about to play"),
 });
 const voidReason = z.enum(["moved", "withdrawn"]);
 const points = z.int().nullable();
+
+export const score = z.object({
+  pickPoints: z.int(),
+  points: z.int(),
+  openings: z.array(guess.extend({ actualUsd: usd.nullable(), points: z.int() })),
+});
 
 export const prediction = z.object({
   state: z.enum(["draft", "locked", "scored"]),
@@ -30,14 +36,7 @@ export const prediction = z.object({
   pickPoints: points,
   points,
   openings: z.array(guess.extend({ actualUsd: usd.nullable(), points })),
-  provisional: z
-    .object({
-      pickPoints: z.int(),
-      points: z.int(),
-      openings: z.array(guess.extend({ actualUsd: usd.nullable(), points: z.int() })),
-    })
-    .nullable()
-    .describe("Points by the estimates, until the final chart is settled"),
+  provisional: score.nullable().describe("Points by the estimates, until the final chart is settled"),
 });
 
 const standing = z.object({ rank: z.int(), total: z.int(), movement: z.int().nullable() });
@@ -92,6 +91,7 @@ const pastRound = z.object({
 export type Opener = z.infer<typeof opener>;
 export type Holdover = z.infer<typeof holdover>;
 export type VoidReason = z.infer<typeof voidReason>;
+export type Score = z.infer<typeof score>;
 export type Prediction = z.infer<typeof prediction>;
 export type Standing = z.infer<typeof standing>;
 export type Round = z.infer<typeof round>;

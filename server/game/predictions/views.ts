@@ -1,4 +1,4 @@
-import type { Prediction, Round } from "@/shared/contracts/predictions";
+import type { Prediction, Round, Score } from "@/shared/contracts/predictions";
 import { openingPoints, pickPoints, totalPoints, type Outcome, type Picks } from "@/shared/rules/points";
 import { MIN_CROWD } from "@/shared/rules/statistics";
 import { isLocked } from "@/shared/rules/weekends";
@@ -9,7 +9,7 @@ export function titlesNamed({ pickNo1, openings }: Picks): number[] {
   return [pickNo1, ...openings.map((guess) => guess.titleId)];
 }
 
-function scoreOf(picks: Picks, outcome: Outcome): NonNullable<Prediction["provisional"]> {
+export function scoreOf(picks: Picks, outcome: Outcome): Score {
   return {
     pickPoints: pickPoints(picks.pickNo1, outcome),
     points: totalPoints(picks, outcome),
