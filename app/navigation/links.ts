@@ -10,7 +10,7 @@ const byId = (path: string): object => ({ path: `${path}/:id`, parse: { id: Numb
 const INNER_PATHS = {
   Search: "search",
   Inbox: "inbox",
-  Title: byId("title"),
+  Title: { path: "title/:id", parse: { id: Number, season: Number } },
   Episode: byId("episode"),
   Schedule: "schedule",
   Result: "result/:weekend",

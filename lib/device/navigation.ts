@@ -11,7 +11,7 @@ export type StackParams = {
   Profile: undefined;
   Search: undefined;
   Inbox: undefined;
-  Title: { id: number };
+  Title: { id: number; season?: number };
   Episode: { id: number };
   Schedule: undefined;
   Result: { weekend: string };
