@@ -54,6 +54,9 @@ export async function importFeed(
     skipped: [],
     newTitles: [],
     warnings: [],
+    unusedColumns: [],
+    unmatched: [],
+    charts: [],
     settled: [],
     held: [],
   };

@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { flag, titleName, type EndpointTable } from "./common";
+import { market } from "./catalog";
+import { date, flag, id, titleName, titleRef, usd, type EndpointTable } from "./common";
 import { settlementReport } from "./settlement";
 
 export const feedKind = z.enum([
@@ -17,18 +18,45 @@ export const feedKind = z.enum([
   "theaters",
 ]);
 
-const assignments = z
-  .union([z.string().transform((one) => [one]), z.array(z.string())])
-  .pipe(z.array(z.string().regex(/^[^=]+=/, "must be field=value")))
-  .default([]);
+const repeatable = z.union([z.string().transform((one) => [one]), z.array(z.string())]);
+const assignments = repeatable.pipe(z.array(z.string().regex(/^[^=]+=/, "must be field=value"))).default([]);
 export const importOptions = z.object({
   map: assignments.describe("field=column"),
   set: assignments.describe("field=value"),
   rows: z.string().optional().describe("Where the rows lie in nested JSON"),
   dateOrder: z.enum(["dmy", "mdy"]).optional(),
   encoding: z.string().optional(),
+  imageBase: z
+    .url({ protocol: /^https?$/ })
+    .optional()
+    .describe("The address that image paths such as /poster.jpg are under"),
+  edit: assignments.describe("line:field=value, to change a cell"),
+  omit: repeatable.pipe(z.array(z.coerce.number<string>().int().positive())).default([]).describe("Lines to leave out"),
   dryRun: flag,
-  replace: flag,
+  replace: flag.describe("Charts and episodes: remove whatever the files no longer list"),
+  merge: flag.describe("Charts: change only the rows given"),
+});
+
+const unmatchedTitle = z.object({
+  line: z.int(),
+  name: z.string(),
+  kind: titleRef.shape.kind,
+  likely: titleRef.nullable().describe("The stored title that was probably meant"),
+});
+const plannedRow = z.object({
+  line: z.int().nullable().describe("Null for a stored row that a merge keeps"),
+  titleId: id,
+  name: z.string(),
+  rank: z.int(),
+  weekendGross: usd,
+  totalGross: usd.nullable(),
+});
+const plannedChart = z.object({
+  market: market.out,
+  weekendStart: date,
+  final: z.boolean(),
+  rows: z.array(plannedRow),
+  removed: z.array(z.object({ id, name: z.string() })),
 });
 
 const importReport = settlementReport.extend({
@@ -41,12 +69,21 @@ const importReport = settlementReport.extend({
   skipped: z.array(z.string()),
   newTitles: z.array(z.string()).describe("Titles made because a row matched none"),
   warnings: z.array(z.string()),
+  unusedColumns: z.array(z.string()),
+  unmatched: z.array(unmatchedTitle).describe("The first rows that matched no title"),
+  charts: z.array(plannedChart).describe("On a dry run of a few charts, each as it would be stored"),
 });
 
 const progress = z.object({ stage: z.enum(["reading", "storing"]), done: z.int(), total: z.int() });
 
+type Options = z.infer<typeof importOptions>;
+
 export type FeedKind = z.infer<typeof feedKind>;
-export type ImportOptions = z.infer<typeof importOptions>;
+export type ImportOptions = Pick<Options, "map" | "set" | "dryRun" | "replace"> &
+  Partial<Options> & {
+    /** The back office's answers for names that matched nothing: rows of that name are that title, or with null a new one. */
+    matches?: { name: string; titleId: number | null }[];
+  };
 export type ImportReport = z.infer<typeof importReport>;
 export type Progress = z.infer<typeof progress>;
 

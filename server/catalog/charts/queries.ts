@@ -1,12 +1,13 @@
 import { and, between, desc, eq, getTableColumns, lt, sql, type SQL } from "drizzle-orm";
 import type { Market } from "@/shared/contracts/catalog";
 import { WIDE_THEATERS } from "@/shared/rules/slate";
-import { chartRows, charts, titles } from "@/server/base/db/schema/catalog";
+import { chartRows, charts, previousCharts, titles } from "@/server/base/db/schema/catalog";
 import { isAnyOf, rowsOf, writeMany } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
 
 export type Chart = typeof charts.$inferSelect;
 export type StoredRow = typeof chartRows.$inferSelect;
+export type PreviousChart = typeof previousCharts.$inferSelect;
 type Appearance = Pick<StoredRow, "weekendStart" | "weekendGross" | "weekNo" | "changePct">;
 export type RowInRun = StoredRow & {
   name: string;
@@ -114,6 +115,26 @@ export async function replaceChart(db: Database, chart: Chart, rows: StoredRow[]
     .onConflictDoUpdate({ target: [charts.market, charts.weekendStart], set: chart });
   await db.delete(chartRows).where(rowsOfChart(chart));
   await writeMany(db, chartRows, rows);
+}
+
+export async function deleteChart(db: Database, chart: Chart): Promise<void> {
+  await db.delete(chartRows).where(rowsOfChart(chart));
+  await db.delete(charts).where(and(eq(charts.market, chart.market), eq(charts.weekendStart, chart.weekendStart)));
+}
+
+export async function savePrevious(db: Database, chart: PreviousChart): Promise<void> {
+  await db
+    .insert(previousCharts)
+    .values(chart)
+    .onConflictDoUpdate({ target: [previousCharts.market, previousCharts.weekendStart], set: chart });
+}
+
+export async function findPrevious(db: Database, market: Market, weekend: string): Promise<PreviousChart | undefined> {
+  const [chart] = await db
+    .select()
+    .from(previousCharts)
+    .where(and(eq(previousCharts.market, market), eq(previousCharts.weekendStart, weekend)));
+  return chart;
 }
 
 export async function weekendsOf(db: Database, market: Market): Promise<string[]> {

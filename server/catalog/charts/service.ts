@@ -6,6 +6,8 @@ import { remembered, type Context } from "@/server/base/context";
 import { found, Refusal } from "@/server/base/errors";
 import { imagePath } from "../images/service";
 import { digest } from "@/server/base/secrets";
+import { unique } from "@/shared/lists";
+import { titlesById } from "../titles/service";
 import * as queries from "./queries";
 
 export type Chart = queries.Chart;
@@ -96,7 +98,11 @@ export function wideOpenings(ctx: Context): Promise<queries.WideOpening[]> {
 }
 
 /** Returns whether anything differed from the stored chart. */
-export async function saveChart(ctx: Context, chart: Omit<Chart, "digest">, rows: StoredRow[]): Promise<boolean> {
+export async function saveChart(
+  ctx: Context,
+  chart: Pick<Chart, "market" | "weekendStart" | "final">,
+  rows: StoredRow[],
+): Promise<boolean> {
   const content = rows
     .toSorted((a, b) => a.titleId - b.titleId)
     .map((r) => [
@@ -113,8 +119,41 @@ export async function saveChart(ctx: Context, chart: Omit<Chart, "digest">, rows
   const fingerprint = digest(JSON.stringify([chart.final, content]));
   const [stored] = await chartsOf(ctx, chart.market, [chart.weekendStart]);
   if (stored?.digest === fingerprint) return false;
-  await queries.replaceChart(ctx.db, { ...chart, digest: fingerprint }, rows);
+  if (stored) await keepAsPrevious(ctx, stored);
+  await queries.replaceChart(ctx.db, { ...chart, digest: fingerprint, publishedAt: ctx.now() }, rows);
   return true;
+}
+
+async function keepAsPrevious(ctx: Context, { market, weekendStart, final, publishedAt }: Chart): Promise<void> {
+  const rows = await chartRowsOf(ctx, market, weekendStart);
+  await queries.savePrevious(ctx.db, { market, weekendStart, final, publishedAt, rows });
+}
+
+export function previousVersionOf(
+  ctx: Context,
+  market: Market,
+  weekend: string,
+): Promise<queries.PreviousChart | undefined> {
+  return queries.findPrevious(ctx.db, market, weekend);
+}
+
+export async function deleteChart(ctx: Context, market: Market, weekend: string): Promise<void> {
+  const chart = found((await chartsOf(ctx, market, [weekend]))[0], "chart");
+  await keepAsPrevious(ctx, chart);
+  await queries.deleteChart(ctx.db, chart);
+}
+
+/** Swaps a chart with its previous version, or brings a deleted one back. */
+export async function revertChart(ctx: Context, market: Market, weekendStart: string): Promise<void> {
+  const { final, rows } = found(await previousVersionOf(ctx, market, weekendStart), "earlier version of that chart");
+  const films = await titlesById(
+    ctx,
+    rows.map((row) => row.titleId),
+  );
+  const linked = rows.map((row) => ({ ...row, titleId: films.get(row.titleId)?.mergedInto ?? row.titleId }));
+  if (unique(linked.map((row) => row.titleId)).length < rows.length)
+    throw new Refusal("invalid", "Two films of the earlier version have since been merged, so it cannot be put back.");
+  await saveChart(ctx, { market, weekendStart, final }, linked);
 }
 
 export async function moveChartRows(ctx: Context, strayId: number, intoId: number): Promise<void> {

@@ -9,6 +9,8 @@ const SEARCH_POOL = 200;
 
 export type TitleRow = typeof titles.$inferSelect;
 
+export type OutsideId = "imdbId" | "tvdbId" | "tmdbId";
+
 const isCurrent = isNull(titles.mergedInto);
 
 export function findByIds(db: Database, ids: number[]): Promise<TitleRow[]> {
@@ -21,6 +23,10 @@ export function findByKeysOrNames(db: Database, keys: string[], foldedNames: str
     .from(titles)
     .where(or(isAnyOf(titles.feedKey, keys), isAnyOf(titles.foldedName, foldedNames)))
     .orderBy(titles.id);
+}
+
+export function findByOutsideIds(db: Database, source: OutsideId, ids: string[]): Promise<TitleRow[]> {
+  return db.select().from(titles).where(isAnyOf(titles[source], ids)).orderBy(titles.id);
 }
 
 export function filmsReleased(db: Database, from: string, to: string): Promise<TitleRow[]> {

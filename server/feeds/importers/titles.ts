@@ -38,6 +38,9 @@ const FIELDS = {
   poster: { read: read.image, aliases: "posterurl image imageurl imageoriginal thumbnail" },
   backdrop: { read: read.image, aliases: "backdropurl" },
   language: { read: read.text, aliases: "originallanguage" },
+  budget: { read: read.nonZero(read.money) },
+  certificate: { read: read.text },
+  series: { read: read.text },
 } satisfies Fields;
 
 type TitleRecord = FeedRecord<typeof FIELDS>;

@@ -28,6 +28,16 @@ const BLANK_TITLE = {
   poster: null,
   backdrop: null,
   language: null,
+  budget: null,
+  certificate: null,
+  series: null,
+  votes: null,
+  imdbId: null,
+  tvdbId: null,
+  tmdbId: null,
+  standing: null,
+  feedValues: null,
+  yearIsDerived: false,
   mergedInto: null,
 };
 

@@ -15,6 +15,7 @@ import {
   timestamp,
   unique,
   type AnyPgColumn,
+  type ExtraConfigColumn,
 } from "drizzle-orm/pg-core";
 import type { FeedKind } from "../../../../shared/contracts/imports";
 import type { Market } from "../../../../shared/contracts/catalog";
@@ -22,7 +23,16 @@ import type { TitleKind } from "../../../../shared/contracts/common";
 import type { IdRuns } from "../../../../shared/rules/id-runs";
 
 const usd = () => bigint({ mode: "number" });
+/** Sorted by code point on any database, so that the words with one beginning lie together. */
+const bytewiseText = customType<{ data: string }>({ dataType: () => 'text COLLATE "C"' });
 const bytes = customType<{ data: Uint8Array }>({ dataType: () => "bytea" });
+
+/** For each field that was edited by hand, the value that it had from its feed. A feed that repeats it changes nothing. */
+const feedValues = () => jsonb().$type<Record<string, unknown>>();
+const indexWhereGiven = (column: ExtraConfigColumn) =>
+  index()
+    .on(column)
+    .where(sql`${column} is not null`);
 
 export const titles = pgTable(
   "titles",
@@ -31,10 +41,18 @@ export const titles = pgTable(
     id: integer().primaryKey(),
     kind: text().$type<TitleKind>().notNull(),
     feedKey: text(),
+    imdbId: text(),
+    tvdbId: text(),
+    /** Unique only within a kind. */
+    tmdbId: text(),
     name: text().notNull(),
     foldedName: text().notNull(),
+    /** Its rank in search. Null until its name has been folded and indexed by today's rules. */
+    standing: integer(),
     year: integer(),
-    /** The year in which a chart first showed it. Good for matching, but not shown: it may be a re-release. */
+    /** No feed stated the year: it comes from a release date, a chart or an episode, and follows them. */
+    yearIsDerived: boolean().notNull().default(false),
+    /** The year in which its run began, by the earliest chart that shows it. */
     chartedYear: integer(),
     releaseDate: date(),
     theaters: integer(),
@@ -49,13 +67,21 @@ export const titles = pgTable(
     poster: text(),
     backdrop: text(),
     language: text(),
+    budget: usd(),
+    certificate: text(),
+    series: text(),
+    votes: integer(),
+    feedValues: feedValues(),
     /** Set by `link`. The row stays so that its key, name and id lead to the right title. */
     mergedInto: integer().references((): AnyPgColumn => titles.id),
   },
   (table) => [
     unique().on(table.feedKey, table.kind),
     index("titles_name_prefix").on(table.foldedName.op("text_pattern_ops")),
-    index("titles_name_trigrams").using("gin", table.foldedName.op("gin_trgm_ops")),
+    index("titles_unindexed")
+      .on(table.id)
+      .where(sql`${table.standing} is null`),
+    ...[table.imdbId, table.tvdbId, table.tmdbId, table.mergedInto].map(indexWhereGiven),
     index().on(table.releaseDate),
     index().on(table.kind, table.id),
     index("titles_genres").using("gin", sql`lower_each(${table.genres})`),
@@ -75,6 +101,7 @@ export const charts = pgTable(
     final: boolean().notNull(),
     /** Changes whenever the rows or `final` do, which is how settlement knows there is work. */
     digest: text().notNull(),
+    publishedAt: timestamp({ withTimezone: true }),
   },
   (table) => [primaryKey({ columns: [table.market, table.weekendStart] })],
 );
@@ -105,6 +132,19 @@ export const chartRows = pgTable(
   ],
 );
 
+/** The version of a chart before its last change or its deletion, so that it can be put back. */
+export const previousCharts = pgTable(
+  "previous_charts",
+  {
+    market: text().$type<Market>().notNull(),
+    weekendStart: date().notNull(),
+    final: boolean().notNull(),
+    publishedAt: timestamp({ withTimezone: true }),
+    rows: jsonb().$type<(typeof chartRows.$inferSelect)[]>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.market, table.weekendStart] })],
+);
+
 export const episodes = pgTable(
   "episodes",
   {
@@ -121,6 +161,7 @@ export const episodes = pgTable(
     runtime: integer(),
     overview: text(),
     still: text(),
+    feedValues: feedValues(),
     createdAt: timestamp({ withTimezone: true }).notNull(),
     updatedAt: timestamp({ withTimezone: true }).notNull(),
   },
@@ -164,3 +205,27 @@ export const feedImports = pgTable("feed_imports", {
   kind: text().$type<FeedKind>().primaryKey(),
   importedAt: timestamp({ withTimezone: true }).notNull(),
 });
+
+/** The steps of an import that are not stored yet. Once its last step is here, the import is sure to be finished. */
+export const importSteps = pgTable("import_steps", {
+  position: integer().primaryKey(),
+  isLast: boolean().notNull(),
+  changes: bytes().notNull(),
+});
+
+/** Each word of each name, with its titles in order of standing, so that the best of any number are read first. */
+export const searchWords = pgTable(
+  "search_words",
+  {
+    word: bytewiseText().notNull(),
+    standing: integer().notNull(),
+    titleId: integer().notNull(),
+    year: integer(),
+    /** All of the title's words, each between spaces, to check the rest of a query against. */
+    words: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.word, table.standing, table.titleId] }),
+    index().on(table.standing, table.titleId),
+  ],
+);

@@ -77,13 +77,23 @@ export const offers = pgTable(
   ],
 );
 
+/** Offers that a feed has dropped. One that comes back soon after is no news. */
+export const lapsedOffers = pgTable(
+  "lapsed_offers",
+  {
+    region: text().notNull(),
+    titleId: titleId(),
+    service: text().notNull(),
+    type: text().$type<Offer["type"]>().notNull(),
+    lapsedOn: date().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.region, table.titleId, table.service, table.type] })],
+);
+
 export const translations = pgTable(
   "translations",
   { ...listed(), language: text().$type<Language>().notNull(), name: text(), foldedName: text(), overview: text() },
-  (table) => [
-    primaryKey({ columns: [table.titleId, table.language] }),
-    index("translations_name_trigrams").using("gin", table.foldedName.op("gin_trgm_ops")),
-  ],
+  (table) => [primaryKey({ columns: [table.titleId, table.language] }), index().on(table.foldedName)],
 );
 
 export const trending = pgTable("trending", { ...listed(), region: text().notNull() }, (table) => [
