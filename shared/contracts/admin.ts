@@ -1,6 +1,8 @@
 import { z } from "zod";
+import { changeLogEndpoints } from "./change-log";
 import { date, instant, type EndpointTable } from "./common";
 import { feedKind } from "./imports";
+import { requestEndpoints } from "./requests";
 import { held } from "./settlement";
 
 const polledFeed = z.object({
@@ -26,6 +28,8 @@ export type PolledFeed = z.infer<typeof polledFeed>;
 export type Status = z.infer<typeof status>;
 
 export const adminEndpoints = {
+  ...changeLogEndpoints,
+  ...requestEndpoints,
   "GET /admin/status": { summary: "Feed freshness and unsettled weekends", access: "admin", response: status },
   "POST /admin/poll": {
     summary: "Fetch every feed in FEEDS now",

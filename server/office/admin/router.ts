@@ -1,8 +1,12 @@
 import type { Routes } from "@/server/base/http/route";
+import { requestRoutes } from "@/server/catalog/requests/router";
+import { changeLog } from "../log/service";
 import { polledFeeds, pollFeeds } from "../polling/service";
 import { statusOf } from "./service";
 
 export const adminRoutes = {
+  ...requestRoutes,
+  "GET /admin/log": (ctx, { query }) => changeLog(ctx, query.before),
   "GET /admin/status": (ctx) => statusOf(ctx),
   async "POST /admin/poll"(ctx) {
     await pollFeeds(ctx, { all: true });

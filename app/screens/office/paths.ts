@@ -1,0 +1,12 @@
+import type { OfficeParams } from "@/lib/device/office-params";
+
+export const OFFICE_PATHS = {
+  Office: "office",
+  OfficePaste: { path: "office/paste/:kind", parse: { showId: Number } },
+  OfficeCharts: "office/charts",
+  OfficeChart: "office/charts/:market/:weekend",
+  OfficeNewTitle: { path: "office/new/:kind", parse: { year: Number } },
+  OfficeTitle: { path: "office/titles/:id", parse: { id: Number } },
+  OfficeSeason: { path: "office/titles/:id/seasons/:season", parse: { id: Number, season: Number } },
+  OfficeLog: "office/log",
+} satisfies Record<keyof OfficeParams, unknown>;

@@ -1,0 +1,27 @@
+import { z } from "zod";
+import { id, idParam, instant, type EndpointTable } from "./common";
+
+const action = z.enum(["other"]);
+const details = z.record(z.string(), z.union([z.string(), z.number()]));
+const change = z.object({
+  id,
+  madeAt: instant,
+  byCommand: z.boolean().describe("Made with ADMIN_TOKEN or by a command, not by an organiser"),
+  organiser: z.string().nullable().describe("Null for a command, and for a deleted account"),
+  player: z.string().nullable().describe("Whom the change concerns"),
+  action,
+  details,
+});
+
+export type ChangeAction = z.infer<typeof action>;
+export type ChangeDetails = z.infer<typeof details>;
+export type Change = z.infer<typeof change>;
+
+export const changeLogEndpoints = {
+  "GET /admin/log": {
+    summary: "Who changed what, newest first",
+    access: "admin",
+    query: z.object({ before: idParam.optional() }),
+    response: z.object({ changes: z.array(change), nextBefore: id.nullable() }),
+  },
+} as const satisfies EndpointTable;
