@@ -28,7 +28,7 @@ export function useLiveSync(...collections: Collection[]): void {
   );
 }
 
-type WatchLater = { item: WatchlistItem | undefined; toggle(): void; toggleMuted(): void };
+type WatchLater = { item: WatchlistItem | undefined; toggle(): void; toggleMuted(): void; toggleStopped(): void };
 
 export function useWatchLater(title: TitleRef): WatchLater {
   const user = useUser();
@@ -45,6 +45,7 @@ export function useWatchLater(title: TitleRef): WatchLater {
       if (!item && title.kind === "tv") void localPush.requestPermission();
     },
     toggleMuted: () => item && editRecords("watchlist-items", [{ ...item, muted: !item.muted }]),
+    toggleStopped: () => item && editRecords("watchlist-items", [{ ...item, stopped: !item.stopped }]),
   };
 }
 
@@ -64,7 +65,7 @@ export function useMarkWatched(showId: number): (episodeIds: number[], watched: 
     const set = (deleted: boolean): void =>
       editRecords(
         "watched-episodes",
-        ids.map((id) => ({ id, showId, deleted })),
+        ids.map((id) => ({ id, showId, watchedAt: new Date().toISOString(), deleted })),
       );
     if (ids.length === 0) return;
     set(!watched);

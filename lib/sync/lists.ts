@@ -25,7 +25,16 @@ export function addToList(listId: string, title: TitleRef): void {
   if (useSynced.getState()["watchlist-items"].has(id)) return;
   const position = (itemsOf(listId)[0]?.position ?? 0) - 1;
   editRecords("watchlist-items", [
-    { id, listId, title: refOf(title), position, addedAt: new Date().toISOString(), muted: false, deleted: false },
+    {
+      id,
+      listId,
+      title: refOf(title),
+      position,
+      addedAt: new Date().toISOString(),
+      muted: false,
+      stopped: false,
+      deleted: false,
+    },
   ]);
 }
 

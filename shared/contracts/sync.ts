@@ -46,11 +46,16 @@ const watchlistItem = synced
     title: titleRef,
     addedAt: instant,
     muted: z.boolean().default(false),
+    stopped: z.boolean().default(false),
   })
   .refine((item) => item.id === watchlistItemId(item.listId, item.title.id), "id must be listId:titleId");
 
 /** A mark names only the episode's id, so it follows the episode through any renumbering. */
-const watchedEpisode = synced.extend({ id: z.string().regex(/^[1-9]\d{0,9}$/, "must be an episode's id"), showId: id });
+const watchedEpisode = synced.extend({
+  id: z.string().regex(/^[1-9]\d{0,9}$/, "must be an episode's id"),
+  showId: id,
+  watchedAt: instant.nullable().default(null),
+});
 
 export type WatchlistItem = z.infer<typeof watchlistItem>;
 export type WatchedEpisode = z.infer<typeof watchedEpisode>;

@@ -3,6 +3,7 @@ import type { Collection, WatchlistItem } from "@/shared/contracts/sync";
 import { WATCH_LATER, watchlistItemId } from "@/shared/rules/merge";
 import { clampedEdits, syncCounters, syncRecords } from "@/server/base/db/schema/sync";
 import { users } from "@/server/base/db/schema/accounts";
+import { titles } from "@/server/base/db/schema/catalog";
 import { intArray, isAnyOf, rowsOf, writeMany } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
 import type { Audience } from "../notifications/service";
@@ -89,10 +90,26 @@ export async function purgeTombstones(db: Database, before: Date): Promise<void>
     from (select user_id, max(sequence) as sequence from purged group by user_id) newest where counter.user_id = newest.user_id`);
 }
 
+const NOT_STOPPED = sql`(item.record->>'stopped')::boolean is not true`;
+
+export type Follow = { showId: number; stopped: boolean };
+
+/** Only shows that the catalogue has, so that a follow of any other id costs its readers nothing. */
+export function follows(db: Database, userId: number): Promise<Follow[]> {
+  return rowsOf(
+    db,
+    sql`
+    select show.id as "showId", not (${NOT_STOPPED}) as stopped
+    from ${syncRecords} item join ${titles} show on show.id = (item.record->'title'->>'id')::int
+    where item.user_id = ${userId} and item.collection = 'watchlist-items' and item.deleted_at is null
+      and item.record->>'listId' = ${WATCH_LATER} and show.kind = 'tv'`,
+  );
+}
+
 const listeningTo = (showId: number): SQL => sql`
   from ${syncRecords} item join ${users} follower on follower.id = item.user_id
   where item.collection = 'watchlist-items' and item.id = ${watchlistItemId(WATCH_LATER, showId)}
-    and item.deleted_at is null and not (item.record->>'muted')::boolean`;
+    and item.deleted_at is null and not (item.record->>'muted')::boolean and ${NOT_STOPPED}`;
 
 export async function followerZones(db: Database, showId: number): Promise<string[]> {
   return (
@@ -100,7 +117,7 @@ export async function followerZones(db: Database, showId: number): Promise<strin
   ).map((row) => row.zone);
 }
 
-/** Those who follow a show and have not muted it. */
+/** Those who follow a show and have neither muted nor stopped it. */
 export function followers(showId: number, timeZone?: string): Audience {
   return {
     users: sql`select item.user_id ${listeningTo(showId)} ${timeZone ? sql`and follower.time_zone = ${timeZone}` : sql``}`,
@@ -124,7 +141,7 @@ export function itemsNaming(db: Database, titleId: number): Promise<{ userId: nu
 /** Those who have a title on any of their lists. */
 export function listers(titleId: number, place?: Place): Audience {
   const there = place ? sql`and lister.time_zone = ${place.zone} and lister.region = ${place.region}` : sql``;
-  return { users: sql`select distinct item.user_id ${listing(titleId)} ${there}` };
+  return { users: sql`select distinct item.user_id ${listing(titleId)} and ${NOT_STOPPED} ${there}` };
 }
 
 /** Those who have a title in Watch Later, and a service in a region. */

@@ -7,7 +7,6 @@ import {
   mergeEdit,
   stampEdit,
   TOMBSTONE_DAYS,
-  WATCH_LATER,
   watchlistItemId,
   type Synced,
 } from "@/shared/rules/merge";
@@ -101,11 +100,14 @@ export function recordsOf<C extends Collection>(ctx: Context, userId: number, co
   return queries.liveRecords(ctx.db, userId, collection) as Promise<Records[C][]>;
 }
 
+/** Every followed show, stopped ones too. */
+export function followsOf(ctx: Context, userId: number): Promise<queries.Follow[]> {
+  return queries.follows(ctx.db, userId);
+}
+
+/** The followed shows that are not stopped. */
 export async function followedShowIds(ctx: Context, userId: number): Promise<number[]> {
-  const items = await recordsOf(ctx, userId, "watchlist-items");
-  return items
-    .filter(({ listId, title }) => listId === WATCH_LATER && title.kind === "tv")
-    .map((item) => item.title.id);
+  return (await followsOf(ctx, userId)).filter(({ stopped }) => !stopped).map(({ showId }) => showId);
 }
 
 /** After `link`: each list names the right film. The new item keeps the old stamp, so a user's later edit to it stands. */
