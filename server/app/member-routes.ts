@@ -15,7 +15,6 @@ async function leaveEverything(ctx: Context, account: Account): Promise<void> {
 /** The members' calls that also need the groups above `members`. */
 export const memberRoutes = {
   "DELETE /account": (ctx, { caller }) => changeContent(ctx, (inner) => leaveEverything(inner, caller), "players"),
-  "GET /notifications": async (ctx, { caller }) => ({
-    messages: await inboxOf(ctx, caller, (titleIds) => translationsOf(ctx, caller.language, titleIds)),
-  }),
+  "GET /notifications": (ctx, { caller, query }) =>
+    inboxOf(ctx, caller, query, (titleIds) => translationsOf(ctx, caller.language, titleIds)),
 } satisfies Partial<Routes>;

@@ -33,10 +33,13 @@ const profile = z.object({
 export const user = profile.extend({
   premiumUntil: instant.nullable(),
   id: z.uuid(),
+  organiser: z.boolean(),
+  nameChosen: z.boolean().describe("False while the name is the one that the server gave"),
   email: z.string().nullable(),
   phone: z.string().nullable(),
   createdAt: instant,
 });
+export const onePlayer = z.object({ id: z.uuid() });
 const firstChoices = profile.pick({ timeZone: true, region: true, language: true }).partial();
 const clientId = z.string().nullable();
 const session = z.object({ token: z.string(), user });
@@ -94,5 +97,18 @@ export const accountEndpoints = {
   "POST /auth/sign-out": { summary: "Revoke this token", access: "user" },
   "GET /me": { summary: "The account", access: "user", response: user },
   "PATCH /me": { summary: "Change the account", access: "user", body: profile.partial(), response: user },
+  "POST /me/organiser": {
+    summary: "Become the organiser, with the key of the link that the server printed",
+    access: "user",
+    body: z.object({ key: line(100) }),
+    response: user,
+  },
+  "GET /me/hidden": {
+    summary: "The players hidden from the caller's tables",
+    access: "user",
+    response: z.object({ players: z.array(z.object({ id: z.uuid(), displayName: z.string() })) }),
+  },
+  "PUT /me/hidden/{id}": { summary: "Hide a player from the caller's tables", access: "user", params: onePlayer },
+  "DELETE /me/hidden/{id}": { summary: "Show a hidden player again", access: "user", params: onePlayer },
   "DELETE /account": { summary: "Delete the account and all its records", access: "user" },
 } as const satisfies EndpointTable;

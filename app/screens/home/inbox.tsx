@@ -18,6 +18,8 @@ const ICONS = {
   void: "alert",
   episodeAired: "tv",
   episodeMoved: "calendar",
+  arrived: "search",
+  overdue: "alert",
   release: "film",
   streaming: "play",
   milestone: "chart",

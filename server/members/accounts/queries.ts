@@ -1,4 +1,4 @@
-import { and, eq, gt, isNotNull, lt, max, or, sql } from "drizzle-orm";
+import { and, eq, gt, isNotNull, isNull, lt, max, or, sql } from "drizzle-orm";
 import type { Provider } from "@/shared/contracts/accounts";
 import { batched } from "@/server/base/db/batching";
 import { identities, sessions, signInCodes, users, type Account } from "@/server/base/db/schema/accounts";
@@ -136,6 +136,14 @@ export async function findByAddress(db: Database, address: string): Promise<Acco
       .from(users)
       .where(or(eq(users.email, address), eq(users.phone, address)))
   )[0];
+}
+
+export async function findByPublicId(db: Database, publicId: string): Promise<Account | undefined> {
+  return (await db.select().from(users).where(eq(users.publicId, publicId)))[0];
+}
+
+export async function countPlayers(db: Database): Promise<number> {
+  return db.$count(users, isNull(users.bannedAt));
 }
 
 export async function findByIdentity(db: Database, provider: Provider, subject: string): Promise<Account | undefined> {

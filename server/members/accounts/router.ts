@@ -1,5 +1,7 @@
 import type { Routes } from "@/server/base/http/route";
-import { requirePremium } from "./premium";
+import { hiddenPlayersOf, hidePlayer, showPlayer } from "../hiding/service";
+import { claimOrganiser } from "../organisers/service";
+import { checkPremium } from "./premium";
 import { signOut, toUser, updateAccount } from "./service";
 import { issueNonce, sendEmailCode, sendPhoneCode, signInMethods, signInWithCode, signInWithToken } from "./signing-in";
 
@@ -13,7 +15,11 @@ export const accountRoutes = {
   "POST /auth/sign-out": (ctx, { caller }) => signOut(ctx, caller),
   "GET /me": async (_ctx, { caller }) => toUser(caller),
   "PATCH /me": async (ctx, { caller, body }) => {
-    if (body.iconId || body.accent || body.textColor) requirePremium(ctx, caller);
+    if (body.iconId || body.accent || body.textColor) await checkPremium(ctx, caller);
     return toUser(await updateAccount(ctx, caller, body));
   },
+  "POST /me/organiser": async (ctx, { caller, body }) => toUser(await claimOrganiser(ctx, caller, body.key)),
+  "GET /me/hidden": (ctx, { caller }) => hiddenPlayersOf(ctx, caller),
+  "PUT /me/hidden/{id}": (ctx, { caller, params }) => hidePlayer(ctx, caller, params.id),
+  "DELETE /me/hidden/{id}": (ctx, { caller, params }) => showPlayer(ctx, caller, params.id),
 } satisfies Partial<Routes>;

@@ -25,6 +25,8 @@ export function toUser({ publicId, premiumUntil, createdAt, ...account }: Accoun
     email,
     phone,
     ...profile,
+    organiser: account.organiser,
+    nameChosen: account.nameChosen,
     premiumUntil: premiumUntil?.toISOString() ?? null,
     createdAt: createdAt.toISOString(),
   };
@@ -49,6 +51,21 @@ export function accountFor(
   });
 }
 
+export async function accountAt(ctx: Context, address: string): Promise<Account> {
+  const account = await queries.findByAddress(ctx.db, address);
+  if (!account) throw new Refusal("not_found", `No such account: ${address}. Its owner must sign in once first.`);
+  return account;
+}
+
+export async function accountOf(ctx: Context, publicId: string): Promise<Account> {
+  return found(await queries.findByPublicId(ctx.db, publicId), "player");
+}
+
+/** Banned accounts aside. */
+export function playerCount(ctx: Context): Promise<number> {
+  return queries.countPlayers(ctx.db);
+}
+
 export async function startSession(ctx: Context, account: Account): Promise<Session> {
   const token = newSecret();
   await queries.insertSession(ctx.db, { tokenHash: digest(token), userId: account.id, lastUsedAt: ctx.now() });
@@ -59,7 +76,8 @@ export async function identify(ctx: Context, token: string): Promise<Caller> {
   const tokenHash = digest(token);
   const session = token ? await queries.findSession(ctx.db, tokenHash) : undefined;
   const idleMs = session ? +ctx.now() - +session.lastUsedAt : Infinity;
-  if (!session || idleMs >= IDLE_LIMIT_MS) throw new Refusal("unauthenticated", "Sign in to continue.");
+  if (!session || session.account.bannedAt || idleMs >= IDLE_LIMIT_MS)
+    throw new Refusal("unauthenticated", "Sign in to continue.");
   if (idleMs > HOUR_MS) await queries.updateSession(ctx.db, tokenHash, { lastUsedAt: ctx.now() });
   return { ...session.account, tokenHash };
 }
@@ -75,7 +93,7 @@ export function registerDevice(ctx: Context, caller: Caller, pushToken: string):
 export async function updateAccount(
   ctx: Context,
   account: Account,
-  changes: Partial<Profile> & Partial<Pick<Account, "mutedNotifications" | "premiumUntil">>,
+  changes: Partial<Profile> & Partial<Pick<Account, "mutedNotifications" | "premiumUntil" | "organiser" | "bannedAt">>,
 ): Promise<Account> {
   const update = ({ db }: Context): Promise<Account | undefined> => queries.updateAccount(db, account.id, changes);
   const renamed = changes.displayName !== undefined && changes.displayName !== account.displayName;

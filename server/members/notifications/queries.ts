@@ -1,4 +1,4 @@
-import { desc, eq, lt, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, lt, lte, not, sql, type SQL } from "drizzle-orm";
 import { announcements, notifications, users } from "@/server/base/db/schema/accounts";
 import type { Database } from "@/server/base/db/store";
 
@@ -9,7 +9,7 @@ export type Stored = typeof notifications.$inferSelect;
 export async function insertFor(
   db: Database,
   audience: Audience,
-  { event, kind, details, createdAt }: Omit<Stored, "id" | "userId">,
+  { event, kind, details, createdAt }: Pick<Stored, "event" | "kind" | "details" | "createdAt">,
 ): Promise<void> {
   // The row lock keeps an account from being deleted between being chosen and being written to.
   await db.execute(sql`
@@ -25,13 +25,26 @@ export async function claimAnnouncement(db: Database, key: string, createdAt: Da
   return (await db.insert(announcements).values({ key, createdAt }).onConflictDoNothing().returning()).length > 0;
 }
 
-export function latestFor(db: Database, userId: number, limit: number): Promise<Stored[]> {
+export function latestFor(db: Database, userId: number, limit: number, before?: number): Promise<Stored[]> {
   return db
     .select()
     .from(notifications)
-    .where(eq(notifications.userId, userId))
+    .where(and(eq(notifications.userId, userId), before ? lt(notifications.id, before) : undefined))
     .orderBy(desc(notifications.id))
     .limit(limit);
+}
+
+const isUnreadBy = (userId: number): SQL | undefined => and(eq(notifications.userId, userId), not(notifications.read));
+
+export async function countUnread(db: Database, userId: number): Promise<number> {
+  return db.$count(notifications, isUnreadBy(userId));
+}
+
+export async function markRead(db: Database, userId: number, upTo: number): Promise<void> {
+  await db
+    .update(notifications)
+    .set({ read: true })
+    .where(and(isUnreadBy(userId), lte(notifications.id, upTo)));
 }
 
 export async function deleteBefore(db: Database, moment: Date): Promise<void> {

@@ -1,8 +1,10 @@
 import { registerDevice, updateAccount } from "../accounts/service";
 import type { Routes } from "@/server/base/http/route";
-import { mutedAfter, preferencesOf } from "./service";
+import { markRead, mutedAfter, preferencesOf, unreadOf } from "./service";
 
 export const notificationRoutes = {
+  "GET /notifications/unread": (ctx, { caller }) => unreadOf(ctx, caller),
+  "POST /notifications/read": (ctx, { caller, body }) => markRead(ctx, caller, body.upTo),
   "GET /notifications/preferences": async (_ctx, { caller }) => preferencesOf(caller),
   "PATCH /notifications/preferences": async (ctx, { caller, body }) => {
     if (body.pushToken) await registerDevice(ctx, caller, body.pushToken);

@@ -1,4 +1,4 @@
-import type { Received } from "@/shared/contracts";
+import type { Answer, Received } from "@/shared/contracts";
 import { NOTIFICATION_KINDS, type Message, type NotificationPreferences } from "@/shared/contracts/notifications";
 import { DAY_MS } from "@/shared/rules/calendar";
 import type { Account } from "../accounts/service";
@@ -6,7 +6,7 @@ import { inTransaction, type Context } from "@/server/base/context";
 import * as queries from "./queries";
 import { titleIdOf, wordingOf, type Notice } from "./wording";
 
-const INBOX_SIZE = 50;
+const PAGE_SIZE = 50;
 const KEPT_MS = 30 * DAY_MS;
 
 export type Audience = queries.Audience;
@@ -33,15 +33,37 @@ export function notifyOnce(
 /** What titles are called in the reader's language, which only the catalogue knows. */
 type OwnNames = (titleIds: number[]) => Promise<Map<number, { name: string | null }>>;
 
-export async function inboxOf(ctx: Context, reader: Account, ownNames: OwnNames): Promise<Message[]> {
-  const stored = (await queries.latestFor(ctx.db, reader.id, INBOX_SIZE)) as (queries.Stored & Notice)[];
-  const names = await ownNames(stored.flatMap((notice) => titleIdOf(notice) ?? []));
-  return stored.map(({ id, createdAt, ...notice }) => ({
+export async function inboxOf(
+  ctx: Context,
+  reader: Account,
+  { before, hourCycle }: Received<"GET /notifications">["query"],
+  ownNames: OwnNames,
+): Promise<Answer<"GET /notifications">> {
+  const found = (await queries.latestFor(ctx.db, reader.id, PAGE_SIZE + 1, before)) as (queries.Stored & Notice)[];
+  const page = found.slice(0, PAGE_SIZE);
+  const names = await ownNames(page.flatMap((notice) => titleIdOf(notice) ?? []));
+  const messages = page.map(({ id, read, createdAt, ...notice }): Message => ({
     id,
     kind: notice.kind,
-    ...wordingOf(notice, reader, names.get(titleIdOf(notice) ?? 0)?.name),
+    ...wordingOf(notice, { ...reader, hourCycle }, names.get(titleIdOf(notice) ?? 0)?.name),
+    read,
     createdAt: createdAt.toISOString(),
   }));
+  const last = found.length > PAGE_SIZE ? page.at(-1) : undefined;
+  return { messages, nextCursor: last?.id ?? null };
+}
+
+export async function unreadOf(ctx: Context, reader: Account): Promise<Answer<"GET /notifications/unread">> {
+  return { unread: await queries.countUnread(ctx.db, reader.id) };
+}
+
+export async function markRead(
+  ctx: Context,
+  reader: Account,
+  upTo: number,
+): Promise<Answer<"POST /notifications/read">> {
+  await queries.markRead(ctx.db, reader.id, upTo);
+  return unreadOf(ctx, reader);
 }
 
 export function preferencesOf({ mutedNotifications }: Account): NotificationPreferences {

@@ -7,7 +7,7 @@ import type { Wording } from "./wording-types";
 type TitleNews = { titleId: number; name: string };
 
 export type TitleNotice =
-  | { kind: "release"; details: TitleNews }
+  | { kind: "release" | "arrived"; details: TitleNews }
   | { kind: "streaming"; details: TitleNews & { service: string } }
   | { kind: "milestone"; details: TitleNews & { market: Market; usd: number } };
 
@@ -20,7 +20,8 @@ export function titleWording({ kind, details }: TitleNotice, reader: Account, ow
   const t = translatorFor(reader.language);
   switch (kind) {
     case "release":
-      return aboutTitle(details, t("notice.release"));
+    case "arrived":
+      return aboutTitle(details, t(`notice.${kind}`));
     case "streaming":
       return aboutTitle(details, t("notice.streaming", details));
     case "milestone":

@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import {
   bigint,
   boolean,
@@ -26,6 +27,11 @@ export const users = pgTable(
     email: text().unique(),
     phone: text().unique(),
     displayName: text().notNull(),
+    /** The name as it is compared with others. Not unique, since 0.1.0 let players share a name; null on its rows until filled. */
+    nameKey: text(),
+    nameChosen: boolean().notNull().default(false),
+    organiser: boolean().notNull().default(false),
+    bannedAt: timestamp({ withTimezone: true }),
     timeZone: text().notNull(),
     language: text().$type<Language>().notNull(),
     region: text().notNull().default("US"),
@@ -38,7 +44,13 @@ export const users = pgTable(
     mutedNotifications: text().array().$type<NotificationKind[]>().notNull().default([]),
     createdAt: timestamp({ withTimezone: true }).notNull(),
   },
-  (table) => [index().on(table.timeZone)],
+  (table) => [
+    index().on(table.timeZone),
+    index().on(table.nameKey),
+    index("users_organisers")
+      .on(table.id)
+      .where(sql`${table.organiser}`),
+  ],
 );
 
 export type Account = typeof users.$inferSelect;
@@ -48,15 +60,19 @@ export const ownerId = () =>
     .notNull()
     .references(() => users.id, { onDelete: "cascade" });
 
-export const signInCodes = pgTable("sign_in_codes", {
-  address: text().primaryKey(),
-  salt: text().notNull(),
-  codeHash: text(),
-  tries: integer().notNull(),
-  expiresAt: timestamp({ withTimezone: true }).notNull(),
-  countedSince: timestamp({ withTimezone: true }).notNull(),
-  sent: integer().notNull(),
-});
+export const signInCodes = pgTable(
+  "sign_in_codes",
+  {
+    address: text().primaryKey(),
+    salt: text().notNull(),
+    codeHash: text(),
+    tries: integer().notNull(),
+    expiresAt: timestamp({ withTimezone: true }).notNull(),
+    countedSince: timestamp({ withTimezone: true }).notNull(),
+    sent: integer().notNull(),
+  },
+  (table) => [index().on(table.expiresAt)],
+);
 
 export const sessions = pgTable(
   "sessions",
@@ -66,7 +82,7 @@ export const sessions = pgTable(
     pushToken: text(),
     lastUsedAt: timestamp({ withTimezone: true }).notNull(),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [index().on(table.userId), index().on(table.lastUsedAt)],
 );
 
 export const notifications = pgTable(
@@ -77,16 +93,39 @@ export const notifications = pgTable(
     event: text().notNull(),
     kind: text().$type<NotificationKind>().notNull(),
     details: jsonb().notNull(),
+    read: boolean().notNull().default(false),
+    /** When to try emailing it next. Null if it needs no email, or has had one. */
+    emailDueAt: timestamp({ withTimezone: true }),
+    emailTries: integer().notNull().default(0),
     createdAt: timestamp({ withTimezone: true }).notNull(),
   },
-  (table) => [unique().on(table.userId, table.event)],
+  (table) => [
+    unique().on(table.userId, table.event),
+    index().on(table.createdAt),
+    index("notifications_to_email")
+      .on(table.emailDueAt)
+      .where(sql`${table.emailDueAt} is not null`),
+  ],
 );
 
-/** Timed announcements that have gone out, so that a job does not search for their audience again. */
-export const announcements = pgTable("announcements", {
-  key: text().primaryKey(),
-  createdAt: timestamp({ withTimezone: true }).notNull(),
+/** A player's answer to the offer of email. One who has no row has not been asked. */
+export const emailChoices = pgTable("email_choices", {
+  userId: ownerId().primaryKey(),
+  enabled: boolean().notNull(),
+  /** Where this player reaches the server, for the links in their email. */
+  appUrl: text().notNull(),
+  unsubscribeKey: text().notNull().unique(),
 });
+
+/** Timed announcements that have gone out, so that a job does not search for their audience again. */
+export const announcements = pgTable(
+  "announcements",
+  {
+    key: text().primaryKey(),
+    createdAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [index().on(table.createdAt)],
+);
 
 export const identities = pgTable(
   "identities",

@@ -1,0 +1,7 @@
+import type { GameSettings } from "@/shared/contracts/game-settings";
+import { useRead } from "./use-api";
+
+/** How the organiser has set up this game. Undefined until the server has first answered. */
+export function useGameSettings(): GameSettings | undefined {
+  return useRead("GET /settings", {}).data;
+}
