@@ -1,5 +1,6 @@
 import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
+import { deviceHourCycle } from "@/lib/device/hour-cycle";
 import { formatFor, type Format } from "@/shared/format";
 import { isRightToLeft } from "@/shared/rules/languages";
 
@@ -7,5 +8,6 @@ export type Locale = { t: TFunction; format: Format; language: string; mirrored:
 
 export function useLocale(): Locale {
   const { t, i18n } = useTranslation();
-  return { t, format: formatFor(i18n.language), language: i18n.language, mirrored: isRightToLeft(i18n.language) };
+  const { language } = i18n;
+  return { t, format: formatFor(language, deviceHourCycle()), language, mirrored: isRightToLeft(language) };
 }

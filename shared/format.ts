@@ -1,13 +1,15 @@
-import { addDays } from "./rules/calendar";
+import { addDays, HOUR_MS } from "./rules/calendar";
 import { formatLocale } from "./rules/languages";
 
 const DATE_STYLES = {
   short: { month: "short", day: "numeric" },
   day: { weekday: "short", month: "short", day: "numeric" },
-
   medium: { month: "short", day: "numeric", year: "numeric" },
   weekday: { weekday: "short" },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+/** A 12-hour or a 24-hour clock. */
+export type HourCycle = "h12" | "h23";
 
 export type Format = {
   number(value: number): string;
@@ -29,7 +31,17 @@ function cached<T>(store: Map<string, T>, key: string, make: () => T): T {
   return store.get(key) as T;
 }
 
-function createFormat(locale: string): Format {
+const hourCycles = new Map<string, HourCycle>();
+
+/** The usual clock of a locale. It reads the formatted text, since Hermes does not always say which it chose. */
+export function hourCycleOf(locale: string | undefined): HourCycle {
+  return cached(hourCycles, locale ?? "", () => {
+    const hours = new Intl.DateTimeFormat(locale, { hour: "numeric", numberingSystem: "latn", timeZone: "UTC" });
+    return hours.format(13 * HOUR_MS).includes("13") ? "h23" : "h12";
+  });
+}
+
+function createFormat(locale: string, hourCycle: HourCycle): Format {
   const numberFormats = new Map<string, Intl.NumberFormat>();
   const dateFormats = new Map<string, Intl.DateTimeFormat>();
   const numbers = (options: Intl.NumberFormatOptions): Intl.NumberFormat =>
@@ -46,6 +58,7 @@ function createFormat(locale: string): Format {
   const ownDigits = (text: string): string => text.replace(/\d/g, (digit) => digits[Number(digit)] ?? digit);
   const tenths = { minimumFractionDigits: 1, maximumFractionDigits: 1 };
   const whole = { minimumFractionDigits: 0, maximumFractionDigits: 0 };
+  const clock = { hour: hourCycle === "h12" ? "numeric" : "2-digit", minute: "2-digit", hourCycle } as const;
 
   return {
     number: (value) => numbers({}).format(value),
@@ -62,13 +75,12 @@ function createFormat(locale: string): Format {
       const range = format.formatRange?.(from, to) ?? `${format.format(from)} – ${format.format(to)}`;
       return ownDigits(range).replace(/(\d)\s–\s(\d)/, "$1–$2");
     },
-    time: (instant, timeZone) =>
-      ownDigits(dates({ hour: "2-digit", minute: "2-digit", hourCycle: "h23", timeZone }).format(new Date(instant))),
+    time: (instant, timeZone) => ownDigits(dates({ ...clock, timeZone }).format(new Date(instant))),
   };
 }
 
 const formats = new Map<string, Format>();
 
-export function formatFor(language: string): Format {
-  return cached(formats, language, () => createFormat(formatLocale(language)));
+export function formatFor(language: string, hourCycle: HourCycle = "h23"): Format {
+  return cached(formats, `${language} ${hourCycle}`, () => createFormat(formatLocale(language), hourCycle));
 }
