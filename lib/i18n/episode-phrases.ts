@@ -1,17 +1,12 @@
-import type { TFunction } from "i18next";
-import type { Format } from "@/shared/format";
+import type { Voice } from "@/shared/episode-wording";
 import { daysBetween, localDate } from "@/shared/rules/calendar";
-import { isSpecial, viewerDate, type Airing, type Numbered, type Viewer } from "@/shared/rules/episodes";
+import { viewerDate, type Airing, type Viewer } from "@/shared/rules/episodes";
 import { dotted, zoneName } from "./phrases";
 
 /** A date this near needs no year. */
 const OBVIOUS_YEAR_DAYS = 150;
 
-type Voice = { t: TFunction; format: Format };
-
-export function episodeCode(episode: Pick<Numbered, "season" | "number">, { t }: Voice): string {
-  return isSpecial(episode) ? t("tv.special") : t("tv.code", { season: episode.season, number: episode.number });
-}
+export { episodeCode } from "@/shared/episode-wording";
 
 /** The name, or the number where there is none or it would spoil. */
 export function episodeName(

@@ -1,6 +1,8 @@
 import { z } from "zod";
+import { MAX_GUIDES_PER_CALL } from "../rules/guide";
 import { showStatus } from "./catalog";
-import { date, id, idParam, instant, timeZone, titleRef, type EndpointTable } from "./common";
+import { contentLanguage, date, id, idParam, instant, timeZone, titleRef, type EndpointTable } from "./common";
+import { guide, idRuns, season } from "./guide";
 
 const episode = z.object({
   id,
@@ -20,11 +22,9 @@ const episodePage = z.object({
   next: episode.nullable(),
 });
 
-const idRuns = z.array(z.tuple([id, id])).describe("Ids in order, as [first, last] runs");
 const nearby = z
   .array(episode)
   .describe("The latest aired and the coming episodes, so a client can roll over by itself");
-const season = z.object({ number: z.int(), episodeCount: z.int(), year: z.int().nullable(), episodeIds: idRuns });
 
 const show = z.object({
   status: showStatus,
@@ -36,25 +36,49 @@ const show = z.object({
   pendingIds: idRuns.describe("Episodes that are undated or have not aired in every zone"),
 });
 const scheduledShow = z.object({ show: titleRef, status: showStatus, nearby });
+const revision = z.string().max(64);
+const guideUpdate = z.object({
+  show: titleRef,
+  status: showStatus,
+  revision,
+  guide: guide.nullable().describe("Every episode, or null if the caller holds this revision"),
+});
 const calendar = z.object({ path: z.string().nullable() });
 
 export type Episode = z.infer<typeof episode>;
 export type EpisodePage = z.infer<typeof episodePage>;
 export type Season = z.infer<typeof season>;
+export type GuideUpdate = z.infer<typeof guideUpdate>;
 export type Show = z.infer<typeof show>;
 export type ScheduledShow = z.infer<typeof scheduledShow>;
 
 const params = z.object({ id: idParam });
+const inZone = z.object({ tz: timeZone.default("UTC") });
 const schedule = z.object({ shows: z.array(scheduledShow) });
 
 export const tvEndpoints = {
-  "GET /tv/airing": { summary: "The shows that air soonest", access: "public", response: schedule },
+  "GET /tv/airing": {
+    summary: "The shows that air soonest for a viewer in `tz`",
+    access: "public",
+    query: inZone,
+    response: schedule,
+  },
   "GET /tv/schedule": { summary: "Recent and coming episodes of followed shows", access: "user", response: schedule },
+  "POST /tv/guides": {
+    summary: "The episode lists of many shows, for a device to keep. It changes nothing",
+    access: "user",
+    body: z.object({ shows: z.array(z.object({ id, revision: revision.optional() })).max(MAX_GUIDES_PER_CALL) }),
+    query: contentLanguage,
+    response: z.object({
+      shows: z.array(guideUpdate),
+      more: z.boolean().describe("The answer was full: ask again for the shows that it lacks"),
+    }),
+  },
   "GET /tv/{id}/seasons": {
     summary: "A show's seasons, and its next and last episode for a viewer in `tz`",
     access: "public",
     params,
-    query: z.object({ tz: timeZone.default("UTC") }),
+    query: inZone,
     response: show,
   },
   "GET /tv/{id}/seasons/{number}": {

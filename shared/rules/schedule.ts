@@ -1,5 +1,16 @@
+import { groupBy } from "../lists";
 import { daysBetween, localDate } from "./calendar";
-import { airState, groupByDay, type Drop, type Numbered, type ShowStatus, type Viewer } from "./episodes";
+import {
+  airState,
+  groupByDay,
+  isOver,
+  outlookOf,
+  viewerDate,
+  type Drop,
+  type Numbered,
+  type ShowStatus,
+  type Viewer,
+} from "./episodes";
 
 const SCHEDULE_SECTIONS = ["justAired", "today", "thisWeek", "later", "tba"] as const;
 export type ScheduleSection = (typeof SCHEDULE_SECTIONS)[number];
@@ -13,49 +24,62 @@ export type ScheduleItem<S extends Scheduled> = {
   drop: Drop<S["nearby"][number]> | null;
 };
 
-function isOver(status: ShowStatus | null): boolean {
-  return status === "ended" || status === "cancelled";
+/** Sorts as text. Within a day, what has a time comes before what has none. */
+function momentOf(date: string | null, { airsAt }: Numbered): string {
+  return `${date} ${airsAt ?? "any time"}`;
 }
 
-function byAiring<S extends Scheduled>(a: ScheduleItem<S>, b: ScheduleItem<S>): number {
-  const order = ({ section, drop }: ScheduleItem<S>): string =>
-    `${SCHEDULE_SECTIONS.indexOf(section)} ${drop?.date} ${drop?.first.airsAt ?? ""}`;
-  return order(a) < order(b) ? -1 : order(a) > order(b) ? 1 : 0;
+function sortedBy<T>(items: T[], keyOf: (item: T) => string): T[] {
+  return items
+    .map((item) => ({ item, key: keyOf(item) }))
+    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .map(({ item }) => item);
 }
 
-/** Shows by the viewer's day: each one's latest drop if it is recent, every drop of the coming week, and one after it. */
+/** A day's episodes, as one drop for each time. */
+function byTime<T extends Numbered>({ date, episodes }: Drop<T>): Drop<T>[] {
+  const times = groupBy(episodes, ({ airsAt }) => airsAt);
+  return [...times.values()].map((together) => ({ date, first: together[0], episodes: together }));
+}
+
+function itemsOf<S extends Scheduled>(entry: S, viewer: Viewer, today: string): ScheduleItem<S>[] {
+  type Day = Drop<S["nearby"][number]>;
+  const byAired = groupBy(entry.nearby, (episode) => airState(episode, viewer) === "aired");
+  const recent = groupByDay(byAired.get(true) ?? [], viewer.timeZone)
+    .slice(-1)
+    .filter((day) => daysBetween(day.date, today) < WEEK_DAYS);
+  const coming = groupByDay(byAired.get(false) ?? [], viewer.timeZone);
+  const soon = coming.filter((day) => daysBetween(today, day.date) < WEEK_DAYS);
+  const under = (section: ScheduleSection, day: Day): ScheduleItem<S>[] =>
+    byTime(day).map((drop) => ({ section, entry, drop }));
+  return [
+    ...recent.flatMap((day) => under("justAired", day)),
+    ...soon.flatMap((day) => under(day.date === today ? "today" : "thisWeek", day)),
+    ...coming.slice(soon.length, soon.length + 1).flatMap((day) => under("later", day)),
+    ...(coming.length || isOver(entry.status) ? [] : [{ section: "tba" as const, entry, drop: null }]),
+  ];
+}
+
+/** Shows by the viewer's day: each one's latest day if it is recent, every day of the coming week, and one after it. */
 export function scheduleOf<S extends Scheduled>(shows: S[], viewer: Viewer): ScheduleItem<S>[] {
   const today = localDate(viewer.now, viewer.timeZone);
-  return shows
-    .flatMap((entry): ScheduleItem<S>[] => {
-      const drops = (aired: boolean): Drop<S["nearby"][number]>[] =>
-        groupByDay(
-          entry.nearby.filter((episode) => (airState(episode, viewer) === "aired") === aired),
-          viewer.timeZone,
-        );
-      const recent = drops(true)
-        .slice(-1)
-        .filter((drop) => daysBetween(drop.date, today) < WEEK_DAYS);
-      const coming = drops(false);
-      const soon = coming.filter((drop) => daysBetween(today, drop.date) < WEEK_DAYS);
-      return [
-        ...recent.map((drop) => ({ section: "justAired" as const, entry, drop })),
-        ...soon.map((drop) => ({
-          section: drop.date === today ? ("today" as const) : ("thisWeek" as const),
-          entry,
-          drop,
-        })),
-        ...coming.slice(soon.length, soon.length + 1).map((drop) => ({ section: "later" as const, entry, drop })),
-        ...(coming.length || isOver(entry.status) ? [] : [{ section: "tba" as const, entry, drop: null }]),
-      ];
-    })
-    .sort(byAiring);
+  return sortedBy(
+    shows.flatMap((entry) => itemsOf(entry, viewer, today)),
+    ({ section, drop }) => `${SCHEDULE_SECTIONS.indexOf(section)} ${drop && momentOf(drop.date, drop.first)}`,
+  );
 }
 
 /** Each show that has a next episode, soonest first. */
 export function nextToAir<S extends Scheduled>(shows: S[], viewer: Viewer): { entry: S; next: S["nearby"][number] }[] {
-  const seen = new Set<S>();
-  return scheduleOf(shows, viewer).flatMap(({ section, entry, drop }) =>
-    drop && section !== "justAired" && !seen.has(entry) && seen.add(entry) ? [{ entry, next: drop.first }] : [],
-  );
+  const coming = shows.flatMap((entry) => {
+    const { next } = outlookOf(entry.nearby, viewer);
+    return next ? [{ entry, next }] : [];
+  });
+  return sortedBy(coming, ({ next }) => momentOf(viewerDate(next, viewer.timeZone), next));
+}
+
+/** Whether an episode came out within the last week. */
+export function isNew(episode: Numbered, { now, timeZone }: Viewer): boolean {
+  const date = viewerDate(episode, timeZone);
+  return date !== null && daysBetween(date, localDate(now, timeZone)) < WEEK_DAYS;
 }

@@ -1,6 +1,5 @@
-import { and, between, eq, getTableColumns, gte, isNull, or, sql } from "drizzle-orm";
-import { calendars } from "@/server/base/db/schema/tv";
-import { users } from "@/server/base/db/schema/accounts";
+import { and, between, eq, getTableColumns, gte, isNull, or, sql, type SQL } from "drizzle-orm";
+import type { Episode } from "@/shared/contracts/tv";
 import { episodes, seasons } from "@/server/base/db/schema/catalog";
 import { intArray, isAnyOf, rowsOf, writeMany } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
@@ -8,7 +7,8 @@ import type { Database } from "@/server/base/db/store";
 export type EpisodeRow = typeof episodes.$inferSelect;
 export type NewEpisode = typeof episodes.$inferInsert;
 export type ListedEpisode = Omit<EpisodeRow, "overview" | "feedKey">;
-type SeasonRow = typeof seasons.$inferSelect;
+export type GuideRow = Omit<Episode, "stillPath"> & { showId: number };
+export type SeasonRow = typeof seasons.$inferSelect;
 
 const { overview: _overview, feedKey: _feedKey, ...listed } = getTableColumns(episodes);
 const isRegular = sql`${episodes.season} > 0`;
@@ -25,31 +25,56 @@ export async function findEpisode(db: Database, id: number): Promise<EpisodeRow 
   return (await db.select().from(episodes).where(eq(episodes.id, id)))[0];
 }
 
-/** For each show, its regular episodes of the last date before `from`, and the first `ahead` on or after it, with whole days. */
-export function nearbyEpisodes(db: Database, showIds: number[], from: string, ahead: number): Promise<ListedEpisode[]> {
+/** Episodes by their own ids or their shows'. They come as one JSON value, which is far quicker to read than rows. */
+export async function guideRows(db: Database, by: "id" | "showId", ids: number[]): Promise<GuideRow[]> {
+  const [result] = await rowsOf<{ rows: GuideRow[] | null }>(
+    db,
+    sql`
+    select json_agg(listed order by id) as rows from (
+      select id, show_id as "showId", season, number, name, air_date as "airDate", time_zone as "timeZone", runtime,
+        to_char(airs_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS"Z"') as "airsAt"
+      from ${episodes} where ${isAnyOf(episodes[by], ids)}
+    ) listed`,
+  );
+  return result?.rows ?? [];
+}
+
+/** For each show, its regular episodes between two dates, of the last date before, and the first `ahead` after, with whole days. */
+export function nearbyEpisodes(
+  db: Database,
+  showIds: number[],
+  { from, through }: { from: string; through: string },
+  ahead: number,
+): Promise<ListedEpisode[]> {
   const regular = sql`select id from ${episodes} where show_id = shows.id and season > 0`;
   return db.select(listed).from(episodes).where(sql`${episodes.id} = any(array(
     select near.id from unnest(${intArray(showIds)}) shows(id), lateral (
       (${regular} and air_date < ${from} order by air_date desc fetch first 1 rows with ties)
-      union all (${regular} and air_date between ${from} and ${from}::date + 3)
-      union all (${regular} and air_date > ${from}::date + 3 order by air_date fetch first ${sql.raw(String(ahead))} rows with ties)
+      union all (${regular} and air_date between ${from} and ${through})
+      union all (${regular} and air_date > ${through} order by air_date fetch first ${sql.raw(String(ahead))} rows with ties)
     ) near))`);
 }
 
-export async function pendingIds(db: Database, showId: number, from: string): Promise<number[]> {
+/** A show's episodes that have no date, or one from `from` on. */
+export function pendingEpisodes(
+  db: Database,
+  showId: number,
+  from: string,
+): Promise<Pick<EpisodeRow, "id" | "airDate">[]> {
   const pending = and(eq(episodes.showId, showId), or(isNull(episodes.airDate), gte(episodes.airDate, from)));
-  return (await db.select({ id: episodes.id }).from(episodes).where(pending).orderBy(episodes.id)).map((row) => row.id);
+  return db.select({ id: episodes.id, airDate: episodes.airDate }).from(episodes).where(pending).orderBy(episodes.id);
 }
 
-export async function showsAiringFrom(db: Database, from: string, limit: number): Promise<number[]> {
-  const rows = await rowsOf<{ id: number }>(
-    db,
-    sql`
+/** The shows with the first instants after `now`, and those with the first dates alone from `today`: `limit` of each. */
+export async function showsAiringNext(db: Database, now: Date, today: string, limit: number): Promise<number[]> {
+  const soonest = (ahead: SQL): SQL => sql`(
     select show_id as id from (
-      select show_id, air_date from ${episodes} where ${isRegular} and air_date >= ${from} order by air_date limit ${limit * 50}
-    ) soon group by show_id order by min(air_date), show_id limit ${limit}`,
-  );
-  return rows.map((row) => row.id);
+      select show_id, air_date, airs_at from ${episodes} where ${isRegular} and ${ahead}
+      order by air_date fetch first ${sql.raw(String(limit * 50))} rows with ties
+    ) soon group by show_id order by min(airs_at), min(air_date), show_id limit ${limit})`;
+  const timed = soonest(sql`air_date >= ${today}::date - 2 and airs_at > ${now.toISOString()}`);
+  const untimed = soonest(sql`air_date >= ${today} and airs_at is null`);
+  return (await rowsOf<{ id: number }>(db, sql`${timed} union ${untimed}`)).map((row) => row.id);
 }
 
 export function regularEpisodesBetween(db: Database, from: string, to: string): Promise<ListedEpisode[]> {
@@ -98,29 +123,4 @@ export function seasonContents(
 export async function replaceSeasons(db: Database, showIds: number[], rows: SeasonRow[]): Promise<void> {
   await db.delete(seasons).where(isAnyOf(seasons.showId, showIds));
   await writeMany(db, seasons, rows);
-}
-
-export async function findCalendarSecret(db: Database, userId: number): Promise<string | undefined> {
-  return (await db.select().from(calendars).where(eq(calendars.userId, userId)))[0]?.secret;
-}
-
-export async function findCalendarOwner(db: Database, secret: string): Promise<typeof users.$inferSelect | undefined> {
-  return (
-    await db
-      .select()
-      .from(calendars)
-      .innerJoin(users, eq(users.id, calendars.userId))
-      .where(eq(calendars.secret, secret))
-  )[0]?.users;
-}
-
-export async function saveCalendar(db: Database, userId: number, secret: string): Promise<void> {
-  await db
-    .insert(calendars)
-    .values({ userId, secret })
-    .onConflictDoUpdate({ target: calendars.userId, set: { secret } });
-}
-
-export async function deleteCalendar(db: Database, userId: number): Promise<void> {
-  await db.delete(calendars).where(eq(calendars.userId, userId));
 }

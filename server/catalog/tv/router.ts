@@ -1,12 +1,16 @@
 import { Shared, type Routes } from "@/server/base/http/route";
 import { calendarPath, calendarText, renewCalendar, revokeCalendar } from "./calendar";
+import { guideUpdates } from "./guides";
 import { airingSoon, episodePage, followedSchedule, nextRollover, seasonEpisodes, showOutline } from "./service";
 
 export const tvRoutes = {
-  "GET /tv/airing": async (ctx) => {
-    const until = nextRollover(ctx.now());
-    return new Shared({ shows: await airingSoon(ctx) }, { until });
+  "GET /tv/airing": async (ctx, { query }) => {
+    const now = ctx.now();
+    const shows = await airingSoon(ctx, { now, timeZone: query.tz });
+    const episodes = shows.flatMap(({ nearby }) => nearby);
+    return new Shared({ shows }, { until: nextRollover(now, episodes) });
   },
+  "POST /tv/guides": (ctx, { body }) => guideUpdates(ctx, body.shows),
   "GET /tv/schedule": async (ctx, { caller }) => ({ shows: await followedSchedule(ctx, caller.id) }),
   "GET /tv/{id}/seasons": async (ctx, { params, query }) => {
     const now = ctx.now();

@@ -1,8 +1,11 @@
+import type { Season } from "@/shared/contracts/guide";
 import type { Episode, EpisodePage, ScheduledShow, Show } from "@/shared/contracts/tv";
 import { groupBy } from "@/shared/lists";
-import { addDays, utcDate } from "@/shared/rules/calendar";
-import { airedEverywhereBefore, outlookOf, showStatus, SPECIALS } from "@/shared/rules/episodes";
+import { addDays, localDate } from "@/shared/rules/calendar";
+import { outlookOf, showStatus, SPECIALS, type Viewer } from "@/shared/rules/episodes";
+import { NEARBY_LATER_DATES, nearbyDates } from "@/shared/rules/guide";
 import { fromRuns, toRuns } from "@/shared/rules/id-runs";
+import { nextToAir } from "@/shared/rules/schedule";
 import type { Context } from "@/server/base/context";
 import { found } from "@/server/base/errors";
 import { imagePath } from "../images/service";
@@ -11,13 +14,17 @@ import { titleOf, titlesById, toRef, type TitleRow } from "../titles/service";
 import * as queries from "./queries";
 
 /** Coming episodes sent along for a device to roll over through while offline. */
-const AHEAD_ON_PAGE = 8;
+export const AHEAD_ON_PAGE = 8;
 const AHEAD_IN_SCHEDULE = 5;
 const AIRING_SHOWS = 40;
 /** Every zone's midnight falls on a quarter hour. */
 const QUARTER_HOUR_MS = 15 * 60_000;
 
-function toEpisode(row: queries.ListedEpisode, show: TitleRow): Episode {
+export function toSeason({ showId: _showId, ...season }: queries.SeasonRow): Season {
+  return season;
+}
+
+export function toEpisode(row: queries.ListedEpisode, show: TitleRow): Episode {
   const { id, season, number, name, airDate, runtime } = row;
   const timeZone = row.timeZone ?? show.timeZone;
   return {
@@ -45,12 +52,12 @@ export function nextRollover(now: Date, episodes: Episode[] = []): Date {
 }
 
 export async function showOutline(ctx: Context, id: number, timeZone: string, now: Date): Promise<Show> {
-  const from = airedEverywhereBefore(now);
+  const dates = nearbyDates(now);
   const [show, seasons, rows, pending] = await Promise.all([
     showOf(ctx, id),
     queries.seasonsOf(ctx.db, [id]),
-    queries.nearbyEpisodes(ctx.db, [id], from, AHEAD_ON_PAGE),
-    queries.pendingIds(ctx.db, id, from),
+    queries.nearbyEpisodes(ctx.db, [id], dates, AHEAD_ON_PAGE),
+    queries.pendingEpisodes(ctx.db, id, dates.from),
   ]);
   const nearby = rows.map((row) => toEpisode(row, show));
   const { next, nextCount, last } = outlookOf(nearby, { now, timeZone });
@@ -59,9 +66,9 @@ export async function showOutline(ctx: Context, id: number, timeZone: string, no
     nextEpisode: next,
     nextCount,
     lastEpisode: last,
-    seasons: seasons.map(({ showId: _showId, ...season }) => season),
+    seasons: seasons.map(toSeason),
     nearby,
-    pendingIds: toRuns(pending),
+    pendingIds: toRuns(pending.map((episode) => episode.id)),
   };
 }
 
@@ -96,10 +103,15 @@ export async function episodePage(ctx: Context, id: number): Promise<EpisodePage
   };
 }
 
-async function scheduleOf(ctx: Context, showIds: number[]): Promise<ScheduledShow[]> {
+async function scheduleOf(
+  ctx: Context,
+  showIds: number[],
+  dates: { from: string; through: string },
+  ahead: number,
+): Promise<ScheduledShow[]> {
   const [shows, rows] = await Promise.all([
     titlesById(ctx, showIds),
-    queries.nearbyEpisodes(ctx.db, showIds, airedEverywhereBefore(ctx.now()), AHEAD_IN_SCHEDULE),
+    queries.nearbyEpisodes(ctx.db, showIds, dates, ahead),
   ]);
   const byShow = groupBy(rows, (row) => row.showId);
   return [...shows.values()].map((show) => ({
@@ -110,14 +122,15 @@ async function scheduleOf(ctx: Context, showIds: number[]): Promise<ScheduledSho
 }
 
 export async function followedSchedule(ctx: Context, userId: number): Promise<ScheduledShow[]> {
-  return scheduleOf(ctx, await followedShowIds(ctx, userId));
+  return scheduleOf(ctx, await followedShowIds(ctx, userId), nearbyDates(ctx.now()), AHEAD_IN_SCHEDULE);
 }
 
-export async function airingSoon(ctx: Context): Promise<ScheduledShow[]> {
-  const today = utcDate(ctx.now());
-  // Half from yesterday, which is still today in the Americas, and half from tomorrow, which is ahead for everyone.
-  const ids = await Promise.all(
-    [-1, 1].map((days) => queries.showsAiringFrom(ctx.db, addDays(today, days), AIRING_SHOWS / 2)),
-  );
-  return scheduleOf(ctx, [...new Set(ids.flat())]);
+export async function airingSoon(ctx: Context, viewer: Viewer): Promise<ScheduledShow[]> {
+  const today = localDate(viewer.now, viewer.timeZone);
+  const ids = await queries.showsAiringNext(ctx.db, viewer.now, today, AIRING_SHOWS);
+  const dates = { ...nearbyDates(viewer.now), through: addDays(today, 1) };
+  const shows = await scheduleOf(ctx, ids, dates, NEARBY_LATER_DATES);
+  return nextToAir(shows, viewer)
+    .slice(0, AIRING_SHOWS)
+    .map(({ entry }) => entry);
 }

@@ -1,31 +1,25 @@
-import { viewerDate, type Airing } from "@/shared/rules/episodes";
-import type { Account } from "../accounts/service";
+import { airedText, dateText, newsLink } from "@/shared/episode-wording";
+import { formatFor, hourCycleOf, type HourCycle } from "@/shared/format";
+import type { AiredNews, DateNews } from "@/shared/rules/episode-news";
 import { translatorFor } from "@/server/base/i18n";
-import type { Wording } from "./wording-types";
+import type { Reader, Wording } from "./wording-types";
 
-/** Episodes go by number and never by name, which could be a spoiler. */
-type EpisodeNews = { showId: number; show: string; season: number; number: number | null; count: number };
+type OfShow = { showId: number; show: string };
 
 export type TvNotice =
-  | { kind: "episodeAired"; details: EpisodeNews & { timed: boolean } }
-  | { kind: "episodeMoved"; details: EpisodeNews & Airing };
+  { kind: "episodeAired"; details: OfShow & AiredNews } | { kind: "episodeMoved"; details: OfShow & DateNews };
 
-export function tvWording({ kind, details }: TvNotice, reader: Account, ownName?: string | null): Wording {
-  const t = translatorFor(reader.language);
-  switch (kind) {
-    case "episodeAired":
-    case "episodeMoved": {
-      const code = t("tv.code", { season: details.season, number: details.number ?? 0 });
-      const what =
-        details.count > 1 ? t("notice.drop", { code, episodes: t("tv.episodes", { count: details.count }) }) : code;
-      const date = kind === "episodeMoved" && viewerDate(details, reader.timeZone);
-      const body =
-        kind === "episodeAired"
-          ? t(details.timed ? "notice.outNow" : "notice.outToday", { what })
-          : date
-            ? t("notice.movedTo", { what, date })
-            : t("notice.movedToTba", { what });
-      return { title: ownName ?? details.show, body, link: `/title/${details.showId}` };
-    }
-  }
+/** The clock of the reader's device, or else the usual one in their region. */
+function clockOf({ hourCycle, region }: Reader): HourCycle {
+  return hourCycle ?? hourCycleOf(new Intl.Locale("und", { region }).maximize().toString());
+}
+
+export function tvWording({ kind, details }: TvNotice, reader: Reader, ownName?: string | null): Wording {
+  const { language, timeZone } = reader;
+  const voice = { t: translatorFor(language), format: formatFor(language, clockOf(reader)) };
+  return {
+    title: ownName ?? details.show,
+    body: kind === "episodeAired" ? airedText(details, timeZone, voice) : dateText(details, timeZone, voice),
+    link: newsLink(details.showId, details),
+  };
 }
