@@ -7,8 +7,9 @@ import type english from "./locales/en.json";
 /** The system shows these itself, so each language's text is built into the app. */
 function systemTexts(): ExpoConfig["locales"] {
   const folder = path.join(__dirname, "locales");
+  const languages = fs.readdirSync(folder).filter((file) => /^\w\w\.json$/.test(file));
   return Object.fromEntries(
-    fs.readdirSync(folder).map((file) => {
+    languages.map((file) => {
       const { theaters } = JSON.parse(fs.readFileSync(path.join(folder, file), "utf8")) as typeof english;
       return [
         path.basename(file, ".json").replace("zh", "zh-Hans"),
@@ -36,6 +37,7 @@ export default function appConfig({ config }: ConfigContext): ExpoConfig {
     ...(config as ExpoConfig),
     locales: systemTexts(),
     plugins: [...(config.plugins ?? []), ["react-native-maps", { androidGoogleMapsApiKey: mapsKey }]],
-    extra: { hasMapsKey: Boolean(mapsKey) },
+    // A phone drops the answers that another build saved.
+    extra: { hasMapsKey: Boolean(mapsKey), build: Date.now().toString(36) },
   });
 }

@@ -1,4 +1,4 @@
-import { requirePremium } from "@/server/members/accounts/premium";
+import { checkPremium } from "@/server/members/accounts/premium";
 import { Shared, sharedForToday, type Routes } from "@/server/base/http/route";
 import { recommendationsFor } from "./recommendations";
 import { filmLists, picksForTonight, servicesIn, trendingFor } from "./service";
@@ -8,7 +8,7 @@ export const browsingRoutes = {
   "GET /trending": async (ctx, { caller, query }) =>
     new Shared(await trendingFor(ctx, caller, query.region), { personal: true }),
   "GET /recommendations": async (ctx, { caller }) => {
-    requirePremium(ctx, caller);
+    await checkPremium(ctx, caller);
     return { titles: await recommendationsFor(ctx, caller.id) };
   },
   "GET /services": async (ctx, { query }) => new Shared({ services: await servicesIn(ctx, query.region) }),

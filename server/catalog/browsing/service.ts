@@ -3,7 +3,7 @@ import { unique } from "@/shared/lists";
 import { addDays, utcDate } from "@/shared/rules/calendar";
 import { MOOD_GENRES, TONIGHT_PICKS } from "@/shared/rules/moods";
 import { addWeeks } from "@/shared/rules/weekends";
-import { requirePremium } from "@/server/members/accounts/premium";
+import { checkPremium } from "@/server/members/accounts/premium";
 import type { Account } from "@/server/members/accounts/service";
 import { latestChart, rowsOfChart } from "../charts/service";
 import type { Context } from "@/server/base/context";
@@ -41,7 +41,7 @@ export async function trendingFor(
   asked: string | undefined,
 ): Promise<Answer<"GET /trending">> {
   const region = asked ?? account?.region ?? "US";
-  if (account && region !== account.region) requirePremium(ctx, account);
+  if (account && region !== account.region) await checkPremium(ctx, account);
   const rows = await listsOf(ctx, "trending", [region]);
   return {
     region,
