@@ -1,12 +1,12 @@
 import { createInstance, type i18n, type Resource } from "i18next";
 import type english from "../locales/en.json";
-import type officeMembers from "../locales/office/members.json";
+import type officePeople from "../locales/office/people.json";
 import type office from "../locales/office/office.json";
 import { formatFor } from "./format";
 
 declare module "i18next" {
   interface CustomTypeOptions {
-    resources: { translation: typeof english; office: typeof office & typeof officeMembers };
+    resources: { translation: typeof english; office: typeof office & typeof officePeople };
   }
 }
 

@@ -19,7 +19,7 @@ function ForOrganiser(props: Props): ReactElement {
 
 /** Stands in for every back office screen, so that only organisers download them. */
 function OnDemand(props: Props): ReactElement {
-  return useUser() ? <ForOrganiser {...props} /> : <MissingScreen />;
+  return useUser()?.organiser ? <ForOrganiser {...props} /> : <MissingScreen />;
 }
 
 export const OFFICE_SCREENS = Object.fromEntries(Object.keys(OFFICE_PATHS).map((name) => [name, OnDemand])) as Record<

@@ -68,8 +68,8 @@ export async function mostWanted(ctx: Context, limit: number): Promise<Answer<"G
 
 function fulfil(ctx: Context, { key, titleId, name }: queries.Arrival): Promise<string | undefined> {
   return inTransaction(ctx, async (inner) => {
-    // NOTIFY
-    void [notify, titleId, name];
+    const notice = { kind: "arrived", details: { titleId, name } } as const;
+    await notify(inner, `arrived ${titleId}`, notice, queries.askersByHand(key));
     return queries.deleteByKey(inner.db, key);
   });
 }
