@@ -15,7 +15,8 @@ export function Segmented<T extends string>({ options, value, onChange }: Props<
           role="tab"
           aria-selected={option.value === value}
           onPress={() => onChange(option.value)}
-          className={cn("max-w-full grow p-1", options.length === 2 ? "min-w-[50%]" : "min-w-[30%]")}
+          className="max-w-full grow p-1"
+          style={{ minWidth: `${options.length === 2 ? 50 : 80 / options.length}%` }}
         >
           <View className={cn("grow justify-center rounded-[11px] px-2", option.value === value && "bg-card")}>
             <Text variant="strong" align="center" tone={option.value === value ? "text" : "quiet"}>

@@ -5,14 +5,20 @@ import { useAction } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
 import { failureCode, type FailureCode } from "@/lib/api/http";
 import { Button, IconButton } from "./button";
+import { cn } from "./cn";
 import { Failure, Field } from "./field";
 import { Text } from "./text";
 import { ThemeScope } from "./theme-scope";
 
 type SheetProps = { title: string; onClose(): void };
 
-/** Shown for as long as it is mounted. */
-export function Sheet({ title, onClose, children }: SheetProps & { children: ReactNode }): ReactElement {
+/** Shown for as long as it is mounted. A `tall` one keeps its height, so that nothing moves as its content changes. */
+export function Sheet({
+  title,
+  onClose,
+  tall,
+  children,
+}: SheetProps & { tall?: boolean; children: ReactNode }): ReactElement {
   const { t } = useLocale();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -28,7 +34,10 @@ export function Sheet({ title, onClose, children }: SheetProps & { children: Rea
         <KeyboardAvoidingView behavior="padding" className="flex-1 justify-end">
           <Pressable aria-hidden tabIndex={-1} className="min-h-16 flex-1" onPress={onClose} />
           <View
-            className="w-full max-w-xl shrink self-center rounded-t-sheet border-t border-line bg-page"
+            className={cn(
+              "w-full max-w-xl shrink self-center rounded-t-sheet border-t border-line bg-page",
+              tall && "h-4/5",
+            )}
             style={{ paddingBottom: bottom }}
           >
             <View className="flex-row items-center gap-3 p-4">
