@@ -3,6 +3,7 @@ import { createURL } from "expo-linking";
 import type { RootParams } from "@/lib/device/navigation";
 import { SERVER_URL } from "@/lib/api/server-url";
 import { TABS } from "./tabs";
+import { OFFICE_PATHS } from "../screens/office/paths";
 
 const byId = (path: string): object => ({ path: `${path}/:id`, parse: { id: Number } });
 
@@ -28,7 +29,9 @@ const INNER_PATHS = {
   Theaters: "theaters",
   Archive: "archive/:market",
   Chart: "chart/:market/:weekend",
+  Run: { path: "run/:id", parse: { id: Number, beside: Number } },
   Analytics: "analytics/:market",
+  ...OFFICE_PATHS,
 };
 
 const tabs = TABS.map(({ name, first, path }) => [

@@ -27,6 +27,8 @@ import { TitleScreen } from "../screens/titles/title";
 import { PosterScreen, VideoScreen } from "../screens/titles/viewers";
 import { EpisodeScreen } from "../screens/tv/episode";
 import { ScheduleScreen } from "../screens/tv/schedule";
+import { RunScreen } from "../screens/charts/run";
+import { OFFICE_SCREENS } from "../screens/office/on-demand";
 
 export const FIRST_SCREENS = {
   Home: HomeScreen,
@@ -56,7 +58,9 @@ export const INNER_SCREENS = {
   Theaters: TheatersScreen,
   Archive: ArchiveScreen,
   Chart: PastChartScreen,
+  Run: RunScreen,
   Analytics: AnalyticsScreen,
+  ...OFFICE_SCREENS,
 } satisfies Record<Exclude<keyof StackParams, keyof typeof FIRST_SCREENS>, unknown>;
 
 /** These lie over the tabs. */

@@ -1,9 +1,10 @@
 import { createNavigationContainerRef, type NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { Market } from "@/shared/contracts/catalog";
+import type { OfficeParams } from "./office-params";
 
 /** Every tab's stack can show every screen, so a title opens without leaving the tab. */
-export type StackParams = {
+export type StackParams = OfficeParams & {
   Home: undefined;
   BoxOffice: undefined;
   Play: { weekend?: string; game?: "poster" | "predictions" } | undefined;
@@ -29,6 +30,7 @@ export type StackParams = {
   Theaters: undefined;
   Archive: { market: Market; year?: string };
   Chart: { market: Market; weekend: string };
+  Run: { id: number; beside?: number };
   Analytics: { market: Market };
 };
 export type TabParams = Record<

@@ -15,6 +15,7 @@ import { puzzleEndpoints } from "./puzzle";
 import { settlementEndpoints } from "./settlement";
 import { syncEndpoints } from "./sync";
 import { tvEndpoints } from "./tv";
+import { runEndpoints } from "./runs";
 
 /** Every call under /api. The server's validation, the OpenAPI document and the app's types all come from here. */
 export const endpoints = {
@@ -38,6 +39,7 @@ export const endpoints = {
   ...settlementEndpoints,
   ...playerEndpoints,
   ...backupEndpoints,
+  ...runEndpoints,
 } as const satisfies EndpointTable;
 
 export type Endpoints = typeof endpoints;
