@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { date, id, idParam, region, titleRef, usd, weekend, type EndpointTable } from "./common";
 import { revenue, titleDetails } from "./details";
+import { guide } from "./guide";
 
 export const market = z
   .string()
@@ -19,6 +20,7 @@ const title = titleRef.extend({
   language: z.string().nullable(),
   network: z.string().nullable(),
   status: showStatus,
+  guide: guide.nullable(),
   ...revenue.shape,
   ...titleDetails.shape,
 });

@@ -35,6 +35,8 @@ export const titleDetails = z.object({
 });
 export const revenue = z.object({
   openingUsd: usd.nullable(),
+  openingTheaters: z.int().nullable(),
+  charted: z.boolean().describe("Whether it is on any US chart"),
   domesticUsd: usd.nullable(),
   internationalUsd: usd.nullable(),
 });

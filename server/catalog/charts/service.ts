@@ -87,6 +87,8 @@ export async function grossesOf(
   };
   return {
     openingUsd: opening?.final ? opening.weekendGross : null,
+    openingTheaters: opening?.theaters ?? null,
+    charted: home.length > 0,
     domesticUsd: all.map(domestic).findLast(Boolean) ?? null,
     internationalUsd: all.map(abroad).findLast(Boolean) ?? null,
     lastCharted: home.at(-1)?.weekendStart ?? null,

@@ -4,6 +4,7 @@ import { grossesOf } from "../charts/service";
 import type { Context } from "@/server/base/context";
 import { detailsOf } from "../details/service";
 import { imagePath } from "../images/service";
+import { openingGuide } from "../tv/guides";
 import { titleOf, toRef } from "./service";
 
 export async function titlePage(ctx: Context, id: number, region: string): Promise<Title> {
@@ -22,6 +23,7 @@ export async function titlePage(ctx: Context, id: number, region: string): Promi
     genres: title.genres ?? [],
     cast: title.cast ?? [],
     status: title.kind === "tv" ? showStatus(title.status) : null,
+    guide: title.kind === "tv" ? await openingGuide(ctx, title) : null,
     ...revenue,
     ...(await detailsOf(ctx, title, region, lastCharted)),
   };

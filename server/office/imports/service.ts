@@ -1,10 +1,11 @@
 import type { ImportReport } from "@/shared/contracts/imports";
 import type { Context } from "@/server/base/context";
 import { loggable } from "@/server/base/errors";
+import { announceArrivals } from "@/server/catalog/requests/service";
 import { importFeed } from "@/server/feeds/service";
 
 /** Work that waits for titles or episodes. Each finds what is due by itself, so the next change makes up for a failure. */
-const WAITING_WORK: ((ctx: Context) => Promise<unknown>)[] = [];
+const WAITING_WORK: ((ctx: Context) => Promise<unknown>)[] = [announceArrivals];
 
 /** The change is stored by now, so a failure here must not be reported as its own. */
 export async function afterCatalogueChange(ctx: Context): Promise<void> {

@@ -77,11 +77,11 @@ export const titles = pgTable(
   },
   (table) => [
     unique().on(table.feedKey, table.kind),
-    index("titles_name_prefix").on(table.foldedName.op("text_pattern_ops")),
+    index("titles_by_name").on(table.foldedName.op("text_pattern_ops"), table.standing),
     index("titles_unindexed")
       .on(table.id)
       .where(sql`${table.standing} is null`),
-    ...[table.imdbId, table.tvdbId, table.tmdbId, table.mergedInto].map(indexWhereGiven),
+    ...[table.imdbId, table.tvdbId, table.tmdbId, table.series, table.mergedInto].map(indexWhereGiven),
     index().on(table.releaseDate),
     index().on(table.kind, table.id),
     index("titles_genres").using("gin", sql`lower_each(${table.genres})`),
