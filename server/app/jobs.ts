@@ -7,10 +7,18 @@ import { settle } from "@/server/game/settlement/service";
 import { purgeTombstones } from "@/server/members/sync/service";
 import { sendAiringAlerts } from "@/server/catalog/tv/alerts";
 import type { Job } from "./scheduler";
+import { freezeHouse } from "@/server/game/forecast/house";
+import { currentWeekend } from "@/shared/rules/weekends";
 
 const EVERY_MINUTE = "* * * * *";
 
 export const JOBS: Job[] = [
+  {
+    name: "house",
+    pattern: EVERY_MINUTE,
+    atStart: true,
+    run: (ctx) => freezeHouse(ctx, currentWeekend(ctx.now(), "UTC")),
+  },
   { name: "settle", pattern: EVERY_MINUTE, run: (ctx) => settle(ctx) },
   {
     name: "feeds",

@@ -21,6 +21,8 @@ import { backupRoutes } from "@/server/office/backup/router";
 import { importRoutes } from "@/server/office/imports/router";
 import { playerRoutes } from "@/server/office/players/router";
 import { memberRoutes } from "./member-routes";
+import { forecastRoutes } from "@/server/game/forecast/router";
+import { practiceRoutes } from "@/server/game/practice/router";
 
 export const routes: Routes = {
   async "GET /health"(ctx) {
@@ -48,4 +50,6 @@ export const routes: Routes = {
   ...theaterRoutes,
   ...titleRoutes,
   ...tvRoutes,
+  ...forecastRoutes,
+  ...practiceRoutes,
 };

@@ -16,6 +16,8 @@ import { settlementEndpoints } from "./settlement";
 import { syncEndpoints } from "./sync";
 import { tvEndpoints } from "./tv";
 import { runEndpoints } from "./runs";
+import { forecastEndpoints } from "./forecast";
+import { practiceEndpoints } from "./practice";
 
 /** Every call under /api. The server's validation, the OpenAPI document and the app's types all come from here. */
 export const endpoints = {
@@ -40,6 +42,8 @@ export const endpoints = {
   ...playerEndpoints,
   ...backupEndpoints,
   ...runEndpoints,
+  ...forecastEndpoints,
+  ...practiceEndpoints,
 } as const satisfies EndpointTable;
 
 export type Endpoints = typeof endpoints;
