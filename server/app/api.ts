@@ -5,10 +5,11 @@ import express, {
   type RequestHandler,
   type Response,
 } from "express";
+import { areaOf } from "@/shared/areas";
 import { endpoints, type Call } from "@/shared/contracts";
 import { contentLanguage, type Access, type Endpoint } from "@/shared/contracts/common";
 import { identify, type Caller } from "@/server/members/accounts/service";
-import { requireDatabase, type Context } from "@/server/base/context";
+import { requireDatabase, signal, type Context } from "@/server/base/context";
 import { translated } from "@/server/catalog/details/translating";
 import { loggable, Refusal, validated } from "@/server/base/errors";
 import { sameSecret } from "@/server/base/secrets";
@@ -56,6 +57,7 @@ function handlerFor(ctx: Context, call: Call, adminTokens: string[]): RequestHan
       files: endpoint.accepts && (await readFiles(request, response)),
       arrivedAt: arrivalOf(ctx, request),
     });
+    if (caller && !call.startsWith("GET")) signal(ctx, [caller.id], areaOf(call));
 
     if (endpoint.produces) return sendMedia(output as Media | Stream, endpoint.produces, request, response);
     if (!endpoint.response) return Reply.sendEmpty(response);

@@ -61,7 +61,10 @@ export async function listen(ctx: Context): Promise<RunningServer> {
     async stop() {
       const impatient = setTimeout(() => server.closeAllConnections(), GRACE_MS);
       // A connection that is busy now would be kept alive after its answer.
-      const sweeper = setInterval(() => server.closeIdleConnections(), SWEEP_MS);
+      const sweeper = setInterval(() => {
+        ctx.changes.releaseAll();
+        server.closeIdleConnections();
+      }, SWEEP_MS);
       server.prependListener("request", (_request, response) => void (response.shouldKeepAlive = false));
       await once(server.close(), "close");
       clearTimeout(impatient);

@@ -1,10 +1,16 @@
 import pino, { type Logger } from "pino";
+import type { Area } from "@/shared/areas";
 import type { Progress } from "@/shared/contracts/imports";
+import { chunks } from "@/shared/lists";
+import { ChangeFeed, newChange, type Audience, type Change } from "./change-feed";
 import { ContentCache, type Topic } from "./content-cache";
 import { storeFolder } from "./db/folder-lock";
 import type { Database, Store } from "./db/store";
 import { Refusal } from "./errors";
 import type { Settings } from "./settings";
+
+/** As many as fit in one of PostgreSQL's notifications. */
+const ACCOUNTS_PER_CHANGE = 500;
 
 /** What every service works with. `now` is the one clock: nothing else, SQL included, reads the time. */
 export type Context = {
@@ -13,6 +19,9 @@ export type Context = {
   now: () => Date;
   /** Absent inside a transaction, whose reads must see its own writes and must not be shared. */
   cache: ContentCache | null;
+  changes: ChangeFeed;
+  /** Inside a transaction, the changes to broadcast once it commits. */
+  uncommitted?: Change[];
   settings: Settings;
   demo: boolean;
   log: Logger;
@@ -32,20 +41,33 @@ export async function openContext(options: ContextOptions): Promise<Context> {
     },
     process.stderr,
   );
-  const cache = new ContentCache();
+  const user = { cache: new ContentCache(), changes: new ChangeFeed(), log };
   const store =
     settings.DATABASE_URL && !demo
-      ? await (await import("./db/postgres")).openPostgres(settings.DATABASE_URL, cache, log)
-      : await (await import("./db/embedded")).openEmbedded(storeFolder(options));
-  return { db: store.db, store, now, cache, settings, demo, log, importing: { progress: null } };
+      ? await (await import("./db/postgres")).openPostgres(settings.DATABASE_URL, user)
+      : await (await import("./db/embedded/open")).openEmbedded(storeFolder(options), user);
+  return { ...user, db: store.db, store, now, settings, demo, importing: { progress: null } };
+}
+
+/** Tells the open apps of these accounts, on every server, what to read again. In a transaction it waits for the commit. */
+export function signal(ctx: Context, audience: Audience, area: Area): void {
+  const parts: Iterable<Audience> = audience === "everyone" ? [audience] : chunks(audience, ACCOUNTS_PER_CHANGE);
+  for (const part of parts) {
+    const change = newChange(area, part);
+    if (ctx.uncommitted) ctx.uncommitted.push(change);
+    else ctx.store.broadcast(change);
+  }
 }
 
 /** Work gets a context bound to the transaction; using the outer one inside would deadlock the embedded store. */
-export function inTransaction<T>(ctx: Context, work: (ctx: Context) => Promise<T>): Promise<T> {
-  return ctx.db.transaction((db) => work({ ...ctx, db, cache: null }));
+export async function inTransaction<T>(ctx: Context, work: (ctx: Context) => Promise<T>): Promise<T> {
+  const uncommitted = ctx.uncommitted ?? [];
+  const result = await ctx.db.transaction((db) => work({ ...ctx, db, cache: null, uncommitted }));
+  if (!ctx.uncommitted) for (const change of uncommitted) ctx.store.broadcast(change);
+  return result;
 }
 
-/** A transaction that changes public content, and so clears every server's cache. */
+/** A transaction that changes public content, and so clears every server's cache and tells every open app. */
 export async function changeContent<T>(
   ctx: Context,
   work: (ctx: Context) => Promise<T>,
@@ -56,6 +78,7 @@ export async function changeContent<T>(
     return work(inner);
   });
   ctx.cache?.clear(topic);
+  signal(ctx, "everyone", topic === "players" ? "players" : "content");
   return result;
 }
 

@@ -1,6 +1,5 @@
 import fs from "node:fs";
 import path from "node:path";
-import { tryLock } from "fs-native-extensions";
 import { Refusal } from "../errors";
 import type { Settings } from "../settings";
 
@@ -23,6 +22,8 @@ export function ownerFile(folder: string): string {
 
 /** An operating-system lock, so a killed process releases it. Returns the release. */
 export function lockFolder(folder: string): () => void {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- The addon has no musl build, and PostgreSQL does not need it.
+  const { tryLock } = require("fs-native-extensions") as typeof import("fs-native-extensions");
   fs.mkdirSync(path.dirname(folder), { recursive: true, mode: 0o700 });
   const descriptor = fs.openSync(`${folder}.lock`, "a", 0o600);
   if (!tryLock(descriptor)) {

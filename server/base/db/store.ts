@@ -1,11 +1,17 @@
 import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
-
-import type { Topic } from "../content-cache";
+import type { Logger } from "pino";
+import type { Change, ChangeFeed } from "../change-feed";
+import type { ContentCache, Topic } from "../content-cache";
 
 export type Database = PgDatabase<PgQueryResultHKT>;
 
 /** `content` is held by imports, settlement and the back office, so none of them sees another half done. */
-export type LockName = "content" | "feeds" | "alerts" | "upkeep";
+export type LockName = "content" | "feeds" | "alerts" | "upkeep" | "snapshot";
+
+export const SNAPSHOT = { isolationLevel: "repeatable read", accessMode: "read only" } as const;
+
+/** The parts of a server that its store keeps informed. */
+export type StoreUser = { cache: ContentCache; changes: ChangeFeed; log: Logger };
 
 export type Store = {
   db: Database;
@@ -18,6 +24,10 @@ export type Store = {
   isReachable(): Promise<boolean>;
   /** Tells the other servers, when the transaction commits, that public content changed. */
   announceChange(transaction: Database, topic: Topic): Promise<void>;
+  /** Puts a committed change in every server's feed, this one's included. */
+  broadcast(change: Change): void;
+  /** Whatever else commits meanwhile, the work reads the store as it was at one moment, and nothing waits for it. */
+  inSnapshot<T>(work: (db: Database) => Promise<T>): Promise<T>;
   /** Vacuum, analyze and checkpoint, where the engine does not do so by itself. */
   maintain(): Promise<void>;
   close(): Promise<void>;

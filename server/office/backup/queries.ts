@@ -44,11 +44,6 @@ export async function runAll(db: Database, statements: string[]): Promise<void> 
   for (const statement of statements) await db.execute(sql.raw(statement));
 }
 
-/** Whatever else commits meanwhile, the work reads the store as it was at one moment. */
-export function inSnapshot<T>(db: Database, work: (db: Database) => Promise<T>): Promise<T> {
-  return db.transaction(work, { isolationLevel: "repeatable read", accessMode: "read only" });
-}
-
 /** A table's rows as JSON. Batches are sized by the one before, since a row may be a number or a picture. */
 export async function* batchesOf(db: Database, table: string): AsyncGenerator<string[]> {
   await db.execute(

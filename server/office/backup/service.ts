@@ -4,7 +4,7 @@ import { createGunzip, createGzip } from "node:zlib";
 import splitLines from "split2";
 import { z } from "zod";
 import type { Answer } from "@/shared/contracts";
-import { changeContentAlone, type Context } from "@/server/base/context";
+import { changeContentAlone, signal, type Context } from "@/server/base/context";
 import type { Database } from "@/server/base/db/store";
 import { loggable, Refusal } from "@/server/base/errors";
 import type { Stream } from "@/server/base/http/route";
@@ -38,7 +38,7 @@ async function* linesOf(db: Database, createdAt: string): AsyncGenerator<string>
 
 export async function backUp(ctx: Context): Promise<Stream> {
   const { body, bytes } = await spooled((file) =>
-    queries.inSnapshot(ctx.db, (db) => pipeline(linesOf(db, ctx.now().toISOString()), createGzip({ level: 3 }), file)),
+    ctx.store.inSnapshot((db) => pipeline(linesOf(db, ctx.now().toISOString()), createGzip({ level: 3 }), file)),
   );
   const headers = { "content-type": "application/gzip", "content-length": String(bytes), "cache-control": "no-store" };
   return { status: 200, headers, body };
@@ -86,7 +86,8 @@ async function loadBatches(db: Database, lines: AsyncIterable<string>): Promise<
 export async function restore(ctx: Context, upload: Readable): Promise<Answer<"POST /admin/restore">> {
   const { body } = await spooled((file) => pipeline(upload, file));
   const lines = unpacked(body);
-  return changeContentAlone(ctx, async ({ db }) => {
+  return changeContentAlone(ctx, async (inner) => {
+    const { db } = inner;
     const { createdAt, migrations, sequences } = headingOf((await lines.next()).value);
     const known = queries.migrations();
     if (migrations > known.length) throw notRestored("A later release made this backup. Upgrade first.");
@@ -103,6 +104,7 @@ export async function restore(ctx: Context, upload: Readable): Promise<Answer<"P
     await queries.setSequences(db, sequences);
     await queries.runAll(db, known.slice(migrations).flat());
     await queries.analyze(db);
+    signal(inner, "everyone", "everything");
     return { createdAt, rows };
   }).finally(() => body.destroy());
 }
