@@ -5,49 +5,39 @@ import express, {
   type RequestHandler,
   type Response,
 } from "express";
-import { areaOf } from "@/shared/areas";
 import { endpoints, type Call } from "@/shared/contracts";
-import { contentLanguage, type Access, type Endpoint } from "@/shared/contracts/common";
-import { identify, type Caller } from "@/server/members/accounts/service";
-import { requireDatabase, signal, type Context } from "@/server/base/context";
-import { translated } from "@/server/catalog/details/translating";
+import { contentLanguage, type Endpoint } from "@/shared/contracts/common";
+import { requireDatabase, type Context } from "@/server/base/context";
 import { loggable, Refusal, validated } from "@/server/base/errors";
-import { sameSecret } from "@/server/base/secrets";
-import { arrivalOf } from "./arrival";
-import { readFiles, readJson } from "./bodies";
-import { openApiDocument } from "./openapi";
 import { Reply } from "@/server/base/http/reply";
 import { Shared, type Media, type Stream } from "@/server/base/http/route";
-import { routes } from "./routes";
+import { translated } from "@/server/catalog/details/translating";
+import { arrivalOf } from "./arrival";
+import { readFiles, readJson } from "./bodies";
+import type { Callers } from "./callers";
+import { openApiDocument } from "./openapi";
+import { TOO_MANY, type RateLimit } from "./rate-limit";
+import { runCall } from "./run-call";
 import { keepReply } from "./shared-replies";
 
 type Method = "get" | "post" | "put" | "patch" | "delete";
 
-async function authorise(
-  ctx: Context,
-  request: Request,
-  access: Access,
-  adminTokens: string[],
-): Promise<Caller | null> {
-  const header = request.headers.authorization;
-  if (access === "public" || (access === "optional" && !header)) return null;
-  const token = /^bearer +(\S+)$/i.exec(header ?? "")?.[1] ?? "";
-  if (access === "optional" || access === "user") return identify(ctx, token);
-  if (adminTokens.some((known) => sameSecret(known, token))) return null;
-  throw new Refusal("unauthenticated", "This call needs the admin token.");
+/** Keeping the answers to such addresses would let anyone push the useful ones out. */
+function hasUnknownParameter({ query }: Request, endpoint: Endpoint): boolean {
+  const known = { ...contentLanguage.shape, ...endpoint.query?.shape };
+  return Object.keys(query).some((name) => !Object.hasOwn(known, name));
 }
 
-function handlerFor(ctx: Context, call: Call, adminTokens: string[]): RequestHandler {
+function handlerFor(ctx: Context, call: Call, callers: Callers, rateLimit: RateLimit): RequestHandler {
   const endpoint: Endpoint = endpoints[call];
-  const route = routes[call] as (ctx: Context, input: object) => Promise<unknown>;
 
   return async (request, response) => {
     const version = ctx.cache?.version ?? 0;
     const from = ctx.now().getTime();
     // The caller is known before any body is read, so a stranger cannot make us hold a large one.
-    const caller = await authorise(ctx, request, endpoint.access, adminTokens);
+    const caller = await callers.authorise(request, endpoint.access);
     const { lang } = validated(contentLanguage, request.query);
-    const output = await route(ctx, {
+    const input = {
       caller,
       range: request.headers.range,
       params: endpoint.params && validated(endpoint.params, request.params),
@@ -56,15 +46,15 @@ function handlerFor(ctx: Context, call: Call, adminTokens: string[]): RequestHan
       upload: request,
       files: endpoint.accepts && (await readFiles(request, response)),
       arrivedAt: arrivalOf(ctx, request),
-    });
-    if (caller && !call.startsWith("GET")) signal(ctx, [caller.id], areaOf(call));
+    };
+    const output = await rateLimit.guardCodes(request, call, () => runCall(ctx, call, input));
 
     if (endpoint.produces) return sendMedia(output as Media | Stream, endpoint.produces, request, response);
     if (!endpoint.response) return Reply.sendEmpty(response);
     const shared = output instanceof Shared && !(caller && output.terms.personal) ? output.terms : null;
     const value = await translated(ctx, output instanceof Shared ? output.value : output, lang);
     const reply = Reply.json(value, shared ? "no-cache" : "no-store");
-    if (shared)
+    if (shared && !hasUnknownParameter(request, endpoint))
       keepReply(
         ctx,
         request.originalUrl,
@@ -91,6 +81,7 @@ function routeOf({ method, route }: Request): string {
 
 function errorHandler(ctx: Context): ErrorRequestHandler {
   return async (error: unknown, request, response, _next) => {
+    if (error === TOO_MANY) response.setHeader("retry-after", 60);
     if (error instanceof Refusal) return Reply.refusal(error).send(request, response);
     if (error instanceof URIError)
       return Reply.refusal(new Refusal("invalid", "The address is malformed.")).send(request, response);
@@ -116,13 +107,16 @@ function requestLog(ctx: Context): RequestHandler {
   };
 }
 
-export function createApi(ctx: Context, adminTokens: string[]): Express {
+export function createApi(ctx: Context, callers: Callers, rateLimit: RateLimit): Express {
   const api = express().disable("x-powered-by").disable("etag");
   let openApi: Reply | undefined;
   if (ctx.log.isLevelEnabled("debug")) api.use(requestLog(ctx));
   for (const call of Object.keys(endpoints) as Call[]) {
     const [method = "", path = ""] = call.split(" ");
-    api[method.toLowerCase() as Method](`/api${path.replace(/\{(\w+)\}/g, ":$1")}`, handlerFor(ctx, call, adminTokens));
+    api[method.toLowerCase() as Method](
+      `/api${path.replace(/\{(\w+)\}/g, ":$1")}`,
+      handlerFor(ctx, call, callers, rateLimit),
+    );
   }
   api.get("/api/openapi.json", (request, response) =>
     (openApi ??= Reply.json(openApiDocument(), "no-cache")).send(request, response),

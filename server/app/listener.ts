@@ -1,29 +1,30 @@
 import type { RequestListener } from "node:http";
 import cors from "cors";
 import type { Context } from "@/server/base/context";
-import { Refusal } from "@/server/base/errors";
+import { Reply } from "@/server/base/http/reply";
 import { createApi } from "./api";
 import { watchArrival } from "./arrival";
-import type { RateLimit } from "./rate-limit";
-import { Reply } from "@/server/base/http/reply";
+import { Callers } from "./callers";
+import { RateLimit, TOO_MANY } from "./rate-limit";
 import { keptReply } from "./shared-replies";
 import { createTurnstile } from "./turnstile";
 import { createWebApp } from "./web-app";
 
 const API_PATH = /^\/api([/?]|$)/;
-const TOO_MANY = Reply.refusal(new Refusal("rate_limited", "Too many requests. Try again in a minute."));
+const TOO_MANY_REPLY = Reply.refusal(TOO_MANY);
 
 /** CORS, then the rate limit, then a kept reply if there is one. Express is slower than all three, so it comes last. */
-export function createListener(ctx: Context, adminTokens: string[], rateLimit: RateLimit | null): RequestListener {
-  const api = createApi(ctx, adminTokens);
+export function createListener(ctx: Context, adminTokens: string[]): RequestListener {
+  const callers = new Callers(ctx, adminTokens);
+  const rateLimit = new RateLimit(ctx, callers);
+  const api = createApi(ctx, callers, rateLimit);
   const inTurn = createTurnstile();
   const webApp = createWebApp();
   const allowOrigins = ctx.settings.CORS_ORIGINS.length ? cors({ origin: ctx.settings.CORS_ORIGINS }) : null;
 
   const answer: RequestListener = async (request, response) => {
     if (request.method !== "GET") watchArrival(ctx, request);
-    if (rateLimit && !(await rateLimit.allows(request)))
-      return TOO_MANY.send(request, response.setHeader("retry-after", 60));
+    if (!(await rateLimit.allows(request))) return TOO_MANY_REPLY.send(request, response.setHeader("retry-after", 60));
     const kept = keptReply(ctx, request);
     if (kept) return kept.send(request, response);
     inTurn(() => api(request, response));

@@ -3,12 +3,12 @@ import type { Topic } from "@/server/base/content-cache";
 import type { Context } from "@/server/base/context";
 import type { Reply } from "@/server/base/http/reply";
 
-const ENTRY_OVERHEAD_BYTES = 2048;
+const ENTRY_OVERHEAD_BYTES = 3072;
 
 type KeptReply = { reply: Reply; from: number; until: number; guestsOnly: boolean };
 
 export function keepReply(ctx: Context, url: string, kept: KeptReply, version: number, topic?: Topic): void {
-  ctx.cache?.put(`GET ${url}`, kept, kept.reply.bytes + ENTRY_OVERHEAD_BYTES, version, topic);
+  ctx.cache?.put(`GET ${url}`, kept, kept.reply.memoryBytes + ENTRY_OVERHEAD_BYTES, version, topic);
 }
 
 export function keptReply(ctx: Context, request: IncomingMessage): Reply | undefined {

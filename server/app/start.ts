@@ -2,12 +2,12 @@ import { once } from "node:events";
 import fs from "node:fs";
 import http from "node:http";
 import type { AddressInfo } from "node:net";
+import os from "node:os";
 import path from "node:path";
 import type { Context } from "@/server/base/context";
 import { ownerFile, storeFolder, type Owner } from "@/server/base/db/folder-lock";
 import { Refusal } from "@/server/base/errors";
 import { createListener } from "./listener";
-import { createRateLimit } from "./rate-limit";
 import { newSecret } from "@/server/base/secrets";
 import type { Settings } from "@/server/base/settings";
 
@@ -17,7 +17,7 @@ const SWEEP_MS = 100;
 const KEEP_ALIVE_MS = 65_000;
 const PRIVATE = { mode: 0o600 };
 
-type RunningServer = { url: string; stop(): Promise<void> };
+type RunningServer = { url: string; networkUrls: string[]; stop(): Promise<void> };
 
 export function adminTokenFile(settings: Settings): string {
   return path.join(settings.DATA_DIR, "admin-token");
@@ -37,13 +37,21 @@ function urlOf({ address, family, port }: AddressInfo): string {
   return `http://${family === "IPv6" ? `[${host}]` : host}:${port}`;
 }
 
+/** Where other devices reach a server that listens on every interface. */
+function networkUrlsOf({ address, port }: AddressInfo): string[] {
+  if (address !== "0.0.0.0" && address !== "::") return [];
+  return Object.values(os.networkInterfaces())
+    .flatMap((addresses) => addresses ?? [])
+    .filter(({ family, internal }) => family === "IPv4" && !internal)
+    .map((one) => `http://${one.address}:${port}`);
+}
+
 export async function listen(ctx: Context): Promise<RunningServer> {
   const { HOST, PORT, DATA_DIR, DATABASE_URL } = ctx.settings;
   fs.mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
   // Commands get a token of their own, so the operator's ADMIN_TOKEN is never written to disk.
   const commandToken = newSecret();
-  const rateLimit = createRateLimit(ctx.settings);
-  const listener = createListener(ctx, [adminToken(ctx.settings), commandToken], rateLimit);
+  const listener = createListener(ctx, [adminToken(ctx.settings), commandToken]);
   const server = http.createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, listener).listen(PORT, HOST);
   await once(server, "listening").catch((error: Error) => {
     throw new Refusal("unavailable", `Cannot listen on ${HOST}:${PORT} (${error.message}). Set another PORT or HOST.`);
@@ -58,6 +66,7 @@ export async function listen(ctx: Context): Promise<RunningServer> {
     );
   return {
     url,
+    networkUrls: networkUrlsOf(server.address() as AddressInfo),
     async stop() {
       const impatient = setTimeout(() => server.closeAllConnections(), GRACE_MS);
       // A connection that is busy now would be kept alive after its answer.
@@ -69,7 +78,6 @@ export async function listen(ctx: Context): Promise<RunningServer> {
       await once(server.close(), "close");
       clearTimeout(impatient);
       clearInterval(sweeper);
-      rateLimit?.stop();
     },
   };
 }

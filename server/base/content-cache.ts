@@ -1,6 +1,6 @@
 import { LRUCache } from "lru-cache";
 
-const MAX_BYTES = 64 * 1024 * 1024;
+const BUDGET_BYTES = 128 * 1024 * 1024;
 const NOMINAL_BYTES = 32 * 1024;
 
 /** Players rename and delete their accounts all day, so what shows them is cleared by itself. */
@@ -9,8 +9,8 @@ export type Topic = "everything" | "players";
 /** What was derived from public content, kept until any of that content changes. */
 export class ContentCache {
   private readonly entries = {
-    everything: new LRUCache<string, object>({ maxSize: 2 * MAX_BYTES }),
-    players: new LRUCache<string, object>({ maxSize: MAX_BYTES }),
+    everything: new LRUCache<string, object>({ maxSize: 0.75 * BUDGET_BYTES }),
+    players: new LRUCache<string, object>({ maxSize: 0.25 * BUDGET_BYTES }),
   };
   private clearings = 0;
   private listening = true;
@@ -25,7 +25,8 @@ export class ContentCache {
   }
 
   put(key: string, value: object, bytes: number, version: number, topic: Topic = "everything"): void {
-    if (this.listening && version === this.clearings) this.entries[topic].set(key, value, { size: bytes });
+    if (this.listening && version === this.clearings)
+      this.entries[topic].set(key, value, { size: bytes + 2 * key.length });
   }
 
   remember<T>(key: string, load: () => Promise<T>, topic: Topic = "everything"): Promise<T> {

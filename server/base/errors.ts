@@ -3,12 +3,20 @@ import type { ErrorCode, RowError } from "@/shared/contracts/common";
 
 /** A request that we decline on purpose. Its message is safe to show to the caller. */
 export class Refusal extends Error {
+  reason?: string;
+
   constructor(
     readonly code: ErrorCode,
     message: string,
     readonly rows?: RowError[],
   ) {
     super(message);
+  }
+
+  /** Names the cause, so that the app can word it in the user's language. */
+  because(reason: string): this {
+    this.reason = reason;
+    return this;
   }
 }
 

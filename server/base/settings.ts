@@ -9,6 +9,10 @@ const schema = z
   .object({
     HOST: z.string().default("127.0.0.1"),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    PUBLIC_URL: z
+      .url({ protocol: /^https?$/, error: "must be an address such as https://boxoffice.example" })
+      .transform((url) => new URL(url).origin)
+      .optional(),
     DATA_DIR: z
       .string()
       .default(envPaths("boxoffice", { suffix: "" }).data)

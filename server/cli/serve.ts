@@ -1,4 +1,5 @@
 import { outboxFile } from "@/server/members/accounts/messages";
+import { newOrganiserPath } from "@/server/members/organisers/service";
 import { openContext, type ContextOptions } from "@/server/base/context";
 import { hasWebApp } from "@/server/app/web-app";
 import { JOBS } from "@/server/app/jobs";
@@ -10,6 +11,8 @@ const DEADLINE_MS = 9000;
 
 export async function serve(options: ContextOptions): Promise<void> {
   const { settings, demo } = options;
+  // A log that cannot be written, as on a full disk, must not end the server.
+  process.stderr.on("error", () => undefined);
   console.log(
     demo
       ? "Opening the demo's store…"
@@ -25,6 +28,7 @@ export async function serve(options: ContextOptions): Promise<void> {
     await rollDemo(ctx);
     demoJobs.push({ name: "demo", pattern: "1 * * * *", run: rollDemo });
   }
+  const organiserPath = await newOrganiserPath(ctx);
   const server = await listen(ctx);
   const stopJobs = startJobs(ctx, [...JOBS, ...demoJobs]);
 
@@ -45,5 +49,10 @@ export async function serve(options: ContextOptions): Promise<void> {
     console.log(`No SMTP_URL is set, so sign-in codes are printed here and added to ${outboxFile(settings)}`);
   if (!settings.ADMIN_TOKEN && !demo) console.log(`The admin token is in ${adminTokenFile(settings)}`);
   if (!hasWebApp()) console.log("The web app is not built (npm run build), so only the API is served.");
+  if (organiserPath)
+    console.log(
+      `To run the game, open this link and sign in. It works once:\n  ${settings.PUBLIC_URL ?? server.networkUrls[0] ?? server.url}${organiserPath}`,
+    );
+  for (const url of server.networkUrls) console.log(`Other devices on this network can open ${url}`);
   console.log(`Ready at ${server.url}`);
 }

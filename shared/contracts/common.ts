@@ -66,7 +66,12 @@ export const rowError = z.object({
   message: z.string(),
 });
 export const errorBody = z.object({
-  error: z.object({ code: errorCode, message: z.string(), rows: z.array(rowError).optional() }),
+  error: z.object({
+    code: errorCode,
+    message: z.string(),
+    reason: z.string().optional(),
+    rows: z.array(rowError).optional(),
+  }),
 });
 
 export type TitleKind = z.infer<typeof titleKind>;
@@ -83,6 +88,8 @@ export type Access = "public" | "optional" | "user" | "admin" | "operator";
 export type Endpoint = {
   summary: string;
   access: Access;
+  /** A POST that changes nothing, and is one only because its question needs a body. */
+  readOnly?: true;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;

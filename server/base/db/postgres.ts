@@ -2,9 +2,10 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import type { ClientConfig, PoolClient } from "pg";
 import { MIGRATIONS_DIR } from "@/server/paths";
 import { Refusal } from "../errors";
+import { createTurns } from "../turns";
 import { joinOtherServers } from "./other-servers";
 import { openPool } from "./pool";
-import { createTurns, SNAPSHOT, type LockName, type Store, type StoreUser } from "./store";
+import { SNAPSHOT, type LockName, type Store, type StoreUser } from "./store";
 
 const POOL_SIZE = 16;
 const CONNECT_TIMEOUT_MS = 10_000;
@@ -22,7 +23,7 @@ export async function openPostgres(url: string, user: StoreUser): Promise<Store>
     { ...config, max: POOL_SIZE, onConnect: (client) => client.query("set jit = off") },
     user.log,
   );
-  const takeTurn = createTurns();
+  const takeTurn = createTurns<LockName>();
   const holders = new Map<LockName, PoolClient>();
 
   const exclusively: Store["exclusively"] = (name, work) =>

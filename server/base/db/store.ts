@@ -32,16 +32,3 @@ export type Store = {
   maintain(): Promise<void>;
   close(): Promise<void>;
 };
-
-/** Takes turns within this process. */
-export function createTurns(): Store["exclusively"] {
-  const tails = new Map<LockName, Promise<unknown>>();
-  return (name, work) => {
-    const turn = (tails.get(name) ?? Promise.resolve()).then(work);
-    tails.set(
-      name,
-      turn.catch(() => undefined),
-    );
-    return turn;
-  };
-}

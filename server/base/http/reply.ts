@@ -50,8 +50,12 @@ export class Reply {
     return new Reply(200, JSON_TYPE, JSON.stringify(value), cacheControl);
   }
 
-  static refusal({ code, message, rows }: Refusal): Reply {
-    return new Reply(STATUS[code], JSON_TYPE, JSON.stringify({ error: { code, message, rows } } satisfies ErrorBody));
+  static refusal({ code, message, reason, rows }: Refusal): Reply {
+    return new Reply(
+      STATUS[code],
+      JSON_TYPE,
+      JSON.stringify({ error: { code, message, reason, rows } } satisfies ErrorBody),
+    );
   }
 
   static sendStream({ status, headers, body }: Stream, response: ServerResponse): void {
@@ -63,15 +67,17 @@ export class Reply {
     response.writeHead(204, ALWAYS).end();
   }
 
-  get bytes(): number {
-    return this.plain.body.length;
+  /** What keeping this costs at most, with its gzipped copy. */
+  get memoryBytes(): number {
+    const { length } = this.plain.body;
+    return length >= MIN_GZIP_BYTES ? 2 * length : length;
   }
 
   send(request: IncomingMessage, response: ServerResponse): void {
     if (this.etag && request.headers["if-none-match"] === this.etag)
       return void response.writeHead(304, this.headers).end();
     const compress =
-      this.bytes >= MIN_GZIP_BYTES &&
+      this.plain.body.length >= MIN_GZIP_BYTES &&
       !this.type.startsWith("image/") &&
       request.headers["accept-encoding"]?.includes("gzip");
     const { headers, body } = compress
@@ -82,7 +88,8 @@ export class Reply {
 
   private encoded(body: Uint8Array, ...extra: string[]): Encoded {
     return {
-      body,
+      // A small buffer is a slice of a larger one, all of which a kept reply would hold on to.
+      body: this.etag && body.length < body.buffer.byteLength ? new Uint8Array(body) : body,
       headers: [...this.headers, "content-type", this.type, "content-length", String(body.length), ...extra],
     };
   }

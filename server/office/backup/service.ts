@@ -16,7 +16,7 @@ const CHUNK_BYTES = 1024 * 1024;
 const MAX_LINE = 400 * CHUNK_BYTES;
 const BATCH = /^\{"table":"(\w+)","rows":(.*)\}$/s;
 /** A server writes these by itself, so they do not keep a store from counting as empty. */
-const HOUSEKEEPING = ["feed_polls", "sign_in_codes", "announcements"];
+const HOUSEKEEPING = ["feed_polls", "sign_in_codes", "announcements", "organiser_links", "office_changes"];
 
 /** A backup is gzipped JSON Lines: this, and then batches of rows. */
 const heading = z.object({

@@ -2,8 +2,9 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import type { Logger } from "pino";
 import { MIGRATIONS_DIR } from "@/server/paths";
 import { Refusal } from "../../errors";
+import { createTurns } from "../../turns";
 import { lockFolder } from "../folder-lock";
-import { createTurns, SNAPSHOT, type Database, type Store, type StoreUser } from "../store";
+import { SNAPSHOT, type Database, type LockName, type Store, type StoreUser } from "../store";
 import { openEngine, type Engine } from "./engine";
 import { FolderCopy } from "./folder-copy";
 
@@ -52,7 +53,7 @@ export async function openEmbedded(folder: string, { changes, log }: StoreUser):
     throw new Refusal("unavailable", `Cannot open the store in ${folder}: ${error.message}`);
   });
   await migrate(db, { migrationsFolder: MIGRATIONS_DIR });
-  const exclusively = createTurns();
+  const exclusively = createTurns<LockName>();
 
   return {
     db,
