@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { Area } from "@/shared/areas";
+import type { News } from "@/shared/contracts/changes";
 
 /** Under the 60 s after which most proxies, and iOS, give up on a silent request. */
 const HOLD_MS = 50_000;
@@ -12,7 +13,6 @@ const WAVE = { size: 20, everyMs: 100 };
 export type Audience = number[] | "everyone";
 export type Change = { id: string; area: Area; audience: Audience };
 
-type News = { cursor: string; changed: Area[] };
 type Link = { change: Change; next?: Link };
 type Waiter = { userId: number | null; changed: Set<Area>; timer: NodeJS.Timeout; answer(news: News): void };
 
