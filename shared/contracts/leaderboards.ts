@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { date, id, idParam, line, period, type EndpointTable } from "./common";
+import { LEAGUE_SEASON } from "../rules/weekends";
+import { date, id, idParam, line, period, weekend, type EndpointTable } from "./common";
 
 const entry = z.object({
   userId: z.uuid(),
@@ -16,17 +17,30 @@ const leaderboard = z.object({
   entries: z.array(entry),
   me: entry.nullable(),
   total: z.int(),
+  house: z.object({ points: z.int() }).nullable().describe("Its points over the same weekends. It takes no rank"),
+  champions: z.array(entry).describe("The winners of a league's own season, once its last weekend is settled"),
   nextCursor: z.string().nullable(),
   previousCursor: z.string().nullable(),
 });
 
-const league = z.object({ id, name: z.string(), code: z.string(), owned: z.boolean(), memberCount: z.int() });
+const season = z
+  .object({ first: weekend, last: weekend })
+  .refine(({ first, last }) => first <= last, "must not end before it starts");
+const league = z.object({
+  id,
+  name: z.string(),
+  code: z.string(),
+  owned: z.boolean(),
+  memberCount: z.int(),
+  season: season.nullable(),
+});
 const leagueDetail = league.extend({
   members: z.array(z.object({ userId: z.uuid(), displayName: z.string(), owner: z.boolean() })),
 });
 
 export type LeaderboardEntry = z.infer<typeof entry>;
 export type Leaderboard = z.infer<typeof leaderboard>;
+export type LeagueSeason = z.infer<typeof season>;
 export type League = z.infer<typeof league>;
 export type LeagueDetail = z.infer<typeof leagueDetail>;
 
@@ -38,7 +52,13 @@ export const leaderboardEndpoints = {
     summary: "A page of a weekly or season table; the latest week without `period`",
     access: "optional",
     query: z.object({
-      period: period.optional(),
+      period: z
+        .string()
+        .refine(
+          (text) => text === LEAGUE_SEASON || period.safeParse(text).success,
+          `must be a Friday (2027-01-08) or a season (2027-Q1), or "${LEAGUE_SEASON}" for a league's own season`,
+        )
+        .optional(),
       league: idParam.optional(),
       cursor: z
         .string()
@@ -62,8 +82,23 @@ export const leaderboardEndpoints = {
     body: z.object({ code: line(300) }),
     response: leagueDetail,
   },
+  "GET /invites/{code}": {
+    summary: "The league that an invite code leads to",
+    access: "public",
+    params: z.object({ code: line(300) }),
+    response: league.pick({ name: true, memberCount: true }),
+  },
   "GET /leagues/{id}": { summary: "A league, for its members", access: "user", params, response: leagueDetail },
-  "PATCH /leagues/{id}": { summary: "Rename (owner)", access: "user", params, body: named, response: leagueDetail },
+  "PATCH /leagues/{id}": {
+    summary: "Rename, or set or clear its own season (owner)",
+    access: "user",
+    params,
+    body: named
+      .extend({ season: season.nullable() })
+      .partial()
+      .refine((changes) => Object.keys(changes).length > 0, "must hold a name or a season"),
+    response: leagueDetail,
+  },
   "POST /leagues/{id}/code": { summary: "Renew the code (owner)", access: "user", params, response: leagueDetail },
   "DELETE /leagues/{id}/members/{userId}": {
     summary: "Leave, or as the owner remove a member",

@@ -20,7 +20,7 @@ export const holdover = titleRef.extend({
   changePct: z.number().nullable(),
   weekNo: z.int().nullable().describe("The week that it is about to play"),
 });
-const voidReason = z.enum(["moved", "withdrawn"]);
+const voidReason = z.enum(["moved", "limited", "withdrawn"]);
 const points = z.int().nullable();
 
 export const score = z.object({
@@ -29,13 +29,17 @@ export const score = z.object({
   openings: z.array(guess.extend({ actualUsd: usd.nullable(), points: z.int() })),
 });
 
-export const prediction = z.object({
-  state: z.enum(["draft", "locked", "scored"]),
+/** A pick and guesses, with their points once a chart gives any. */
+const entry = z.object({
   pickNo1: id,
-  submittedAt: instant,
   pickPoints: points,
   points,
   openings: z.array(guess.extend({ actualUsd: usd.nullable(), points })),
+});
+
+export const prediction = entry.extend({
+  state: z.enum(["draft", "locked", "scored"]),
+  submittedAt: instant,
   provisional: score.nullable().describe("Points by the estimates, until the final chart is settled"),
 });
 
@@ -49,9 +53,16 @@ const round = z.object({
   open: z.boolean().describe("Whether the caller may save a prediction now"),
   openers: z.array(opener),
   holdovers: z.array(holdover),
+  slateIn: z.boolean().describe("False while no release date is stored for that week or later"),
+  guessable: z.array(id).describe("The openers and, with holdover guesses, the holdovers that fill the five places"),
   otherTitles: z.array(titleRef).describe("Titles named in this answer that are not on the slate"),
   voids: z.array(z.object({ titleId: id, reason: voidReason })),
   prediction: prediction.nullable(),
+  house: entry.nullable().describe("The house's prediction, once every zone has locked"),
+  held: z
+    .object({ missing: z.array(id), doubtful: z.array(id) })
+    .nullable()
+    .describe("The films whose figures are being checked before the final chart scores"),
   crowd: z
     .object({
       players: z.int(),
@@ -66,7 +77,7 @@ const round = z.object({
       winners: z.array(id),
       corrections: z.array(z.object({ titleId: id, earlierUsd: usd.nullable(), actualUsd: usd.nullable() })),
       week: standing.nullable(),
-      season: standing.nullable(),
+      season: standing.nullable().describe("As it was after this weekend"),
     })
     .nullable(),
 });
@@ -86,18 +97,22 @@ const pastRound = z.object({
   pick: titleRef,
   prediction,
   standing: standing.nullable(),
+  housePoints: points,
+  held: z.boolean(),
 });
 
 export type Opener = z.infer<typeof opener>;
 export type Holdover = z.infer<typeof holdover>;
 export type VoidReason = z.infer<typeof voidReason>;
 export type Score = z.infer<typeof score>;
+export type Entry = z.infer<typeof entry>;
 export type Prediction = z.infer<typeof prediction>;
 export type Standing = z.infer<typeof standing>;
 export type Round = z.infer<typeof round>;
 export type Comp = z.infer<typeof comp>;
 export type PastRound = z.infer<typeof pastRound>;
 
+const side = entry.pick({ pickNo1: true, points: true }).nullable();
 const guestZone = z.object({ tz: timeZone.default("UTC") });
 const params = z.object({ weekend });
 
@@ -122,8 +137,18 @@ export const predictionEndpoints = {
     params: params.extend({ id: idParam }),
     response: z.object({
       revealAt: instant,
+      entered: z.array(z.uuid()).describe("The members who have a prediction, which is no secret"),
       titles: z.array(titleRef),
       players: z.array(z.object({ userId: z.uuid(), displayName: z.string(), prediction })).nullable(),
+    }),
+  },
+  "GET /leagues/{id}/members/{userId}/weeks": {
+    summary: "A member's points beside the caller's, for each weekend past its last lock, newest first",
+    access: "user",
+    params: z.object({ id: idParam, userId: z.uuid() }),
+    response: z.object({
+      titles: z.array(titleRef),
+      weeks: z.array(z.object({ weekendStart: date, final: z.boolean(), mine: side, theirs: side })),
     }),
   },
 } as const satisfies EndpointTable;

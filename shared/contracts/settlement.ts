@@ -1,8 +1,11 @@
 import { z } from "zod";
-import { date, flag, id, titleName, weekend, type EndpointTable } from "./common";
+import { date, flag, id, titleName, usd, weekend, type EndpointTable } from "./common";
 
 const named = z.object({ id, name: z.string() });
-export const held = z.object({ weekendStart: date, missing: z.array(named) });
+const doubtful = named.extend({ grossUsd: usd, reason: z.string() });
+export const heldWeekend = z.object({ weekendStart: date, missing: z.array(named), doubtful: z.array(doubtful) });
+/** @deprecated Use `heldWeekend`. */
+export const held = heldWeekend.omit({ doubtful: true });
 export const settlementReport = z.object({
   dryRun: z.boolean(),
   settled: z.array(
@@ -14,10 +17,15 @@ export const settlementReport = z.object({
       winners: z.array(named),
     }),
   ),
-  held: z.array(held),
+  held: z.array(heldWeekend),
+  undone: z
+    .array(z.object({ weekendStart: date, players: z.int() }))
+    .optional()
+    .describe("Weekends whose points were taken back, if any, since their chart is gone or no longer final"),
 });
 
 export type NamedTitle = z.infer<typeof named>;
+export type Hold = Omit<z.infer<typeof heldWeekend>, "weekendStart">;
 export type SettlementReport = z.infer<typeof settlementReport>;
 
 export const settlementEndpoints = {
@@ -29,6 +37,12 @@ export const settlementEndpoints = {
   },
   "POST /admin/void": {
     summary: "Void an opener for a weekend",
+    access: "admin",
+    body: z.object({ weekend, title: titleName }),
+    response: settlementReport,
+  },
+  "POST /admin/confirm": {
+    summary: "Confirm that a film's doubtful gross on a weekend's US chart is right",
     access: "admin",
     body: z.object({ weekend, title: titleName }),
     response: settlementReport,

@@ -1,3 +1,4 @@
+import { unique } from "../lists";
 import { amountAsTyped, parseAmount } from "./amounts";
 import type { Guess, Picks } from "./points";
 import { MAX_GUESSES } from "./slate";
@@ -5,7 +6,24 @@ import { MAX_GUESSES } from "./slate";
 /** The form as the player has filled it: amounts are the text that they typed, by title id. */
 export type Draft = { pickNo1: number | null; amounts: Record<number, string> };
 export type DraftFault = "pick" | "amount" | "tooMany";
-type Slate = { openers: { id: number }[]; holdovers: { id: number }[]; voids: { titleId: number }[] };
+type Slate = {
+  openers: { id: number }[];
+  holdovers: { id: number }[];
+  guessable: number[];
+  voids: { titleId: number }[];
+};
+
+/** The films that a player may name: the slate's, and those they saved that a later chart took off it. */
+export function choicesIn(slate: Slate, saved: Picks | null): { pickable: number[]; guessable: number[] } {
+  const stands = (id: number): boolean => !slate.voids.some(({ titleId }) => titleId === id);
+  const onSlate = [...slate.openers, ...slate.holdovers].map(({ id }) => id);
+  const savedPick = saved ? [saved.pickNo1] : [];
+  const savedGuesses = saved?.openings.map(({ titleId }) => titleId) ?? [];
+  return {
+    pickable: unique([...onSlate, ...savedPick.filter(stands)]),
+    guessable: unique([...slate.guessable, ...savedGuesses.filter(stands)]),
+  };
+}
 
 export function draftOf(saved: Picks | null): Draft {
   const amounts = saved?.openings.map((guess) => [guess.titleId, amountAsTyped(guess.grossUsd)] as const) ?? [];

@@ -42,6 +42,9 @@ export function isLocked(lockAt: Date, now: Date): boolean {
   return now.getTime() >= lockAt.getTime();
 }
 
+/** The period of the table that covers a league's own first to last weekend. */
+export const LEAGUE_SEASON = "league";
+
 export function isSeason(text: string): boolean {
   return /^[1-9]\d{3}-Q[1-4]$/.test(text);
 }

@@ -12,3 +12,6 @@ export type Crowd = {
   picks: Record<number, number>;
   guesses: Record<number, { players: number; medianUsd: number }>;
 };
+
+/** The films that keep a final chart from scoring. */
+export type HeldFilms = { missing: number[]; doubtful: number[] };

@@ -7,9 +7,11 @@ import type { Database } from "@/server/base/db/store";
 import type { Audience } from "@/server/members/notifications/service";
 
 export type Board = typeof boards.$inferSelect;
+export type BoardName = Pick<Board, "id" | "period" | "provisional">;
 export type Entry = typeof boardEntries.$inferSelect;
 export type NamedEntry = Omit<Entry, "boardId"> & { publicId: string; displayName: string };
 export type Place = Pick<Entry, "points" | "userId">;
+export type Stretch = { side: "after" | "before"; place?: Place; limit: number };
 export type Count = Pick<Entry, "points" | "earlierPoints"> & { players: number };
 
 const { boardId, userId, points, earlierPoints } = boardEntries;
@@ -23,12 +25,12 @@ export function liveBoards(db: Database, periods?: string[]): Promise<Board[]> {
     .orderBy(boards.period);
 }
 
-export function liveWeekends(db: Database): Promise<{ weekendStart: string; provisional: boolean }[]> {
+/** The live boards without their tallies. */
+export function liveBoardNames(db: Database): Promise<BoardName[]> {
   return db
-    .select({ weekendStart: boards.period, provisional: boards.provisional })
+    .select({ id: boards.id, period: boards.period, provisional: boards.provisional })
     .from(boards)
-    .where(sql`${boards.live} and ${boards.period} not like '%Q_'`)
-    .orderBy(desc(boards.period));
+    .where(boards.live.getSQL());
 }
 
 export function findEntries(db: Database, boardIds: number[], userIds: number[]): Promise<Entry[]> {
@@ -42,7 +44,7 @@ export function findEntries(db: Database, boardIds: number[], userIds: number[])
 export function entriesBeside(
   db: Database,
   board: number,
-  { side, place, limit, among }: { side: "after" | "before"; place?: Place; limit: number; among?: number[] },
+  { side, place, limit, among, hidden }: Stretch & { among?: number[]; hidden: number[] },
 ): Promise<NamedEntry[]> {
   const direction = side === "after" ? asc : desc;
   const beyond =
@@ -51,9 +53,33 @@ export function entriesBeside(
     .select({ userId, points, earlierPoints, publicId: users.publicId, displayName: users.displayName })
     .from(boardEntries)
     .innerJoin(users, eq(users.id, userId))
-    .where(and(eq(boardId, board), beyond, among && and(isAnyOf(userId, among), isAnyOf(users.id, among))))
+    .where(
+      and(
+        eq(boardId, board),
+        beyond,
+        hidden.length ? not(isAnyOf(userId, hidden)) : undefined,
+        among && and(isAnyOf(userId, among), isAnyOf(users.id, among)),
+      ),
+    )
     .orderBy(direction(sql`-${points}`), direction(userId))
     .limit(limit);
+}
+
+/** Some players' sums over the weeks, which are given oldest first. The best comes first. */
+export function summedEntries(db: Database, weeks: number[], userIds: number[]): Promise<NamedEntry[]> {
+  return db
+    .select({
+      userId: users.id,
+      points: sql<number>`sum(${points})::int`,
+      earlierPoints: sql<number | null>`(sum(${points}) filter (where ${boardId} <> ${weeks.at(-1) ?? 0}))::int`,
+      publicId: users.publicId,
+      displayName: users.displayName,
+    })
+    .from(boardEntries)
+    .innerJoin(users, eq(users.id, userId))
+    .where(and(isAnyOf(boardId, weeks), isAnyOf(userId, userIds), isAnyOf(users.id, userIds)))
+    .groupBy(users.id)
+    .orderBy(desc(sql`sum(${points})`), users.id);
 }
 
 export async function createBoard(db: Database, period: string, provisional: boolean): Promise<Board> {
@@ -105,6 +131,11 @@ export async function holdBoards(db: Database): Promise<void> {
   await db.execute(sql`lock table ${departures} in exclusive mode`);
 }
 
+/** Returns false if the player is on that board already. */
+export async function addEntry(db: Database, entry: Entry): Promise<boolean> {
+  return (await db.insert(boardEntries).values(entry).onConflictDoNothing().returning()).length > 0;
+}
+
 export function deleteEntries(db: Database, boardIds: number[], userIds: number[]): Promise<Entry[]> {
   return db
     .delete(boardEntries)
@@ -134,11 +165,12 @@ export async function deleteBoard(db: Database, id: number): Promise<void> {
   await db.delete(boards).where(eq(boards.id, id));
 }
 
-export function playersScored(board: number, range: UserRange, which: "first" | "corrected"): Audience {
+const NEWS = { result: sql`earlier_points is null`, correction: sql`earlier_points <> points`, any: sql`true` };
+
+export function playersScored(board: number, range: UserRange, news: keyof typeof NEWS): Audience {
   return {
     users: sql`select user_id, jsonb_build_object('points', points, 'earlierPoints', earlier_points) as own
-      from ${boardEntries} where board_id = ${board} and ${inRange(range)}
-      and ${which === "first" ? sql`earlier_points is null` : sql`earlier_points <> points`}`,
+      from ${boardEntries} where board_id = ${board} and ${inRange(range)} and ${NEWS[news]}`,
     personal: true,
   };
 }

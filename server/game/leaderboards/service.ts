@@ -1,90 +1,120 @@
-import type { Received } from "@/shared/contracts";
-import type { Leaderboard, LeaderboardEntry } from "@/shared/contracts/leaderboards";
-import type { Standing } from "@/shared/contracts/predictions";
-import { playersIn, ranksOf, tallyOf } from "@/shared/rules/ranks";
-import { currentWeekend, isSeason } from "@/shared/rules/weekends";
+import type { Answer } from "@/shared/contracts";
+import type { Leaderboard, LeaderboardEntry, LeagueSeason } from "@/shared/contracts/leaderboards";
+import { playersIn } from "@/shared/rules/ranks";
+import {
+  currentWeekend,
+  isLocked,
+  isSeason,
+  isWeekend,
+  lastLock,
+  LEAGUE_SEASON,
+  seasonOf,
+} from "@/shared/rules/weekends";
+import type { Context } from "@/server/base/context";
+import { found, Refusal } from "@/server/base/errors";
 import type { Account } from "@/server/members/accounts/service";
-import { remembered, type Context } from "@/server/base/context";
-import { Refusal } from "@/server/base/errors";
-import { memberIdsOf } from "../leagues/service";
+import { hiddenIdsOf } from "@/server/members/hiding/service";
+import { leagueOf, membersSeenBy } from "../leagues/service";
+import { playedRounds } from "../predictions/closing";
+import { housePointsIn } from "../predictions/house";
+import { readPage, type PageRequest } from "./paging";
+import { totalsAfter } from "./periods";
 import * as queries from "./queries";
+import { liveBoards, rankingAmong, type Ranking } from "./standings";
 
-type Scores = Pick<queries.Entry, "points" | "earlierPoints">;
-type Ranking = (entry: Scores) => Standing;
-type PageRequest = Received<"GET /leaderboard">["query"];
-type Page = { rows: queries.NamedEntry[]; hasBefore: boolean; hasAfter: boolean };
+/** Who reads a table: `among` are their league's members, and `hidden` keep their ranks but are not listed. */
+type Reader = { player: Account | null; among?: number[]; hidden: number[] };
 
-/** How many places above the player a page "around me" starts. */
-const NEIGHBOURS_ABOVE = 4;
+const NO_TABLE: Omit<Leaderboard, "period"> = {
+  provisional: false,
+  entries: [],
+  me: null,
+  total: 0,
+  house: null,
+  champions: [],
+  nextCursor: null,
+  previousCursor: null,
+};
 
-function rankingOf({ period, tally, earlierTally }: Pick<queries.Board, "period" | "tally" | "earlierTally">): Ranking {
-  const [ranks, earlierRanks, total] = [ranksOf(tally), ranksOf(earlierTally), playersIn(tally)];
-  return ({ points, earlierPoints }) => {
-    const rank = ranks.get(points) ?? total;
-    const earlierRank = isSeason(period) && earlierPoints !== null ? earlierRanks.get(earlierPoints) : undefined;
-    return { rank, total, movement: earlierRank ? earlierRank - rank : null };
+export async function weekendsWithTables(ctx: Context): Promise<Answer<"GET /leaderboard/periods">["weekends"]> {
+  return (await queries.liveBoardNames(ctx.db))
+    .filter(({ period }) => isWeekend(period))
+    .sort((a, b) => b.period.localeCompare(a.period))
+    .map(({ period, provisional }) => ({ weekendStart: period, provisional }));
+}
+
+function toEntry(row: queries.NamedEntry, period: string, ranking: Ranking): LeaderboardEntry {
+  const { rank, movement } = ranking(row);
+  return { userId: row.publicId, displayName: row.displayName, period, points: row.points, rank, movement };
+}
+
+async function houseLine(ctx: Context, weekends: string[]): Promise<Leaderboard["house"]> {
+  const points = await housePointsIn(ctx, weekends);
+  return points === null ? null : { points };
+}
+
+async function boardPage(ctx: Context, reader: Reader, period: string, request: PageRequest): Promise<Leaderboard> {
+  const { player, among, hidden } = reader;
+  const { byPeriod, settled } = await liveBoards(ctx);
+  const weekends = isSeason(period)
+    ? settled.map((week) => week.period).filter((weekend) => seasonOf(weekend) === period)
+    : [period];
+  const latest = weekends.at(-1);
+  const board = latest && byPeriod.get(isSeason(period) ? totalsAfter(latest) : latest);
+  if (!board) return { ...NO_TABLE, period };
+
+  const known = player ? await queries.findEntries(ctx.db, [board.id], among ?? [player.id]) : [];
+  const own = known.find((entry) => entry.userId === player?.id);
+  const mine = own && player ? { ...own, publicId: player.publicId, displayName: player.displayName } : undefined;
+  const ranking = among ? rankingAmong(known, period) : board.ranking;
+  const { rows, ...cursors } = await readPage(
+    (stretch) => queries.entriesBeside(ctx.db, board.id, { ...stretch, among, hidden }),
+    request,
+    mine,
+  );
+  return {
+    period,
+    provisional: board.provisional,
+    entries: rows.map((row) => toEntry(row, period, ranking)),
+    me: mine ? toEntry(mine, period, ranking) : null,
+    total: among ? known.length : playersIn(board.tally),
+    house: await houseLine(ctx, weekends),
+    champions: [],
+    ...cursors,
   };
 }
 
-function liveBoards(ctx: Context): Promise<Map<string, queries.Board & { ranking: Ranking }>> {
-  return remembered(
-    ctx,
-    "boards",
-    async () => {
-      const boards = await queries.liveBoards(ctx.db);
-      return new Map(boards.map((board) => [board.period, { ...board, ranking: rankingOf(board) }]));
-    },
-    "players",
-  );
+const isWithin = ({ first, last }: LeagueSeason, weekend: string): boolean => first <= weekend && weekend <= last;
+
+async function isOver(ctx: Context, season: LeagueSeason): Promise<boolean> {
+  if (!isLocked(lastLock(season.last), ctx.now())) return false;
+  return (await playedRounds(ctx)).every(({ weekend, closed }) => !isWithin(season, weekend) || closed?.final);
 }
 
-export function weekendsWithTables(ctx: Context): ReturnType<typeof queries.liveWeekends> {
-  return queries.liveWeekends(ctx.db);
-}
-
-export async function standingsOf(ctx: Context, userId: number, periods: string[]): Promise<Map<string, Standing>> {
-  const boards = [...(await liveBoards(ctx)).values()].filter((board) => periods.includes(board.period));
-  const entries = await queries.findEntries(
+/** Summed when asked for, and in one page, since a league is small. */
+async function leagueSeasonTable(ctx: Context, reader: Reader, season: LeagueSeason): Promise<Leaderboard> {
+  const weeks = (await liveBoards(ctx)).settled.filter(({ period }) => isWithin(season, period));
+  const rows = await queries.summedEntries(
     ctx.db,
-    boards.map((board) => board.id),
-    [userId],
+    weeks.map(({ id }) => id),
+    reader.among ?? [],
   );
-  return new Map(
-    boards.flatMap((board) =>
-      entries
-        .filter((entry) => entry.boardId === board.id)
-        .map((entry) => [board.period, board.ranking(entry)] as const),
+  const ranking = rankingAmong(rows, LEAGUE_SEASON);
+  const entries = rows
+    .filter(({ userId }) => !reader.hidden.includes(userId))
+    .map((row) => toEntry(row, LEAGUE_SEASON, ranking));
+  return {
+    ...NO_TABLE,
+    period: LEAGUE_SEASON,
+    entries,
+    me: entries.find(({ userId }) => userId === reader.player?.publicId) ?? null,
+    total: rows.length,
+    house: await houseLine(
+      ctx,
+      weeks.map(({ period }) => period),
     ),
-  );
-}
-
-async function readPage(
-  ctx: Context,
-  boardId: number,
-  request: PageRequest,
-  among?: number[],
-  mine?: queries.NamedEntry,
-): Promise<Page> {
-  const beside = async (
-    side: "after" | "before",
-    limit: number,
-    place?: queries.Place,
-  ): Promise<[queries.NamedEntry[], boolean]> => {
-    const rows = await queries.entriesBeside(ctx.db, boardId, { side, place, limit: limit + 1, among });
-    return [side === "after" ? rows.slice(0, limit) : rows.slice(0, limit).reverse(), rows.length > limit];
+    champions: (await isOver(ctx, season)) ? entries.filter(({ rank }) => rank === 1) : [],
   };
-  if (request.cursor) {
-    const [side, points, userId] = request.cursor.split(".") as ["after" | "before", string, string];
-    const [rows, more] = await beside(side, request.limit, { points: Number(points), userId: Number(userId) });
-    return { rows, hasBefore: side === "after" || more, hasAfter: side === "before" || more };
-  }
-  if (request.around && mine) {
-    const [above, hasBefore] = await beside("before", Math.min(NEIGHBOURS_ABOVE, request.limit - 1), mine);
-    const [below, hasAfter] = await beside("after", request.limit - above.length - 1, mine);
-    return { rows: [...above, mine, ...below], hasBefore, hasAfter };
-  }
-  const [rows, hasAfter] = await beside("after", request.limit);
-  return { rows, hasBefore: false, hasAfter };
 }
 
 export async function leaderboardPage(
@@ -92,38 +122,12 @@ export async function leaderboardPage(
   player: Account | null,
   request: PageRequest,
 ): Promise<Leaderboard> {
-  if (request.league && !player) throw new Refusal("unauthenticated", "Sign in to see a league.");
-  const among = request.league && player ? await memberIdsOf(ctx, player, request.league) : undefined;
+  const { league } = request;
+  if (league && !player) throw new Refusal("unauthenticated", "Sign in to see a league.");
+  const members = league && player ? await membersSeenBy(ctx, player, league) : undefined;
+  const reader = { player, among: members?.map(({ id }) => id), hidden: await hiddenIdsOf(ctx, player) };
   const period = request.period ?? (await weekendsWithTables(ctx))[0]?.weekendStart ?? currentWeekend(ctx.now(), "UTC");
-  const board = (await liveBoards(ctx)).get(period);
-  if (!board)
-    return { period, provisional: false, entries: [], me: null, total: 0, nextCursor: null, previousCursor: null };
-
-  const known = player ? await queries.findEntries(ctx.db, [board.id], among ?? [player.id]) : [];
-  const own = known.find((entry) => entry.userId === player?.id);
-  const mine = own && player ? { ...own, publicId: player.publicId, displayName: player.displayName } : undefined;
-  const ranking = among
-    ? rankingOf({
-        period,
-        tally: tallyOf(known.map((entry) => entry.points)),
-        earlierTally: tallyOf(known.map((entry) => entry.earlierPoints)),
-      })
-    : board.ranking;
-  const toEntry = (row: queries.NamedEntry): LeaderboardEntry => {
-    const { rank, movement } = ranking(row);
-    return { userId: row.publicId, displayName: row.displayName, period, points: row.points, rank, movement };
-  };
-  const cursor = (side: string, row?: queries.Place): string | null =>
-    row ? `${side}.${row.points}.${row.userId}` : null;
-
-  const { rows, hasBefore, hasAfter } = await readPage(ctx, board.id, request, among, mine);
-  return {
-    period,
-    provisional: board.provisional,
-    entries: rows.map(toEntry),
-    me: mine ? toEntry(mine) : null,
-    total: among ? known.length : playersIn(board.tally),
-    nextCursor: hasAfter ? cursor("after", rows.at(-1)) : null,
-    previousCursor: hasBefore ? cursor("before", rows[0]) : null,
-  };
+  if (period !== LEAGUE_SEASON) return boardPage(ctx, reader, period, request);
+  if (!league || !player) throw new Refusal("invalid", `period: "${LEAGUE_SEASON}" needs a league.`);
+  return leagueSeasonTable(ctx, reader, found((await leagueOf(ctx, player, league)).season, "season"));
 }

@@ -1,4 +1,4 @@
-import { and, eq, notExists, sql } from "drizzle-orm";
+import { and, eq, isNull, notExists, sql } from "drizzle-orm";
 import { users } from "@/server/base/db/schema/accounts";
 import { leagueMembers, leagues } from "@/server/base/db/schema/game";
 import type { Database } from "@/server/base/db/store";
@@ -6,17 +6,22 @@ import type { Database } from "@/server/base/db/store";
 type LeagueRow = typeof leagues.$inferSelect;
 export type Member = { id: number; publicId: string; displayName: string };
 
+/** A banned member keeps their place, but is neither counted nor shown until the ban is lifted. */
+const members = sql`from ${leagueMembers} others where others.league_id = leagues.id
+  and (select banned_at from ${users} where users.id = others.user_id) is null`;
+const memberCount = sql<number>`(select count(*)::int ${members})`;
+
 export function leaguesOf(
   db: Database,
   userId: number,
 ): Promise<(LeagueRow & { memberCount: number; ownerId: number })[]> {
-  const members = sql`from ${leagueMembers} others where others.league_id = ${leagues.id}`;
   return db
     .select({
       id: leagues.id,
       name: leagues.name,
       code: leagues.code,
-      memberCount: sql<number>`(select count(*)::int ${members})`,
+      season: leagues.season,
+      memberCount,
       ownerId: sql<number>`(select user_id ${members} order by seniority limit 1)`,
     })
     .from(leagueMembers)
@@ -31,7 +36,7 @@ export function membersOf(db: Database, leagueId: number): Promise<Member[]> {
   const member = db
     .select({ publicId: users.publicId, displayName: users.displayName })
     .from(users)
-    .where(eq(users.id, leagueMembers.userId))
+    .where(and(eq(users.id, leagueMembers.userId), isNull(users.bannedAt)))
     .limit(1)
     .as("member");
   return db
@@ -40,6 +45,13 @@ export function membersOf(db: Database, leagueId: number): Promise<Member[]> {
     .crossJoinLateral(member)
     .where(eq(leagueMembers.leagueId, leagueId))
     .orderBy(leagueMembers.seniority);
+}
+
+export async function findByCode(
+  db: Database,
+  code: string,
+): Promise<{ name: string; memberCount: number } | undefined> {
+  return (await db.select({ name: leagues.name, memberCount }).from(leagues).where(eq(leagues.code, code)))[0];
 }
 
 export async function lockByCode(db: Database, code: string): Promise<LeagueRow | undefined> {

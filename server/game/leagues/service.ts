@@ -1,4 +1,5 @@
 import { randomInt } from "node:crypto";
+import type { Answer, Received } from "@/shared/contracts";
 import type { League, LeagueDetail } from "@/shared/contracts/leaderboards";
 import { plainDigits } from "@/shared/rules/digits";
 import type { Account } from "@/server/members/accounts/service";
@@ -6,6 +7,7 @@ import { inTransaction, type Context } from "@/server/base/context";
 import { found, Refusal } from "@/server/base/errors";
 import * as queries from "./queries";
 
+const signal = (..._: unknown[]): void => undefined; // Until the signal is in.
 const MAX_MEMBERS = 500;
 const MAX_LEAGUES = 30;
 /** No 0, O, 1, I or L, which are misread when a code is spoken or copied. */
@@ -24,7 +26,7 @@ export async function leaguesOf(ctx: Context, player: Account): Promise<League[]
 }
 
 /** To anyone but a member, a league does not exist. */
-async function membersSeenBy(ctx: Context, player: Account, leagueId: number): Promise<queries.Member[]> {
+export async function membersSeenBy(ctx: Context, player: Account, leagueId: number): Promise<queries.Member[]> {
   const members = await queries.membersOf(ctx.db, leagueId);
   found(
     members.find((member) => member.id === player.id),
@@ -33,17 +35,23 @@ async function membersSeenBy(ctx: Context, player: Account, leagueId: number): P
   return members;
 }
 
-export async function memberIdsOf(ctx: Context, player: Account, leagueId: number): Promise<number[]> {
-  return (await membersSeenBy(ctx, player, leagueId)).map((member) => member.id);
+export async function leagueOf(ctx: Context, player: Account, leagueId: number): Promise<League> {
+  return found(
+    (await leaguesOf(ctx, player)).find((league) => league.id === leagueId),
+    "league",
+  );
+}
+
+/** Has the members' open apps read the league again. */
+async function tellMembers(ctx: Context, leagueId: number): Promise<void> {
+  const memberIds = (await queries.membersOf(ctx.db, leagueId)).map(({ id }) => id);
+  signal(ctx, memberIds, "leagues");
 }
 
 export async function leagueDetail(ctx: Context, player: Account, leagueId: number): Promise<LeagueDetail> {
   const members = await membersSeenBy(ctx, player, leagueId);
   return {
-    ...found(
-      (await leaguesOf(ctx, player)).find((league) => league.id === leagueId),
-      "league",
-    ),
+    ...(await leagueOf(ctx, player, leagueId)),
     members: members.map(({ publicId, displayName }, seniority) => ({
       userId: publicId,
       displayName,
@@ -59,6 +67,7 @@ async function admit(ctx: Context, player: Account, leagueId: number): Promise<L
     throw new Refusal("too_large", `A league holds at most ${MAX_MEMBERS} players.`);
   if ((await leaguesOf(ctx, player)).length > MAX_LEAGUES)
     throw new Refusal("too_large", `A player can be in at most ${MAX_LEAGUES} leagues.`);
+  await tellMembers(ctx, leagueId);
   return league;
 }
 
@@ -69,12 +78,20 @@ export function createLeague(ctx: Context, player: Account, name: string): Promi
 }
 
 /** Takes a code however it is typed, or a whole invitation that ends in a link. */
-export function joinLeague(ctx: Context, player: Account, invite: string): Promise<LeagueDetail> {
-  const code = plainDigits(/join\/(\w+)/.exec(invite)?.[1] ?? invite)
+function codeIn(invite: string): string {
+  return plainDigits(/join\/(\w+)/.exec(invite)?.[1] ?? invite)
     .toUpperCase()
     .replace(/[\s-]/g, "");
+}
+
+/** Whoever holds the code could join and see this much. */
+export async function inviteOf(ctx: Context, invite: string): Promise<Answer<"GET /invites/{code}">> {
+  return found(await queries.findByCode(ctx.db, codeIn(invite)), "invite code");
+}
+
+export function joinLeague(ctx: Context, player: Account, invite: string): Promise<LeagueDetail> {
   return inTransaction(ctx, async (inner) =>
-    admit(inner, player, found(await queries.lockByCode(inner.db, code), "invite code").id),
+    admit(inner, player, found(await queries.lockByCode(inner.db, codeIn(invite)), "invite code").id),
   );
 }
 
@@ -84,19 +101,37 @@ async function asOwner(ctx: Context, player: Account, leagueId: number): Promise
   return members;
 }
 
-/** Renames the league or, given no name, renews its code. */
+async function updateLeague(
+  ctx: Context,
+  leagueId: number,
+  changes: Partial<Pick<League, "name" | "code" | "season">>,
+): Promise<void> {
+  await queries.updateLeague(ctx.db, leagueId, changes);
+  await tellMembers(ctx, leagueId);
+}
+
+/** For an organiser, who need not be a member. */
+export function renameLeague(ctx: Context, leagueId: number, name: string): Promise<void> {
+  return updateLeague(ctx, leagueId, { name });
+}
+
 export async function changeLeague(
   ctx: Context,
   player: Account,
   leagueId: number,
-  name?: string,
+  changes: Received<"PATCH /leagues/{id}">["body"] | Pick<League, "code">,
 ): Promise<LeagueDetail> {
   await asOwner(ctx, player, leagueId);
-  await queries.updateLeague(ctx.db, leagueId, name ? { name } : { code: newCode() });
+  await updateLeague(ctx, leagueId, changes);
   return leagueDetail(ctx, player, leagueId);
 }
 
+export function renewCode(ctx: Context, player: Account, leagueId: number): Promise<LeagueDetail> {
+  return changeLeague(ctx, player, leagueId, { code: newCode() });
+}
+
 async function leave(ctx: Context, player: Account, leagueId: number): Promise<void> {
+  await tellMembers(ctx, leagueId);
   await queries.removeMember(ctx.db, leagueId, player.id);
   await queries.deleteIfEmpty(ctx.db, leagueId);
 }
@@ -109,9 +144,9 @@ export function removeFromLeague(ctx: Context, player: Account, leagueId: number
       (await asOwner(inner, player, leagueId)).find((one) => one.publicId === publicId),
       "member",
     );
+    // They know the old code. It is renewed while they are a member, so that their app is told too.
+    await updateLeague(inner, leagueId, { code: newCode() });
     await queries.removeMember(inner.db, leagueId, member.id);
-    // They know the old code.
-    await queries.updateLeague(inner.db, leagueId, { code: newCode() });
   });
 }
 

@@ -1,9 +1,14 @@
+import { randomUUID } from "node:crypto";
 import type { VoidReason } from "@/shared/contracts/predictions";
+import { groupBy } from "@/shared/lists";
+import { voidReasonOf } from "@/shared/rules/slate";
+import { addWeeks } from "@/shared/rules/weekends";
 import { chartRowsOf } from "@/server/catalog/charts/service";
 import type { Context } from "@/server/base/context";
 import { Refusal } from "@/server/base/errors";
 import { notify } from "@/server/members/notifications/service";
 import type { TitleRow } from "@/server/catalog/titles/service";
+import { playedRounds } from "./closing";
 import * as queries from "./queries";
 import { liveSlate } from "./slate";
 
@@ -13,37 +18,84 @@ async function isCharted(ctx: Context, weekend: string, film: TitleRow): Promise
   return (await chartRowsOf(ctx, "US", weekend)).some((row) => row.titleId === film.id);
 }
 
-async function withdraw(ctx: Context, weekend: string, film: TitleRow, reason: VoidReason): Promise<void> {
-  await queries.saveWithdrawal(ctx.db, { weekendStart: weekend, titleId: film.id, reason });
+/** Each change is an event of its own, since a film can leave a weekend, return and leave again. */
+async function tellPlayers(
+  ctx: Context,
+  weekend: string,
+  film: TitleRow,
+  reason: VoidReason | "returned",
+): Promise<void> {
   if (await isCharted(ctx, weekend, film)) return;
   const notice = { kind: "void", details: { weekend, film: film.name, titleId: film.id, reason } } as const;
-  await notify(ctx, `void ${weekend} ${film.id}`, notice, queries.playersNaming(weekend, film.id));
+  await notify(ctx, `void ${randomUUID()}`, notice, queries.playersNaming(weekend, film.id));
+}
+
+/** Stores why a film is void in a weekend, and tells its players if that is news. */
+async function withdraw(ctx: Context, film: TitleRow, part: Omit<queries.Withdrawal, "titleId">): Promise<void> {
+  const earlier = (await queries.findWithdrawals(ctx.db, part.weekendStart)).find(({ titleId }) => titleId === film.id);
+  if (earlier && (earlier.reason === part.reason || isOrganisers(earlier))) return;
+  await queries.saveWithdrawal(ctx.db, { ...part, titleId: film.id });
+  await tellPlayers(ctx, part.weekendStart, film, part.reason);
+}
+
+/** An opener that the organiser withdrew stays withdrawn, whatever its date does. */
+function isOrganisers({ reason, asHoldover }: queries.Withdrawal): boolean {
+  return reason === "withdrawn" && !asHoldover;
+}
+
+/** A film that does not open cannot be the next weekend's holdover either, unless a chart shows it playing. */
+async function withdrawAsHoldover(ctx: Context, film: TitleRow, opening: string, reason: VoidReason): Promise<void> {
+  const weekendStart = addWeeks(opening, 1);
+  const { holdovers } = await liveSlate(ctx, weekendStart);
+  if (holdovers.some(({ id }) => id === film.id) || (await isCharted(ctx, opening, film))) return;
+  await withdraw(ctx, film, { weekendStart, reason, asHoldover: true });
+}
+
+async function reconsider(ctx: Context, film: TitleRow, withdrawal: queries.Withdrawal): Promise<void> {
+  if (isOrganisers(withdrawal)) return;
+  const { weekendStart, asHoldover } = withdrawal;
+  const reason = voidReasonOf(film, weekendStart, asHoldover);
+  if (reason) return withdraw(ctx, film, { weekendStart, reason, asHoldover });
+  await queries.deleteWithdrawal(ctx.db, weekendStart, film.id);
+  await tellPlayers(ctx, weekendStart, film, "returned");
+}
+
+/** Whether each weekend that anyone played is settled. */
+async function settledByWeekend(ctx: Context): Promise<Map<string, boolean>> {
+  return new Map((await playedRounds(ctx)).map(({ weekend, closed }) => [weekend, closed?.final ?? false]));
 }
 
 /** Voids films on the weekends that they left, unless those are settled, and restores any that came back. */
 export async function noteReleaseMoves(ctx: Context, moves: ReleaseMove[]): Promise<void> {
-  const rounds = await queries.findClosedRounds(
-    ctx.db,
-    moves.flatMap(({ from, to }) => [from, to]).filter((day) => day !== null),
-  );
-  const settled = new Set(rounds.filter((round) => round.final).map((round) => round.weekendStart));
-  for (const { film, from, to } of moves) {
-    if (from && !settled.has(from)) await withdraw(ctx, from, film, "moved");
-    if (to && !settled.has(to)) await queries.deleteMove(ctx.db, to, film.id);
+  if (moves.length === 0) return;
+  const settled = await settledByWeekend(ctx);
+  const filmIds = moves.map(({ film }) => film.id);
+  const withdrawals = groupBy(await queries.withdrawalsOfFilms(ctx.db, filmIds), ({ titleId }) => titleId);
+  for (const { film, from } of moves) {
+    for (const withdrawal of withdrawals.get(film.id) ?? [])
+      if (!settled.get(withdrawal.weekendStart)) await reconsider(ctx, film, withdrawal);
+    if (!from) continue;
+    const reason = voidReasonOf(film, from, false);
+    if (reason && !settled.get(from)) await withdraw(ctx, film, { weekendStart: from, reason, asHoldover: false });
+    const nextReason = voidReasonOf(film, addWeeks(from, 1), true);
+    if (nextReason && settled.get(addWeeks(from, 1)) === false) await withdrawAsHoldover(ctx, film, from, nextReason);
   }
 }
 
+/** A holdover whose gross someone guessed can be voided too, since its absence holds the weekend. */
 export async function voidOpener(ctx: Context, weekend: string, film: TitleRow): Promise<void> {
   const [closed] = await queries.findClosedRounds(ctx.db, [weekend]);
   const { openers } = closed?.slate ?? (await liveSlate(ctx, weekend));
   const already = (await queries.findWithdrawals(ctx.db, weekend)).some(({ titleId }) => titleId === film.id);
-  if (!already && !openers.some(({ id }) => id === film.id)) {
+  if (!already && !closed?.crowd?.guesses[film.id] && !openers.some(({ id }) => id === film.id)) {
     throw new Refusal("invalid", `${film.name} is not an opener of the weekend of ${weekend}.`);
   }
   if (await isCharted(ctx, weekend, film)) {
     throw new Refusal("invalid", `${film.name} is on the chart of ${weekend}, so it cannot be void.`);
   }
-  await withdraw(ctx, weekend, film, "withdrawn");
+  await withdraw(ctx, film, { weekendStart: weekend, reason: "withdrawn", asHoldover: false });
+  const isNextInPlay = (await settledByWeekend(ctx)).get(addWeeks(weekend, 1)) === false;
+  if (isNextInPlay && !already) await withdrawAsHoldover(ctx, film, weekend, "withdrawn");
 }
 
 /** After `link`: predictions and frozen slates name the right film, and the rounds concerned are settled afresh. */

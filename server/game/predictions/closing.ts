@@ -7,17 +7,24 @@ import type { Crowd } from "@/server/base/db/round-facts";
 export type ClosedRound = queries.ClosedRound;
 export type PlayedRound = { weekend: string; closed: ClosedRound | undefined };
 
+export async function closedByWeekend(ctx: Context, weekends: string[]): Promise<Map<string, ClosedRound>> {
+  return new Map((await queries.findClosedRounds(ctx.db, weekends)).map((round) => [round.weekendStart, round]));
+}
+
 /** Every weekend that anyone predicted, oldest first. */
 export async function playedRounds(ctx: Context): Promise<PlayedRound[]> {
   const weekends = await queries.playedWeekends(ctx.db);
-  const closed = new Map(
-    (await queries.findClosedRounds(ctx.db, weekends)).map((round) => [round.weekendStart, round]),
-  );
+  const closed = await closedByWeekend(ctx, weekends);
   return weekends.map((weekend) => ({ weekend, closed: closed.get(weekend) }));
 }
 
 export function entriesOf(ctx: Context, weekend: string, range: UserRange): Promise<queries.Entry[]> {
   return queries.entriesBetween(ctx.db, weekend, range);
+}
+
+/** How many have a prediction for the weekend, which gives away none of it. */
+export function entrantsOf(ctx: Context, weekend: string): Promise<number> {
+  return queries.countEntrants(ctx.db, weekend);
 }
 
 export async function countCrowd(ctx: Context, weekend: string): Promise<Crowd> {

@@ -1,18 +1,22 @@
-import { and, desc, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, gte, isNull, sql, type SQL } from "drizzle-orm";
 import type { Guess } from "@/shared/rules/points";
 import { batched } from "@/server/base/db/batching";
 import { users } from "@/server/base/db/schema/accounts";
-import { closedRounds, predictions, withdrawals } from "@/server/base/db/schema/game";
+import { titles } from "@/server/base/db/schema/catalog";
+import { closedRounds, holdoverRounds, predictions, withdrawals } from "@/server/base/db/schema/game";
 import { isAnyOf, preparedOnce, rowsOf } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
 import type { Audience } from "@/server/members/notifications/service";
 
 export type StoredPrediction = typeof predictions.$inferSelect;
 export type ClosedRound = typeof closedRounds.$inferSelect;
-type Withdrawal = typeof withdrawals.$inferSelect;
+export type Withdrawal = typeof withdrawals.$inferSelect;
 /** One player's prediction, as compactly as JSON can carry a million of them. */
 export type Entry = [userId: number, pickNo1: number, openings: Guess[]];
 
+type Save = { row: StoredPrediction; now: Date; evenIfClosed: boolean };
+
+const notBanned = sql`${predictions.userId} not in (select id from ${users} where banned_at is not null)`;
 const given = sql.placeholder;
 const names = (titleId: number): SQL =>
   sql`(${predictions.pickNo1} = ${titleId} or ${predictions.openings} @> ${JSON.stringify([{ titleId }])}::text::jsonb)`;
@@ -38,9 +42,11 @@ const upsert = preparedOnce((db) =>
     .insert(predictions)
     .select(
       // In one order, so that two batches never wait for each other.
-      sql`select * from json_to_recordset(${given("rows")}::text::json) as given(
-            "weekendStart" date, "userId" int, "pickNo1" int, openings jsonb, "lockAt" timestamptz, "timeZone" text, "submittedAt" timestamptz)
-          where not exists (select from ${closedRounds} where ${closedRounds.weekendStart} = given."weekendStart")
+      sql`select "weekendStart", "userId", "pickNo1", openings, "lockAt", "timeZone", "submittedAt"
+          from json_to_recordset(${given("rows")}::text::json) as given(
+            "weekendStart" date, "userId" int, "pickNo1" int, openings jsonb, "lockAt" timestamptz, "timeZone" text,
+            "submittedAt" timestamptz, "evenIfClosed" boolean)
+          where "evenIfClosed" or not exists (select from ${closedRounds} where ${closedRounds.weekendStart} = given."weekendStart")
           order by 1, 2`,
     )
     .onConflictDoUpdate({
@@ -50,7 +56,9 @@ const upsert = preparedOnce((db) =>
         openings: sql`excluded.openings`,
         submittedAt: sql`excluded.submitted_at`,
       },
-      setWhere: sql`excluded.submitted_at < ${predictions.lockAt}`,
+      // A stamp in the future is no later arrival: the clock has stepped back since.
+      setWhere: sql`excluded.submitted_at < ${predictions.lockAt}
+        and (${predictions.submittedAt} <= excluded.submitted_at or ${predictions.submittedAt} > ${given("now")}::timestamptz)`,
     })
     .returning({
       weekendStart: predictions.weekendStart,
@@ -61,16 +69,49 @@ const upsert = preparedOnce((db) =>
     .prepare("save_predictions"),
 );
 
-/** Keeps a pinned lock. Stores nothing once that lock has passed or the round is closed. */
-export const savePrediction = batched(
-  async (db, rows: StoredPrediction[]): Promise<(StoredPrediction | undefined)[]> => {
-    const keyOf = ({ weekendStart, userId }: Pick<StoredPrediction, "weekendStart" | "userId">): string =>
-      `${weekendStart} ${userId}`;
-    if (new Set(rows.map(keyOf)).size < rows.length) throw new Error("A player's saves are judged one at a time.");
-    const saved = new Map((await upsert(db).execute({ rows: JSON.stringify(rows) })).map((row) => [keyOf(row), row]));
-    return rows.map((row) => (saved.has(keyOf(row)) ? { ...row, ...saved.get(keyOf(row)) } : undefined));
-  },
-);
+/** Keeps a pinned lock. Stores nothing that arrived after that lock, or before the stored prediction did. */
+export const savePrediction = batched(async (db, saves: Save[]): Promise<(StoredPrediction | undefined)[]> => {
+  const keyOf = ({ weekendStart, userId }: Pick<StoredPrediction, "weekendStart" | "userId">): string =>
+    `${weekendStart} ${userId}`;
+  if (new Set(saves.map(({ row }) => keyOf(row))).size < saves.length)
+    throw new Error("A player's saves are judged one at a time.");
+  const written = await upsert(db).execute({
+    rows: JSON.stringify(saves.map(({ row, evenIfClosed }) => ({ ...row, evenIfClosed }))),
+    now: saves.at(-1)?.now.toISOString(),
+  });
+  const saved = new Map(written.map((row) => [keyOf(row), row]));
+  return saves.map(({ row }) => (saved.has(keyOf(row)) ? { ...row, ...saved.get(keyOf(row)) } : undefined));
+});
+
+export function countEntrants(db: Database, weekend: string): Promise<number> {
+  return db.$count(predictions, and(eq(predictions.weekendStart, weekend), notBanned));
+}
+
+/** Whether a round takes holdover guesses, or null while it has no prediction to fix that. */
+export async function fixedHoldoverGuesses(db: Database, weekend: string): Promise<boolean | null> {
+  const [row] = await rowsOf<{ fixed: boolean | null }>(
+    db,
+    sql`select case
+      when exists (select from ${holdoverRounds} where weekend_start = ${weekend}) then true
+      when (select min(user_id) from ${predictions} where weekend_start = ${weekend}) is not null then false
+    end as fixed`,
+  );
+  return row?.fixed ?? null;
+}
+
+export async function fixHoldoverGuesses(db: Database, weekendStart: string): Promise<void> {
+  await db.insert(holdoverRounds).values({ weekendStart }).onConflictDoNothing();
+}
+
+export async function hasReleasesFrom(db: Database, day: string): Promise<boolean> {
+  const films = await db
+    .select({ id: titles.id })
+    .from(titles)
+    .where(and(gte(titles.releaseDate, day), eq(titles.kind, "movie"), isNull(titles.mergedInto)))
+    .orderBy(titles.releaseDate)
+    .limit(1);
+  return films.length > 0;
+}
 
 /** The table lock waits out writes in flight, and later ones see the new row: each is either counted or refused. */
 export function closeRound(db: Database, weekendStart: string): Promise<void> {
@@ -109,7 +150,8 @@ export async function entriesBetween(db: Database, weekend: string, [from, to]: 
     db,
     sql`
     select string_agg('[' || user_id || ',' || pick_no1 || ',' || openings::text || ']', ',' order by user_id) as entries
-    from ${predictions} where weekend_start = ${weekend} and user_id between ${from} and ${to}`,
+    from ${predictions} where weekend_start = ${weekend} and user_id between ${from} and ${to}
+      and user_id not in (select id from ${users} where banned_at is not null and id between ${from} and ${to})`,
   );
   return JSON.parse(`[${row?.entries ?? ""}]`) as Entry[];
 }
@@ -135,24 +177,19 @@ export function findWithdrawals(db: Database, weekend: string): Promise<Withdraw
   return db.select().from(withdrawals).where(eq(withdrawals.weekendStart, weekend));
 }
 
-/** A film that the operator withdrew stays withdrawn, whatever its date does. */
+export function withdrawalsOfFilms(db: Database, titleIds: number[]): Promise<Withdrawal[]> {
+  return db.select().from(withdrawals).where(isAnyOf(withdrawals.titleId, titleIds));
+}
+
 export async function saveWithdrawal(db: Database, withdrawal: Withdrawal): Promise<void> {
   await db
     .insert(withdrawals)
     .values(withdrawal)
-    .onConflictDoUpdate({
-      target: [withdrawals.weekendStart, withdrawals.titleId],
-      set: withdrawal,
-      setWhere: eq(withdrawals.reason, "moved"),
-    });
+    .onConflictDoUpdate({ target: [withdrawals.weekendStart, withdrawals.titleId], set: withdrawal });
 }
 
-export async function deleteMove(db: Database, weekend: string, titleId: number): Promise<void> {
-  await db
-    .delete(withdrawals)
-    .where(
-      and(eq(withdrawals.weekendStart, weekend), eq(withdrawals.titleId, titleId), eq(withdrawals.reason, "moved")),
-    );
+export async function deleteWithdrawal(db: Database, weekend: string, titleId: number): Promise<void> {
+  await db.delete(withdrawals).where(and(eq(withdrawals.weekendStart, weekend), eq(withdrawals.titleId, titleId)));
 }
 
 /** Returns the weekends whose predictions changed. A player who guessed both films keeps the right one's guess. */

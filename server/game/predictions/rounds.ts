@@ -1,20 +1,30 @@
 import type { Round } from "@/shared/contracts/predictions";
 import { unique } from "@/shared/lists";
 import { lockTime } from "@/shared/rules/lock";
-import type { Picks } from "@/shared/rules/points";
-import { hasOpened, isLocked, seasonOf } from "@/shared/rules/weekends";
+import { guessableIds } from "@/shared/rules/slate";
+import { hasOpened, isLocked } from "@/shared/rules/weekends";
 import type { Account } from "@/server/members/accounts/service";
 import { remembered, type Context } from "@/server/base/context";
-import { Refusal } from "@/server/base/errors";
-import { standingsOf } from "../leaderboards/service";
+import { isArchived } from "@/server/catalog/charts/archive";
+import { latestChart } from "@/server/catalog/charts/service";
+import { hasPremium } from "@/server/members/accounts/premium";
+import { totalsAfter } from "../leaderboards/periods";
+import { standingsOf } from "../leaderboards/standings";
 import { refsOf, titlesById, toRef } from "@/server/catalog/titles/service";
+import { houseIn } from "./house";
 import * as queries from "./queries";
-import { liveSlate, voidsOf } from "./slate";
+import { isSlateIn, liveSlate, takesHoldoverGuesses, voidsOf } from "./slate";
 import { correctionsOf, crowdView, predictionView, titlesNamed } from "./views";
 
 /** The part of a round that is the same for everyone. */
-type RoundFacts = Pick<Round, "weekendStart" | "openers" | "holdovers" | "voids" | "crowd"> & {
+export type RoundFacts = Pick<
+  Round,
+  "weekendStart" | "openers" | "holdovers" | "slateIn" | "guessable" | "voids" | "crowd" | "held"
+> & {
   closed: queries.ClosedRound | undefined;
+  holdoverGuesses: boolean;
+  /** Whether the chart behind the holdovers, and the weekend's own, are in Premium's archive. */
+  archived: { holdovers: boolean; result: boolean };
 };
 
 export function roundFacts(ctx: Context, weekend: string): Promise<RoundFacts> {
@@ -30,13 +40,23 @@ export function roundFacts(ctx: Context, weekend: string): Promise<RoundFacts> {
         const title = titles.get(fact.id);
         return title ? [{ ...toRef(title), ...fact }] : [];
       });
+    const holdoverGuesses = await takesHoldoverGuesses(ctx, weekend);
+    const chartBefore = await latestChart(ctx, "US", weekend);
     return {
       weekendStart: weekend,
       openers: named(openers),
       holdovers: named(holdovers),
+      slateIn: openers.length > 0 || (await isSlateIn(ctx, weekend)),
+      guessable: guessableIds({ openers, holdovers }, holdoverGuesses),
       voids: await voidsOf(ctx, weekend, closed?.outcome?.grosses),
       crowd: crowdView(closed?.crowd),
+      held: closed?.held ?? null,
       closed,
+      holdoverGuesses,
+      archived: {
+        holdovers: await isArchived(ctx, "US", chartBefore?.weekendStart),
+        result: await isArchived(ctx, "US", weekend),
+      },
     };
   });
 }
@@ -51,7 +71,7 @@ async function resultOf(
   stored?: queries.StoredPrediction,
 ): Promise<Round["result"]> {
   if (!closed?.outcome) return null;
-  const season = seasonOf(weekendStart);
+  const season = totalsAfter(weekendStart);
   const standings = stored && (await standingsOf(ctx, stored.userId, [weekendStart, season]));
   return {
     final: closed.final,
@@ -62,18 +82,21 @@ async function resultOf(
   };
 }
 
-async function roundView(
+export async function roundView(
   ctx: Context,
   facts: RoundFacts,
   timeZone: string,
   stored?: queries.StoredPrediction,
 ): Promise<Round> {
-  const { closed, ...shared } = facts;
+  const { closed, holdoverGuesses: _rule, archived: _gate, ...shared } = facts;
+  const house = await houseIn(ctx, facts.weekendStart);
   const now = ctx.now();
   const lockAt = stored?.lockAt ?? lockTime(facts.weekendStart, timeZone);
   const named = [
     ...(stored ? titlesNamed(stored) : []),
+    ...(house ? titlesNamed(house) : []),
     ...(closed?.outcome?.winners ?? []),
+    ...(facts.held ? [...facts.held.missing, ...facts.held.doubtful] : []),
     ...(facts.crowd?.picks.map((pick) => pick.titleId) ?? []),
   ];
   return {
@@ -87,7 +110,19 @@ async function roundView(
       named.filter((id) => !isOnSlate(facts, id)),
     ),
     prediction: stored ? predictionView(stored, closed, now) : null,
+    house,
     result: await resultOf(ctx, facts, stored),
+  };
+}
+
+/** A round without the figures that only Premium's archive gives. A player's own result stays whole. */
+function withoutArchive(round: Round, { archived }: RoundFacts): Round {
+  const holdovers = round.holdovers.map((holdover) => ({ ...holdover, lastGrossUsd: null, changePct: null }));
+  const result = round.result && { ...round.result, corrections: [] };
+  return {
+    ...round,
+    ...(archived.holdovers && { holdovers }),
+    ...(archived.result && !round.prediction && { house: null, result }),
   };
 }
 
@@ -98,44 +133,9 @@ export async function roundFor(
   guestZone: string,
 ): Promise<Round> {
   const stored = player ? await queries.findPrediction(ctx.db, weekend, player.id) : undefined;
-  return roundView(ctx, await roundFacts(ctx, weekend), player?.timeZone ?? guestZone, stored);
-}
-
-function refuseOffSlate(facts: RoundFacts, picks: Picks, savedPick: number | undefined): void {
-  const keepsPick = picks.pickNo1 === savedPick && !facts.voids.some(({ titleId }) => titleId === savedPick);
-  if (!keepsPick && !isOnSlate(facts, picks.pickNo1)) {
-    throw new Refusal(
-      "invalid",
-      `pickNo1: title ${picks.pickNo1} is neither an opener nor a holdover of this weekend.`,
-    );
-  }
-  const stranger = picks.openings.find((guess) => !facts.openers.some(({ id }) => id === guess.titleId));
-  if (stranger) throw new Refusal("invalid", `openings: title ${stranger.titleId} does not open this weekend.`);
-}
-
-export async function submitPrediction(ctx: Context, player: Account, weekend: string, picks: Picks): Promise<Round> {
-  const { id: userId, timeZone } = player;
   const facts = await roundFacts(ctx, weekend);
-  const now = ctx.now();
-  const ownLock = lockTime(weekend, timeZone);
-  const opened = hasOpened(weekend, now, timeZone);
-  // Only an earlier save can excuse these, so the usual submission skips the read.
-  const needsExcuse = !opened || isLocked(ownLock, now) || !isOnSlate(facts, picks.pickNo1);
-  const earlier = needsExcuse ? await queries.findPrediction(ctx.db, weekend, userId) : undefined;
-  const lockAt = earlier?.lockAt ?? ownLock;
-  const locked = (): Refusal => new Refusal("locked", `The weekend of ${weekend} is locked.`);
-
-  if (isLocked(lockAt, now)) throw locked();
-  if (!opened && !earlier) throw new Refusal("invalid", "Only this week's round and the next are open.");
-  refuseOffSlate(facts, picks, earlier?.pickNo1);
-  const stored = await queries.savePrediction(ctx.db, {
-    weekendStart: weekend,
-    userId,
-    ...picks,
-    lockAt,
-    timeZone,
-    submittedAt: now,
-  });
-  if (!stored) throw locked();
-  return roundView(ctx, facts, timeZone, stored);
+  const round = await roundView(ctx, facts, player?.timeZone ?? guestZone, stored);
+  return (await hasPremium(ctx, player)) ? round : withoutArchive(round, facts);
 }
+
+export { submitPrediction } from "./submitting";

@@ -1,14 +1,19 @@
 import { currentWeekend } from "@/shared/rules/weekends";
 import { Shared, type Routes } from "@/server/base/http/route";
-import { compsFor, historyOf, leaguePicks } from "./looking-back";
-import { roundFor, submitPrediction } from "./rounds";
+import { leaguePicks, weeksBeside } from "./in-leagues";
+import { compsFor, historyOf } from "./looking-back";
+import { roundFor } from "./rounds";
+import { submitPrediction } from "./submitting";
 
 export const predictionRoutes = {
   "GET /predictions/current": (ctx, { caller, query }) =>
     roundFor(ctx, currentWeekend(ctx.now(), caller?.timeZone ?? query.tz), caller, query.tz),
   "GET /predictions/history": async (ctx, { caller }) => ({ rounds: await historyOf(ctx, caller) }),
   "GET /predictions/{weekend}": (ctx, { caller, params, query }) => roundFor(ctx, params.weekend, caller, query.tz),
-  "PUT /predictions/{weekend}": (ctx, { caller, params, body }) => submitPrediction(ctx, caller, params.weekend, body),
+  "PUT /predictions/{weekend}": (ctx, { caller, params, body, arrivedAt }) =>
+    submitPrediction(ctx, caller, params.weekend, body, arrivedAt),
   "GET /predictions/{weekend}/comps": async (ctx, { params }) => new Shared(await compsFor(ctx, params.weekend)),
   "GET /leagues/{id}/picks/{weekend}": (ctx, { caller, params }) => leaguePicks(ctx, caller, params.id, params.weekend),
+  "GET /leagues/{id}/members/{userId}/weeks": (ctx, { caller, params }) =>
+    weeksBeside(ctx, caller, params.id, params.userId),
 } satisfies Partial<Routes>;

@@ -1,9 +1,10 @@
 import type { Round } from "@/shared/contracts/predictions";
-import { HOLDOVER_COUNT, isMidweek, openingWeekend } from "@/shared/rules/slate";
+import { givesHoldovers, HOLDOVER_COUNT, isMidweek, openingWeekend } from "@/shared/rules/slate";
 import { addWeeks, weekAround, weeksBetween } from "@/shared/rules/weekends";
 import { latestChart, rowsOfChart } from "@/server/catalog/charts/service";
 import type { Context } from "@/server/base/context";
 import { filmsReleased } from "@/server/catalog/titles/service";
+import { gameSettings } from "@/server/members/game-settings/service";
 import * as queries from "./queries";
 import type { SlateFacts } from "@/server/base/db/round-facts";
 
@@ -19,7 +20,8 @@ async function openersOf(ctx: Context, weekend: string): Promise<SlateFacts["ope
 
 async function holdoversOf(ctx: Context, weekend: string): Promise<SlateFacts["holdovers"]> {
   const previous = addWeeks(weekend, -1);
-  const chart = await latestChart(ctx, "US", weekend);
+  const latest = await latestChart(ctx, "US", weekend);
+  const chart = latest && givesHoldovers(latest.weekendStart, weekend) ? latest : undefined;
   const weeksSince = chart ? weeksBetween(chart.weekendStart, weekend) : 0;
   const charted = (chart ? await rowsOfChart(ctx, chart) : []).slice(0, HOLDOVER_COUNT).map((row) => ({
     id: row.titleId,
@@ -37,6 +39,16 @@ export async function liveSlate(ctx: Context, weekend: string): Promise<SlateFac
   const openers = await openersOf(ctx, weekend);
   const holdovers = await holdoversOf(ctx, weekend);
   return { openers, holdovers: holdovers.filter(({ id }) => !openers.some((opener) => opener.id === id)) };
+}
+
+/** With no release dates for that week or later, nobody can say that no film opens. */
+export function isSlateIn(ctx: Context, weekend: string): Promise<boolean> {
+  return queries.hasReleasesFrom(ctx.db, weekAround(weekend).monday);
+}
+
+/** The organiser's setting, as it stood at the round's first prediction. */
+export async function takesHoldoverGuesses(ctx: Context, weekend: string): Promise<boolean> {
+  return (await queries.fixedHoldoverGuesses(ctx.db, weekend)) ?? (await gameSettings(ctx)).holdoverGuesses;
 }
 
 /** A film that the weekend's chart lists is never void. */

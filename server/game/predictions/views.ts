@@ -1,4 +1,4 @@
-import type { Prediction, Round, Score } from "@/shared/contracts/predictions";
+import type { Entry, Prediction, Round, Score } from "@/shared/contracts/predictions";
 import { openingPoints, pickPoints, totalPoints, type Outcome, type Picks } from "@/shared/rules/points";
 import { MIN_CROWD } from "@/shared/rules/statistics";
 import { isLocked } from "@/shared/rules/weekends";
@@ -22,17 +22,20 @@ export function scoreOf(picks: Picks, outcome: Outcome): Score {
 }
 
 /** Points are worked out from the stored outcome when read, by the same rules that filled the tables. */
+export function entryView(picks: Picks, outcome: Outcome | null | undefined): Entry {
+  if (outcome) return { pickNo1: picks.pickNo1, ...scoreOf(picks, outcome) };
+  const openings = picks.openings.map((guess) => ({ ...guess, actualUsd: null, points: null }));
+  return { pickNo1: picks.pickNo1, pickPoints: null, points: null, openings };
+}
+
 export function predictionView(stored: StoredPrediction, round: ClosedRound | undefined, now: Date): Prediction {
-  const score = round?.outcome ? scoreOf(stored, round.outcome) : null;
-  const saved = { pickNo1: stored.pickNo1, submittedAt: stored.submittedAt.toISOString() };
-  if (score && round?.final) return { state: "scored", ...saved, ...score, provisional: null };
+  const submittedAt = stored.submittedAt.toISOString();
+  if (round?.final) return { state: "scored", submittedAt, ...entryView(stored, round.outcome), provisional: null };
   return {
     state: round || isLocked(stored.lockAt, now) ? "locked" : "draft",
-    ...saved,
-    pickPoints: null,
-    points: null,
-    openings: stored.openings.map((guess) => ({ ...guess, actualUsd: null, points: null })),
-    provisional: score,
+    submittedAt,
+    ...entryView(stored, null),
+    provisional: round?.outcome ? scoreOf(stored, round.outcome) : null,
   };
 }
 

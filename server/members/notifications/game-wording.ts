@@ -5,8 +5,11 @@ import type { Wording } from "./wording-types";
 
 export type GameNotice =
   | { kind: "reminder"; details: { weekend: string } }
-  | { kind: "result" | "correction"; details: { weekend: string; points?: number; earlierPoints?: number } }
-  | { kind: "void"; details: { weekend: string; film: string; titleId?: number; reason: VoidReason } };
+  | {
+      kind: "result" | "correction";
+      details: { weekend: string; points?: number; earlierPoints?: number; undone?: boolean };
+    }
+  | { kind: "void"; details: { weekend: string; film: string; titleId?: number; reason: VoidReason | "returned" } };
 
 export function gameWording({ kind, details }: GameNotice, reader: Account, ownName?: string | null): Wording {
   const t = translatorFor(reader.language);
@@ -19,18 +22,22 @@ export function gameWording({ kind, details }: GameNotice, reader: Account, ownN
       };
     case "result":
     case "correction": {
-      const { weekend, points = 0, earlierPoints: earlier = 0 } = details;
+      const { weekend, points = 0, earlierPoints: earlier = 0, undone } = details;
+      const link = `/play/result/${weekend}`;
+      if (undone) return { title: t("notice.undoneTitle"), body: t("notice.undoneBody", { weekend }), link };
       const body =
         kind === "result"
           ? t("notice.resultBody", { weekend, count: points })
           : t("notice.correctionBody", { weekend, points, earlier });
-      return { title: t(`notice.${kind}Title`), body, link: `/play/result/${details.weekend}` };
+      return { title: t(`notice.${kind}Title`), body, link };
     }
-    case "void":
+    case "void": {
+      const values = { ...details, film: ownName ?? details.film };
       return {
-        title: t("notice.voidTitle", { ...details, film: ownName ?? details.film }),
-        body: t(`notice.void.${details.reason}`, { ...details, film: ownName ?? details.film }),
+        title: t(details.reason === "returned" ? "notice.returnedTitle" : "notice.voidTitle", values),
+        body: t(`notice.void.${details.reason}`, values),
         link: `/play?weekend=${details.weekend}`,
       };
+    }
   }
 }

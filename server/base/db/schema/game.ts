@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
 import {
+  bigint,
   boolean,
   date,
   index,
@@ -11,10 +12,11 @@ import {
   timestamp,
   uniqueIndex,
 } from "drizzle-orm/pg-core";
+import type { LeagueSeason } from "../../../../shared/contracts/leaderboards";
 import type { VoidReason } from "../../../../shared/contracts/predictions";
 import type { Guess, Outcome } from "../../../../shared/rules/points";
 import type { Tally } from "../../../../shared/rules/ranks";
-import type { Crowd, SlateFacts } from "../round-facts";
+import type { Crowd, HeldFilms, SlateFacts } from "../round-facts";
 import { ownerId } from "./accounts";
 import { titleId } from "./catalog";
 
@@ -33,11 +35,27 @@ export const predictions = pgTable(
   (table) => [primaryKey({ columns: [table.weekendStart, table.userId] }), index().on(table.userId)],
 );
 
-/** Openers that left a weekend. One that charts there all the same is not void. */
+/** Films that left a weekend. One that charts there all the same is not void. */
 export const withdrawals = pgTable(
   "withdrawals",
-  { weekendStart: date().notNull(), titleId: titleId(), reason: text().$type<VoidReason>().notNull() },
+  {
+    weekendStart: date().notNull(),
+    titleId: titleId(),
+    reason: text().$type<VoidReason>().notNull(),
+    /** It was to open the weekend before this one. */
+    asHoldover: boolean().notNull().default(false),
+  },
   (table) => [primaryKey({ columns: [table.weekendStart, table.titleId] })],
+);
+
+/** The rounds whose first prediction was made with holdover guesses on. */
+export const holdoverRounds = pgTable("holdover_rounds", { weekendStart: date().primaryKey() });
+
+/** Doubtful grosses that an organiser says are right. Another figure for the film is doubted afresh. */
+export const confirmedGrosses = pgTable(
+  "confirmed_grosses",
+  { weekendStart: date().notNull(), titleId: titleId(), grossUsd: bigint({ mode: "number" }).notNull() },
+  (table) => [primaryKey({ columns: [table.weekendStart, table.titleId, table.grossUsd] })],
 );
 
 /** A row here closes a weekend to writes, and gathers what its settlement finds. */
@@ -49,6 +67,9 @@ export const closedRounds = pgTable("closed_rounds", {
   final: boolean().notNull().default(false),
   /** The outcome of the first final chart, to explain corrections. */
   firstOutcome: jsonb().$type<Outcome>(),
+  /** The grosses of the last estimates, by title id, to check the final chart against. */
+  estimates: jsonb().$type<Outcome["grosses"]>(),
+  held: jsonb().$type<HeldFilms>(),
   slate: jsonb().$type<SlateFacts>(),
   announced: boolean().notNull().default(true),
 });
@@ -58,6 +79,7 @@ export const boards = pgTable(
   "boards",
   {
     id: integer().primaryKey().generatedByDefaultAsIdentity(),
+    /** A weekend, or a season's totals after one of its weekends, as in `2027-Q1/2027-01-08`. */
     period: text().notNull(),
     provisional: boolean().notNull(),
     live: boolean().notNull().default(false),
@@ -88,13 +110,14 @@ export const boardEntries = pgTable(
   ],
 );
 
-/** Accounts deleted while a board may have been under construction. */
+/** Accounts deleted or banned while a board may have been under construction. */
 export const departures = pgTable("departures", { userId: integer().primaryKey() });
 
 export const leagues = pgTable("leagues", {
   id: integer().primaryKey().generatedByDefaultAsIdentity(),
   name: text().notNull(),
   code: text().notNull().unique(),
+  season: jsonb().$type<LeagueSeason>(),
 });
 
 /** The member with the lowest `seniority` owns the league, so it passes on by itself when they go. */
