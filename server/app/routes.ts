@@ -29,6 +29,7 @@ export const routes: Routes = {
     await requireDatabase(ctx);
     return { serverTime: ctx.now().toISOString(), demo: ctx.demo };
   },
+  "GET /changes": (ctx, { caller, query }) => ctx.changes.newsFor(caller?.id ?? null, query.since),
   ...accountRoutes,
   ...adminRoutes,
   ...backupRoutes,

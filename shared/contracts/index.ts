@@ -18,6 +18,7 @@ import { tvEndpoints } from "./tv";
 import { runEndpoints } from "./runs";
 import { forecastEndpoints } from "./forecast";
 import { practiceEndpoints } from "./practice";
+import { changeEndpoints } from "./changes";
 
 /** Every call under /api. The server's validation, the OpenAPI document and the app's types all come from here. */
 export const endpoints = {
@@ -44,6 +45,7 @@ export const endpoints = {
   ...runEndpoints,
   ...forecastEndpoints,
   ...practiceEndpoints,
+  ...changeEndpoints,
 } as const satisfies EndpointTable;
 
 export type Endpoints = typeof endpoints;
