@@ -1,23 +1,35 @@
 import type { InitialState } from "@react-navigation/native";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, useState, type ReactElement } from "react";
+import { useCallback, useEffect, useState, type ReactElement } from "react";
 import { I18nextProvider } from "react-i18next";
 import { View } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { DemoLabel } from "@/components/profile/demo-label";
+import { Guarded } from "@/components/ui/error-boundary";
 import { ThemeScope } from "@/components/ui/theme-scope";
 import { ToastHost } from "@/components/ui/toast";
 import { i18n } from "@/lib/i18n/translator";
 import { queryClient } from "@/lib/api/queries";
+import { useLayout } from "@/lib/device/layout";
+import { onOwnerChange } from "@/lib/device/session";
 import { Navigation } from "./navigation/navigation";
-import { restoredPosition } from "./navigation/position";
+import { bareTab, restoredPosition } from "./navigation/position";
 import { startUp } from "./start-up";
 
+/** One life of the screens. A new key throws away every screen, form and sheet of the last. */
+type Screens = { key: number; position: InitialState | undefined };
+
 export function App(): ReactElement {
-  const [ready, setReady] = useState<{ position: InitialState | undefined } | null>(null);
+  const [screens, setScreens] = useState<Screens | null>(null);
+  const wide = useLayout((layout) => layout.wide);
+  const startOver = useCallback(() => {
+    const position = bareTab();
+    setScreens((last) => last && { key: last.key + 1, position });
+  }, []);
+  useEffect(() => onOwnerChange(startOver), [startOver]);
   useEffect(() => {
-    const started = startUp().finally(async () => setReady({ position: await restoredPosition() }));
+    const started = startUp().finally(async () => setScreens({ key: 0, position: await restoredPosition() }));
     return () => void started.then((stop) => stop());
   }, []);
 
@@ -27,11 +39,13 @@ export function App(): ReactElement {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ThemeScope className="flex-1 bg-page">
             <StatusBar style="auto" />
-            {ready && (
-              <View className="w-full max-w-xl flex-1 self-center">
-                <Navigation {...ready} />
-                <DemoLabel />
-                <ToastHost />
+            {screens && (
+              <View className={`w-full flex-1 self-center ${wide ? "max-w-6xl" : "max-w-xl"}`}>
+                <Guarded onRetry={startOver}>
+                  <Navigation key={screens.key} position={screens.position} />
+                  <DemoLabel />
+                  <ToastHost />
+                </Guarded>
               </View>
             )}
           </ThemeScope>

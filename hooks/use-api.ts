@@ -5,14 +5,13 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
+import { useRef } from "react";
+import { shallow } from "zustand/shallow";
 import { api } from "@/lib/api/client";
 import { isOnline, useConnection } from "@/lib/api/connection";
-import { failureCode } from "@/lib/api/http";
-import { i18n } from "@/lib/i18n/translator";
+import { toastFailure } from "@/lib/api/failures";
 import { queryKey } from "@/lib/api/queries";
 import { accountKey, useSession } from "@/lib/device/session";
-import { showToast } from "@/lib/device/toast";
 import type { Answer, Call, Sent } from "@/shared/contracts";
 import type { User } from "@/shared/contracts/accounts";
 
@@ -34,11 +33,11 @@ export function useRead<C extends Call>(
   sent: Sent<C>,
   { saved, keepPrevious, ...options }: ReadOptions = {},
 ): UseQueryResult<Answer<C>> {
-  // Answers are filed by language, so a change of it must reach here.
-  useTranslation();
+  const { user, token } = useSession();
   return useQuery<unknown>({
-    queryKey: queryKey(call, sent, accountKey(useUser())),
-    queryFn: () => api(call, sent),
+    // Key and token come from one identity, so an answer is never filed under another account.
+    queryKey: queryKey(call, sent, accountKey(user)),
+    queryFn: () => api(call, sent, token),
     meta: { saved },
     ...(saved === false && { gcTime: PASSING_MS }),
     ...(keepPrevious && { placeholderData: keepPreviousData }),
@@ -46,16 +45,29 @@ export function useRead<C extends Call>(
   }) as UseQueryResult<Answer<C>>;
 }
 
-function toastFailure(error: Error): void {
-  showToast({ text: i18n.t(`errors.${failureCode(error)}`) });
-}
-
-/** An action that needs the server. A failure is shown as a toast, unless the caller shows it beside a field. */
+/**
+ * An action that needs the server. A failure is shown as a toast, unless the caller shows it beside a field.
+ * Asking again for the very thing that is on its way, as a double tap does, is ignored.
+ */
 export function useAction<Input = void, Output = unknown>(
   action: (input: Input) => Promise<Output>,
   { showsOwnError = false } = {},
 ): UseMutationResult<Output, Error, Input> {
-  return useMutation({ mutationFn: action, onError: showsOwnError ? undefined : toastFailure });
+  const underWay = useRef<{ input: Input } | null>(null);
+  const mutation = useMutation({
+    mutationFn: action,
+    onError: showsOwnError ? undefined : toastFailure,
+    onSettled() {
+      underWay.current = null;
+    },
+  });
+  const mutate: typeof mutation.mutate = (...given) => {
+    const input = given[0] as Input;
+    if (underWay.current && shallow(underWay.current.input, input)) return;
+    underWay.current = { input };
+    mutation.mutate(...given);
+  };
+  return { ...mutation, mutate };
 }
 
 /** Code or data of the app's own that is too large for the first download. */

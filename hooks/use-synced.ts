@@ -12,6 +12,7 @@ import { WATCH_LATER, watchlistItemId } from "@/shared/rules/merge";
 import { useUser } from "./use-api";
 import { useGo } from "./use-go";
 import { useLocale } from "./use-locale";
+import { useSignedIn } from "./use-signed-in";
 
 const PULL_MS = 4000;
 
@@ -31,18 +32,18 @@ export function useLiveSync(...collections: Collection[]): void {
 type WatchLater = { item: WatchlistItem | undefined; toggle(): void; toggleMuted(): void; toggleStopped(): void };
 
 export function useWatchLater(title: TitleRef): WatchLater {
-  const user = useUser();
-  const go = useGo();
+  const signedIn = useSignedIn();
   const id = watchlistItemId(WATCH_LATER, title.id);
   const item = useSynced((synced) => synced["watchlist-items"].get(id));
 
   return {
     item,
     toggle() {
-      if (!user) return go.navigate("SignIn");
-      if (item) editRecords("watchlist-items", [{ ...item, deleted: true }]);
-      else addToList(WATCH_LATER, title);
-      if (!item && title.kind === "tv") void localPush.requestPermission();
+      if (item) return editRecords("watchlist-items", [{ ...item, deleted: true }]);
+      signedIn(() => {
+        addToList(WATCH_LATER, title);
+        if (title.kind === "tv") void localPush.requestPermission();
+      });
     },
     toggleMuted: () => item && editRecords("watchlist-items", [{ ...item, muted: !item.muted }]),
     toggleStopped: () => item && editRecords("watchlist-items", [{ ...item, stopped: !item.stopped }]),

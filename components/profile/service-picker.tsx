@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useAction, useRead } from "@/hooks/use-api";
+import { useRead } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
 import { usePreferences } from "@/hooks/use-preferences";
 import { unique } from "@/shared/lists";
@@ -9,15 +9,12 @@ import { Loaded, Notice } from "../ui/states";
 
 export function ServicePicker(): ReactElement {
   const { t } = useLocale();
-  const preferences = usePreferences();
-  const saving = useAction((services: string[]) => preferences.save({ services }));
-  const mine = saving.isPending ? saving.variables : preferences.services;
-  const toggle = (name: string): void =>
-    saving.mutate(mine.includes(name) ? mine.filter((one) => one !== name) : [...mine, name]);
+  const { region, services: mine, save } = usePreferences();
+  const toggle = (name: string): void => void save({ services: { [name]: !mine.includes(name) } });
   return (
     <>
       <SectionHeader title={t("profile.services")} />
-      <Loaded query={useRead("GET /services", { query: { region: preferences.region } })} rows={1}>
+      <Loaded query={useRead("GET /services", { query: { region } })} rows={1}>
         {({ services }) =>
           services.length + mine.length ? (
             <ChipGroup

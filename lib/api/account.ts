@@ -1,44 +1,48 @@
-import type { Profile, Session } from "@/shared/contracts/accounts";
-import { api } from "./client";
 import { adoptGuestDrafts, forgetDrafts } from "@/lib/device/drafts";
-import { appLanguage, chooseLanguage, useLanguageChoice } from "@/lib/i18n/language";
-import { queryClient, refresh } from "./queries";
-import { accountKey, endSession, useSession, useToken } from "@/lib/device/session";
+import { useGuestPreferences, useTrendingRegion } from "@/lib/device/preferences";
+import { accountKey, endSession, owner, useSession } from "@/lib/device/session";
+import { useLanguageChoice } from "@/lib/i18n/language";
 import { eraseReplicas } from "@/lib/sync/engine";
+import type { Session } from "@/shared/contracts/accounts";
+import type { Language } from "@/shared/rules/languages";
+import { api } from "./client";
+import { editProfile, forgetProfileEdits } from "./profile";
 
-export async function updateProfile(changes: Partial<Profile>): Promise<void> {
-  const user = await api("PATCH /me", { body: changes });
-  if (user.id === accountKey()) useSession.setState({ user });
-  await refresh();
+export { rereadProfile, updateProfile } from "./profile";
+
+function forgetDeviceChoices(): void {
+  useGuestPreferences.setState({}, true);
+  useLanguageChoice.setState({ chosen: null });
 }
 
+/** A guest's drafts and services join the account's. Their language and region have set it up, if it is new. */
 export async function beginSession({ token, user }: Session): Promise<void> {
+  const { services = [] } = useGuestPreferences.getState();
+  if (user.id !== owner()) useTrendingRegion.setState({ region: null });
   adoptGuestDrafts(user.id);
-  useToken.setState({ token });
-  useSession.setState({ user, expired: false });
-  if (user.language === appLanguage()) return;
-  // A language chosen on this device is the newer wish. Otherwise the account's follows it here.
-  if (useLanguageChoice.getState().chosen) await updateProfile({ language: appLanguage() }).catch(() => undefined);
-  else await chooseLanguage(user.language);
+  const stored = useSession.setState({ token, user, expired: null });
+  if (services.length) editProfile({ services: Object.fromEntries(services.map((name) => [name, true])) });
+  forgetDeviceChoices();
+  await stored;
 }
 
-/** Picks up changes made on other devices. */
-export async function rereadProfile(): Promise<void> {
-  const before = useSession.getState().user;
-  const user = before && (await api("GET /me", {}).catch(() => null));
-  if (user && useSession.getState().user === before) useSession.setState({ user });
+export function chooseLanguage(language: Language): void {
+  const { user } = useSession.getState();
+  if (user && user.language !== language) editProfile({ language });
+  useLanguageChoice.setState({ chosen: user ? null : language });
 }
 
 function leave(): void {
-  const account = accountKey();
-  endSession({ expired: false });
-  queryClient.removeQueries({ queryKey: [account] });
+  endSession();
+  forgetDeviceChoices();
+  useTrendingRegion.setState({ region: null });
 }
 
 /** Offline, the token is forgotten here and lapses on the server. Unsent edits stay for the account's next sign-in. */
 export async function signOut(): Promise<void> {
-  await api("POST /auth/sign-out", {}).catch(() => undefined);
-  leave();
+  const account = owner();
+  if (useSession.getState().token) await api("POST /auth/sign-out", {}).catch(() => undefined);
+  if (account === owner()) leave();
 }
 
 export async function deleteAccount(): Promise<void> {
@@ -46,5 +50,6 @@ export async function deleteAccount(): Promise<void> {
   await api("DELETE /account", {});
   leave();
   forgetDrafts(account);
+  forgetProfileEdits(account);
   await eraseReplicas(account);
 }

@@ -2,20 +2,31 @@ import type { Answer, Call, Sent } from "@/shared/contracts";
 import { requestLine } from "@/shared/request-line";
 import { setServerTime } from "./clock";
 import { useConnection } from "./connection";
+import { AccountLeft } from "./failures";
 import { failureCode, send } from "./http";
 import { SERVER_URL } from "./server-url";
-import { endSession, useToken } from "@/lib/device/session";
+import { expireSession, owner, useSession } from "@/lib/device/session";
 import { i18n } from "@/lib/i18n/translator";
 
 type Parts = { params?: Record<string, string | number>; query?: object; body?: unknown };
+
+const LONG_WORK_MS = 600_000;
+
+/** Uploads and the back office's writes may be whole imports. */
+function isLongWork(call: Call, body: unknown): boolean {
+  const isUpload = typeof body === "string" || body instanceof FormData;
+  return isUpload || (call.includes(" /admin/") && !call.startsWith("GET"));
+}
 
 /** Calls the backend by a contract's name, as in `api("GET /titles/{id}", { params: { id } })`. */
 export async function api<C extends Call>(
   call: C,
   sent: Sent<C>,
-  token = useToken.getState().token,
+  token = useSession.getState().token,
 ): Promise<Answer<C>> {
   const { params, query, body } = sent as Parts;
+  const askedBy = owner();
+  const hasLeft = (): boolean => token !== null && askedBy !== owner();
   try {
     const answer = await send<Answer<C>>({
       ...requestLine(call, params),
@@ -23,7 +34,9 @@ export async function api<C extends Call>(
       params: call.startsWith("GET") && i18n.language !== "en" ? { ...query, lang: i18n.language } : query,
       data: body,
       headers: token ? { Authorization: `Bearer ${token}` } : {},
+      ...(isLongWork(call, body) && { timeout: LONG_WORK_MS }),
     });
+    if (hasLeft()) throw new AccountLeft();
     useConnection.setState({ reachable: true });
     const { serverTime } = (answer ?? {}) as { serverTime?: string };
     if (serverTime) setServerTime(serverTime);
@@ -31,7 +44,7 @@ export async function api<C extends Call>(
   } catch (error) {
     const code = failureCode(error);
     useConnection.setState({ reachable: code !== "offline" && code !== "timeout" });
-    if (code === "unauthenticated" && token && token === useToken.getState().token) endSession({ expired: true });
-    throw error;
+    if (code === "unauthenticated" && token) expireSession(token);
+    throw hasLeft() ? new AccountLeft() : error;
   }
 }

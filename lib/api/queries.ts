@@ -1,7 +1,6 @@
 import { QueryClient, type QueryKey } from "@tanstack/react-query";
 import type { Answer, Call, Sent } from "@/shared/contracts";
 import { accountKey } from "@/lib/device/session";
-import { i18n } from "@/lib/i18n/translator";
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -11,8 +10,9 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** The language is no part of it, so that an answer saved in one still shows offline in another. */
 export function queryKey<C extends Call>(call: C, sent: Sent<C>, account = accountKey()): QueryKey {
-  return [account, call, sent, i18n.language];
+  return [account, call, sent];
 }
 
 export function setAnswer<C extends Call>(call: C, sent: Sent<C>, answer: Answer<C>): void {

@@ -3,6 +3,8 @@ import en from "@/locales/en.json";
 
 import type { Language } from "@/shared/rules/languages";
 import { applyDirection } from "./direction";
+import { queryClient, refresh } from "@/lib/api/queries";
+import { useSession } from "@/lib/device/session";
 import { storedState } from "@/lib/device/stored";
 import { i18n } from "./translator";
 
@@ -75,6 +77,7 @@ export const APP_LANGUAGES = {
   },
 } satisfies Record<Language, object>;
 
+/** A guest's choice. An account keeps its own. */
 export const useLanguageChoice = storedState<{ chosen: Language | null }>("language", { chosen: null });
 
 function isLanguage(code: string | null): code is Language {
@@ -82,22 +85,29 @@ function isLanguage(code: string | null): code is Language {
 }
 
 export function appLanguage(): Language {
+  const { user, expired } = useSession.getState();
+  const ofDevice = getLocales().map((locale) => locale.languageCode);
   return (
-    useLanguageChoice.getState().chosen ??
-    getLocales()
-      .map((locale) => locale.languageCode)
-      .find(isLanguage) ??
-    "en"
+    user?.language ?? useLanguageChoice.getState().chosen ?? expired?.language ?? ofDevice.find(isLanguage) ?? "en"
   );
 }
 
-export async function applyLanguage(language: Language): Promise<void> {
-  i18n.addResourceBundle(language, "translation", (await APP_LANGUAGES[language].load()).default);
-  await i18n.changeLanguage(language);
-  await applyDirection(language);
-}
+let shown: Language | undefined;
 
-export async function chooseLanguage(language: Language): Promise<void> {
-  await useLanguageChoice.setState({ chosen: language });
-  await applyLanguage(language);
+/** Puts the app in `appLanguage()`. If that cannot be fetched just now, the app stays as it is, and this resolves to false. */
+export async function showAppLanguage(): Promise<boolean> {
+  const language = appLanguage();
+  if (language === shown) return true;
+  const strings = await APP_LANGUAGES[language].load().catch(() => null);
+  if (!strings) return false;
+  if (language === shown || language !== appLanguage()) return true;
+  shown = language;
+  i18n.addResourceBundle(language, "translation", strings.default);
+  if (language !== i18n.language) {
+    await i18n.changeLanguage(language);
+    // Answers on their way are in the last language too.
+    void queryClient.cancelQueries().then(() => refresh());
+  }
+  await applyDirection(language);
+  return true;
 }

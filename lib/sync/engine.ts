@@ -4,7 +4,7 @@ import { api } from "@/lib/api/client";
 import { failureCode } from "@/lib/api/http";
 import { newId } from "@/lib/device/new-id";
 import { refresh } from "@/lib/api/queries";
-import { useToken } from "@/lib/device/session";
+import { useSession } from "@/lib/device/session";
 import { Replica, type Edit, type Remote } from "./replica";
 import { Shelf } from "./shelf";
 import { syncStorage } from "./storage";
@@ -64,7 +64,7 @@ async function openReplica(
 
 /** Switches to an account's records, or to none. */
 export function openAccount(account: string | null): Promise<unknown> {
-  const { token } = useToken.getState();
+  const { token } = useSession.getState();
   opening = opening.then(async () => {
     open = null;
     failing.clear();

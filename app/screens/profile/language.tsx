@@ -4,23 +4,19 @@ import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
 import { Header, Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { useAction, useUser } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
-import { updateProfile } from "@/lib/api/account";
-import { APP_LANGUAGES, chooseLanguage } from "@/lib/i18n/language";
+import { chooseLanguage } from "@/lib/api/account";
+import { showToast } from "@/lib/device/toast";
+import { APP_LANGUAGES, showAppLanguage } from "@/lib/i18n/language";
 import { LANGUAGES, type Language } from "@/shared/rules/languages";
+
+async function choose(language: Language, whenOffline: string): Promise<void> {
+  chooseLanguage(language);
+  if (!(await showAppLanguage())) showToast({ text: whenOffline });
+}
 
 export function LanguageScreen(): ReactElement {
   const { t, language } = useLocale();
-  const user = useUser();
-  const changing = useAction(async (chosen: Language) => {
-    // First the account, for its messages: on a phone the change may reload the app.
-    try {
-      if (user) await updateProfile({ language: chosen });
-    } finally {
-      await chooseLanguage(chosen);
-    }
-  });
   return (
     <Screen>
       <Header back title={t("profile.language")} />
@@ -33,7 +29,7 @@ export function LanguageScreen(): ReactElement {
             key={code}
             title={APP_LANGUAGES[code].name}
             end={code === language && <Icon name="check" tone="accent" />}
-            onPress={() => changing.mutate(code)}
+            onPress={() => void choose(code, t("sync.languageLater"))}
           />
         ))}
       </CardList>

@@ -1,5 +1,5 @@
 import type { DiaryEntry } from "@/shared/contracts/sync";
-import { requirePremium } from "../accounts/premium";
+import { checkPremium } from "../accounts/premium";
 import type { Account } from "../accounts/service";
 import type { Routes } from "@/server/base/http/route";
 import { pull, push } from "./service";
@@ -30,8 +30,8 @@ export const syncRoutes = {
   "PUT /streak": (ctx, { caller, body }) => push(ctx, caller.id, "streak", body.records),
   // Lapsed Premium still reads its tier lists.
   "GET /tierlists": (ctx, { caller, query }) => pull(ctx, caller.id, "tierlists", query.since),
-  "PUT /tierlists": (ctx, { caller, body }) => {
-    requirePremium(ctx, caller);
+  "PUT /tierlists": async (ctx, { caller, body }) => {
+    await checkPremium(ctx, caller);
     return push(ctx, caller.id, "tierlists", body.records);
   },
 } satisfies Partial<Routes>;

@@ -1,0 +1,72 @@
+import { api } from "@/lib/api/client";
+import { rereadProfile } from "@/lib/api/profile";
+import { queryClient, refresh } from "@/lib/api/queries";
+import { finishGuestAction } from "@/lib/device/after-sign-in";
+import { navigationRef } from "@/lib/device/navigation";
+import { onOwnerChange, useSession } from "@/lib/device/session";
+import { showToast } from "@/lib/device/toast";
+import { showAppLanguage, useLanguageChoice } from "@/lib/i18n/language";
+import { i18n } from "@/lib/i18n/translator";
+import { openAccount } from "@/lib/sync/engine";
+import { adoptGuestPlays } from "@/lib/sync/guest-plays";
+import { localPush } from "@/services/local-push";
+import { notifier } from "@/services/notifier";
+
+export type Stop = () => void;
+
+function watchMessages(): Stop {
+  localPush
+    .getToken()
+    .then((pushToken) => api("PATCH /notifications/preferences", { body: { pushToken } }))
+    .catch(() => undefined);
+  return localPush.onMessage((message) => {
+    notifier.show(message);
+    // Whatever the message is about has changed.
+    void refresh();
+  });
+}
+
+function clearAway(account: string): void {
+  showToast(null);
+  queryClient.removeQueries({ queryKey: [account] });
+  queryClient.getMutationCache().clear();
+}
+
+function announceExpiry(): void {
+  const signIn = { label: i18n.t("signIn.title"), run: () => navigationRef.navigate("SignIn") };
+  showToast({ text: i18n.t("signIn.expired"), action: signIn });
+}
+
+/** Keeps the records, answers, messages and language those of whoever is signed in. */
+export async function followAccount(): Promise<Stop> {
+  let watches: Stop[] = [];
+  let opened: Promise<void>;
+
+  async function switchAccount(): Promise<void> {
+    const { user, token } = useSession.getState();
+    watches.forEach((stop) => stop());
+    watches = user ? [watchMessages()] : [];
+    void rereadProfile();
+    await openAccount(user?.id ?? null);
+    if (!token || token !== useSession.getState().token) return;
+    finishGuestAction();
+    await adoptGuestPlays();
+  }
+
+  // Last, because a change of direction reloads a phone's app.
+  const followLanguage = (): void => void opened.then(showAppLanguage);
+
+  const stops = [
+    onOwnerChange(clearAway),
+    useSession.subscribe((now, before) => {
+      if (now.token !== before.token) opened = switchAccount();
+      if (now.expired && !before.expired) announceExpiry();
+      if (before.expired && !now.expired) showToast(null);
+      followLanguage();
+    }),
+    useLanguageChoice.subscribe(followLanguage),
+  ];
+  opened = switchAccount();
+  await Promise.all([opened, showAppLanguage()]);
+  return () => [...stops, ...watches].forEach((stop) => stop());
+}

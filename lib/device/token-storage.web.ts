@@ -1,1 +1,0 @@
-export { default as tokenStorage } from "@react-native-async-storage/async-storage";
