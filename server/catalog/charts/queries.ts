@@ -1,12 +1,12 @@
 import { and, between, desc, eq, getTableColumns, lt, sql, type SQL } from "drizzle-orm";
 import type { Market } from "@/shared/contracts/catalog";
 import { WIDE_THEATERS } from "@/shared/rules/slate";
-import { chartRows, charts, previousCharts, titles } from "@/server/base/db/schema/catalog";
+import { chartRows, charts, previousCharts, titles, type ChartRowValues } from "@/server/base/db/schema/catalog";
 import { isAnyOf, rowsOf, writeMany } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
 
 export type Chart = typeof charts.$inferSelect;
-export type StoredRow = typeof chartRows.$inferSelect;
+export type StoredRow = ChartRowValues;
 export type PreviousChart = typeof previousCharts.$inferSelect;
 type Appearance = Pick<StoredRow, "weekendStart" | "weekendGross" | "weekNo" | "changePct">;
 export type RowInRun = StoredRow & {
@@ -114,7 +114,11 @@ export async function replaceChart(db: Database, chart: Chart, rows: StoredRow[]
     .values(chart)
     .onConflictDoUpdate({ target: [charts.market, charts.weekendStart], set: chart });
   await db.delete(chartRows).where(rowsOfChart(chart));
-  await writeMany(db, chartRows, rows);
+  await writeMany(
+    db,
+    chartRows,
+    rows.map((row) => ({ ...row, maybeCut: row.maybeCut ?? false })),
+  );
 }
 
 export async function deleteChart(db: Database, chart: Chart): Promise<void> {

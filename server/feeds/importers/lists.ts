@@ -57,7 +57,8 @@ export function listImporter<K extends ListKind, F extends Fields>(feed: ListFee
     type Given = FeedRecord<F> & FeedRecord<typeof TITLE_FIELDS>;
     const fields = { ...TITLE_FIELDS, ...feed.fields };
     const given: Given[][] = [];
-    for (const file of files) given.push((await readRecords(ctx, openList(file, fields, options, report))) as Given[]);
+    for (const file of files)
+      given.push((await readRecords(ctx, await openList(file, fields, options, report))) as Given[]);
     const records = withoutRepeats(given.flat(), () => null, report).sort(
       (a, b) => (feed.order?.(a) ?? 0) - (feed.order?.(b) ?? 0),
     );

@@ -30,7 +30,7 @@ const FIELDS = {
 export const importTheaters: Importer = async (ctx, files, options, report) => {
   for (const file of files) {
     // Without a key, a cinema is known by its name and place.
-    const keyed = (await readRecords(ctx, openList(file, FIELDS, options, report))).map((record) => ({
+    const keyed = (await readRecords(ctx, await openList(file, FIELDS, options, report))).map((record) => ({
       ...record,
       id: record.id ?? digest(`${foldName(record.name)} ${record.lat} ${record.lng}`).slice(0, 16),
     }));

@@ -121,7 +121,7 @@ export async function importTitles(
   report: ImportReport,
 ): Promise<void> {
   for (const file of files) {
-    const all = await readRecords(ctx, openList(file, FIELDS, options, report));
+    const all = await readRecords(ctx, await openList(file, FIELDS, options, report));
     const records = withoutRepeats(all, ({ id, kind }) => (id ? `${kind ?? "movie"} id "${id}"` : null), report);
 
     warnOfOddities(records, report);

@@ -120,6 +120,8 @@ export const chartRows = pgTable(
     theaters: integer(),
     weekNo: integer(),
     changePct: doublePrecision(),
+    /** The polled feed stopped within this gross, so it may have lost digits. */
+    maybeCut: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.market, table.weekendStart, table.titleId] }),
@@ -132,6 +134,8 @@ export const chartRows = pgTable(
   ],
 );
 
+export type ChartRowValues = Omit<typeof chartRows.$inferSelect, "maybeCut"> & { maybeCut?: boolean };
+
 /** The version of a chart before its last change or its deletion, so that it can be put back. */
 export const previousCharts = pgTable(
   "previous_charts",
@@ -140,7 +144,7 @@ export const previousCharts = pgTable(
     weekendStart: date().notNull(),
     final: boolean().notNull(),
     publishedAt: timestamp({ withTimezone: true }),
-    rows: jsonb().$type<(typeof chartRows.$inferSelect)[]>().notNull(),
+    rows: jsonb().$type<ChartRowValues[]>().notNull(),
   },
   (table) => [primaryKey({ columns: [table.market, table.weekendStart] })],
 );
