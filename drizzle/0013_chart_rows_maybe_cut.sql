@@ -1,0 +1,1 @@
+ALTER TABLE "chart_rows" ADD COLUMN "maybe_cut" boolean DEFAULT false NOT NULL;
