@@ -6,7 +6,8 @@ import { useLocale } from "@/hooks/use-locale";
 import { cn } from "@/components/ui/cn";
 import type { PredictionForm } from "@/hooks/use-prediction-form";
 import { dotted } from "@/lib/i18n/phrases";
-import type { Comp, Opener } from "@/shared/contracts/predictions";
+import type { Forecast } from "@/shared/contracts/forecast";
+import type { Opener } from "@/shared/contracts/predictions";
 import { amountAsTyped, MAX_GUESS_USD, MIN_GUESS_USD, parseAmount } from "@/shared/rules/amounts";
 import { Card } from "../ui/card";
 import { Chip } from "../ui/chip";
@@ -19,9 +20,15 @@ import { CompsSheet } from "./comps-sheet";
 /** Android's keypads have no letters for "40m". This type shows letters under a row of digits. */
 const KEYBOARD = Platform.select({ ios: "numbers-and-punctuation", android: "visible-password" } as const);
 
-type Props = { opener: Opener; form: PredictionForm; comps: Comp[]; crowdUsd: number | undefined };
+type Props = {
+  opener: Opener;
+  form: PredictionForm;
+  weekend: string;
+  forecast: Forecast | undefined;
+  crowdUsd: number | undefined;
+};
 
-export function GuessCard({ opener, form, comps, crowdUsd }: Props): ReactElement {
+export function GuessCard({ opener, form, weekend, forecast, crowdUsd }: Props): ReactElement {
   const { t, format } = useLocale();
   const go = useGo();
   const largeText = useLargeText();
@@ -55,7 +62,7 @@ export function GuessCard({ opener, form, comps, crowdUsd }: Props): ReactElemen
               {t("play.midweek")}
             </Text>
           )}
-          {comps.length > 0 && (
+          {forecast && (
             <Press
               aria-label={t("comps.title", { film: opener.name })}
               onPress={() => setShowsComps(true)}
@@ -106,7 +113,9 @@ export function GuessCard({ opener, form, comps, crowdUsd }: Props): ReactElemen
           {t("result.crowd", { amount: format.usdShort(crowdUsd) })}
         </Text>
       )}
-      {showsComps && <CompsSheet opener={opener} comps={comps} onClose={() => setShowsComps(false)} />}
+      {showsComps && (
+        <CompsSheet weekend={weekend} film={opener} forecast={forecast} onClose={() => setShowsComps(false)} />
+      )}
     </Card>
   );
 }

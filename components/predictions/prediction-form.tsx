@@ -99,7 +99,8 @@ export function PredictionForm({ round }: { round: Round }): ReactElement {
           key={opener.id}
           opener={opener}
           form={form}
-          comps={comps?.find(({ titleId }) => titleId === opener.id)?.comps ?? []}
+          weekend={round.weekendStart}
+          forecast={comps?.find(({ titleId }) => titleId === opener.id)}
           crowdUsd={round.crowd?.medians.find(({ titleId }) => titleId === opener.id)?.grossUsd}
         />
       ))}

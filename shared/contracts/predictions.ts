@@ -82,16 +82,6 @@ const round = z.object({
     .nullable(),
 });
 
-const comp = z.object({
-  title: titleRef,
-  weekendStart: date,
-  grossUsd: usd,
-  theaters: z.int().nullable(),
-  sharedGenres: z.array(z.string()),
-  similarTheaters: z.boolean(),
-  sameTimeOfYear: z.boolean(),
-});
-
 const pastRound = z.object({
   weekendStart: date,
   pick: titleRef,
@@ -109,7 +99,6 @@ export type Entry = z.infer<typeof entry>;
 export type Prediction = z.infer<typeof prediction>;
 export type Standing = z.infer<typeof standing>;
 export type Round = z.infer<typeof round>;
-export type Comp = z.infer<typeof comp>;
 export type PastRound = z.infer<typeof pastRound>;
 
 const side = entry.pick({ pickNo1: true, points: true }).nullable();
@@ -125,11 +114,11 @@ export const predictionEndpoints = {
   },
   "GET /predictions/{weekend}": { summary: "A round", access: "optional", params, query: guestZone, response: round },
   "PUT /predictions/{weekend}": { summary: "Save a prediction", access: "user", params, body: picks, response: round },
-  "GET /predictions/{weekend}/comps": {
-    summary: "For each opener, the earlier openings most like it",
-    access: "public",
-    params,
-    response: z.object({ openers: z.array(z.object({ titleId: id, comps: z.array(comp) })) }),
+  "GET /leagues/{id}/entries/{weekend}": {
+    summary: "The members who have made a prediction, and nothing of what it says",
+    access: "user",
+    params: params.extend({ id: idParam }),
+    response: z.object({ entered: z.array(z.uuid()) }),
   },
   "GET /leagues/{id}/picks/{weekend}": {
     summary: "Members' predictions; null until every zone has locked",
@@ -137,7 +126,6 @@ export const predictionEndpoints = {
     params: params.extend({ id: idParam }),
     response: z.object({
       revealAt: instant,
-      entered: z.array(z.uuid()).describe("The members who have a prediction, which is no secret"),
       titles: z.array(titleRef),
       players: z.array(z.object({ userId: z.uuid(), displayName: z.string(), prediction })).nullable(),
     }),

@@ -10,21 +10,24 @@ export type GrossRow = {
   totalGross?: number | null;
   weekNo?: number | null;
   estimate?: number | null;
+  /** A polled feed stopped within this gross. */
+  maybeCut?: boolean | null;
 };
 
 /** `usd` is the figure that the gross disagrees with. */
-type Cause = { kind: "underLowerRow" | "overHigherRow" | "overTotal" | "offEstimate"; usd: number };
+type Cause = { kind: "underLowerRow" | "overHigherRow" | "overTotal" | "offEstimate" | "maybeCut"; usd: number };
 
 /** `outOfStep` are the rows that look wrong only beside this one, and so are mended or confirmed with it. */
 export type Doubt<Row> = { row: Row; causes: Cause[]; outOfStep: Row[] };
 
 type Clash<Row> = { row: Row; rival: Row; kind: Cause["kind"] };
 
-function ownCauses({ weekendGross, totalGross, estimate }: GrossRow): Cause[] {
+function ownCauses({ weekendGross, totalGross, estimate, maybeCut }: GrossRow): Cause[] {
   const causes: Cause[] = [];
   if (totalGross && weekendGross > totalGross) causes.push({ kind: "overTotal", usd: totalGross });
   if (estimate && (weekendGross > ESTIMATE_MARGIN * estimate || estimate > ESTIMATE_MARGIN * weekendGross))
     causes.push({ kind: "offEstimate", usd: estimate });
+  if (maybeCut) causes.push({ kind: "maybeCut", usd: weekendGross });
   return causes;
 }
 
@@ -84,6 +87,7 @@ const WORDS: Record<Cause["kind"], (amount: string) => string> = {
   overHigherRow: (amount) => `it ranks below a film with ${amount}`,
   overTotal: (amount) => `its total is only ${amount}`,
   offEstimate: (amount) => `its estimate was ${amount}`,
+  maybeCut: () => "the feed stopped within this figure, so it may have lost digits",
 };
 
 /** For operators, in English: "it ranks above a film with $7,300,000, and its estimate was $14,000,000". */

@@ -3,11 +3,10 @@ import type { Answer, Received } from "@/shared/contracts";
 import type { League, LeagueDetail } from "@/shared/contracts/leaderboards";
 import { plainDigits } from "@/shared/rules/digits";
 import type { Account } from "@/server/members/accounts/service";
-import { inTransaction, type Context } from "@/server/base/context";
+import { inTransaction, signal, type Context } from "@/server/base/context";
 import { found, Refusal } from "@/server/base/errors";
 import * as queries from "./queries";
 
-const signal = (..._: unknown[]): void => undefined; // Until the signal is in.
 const MAX_MEMBERS = 500;
 const MAX_LEAGUES = 30;
 /** No 0, O, 1, I or L, which are misread when a code is spoken or copied. */

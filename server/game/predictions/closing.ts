@@ -1,6 +1,7 @@
 import { median } from "@/shared/rules/statistics";
 import { inUserBatches, type UserRange } from "@/server/members/accounts/batches";
 import { changeContent, type Context } from "@/server/base/context";
+import { freezeHouse } from "../forecast/house";
 import * as queries from "./queries";
 import type { Crowd } from "@/server/base/db/round-facts";
 
@@ -50,6 +51,7 @@ export function recordOnRound(ctx: Context, weekend: string, changes: Partial<Cl
 /** Ends all writes to a weekend that has passed its last lock, and publishes what the crowd said. */
 export async function closeRound(ctx: Context, weekend: string): Promise<Crowd> {
   await queries.closeRound(ctx.db, weekend);
+  await freezeHouse(ctx, weekend);
   const crowd = await countCrowd(ctx, weekend);
   await changeContent(ctx, (inner) => recordOnRound(inner, weekend, { crowd }));
   return crowd;

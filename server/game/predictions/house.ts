@@ -1,7 +1,7 @@
 import type { Entry } from "@/shared/contracts/predictions";
 import { isLocked, lastLock } from "@/shared/rules/weekends";
 import { remembered, type Context } from "@/server/base/context";
-const houseEntryOf = async (..._: unknown[]): Promise<null> => null; // Until the forecast is in.
+import { houseEntryOf } from "../forecast/house";
 import * as queries from "./queries";
 import { takesHoldoverGuesses } from "./slate";
 import { entryView } from "./views";

@@ -14,21 +14,39 @@ import { entryView, predictionView, titlesNamed } from "./views";
 
 type Weeks = Answer<"GET /leagues/{id}/members/{userId}/weeks">;
 
+async function membersPredictions(
+  ctx: Context,
+  player: Account,
+  leagueId: number,
+  weekend: string,
+): ReturnType<typeof queries.predictionsOfPlayers> {
+  const memberIds = (await membersSeenBy(ctx, player, leagueId)).map(({ id }) => id);
+  return queries.predictionsOfPlayers(ctx.db, weekend, memberIds);
+}
+
+export async function leagueEntries(
+  ctx: Context,
+  player: Account,
+  leagueId: number,
+  weekend: string,
+): Promise<Answer<"GET /leagues/{id}/entries/{weekend}">> {
+  return { entered: (await membersPredictions(ctx, player, leagueId, weekend)).map(({ publicId }) => publicId) };
+}
+
 export async function leaguePicks(
   ctx: Context,
   player: Account,
   leagueId: number,
   weekend: string,
 ): Promise<Answer<"GET /leagues/{id}/picks/{weekend}">> {
-  const memberIds = (await membersSeenBy(ctx, player, leagueId)).map(({ id }) => id);
-  const stored = await queries.predictionsOfPlayers(ctx.db, weekend, memberIds);
-  const known = { revealAt: lastLock(weekend).toISOString(), entered: stored.map(({ publicId }) => publicId) };
-  if (!isLocked(lastLock(weekend), ctx.now())) return { ...known, titles: [], players: null };
+  const stored = await membersPredictions(ctx, player, leagueId, weekend);
+  const revealAt = lastLock(weekend).toISOString();
+  if (!isLocked(lastLock(weekend), ctx.now())) return { revealAt, titles: [], players: null };
   const { closed } = await roundFacts(ctx, weekend);
   const hidden = await hiddenIdsOf(ctx, player);
   const shown = stored.filter(({ userId }) => !hidden.includes(userId));
   return {
-    ...known,
+    revealAt,
     titles: await refsOf(ctx, shown.flatMap(titlesNamed)),
     players: shown.map((one) => ({
       userId: one.publicId,

@@ -1,9 +1,6 @@
-import type { Answer } from "@/shared/contracts";
 import type { PastRound } from "@/shared/contracts/predictions";
-import { chooseComps } from "@/shared/rules/comps";
 import { totalPoints } from "@/shared/rules/points";
 import type { Account } from "@/server/members/accounts/service";
-import { wideOpenings } from "@/server/catalog/charts/service";
 import type { Context } from "@/server/base/context";
 import { found } from "@/server/base/errors";
 import { standingsOf } from "../leaderboards/standings";
@@ -11,7 +8,6 @@ import { titlesById, toRef } from "@/server/catalog/titles/service";
 import { closedByWeekend } from "./closing";
 import { housePointsIn } from "./house";
 import * as queries from "./queries";
-import { roundFacts } from "./rounds";
 import { predictionView } from "./views";
 
 export async function historyOf(ctx: Context, player: Account): Promise<PastRound[]> {
@@ -47,33 +43,4 @@ export async function pointsByWeekend(ctx: Context, userId: number): Promise<Map
       return outcome ? [[stored.weekendStart, totalPoints(stored, outcome)]] : [];
     }),
   );
-}
-
-export async function compsFor(ctx: Context, weekend: string): Promise<Answer<"GET /predictions/{weekend}/comps">> {
-  const { openers } = await roundFacts(ctx, weekend);
-  const history = await wideOpenings(ctx);
-  const films = await titlesById(
-    ctx,
-    openers.map(({ id }) => id),
-  );
-  const chosen = openers.map(({ id, theaters }) => ({
-    titleId: id,
-    comps: chooseComps(
-      { weekendStart: weekend, theaters, genres: films.get(id)?.genres ?? [] },
-      history.filter((opening) => opening.titleId !== id),
-    ),
-  }));
-  const titles = await titlesById(
-    ctx,
-    chosen.flatMap(({ comps }) => comps.map((comp) => comp.titleId)),
-  );
-  return {
-    openers: chosen.map(({ titleId, comps }) => ({
-      titleId,
-      comps: comps.map(({ titleId: id, genres: _genres, ...comp }) => ({
-        title: toRef(found(titles.get(id), "title")),
-        ...comp,
-      })),
-    })),
-  };
 }

@@ -1,7 +1,7 @@
 import { currentWeekend } from "@/shared/rules/weekends";
-import { Shared, type Routes } from "@/server/base/http/route";
-import { leaguePicks, weeksBeside } from "./in-leagues";
-import { compsFor, historyOf } from "./looking-back";
+import type { Routes } from "@/server/base/http/route";
+import { leagueEntries, leaguePicks, weeksBeside } from "./in-leagues";
+import { historyOf } from "./looking-back";
 import { roundFor } from "./rounds";
 import { submitPrediction } from "./submitting";
 
@@ -12,7 +12,8 @@ export const predictionRoutes = {
   "GET /predictions/{weekend}": (ctx, { caller, params, query }) => roundFor(ctx, params.weekend, caller, query.tz),
   "PUT /predictions/{weekend}": (ctx, { caller, params, body, arrivedAt }) =>
     submitPrediction(ctx, caller, params.weekend, body, arrivedAt),
-  "GET /predictions/{weekend}/comps": async (ctx, { params }) => new Shared(await compsFor(ctx, params.weekend)),
+  "GET /leagues/{id}/entries/{weekend}": (ctx, { caller, params }) =>
+    leagueEntries(ctx, caller, params.id, params.weekend),
   "GET /leagues/{id}/picks/{weekend}": (ctx, { caller, params }) => leaguePicks(ctx, caller, params.id, params.weekend),
   "GET /leagues/{id}/members/{userId}/weeks": (ctx, { caller, params }) =>
     weeksBeside(ctx, caller, params.id, params.userId),

@@ -2,7 +2,7 @@ import type { Hold, NamedTitle } from "@/shared/contracts/settlement";
 import { describeDoubt } from "@/shared/rules/doubts";
 import { unique } from "@/shared/lists";
 import { outcomeOf, type Outcome } from "@/shared/rules/points";
-import { chartsOf, rowsOfChart, type Chart } from "@/server/catalog/charts/service";
+import { chartRowsOf, chartsOf, rowsOfChart, type Chart } from "@/server/catalog/charts/service";
 import type { Context } from "@/server/base/context";
 import { playedRounds, type PlayedRound } from "../predictions/closing";
 import { liveSlate, takesHoldoverGuesses, voidsOf } from "../predictions/slate";
@@ -57,7 +57,9 @@ export async function reviewChart(
   // A false winner costs the true one's players their points, though nobody named it.
   const decidesPoints = ({ titleId }: { titleId: number }): boolean =>
     isNamed(crowd, titleId) || outcome.winners.includes(titleId);
-  const doubtful = (await openDoubts(ctx, weekend, rows))
+  const asStored = new Map((await chartRowsOf(ctx, "US", weekend)).map((row) => [row.titleId, row]));
+  const checked = rows.map((row) => ({ ...asStored.get(row.titleId), ...row }));
+  const doubtful = (await openDoubts(ctx, weekend, checked))
     .filter(({ row, outOfStep }) => decidesPoints(row) || outOfStep.some(decidesPoints))
     .map((doubt) => ({
       id: doubt.row.titleId,
