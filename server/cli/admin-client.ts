@@ -6,7 +6,6 @@ import { endpoints, type Answer, type Call, type Endpoints } from "@/shared/cont
 import type { Progress } from "@/shared/contracts/imports";
 import type { Endpoint, ErrorBody } from "@/shared/contracts/common";
 import { requestLine } from "@/shared/request-line";
-import type { Context } from "@/server/base/context";
 import { lockFolder, ownerFile, storeFolder, StoreInUse, type Owner } from "@/server/base/db/folder-lock";
 import { Refusal, validated } from "@/server/base/errors";
 import type { FeedFile } from "@/server/feeds/formats/rows";
@@ -35,9 +34,9 @@ function queryPairs({ query = {} }: Request): [string, string][] {
 }
 
 async function callDirectly(settings: Settings, call: AdminCall, request: Request): Promise<unknown> {
-  const [{ openContext }, { routes: routes }] = await Promise.all([
+  const [{ openContext }, { runCall }] = await Promise.all([
     import("@/server/base/context"),
-    import("@/server/app/routes"),
+    import("@/server/app/run-call"),
   ]);
   const { params, query, body }: Endpoint = endpoints[call];
   const flags = Object.entries(request.query ?? {}).map(([name, value]) => [
@@ -56,7 +55,7 @@ async function callDirectly(settings: Settings, call: AdminCall, request: Reques
     settings: settings.LOG_LEVEL === "info" ? { ...settings, LOG_LEVEL: "warn" } : settings,
   });
   try {
-    const work = (routes[call] as (ctx: Context, input: object) => Promise<unknown>)(ctx, input);
+    const work = runCall(ctx, call, input);
     return await withProgress(work, async () => ctx.importing.progress);
   } finally {
     await ctx.store.close();
