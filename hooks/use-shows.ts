@@ -1,36 +1,71 @@
-import type { UseQueryResult } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useEffect, useMemo } from "react";
+import { queryKey } from "@/lib/api/queries";
+import type { KeptGuide } from "@/lib/device/guide-shelf";
+import { keepMeanwhile, refreshGuides, useGuides } from "@/lib/device/guides";
 import { useSynced } from "@/lib/sync/engine";
-import type { Episode, ScheduledShow, Show } from "@/shared/contracts/tv";
+import { itemsOf, refOf } from "@/lib/sync/lists";
+import type { Title } from "@/shared/contracts/catalog";
+import type { Season } from "@/shared/contracts/guide";
+import type { WatchlistItem } from "@/shared/contracts/sync";
+import type { Episode, ScheduledShow } from "@/shared/contracts/tv";
+import { unpackGuide, type Guide } from "@/shared/rules/guide";
+import { fromRuns } from "@/shared/rules/id-runs";
 import { WATCH_LATER, watchlistItemId } from "@/shared/rules/merge";
-import { useRead, useUser } from "./use-api";
-import { useViewer } from "./use-time";
+import { useRead } from "./use-api";
 
-export function useShow(id: number, enabled = true): UseQueryResult<Show> {
-  return useRead("GET /tv/{id}/seasons", { params: { id }, query: { tz: useViewer().timeZone } }, { enabled });
-}
-
-export function useSeason(id: number, number: number | undefined): UseQueryResult<{ episodes: Episode[] }> {
-  return useRead(
-    "GET /tv/{id}/seasons/{number}",
-    { params: { id, number: number ?? 0 } },
-    { enabled: number !== undefined },
-  );
-}
-
-/** The server's schedule, less any show that was unfollowed here and has not synced yet. */
-export function useFollowedShows(): { query: UseQueryResult<unknown>; shows: ScheduledShow[] } {
-  const query = useRead("GET /tv/schedule", {}, { enabled: useUser() !== null });
+/** The followed shows. While it is enabled, one request keeps all their episode lists up to date. */
+export function useFollows(enabled = true): { follows: WatchlistItem[]; query: UseQueryResult<null> } {
   const items = useSynced((synced) => synced["watchlist-items"]);
-  const all = query.data?.shows;
-  const shows = useMemo(
-    () => all?.filter(({ show }) => items.has(watchlistItemId(WATCH_LATER, show.id))) ?? [],
-    [all, items],
-  );
-  return { query, shows };
+  const follows = useMemo(() => itemsOf(WATCH_LATER, items).filter(({ title }) => title.kind === "tv"), [items]);
+  const ids = follows.map(({ title }) => title.id).sort((a, b) => a - b);
+  const query = useQuery({
+    queryKey: [...queryKey("POST /tv/guides", { body: { shows: [] }, query: {} }), ids.join()],
+    queryFn: () => refreshGuides(ids),
+    enabled: enabled && ids.length > 0,
+    // The lists are kept elsewhere, so an answer for an earlier set of shows says nothing about them.
+    gcTime: 0,
+    meta: { saved: false },
+  });
+  return { follows, query };
 }
 
-export function useIsSpoiler(episodeId: number): boolean {
-  const watched = useSynced((synced) => synced["watched-episodes"].has(String(episodeId)));
-  return Boolean(useUser()?.hideSpoilers) && !watched;
+/** The fullest list of a show's episodes that the device has: its own if the show is followed, or else the page's. */
+export function useGuide(showId: number, title: Title | undefined): { guide?: Guide; kept?: KeptGuide } {
+  const followed = useSynced((synced) => synced["watchlist-items"].has(watchlistItemId(WATCH_LATER, showId)));
+  const kept = useGuides(({ guides }) => (followed ? guides.get(showId) : undefined));
+  useFollows(followed);
+  useEffect(() => {
+    if (!followed || kept || !title?.guide) return;
+    void keepMeanwhile({ show: refOf(title), status: title.status, guide: title.guide });
+  }, [followed, kept, title]);
+  const packed = kept?.revision ? kept.guide : (title?.guide ?? kept?.guide);
+  return { guide: packed && unpackGuide(packed), kept };
+}
+
+/** A season's episodes in order. It asks the server only if the guide lacks some. */
+export function useSeason(
+  showId: number,
+  guide: Guide,
+  season: Season | undefined,
+): { episodes?: Episode[]; query: UseQueryResult<unknown> } {
+  const ids = useMemo(() => fromRuns(season?.episodeIds ?? []), [season]);
+  const isListed = ids.every((id) => guide.episodes.has(id));
+  const query = useRead(
+    "GET /tv/{id}/seasons/{number}",
+    { params: { id: showId, number: season?.number ?? 0 } },
+    { enabled: !isListed },
+  );
+  const fetched = query.data?.episodes;
+  const episodes = useMemo(() => {
+    if (!isListed && !fetched) return undefined;
+    const byId = new Map(fetched?.map((episode) => [episode.id, episode]));
+    return ids.flatMap((id) => guide.episodes.get(id) ?? byId.get(id) ?? []);
+  }, [fetched, guide, ids, isListed]);
+  return { episodes, query };
+}
+
+export function useFollowedShows(): { shows: ScheduledShow[] } {
+  const enabled = useFollows(false).follows.length > 0;
+  return { shows: useRead("GET /tv/schedule", {}, { enabled }).data?.shows ?? [] };
 }

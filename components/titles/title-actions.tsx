@@ -1,53 +1,56 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useUser } from "@/hooks/use-api";
-import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
-import { usePremium } from "@/hooks/use-premium";
 import { useWatchLater } from "@/hooks/use-synced";
-import type { Title } from "@/shared/contracts/catalog";
-import { ShareCardSheet } from "../diary/share-card";
-import { AddToTierListSheet } from "../tiers/add-to-tier-list";
+import type { TitleRef } from "@/shared/contracts/common";
 import { IconButton } from "../ui/button";
-import { Chip } from "../ui/chip";
-import { WhereToWatchSheet } from "./where-to-watch";
+import { Icon, type IconName } from "../ui/icon";
+import { Press } from "../ui/press";
+import { Text } from "../ui/text";
+import { useTitleSheet } from "./title-sheet";
 
-export function TitleActions({ title }: { title: Title }): ReactElement {
-  const { t } = useLocale();
-  const go = useGo();
-  const user = useUser();
-  const { gate } = usePremium();
-  const { item, toggle, toggleMuted } = useWatchLater(title);
-  const [sheet, setSheet] = useState<"offers" | "tiers" | "share" | null>(null);
-  const onClose = (): void => setSheet(null);
-  const isShow = title.kind === "tv";
-  const listLabel = isShow
-    ? t(item ? "tv.following" : "tv.follow")
-    : t(item ? "title.inWatchLater" : "title.addToWatchLater");
+function MainAction({ label, icon, onPress }: { label: string; icon?: IconName; onPress(): void }): ReactElement {
   return (
-    <View className="-mt-4 flex-row flex-wrap items-center gap-x-2">
-      {title.kind !== "person" && (
+    <Press
+      onPress={onPress}
+      className="flex-1 flex-row items-center justify-center gap-1.5 rounded-full bg-accent px-3 py-0.5"
+    >
+      {icon && <Icon name={icon} tone="on-accent" size={16} />}
+      <Text variant="strong" tone="on-accent" align="center" className="shrink font-bold">
+        {label}
+      </Text>
+    </Press>
+  );
+}
+
+function ListAction({ title }: { title: TitleRef }): ReactElement {
+  const { t } = useLocale();
+  const { item, toggle, toggleStopped } = useWatchLater(title);
+  if (item?.stopped) return <MainAction label={t("tv.resume")} onPress={toggleStopped} />;
+  const label =
+    title.kind === "tv"
+      ? t(item ? "tv.following" : "tv.follow")
+      : t(item ? "title.inWatchLater" : "title.addToWatchLater");
+  return <MainAction label={label} icon={item && "check"} onPress={toggle} />;
+}
+
+/** One main action. The others are icons, or lie behind "more". */
+export function TitleActions({ title }: { title: TitleRef }): ReactElement {
+  const { t } = useLocale();
+  const { sheet, open, log } = useTitleSheet(title);
+  return (
+    <View className="flex-row items-center gap-2">
+      {title.kind === "person" ? (
+        <MainAction label={t("tiers.addTo")} onPress={() => open("tiers")} />
+      ) : (
         <>
-          <Chip label={listLabel} icon={item && "check"} selected={item !== undefined} onPress={toggle} />
-          {item && isShow && (
-            <IconButton
-              icon={item.muted ? "muted" : "bell"}
-              label={t(item.muted ? "tv.unmute" : "tv.mute")}
-              onPress={toggleMuted}
-            />
-          )}
-          <Chip label={t("title.whereToWatch")} onPress={() => setSheet("offers")} />
-          <Chip
-            label={t("diary.log")}
-            onPress={() => (user ? go.push("DiaryEntry", { titleId: title.id }) : go.navigate("SignIn"))}
-          />
+          <ListAction title={title} />
+          {title.kind === "movie" && <IconButton icon="diary" label={t("diary.log")} onPress={log} />}
+          <IconButton icon="tv" label={t("title.whereToWatch")} onPress={() => open("offers")} />
+          <IconButton icon="more" label={t("title.moreActions")} onPress={() => open("menu")} />
         </>
       )}
-      <Chip label={t("tiers.addTo")} onPress={() => gate(() => setSheet("tiers"))} />
-      {title.kind !== "person" && <Chip label={t("diary.shareCard")} onPress={() => setSheet("share")} />}
-      {sheet === "offers" && <WhereToWatchSheet offers={title.offers} onClose={onClose} />}
-      {sheet === "tiers" && <AddToTierListSheet title={title} onClose={onClose} />}
-      {sheet === "share" && <ShareCardSheet title={title} onClose={onClose} />}
+      {sheet}
     </View>
   );
 }

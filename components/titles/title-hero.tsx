@@ -1,28 +1,33 @@
 import { LinearGradient } from "expo-linear-gradient";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useGo } from "@/hooks/use-go";
+import { useLargeText } from "@/hooks/use-large-text";
 import { useLocale } from "@/hooks/use-locale";
 import { usePalette } from "@/hooks/use-palette";
 import { genreName } from "@/lib/i18n/genres";
-
 import { dotted } from "@/lib/i18n/phrases";
 import type { Title } from "@/shared/contracts/catalog";
-
+import type { TitleRef } from "@/shared/contracts/common";
 import { Picture, placeholderColor, Poster } from "../ui/picture";
 import { Press } from "../ui/press";
 import { BackButton } from "../ui/screen";
 import { Text } from "../ui/text";
 import { TitleActions } from "./title-actions";
 
-export function TitleHero({ title }: { title: Title }): ReactElement {
+/** Offline, the device may know no more of a followed show than its name and poster. */
+export type KnownTitle = TitleRef & Partial<Title>;
+
+export const TitleHero = memo(function TitleHero({ title }: { title: KnownTitle }): ReactElement {
   const { t, format } = useLocale();
   const { page } = usePalette();
   const go = useGo();
+  // A show has few enough actions to fit beside its poster, which leaves more room for episodes.
+  const actionsBeside = !useLargeText() && title.kind === "tv";
   return (
-    <View className="-mx-4 gap-6 px-4 pt-3">
+    <View className="-mx-4 gap-3 px-4 pt-3">
       <View className="absolute inset-x-0 top-0 h-44" style={{ backgroundColor: placeholderColor(title.id) }}>
-        <Picture path={title.backdropPath} width={576} />
+        <Picture path={title.backdropPath ?? null} width={576} />
         <LinearGradient
           colors={[`${page}00`, `${page}D9`, page]}
           locations={[0.1, 0.62, 0.95]}
@@ -34,7 +39,7 @@ export function TitleHero({ title }: { title: Title }): ReactElement {
       </View>
       <View className="flex-row items-end gap-3.5">
         <Press aria-label={t("title.viewPoster")} onPress={() => go.navigate("Poster", { id: title.id })}>
-          <Poster title={title} width={76} />
+          <Poster title={title} width={84} />
         </Press>
         <View className="flex-1 gap-0.5">
           <Text role="heading" variant="title">
@@ -43,15 +48,20 @@ export function TitleHero({ title }: { title: Title }): ReactElement {
           <Text variant="caption" tone="quiet">
             {dotted(
               title.year && format.plain(title.year),
-              title.genres[0] && genreName(t, title.genres[0]),
+              title.genres?.[0] && genreName(t, title.genres[0]),
               title.network,
               title.status && t(`tv.status.${title.status}`),
               title.kind === "movie" && title.runtime && t("time.runtime", { minutes: title.runtime }),
             )}
           </Text>
+          {actionsBeside && (
+            <View className="pt-2">
+              <TitleActions title={title} />
+            </View>
+          )}
         </View>
       </View>
-      <TitleActions title={title} />
+      {!actionsBeside && <TitleActions title={title} />}
     </View>
   );
-}
+});

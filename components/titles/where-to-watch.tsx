@@ -7,16 +7,15 @@ import { usePreferences } from "@/hooks/use-preferences";
 import { openOffer } from "@/lib/device/outside-links";
 import type { Offer } from "@/shared/contracts/details";
 import { Chip } from "../ui/chip";
-import { Sheet } from "../ui/sheet";
 import { Text } from "../ui/text";
 
-export function WhereToWatchSheet({ offers, onClose }: { offers: Offer[]; onClose(): void }): ReactElement {
+export function WhereToWatch({ offers }: { offers: Offer[] }): ReactElement {
   const { t } = useLocale();
   const { region, services } = usePreferences();
   const country = useCountries().nameOf(region);
   const opening = useAction(openOffer);
   return (
-    <Sheet title={t("title.whereToWatch")} onClose={onClose}>
+    <>
       <Text tone="quiet">{t(offers.length ? "title.offersIn" : "title.noOffers", { country })}</Text>
       {(["stream", "rent", "buy"] as const).map((type) => {
         const ofType = offers.filter((offer) => offer.type === type);
@@ -38,6 +37,6 @@ export function WhereToWatchSheet({ offers, onClose }: { offers: Offer[]; onClos
           )
         );
       })}
-    </Sheet>
+    </>
   );
 }

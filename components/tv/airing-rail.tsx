@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { useLocale } from "@/hooks/use-locale";
 import { useViewer } from "@/hooks/use-time";
-import { daysAway, episodeCode } from "@/lib/i18n/episode-phrases";
+import { episodeCode } from "@/shared/episode-wording";
+import { daysAway } from "@/lib/i18n/episode-phrases";
 import { dotted } from "@/lib/i18n/phrases";
 import type { ScheduledShow } from "@/shared/contracts/tv";
 import { nextToAir } from "@/shared/rules/schedule";

@@ -3,88 +3,66 @@ import { View } from "react-native";
 import { useGo } from "@/hooks/use-go";
 import { useLargeText } from "@/hooks/use-large-text";
 import { useLocale } from "@/hooks/use-locale";
-import { useIsSpoiler } from "@/hooks/use-shows";
-import { useIsWatched, useMarkWatched } from "@/hooks/use-synced";
+import { useIsSpoiler, useMark, useMarking } from "@/hooks/use-marks";
 import { useViewer } from "@/hooks/use-time";
-import { airsWhen, daysAway, episodeName } from "@/lib/i18n/episode-phrases";
+import { airsOn, airsWhen, daysAway, duration, episodeName, watchedWhen } from "@/lib/i18n/episode-phrases";
 import { dotted } from "@/lib/i18n/phrases";
 import type { Episode } from "@/shared/contracts/tv";
-import { airState } from "@/shared/rules/episodes";
 import { Badge } from "../ui/chip";
-import { Icon } from "../ui/icon";
-import { Picture } from "../ui/picture";
 import { Press } from "../ui/press";
 import { Text } from "../ui/text";
+import { Tick } from "./tick";
 
-const STILL_WIDTH = 56;
+type Props = { showId: number; episode: Episode; aired: boolean; offersTick: boolean; isUpNext: boolean };
 
-type Props = { showId: number; episode: Episode; isNext?: boolean; withStill?: boolean; kicker?: string };
-
-export const EpisodeRow = memo(function EpisodeRow({
-  showId,
-  episode,
-  isNext,
-  withStill,
-  kicker,
-}: Props): ReactElement {
+/** Its height is the same marked or not, so that a tick moves nothing. */
+export const EpisodeRow = memo(function EpisodeRow(props: Props): ReactElement {
+  const { showId, episode, aired, offersTick, isUpNext } = props;
   const locale = useLocale();
   const { t, format } = locale;
   const viewer = useViewer();
   const go = useGo();
   const largeText = useLargeText();
-  const watched = useIsWatched()(episode.id);
-  const hidden = useIsSpoiler(episode.id);
-  const mark = useMarkWatched(showId);
-  const state = airState(episode, viewer);
-  const name = episodeName(episode, hidden, locale);
+  const mark = useMark(episode.id);
+  const setMarks = useMarking();
+  const name = episodeName(episode, useIsSpoiler(episode.id), locale);
+  const day = mark ? watchedWhen(mark, viewer, locale) : episode.airDate && airsOn(episode, viewer, locale);
+  const length = !largeText && episode.runtime && duration(episode.runtime, locale);
   return (
     <View className="flex-row items-center gap-2">
       <Press
         onPress={() => go.push("Episode", { id: episode.id })}
-        className="min-h-16 flex-1 flex-row items-center gap-2.5 py-2"
+        className="min-h-14 flex-1 flex-row items-center gap-2.5 py-2"
       >
-        {!kicker && episode.number !== null && (
+        {episode.number !== null && (
           <Text variant="strong" tone="quiet" align="center" figures className="min-w-5">
             {format.plain(episode.number)}
           </Text>
         )}
-        {withStill && !largeText && (
-          <View className="h-9 overflow-hidden rounded-thumb bg-raised" style={{ width: STILL_WIDTH }}>
-            <Picture path={hidden ? null : episode.stillPath} width={STILL_WIDTH / 2} />
-          </View>
-        )}
         <View className="flex-1">
-          {kicker && (
-            <Text variant="label" tone="note">
-              {kicker}
+          <View className="flex-row items-center gap-1.5">
+            <Text variant="strong" numberOfLines={1} className="shrink">
+              {name}
             </Text>
-          )}
-          <Text variant="strong" numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="caption" tone="quiet">
-            {dotted(
-              airsWhen(episode, viewer, locale),
-              episode.runtime && t("time.runtime", { minutes: episode.runtime }),
+            {isUpNext && (
+              <Text variant="label" tone="accent" maxFontSizeMultiplier={1.2} className="shrink-0" testID="up-next">
+                {t("shows.next")}
+              </Text>
             )}
+          </View>
+          <Text variant="caption" tone="quiet" numberOfLines={largeText && !offersTick ? 2 : 1}>
+            {mark || aired ? dotted(day, length) || t("tv.aired") : airsWhen(episode, viewer, locale)}
           </Text>
         </View>
       </Press>
-      {state === "aired" || watched ? (
-        <Press
-          role="checkbox"
-          aria-checked={watched}
-          aria-label={t("tv.watchedLabel", { episode: name })}
-          onPress={() => mark([episode.id], !watched)}
-          className="-me-2 items-center justify-center"
-        >
-          <Icon name={watched ? "watched" : "unwatched"} tone={watched ? "up" : "quiet"} size={24} />
-        </Press>
-      ) : (
-        <Badge
-          tone={isNext || state === "today" ? "accent" : "text"}
-          label={isNext && state !== "today" ? t("tv.next") : daysAway(episode, viewer, locale)}
+      {offersTick || mark ? (
+        <Tick
+          what={name}
+          watched={Boolean(mark)}
+          onPress={() => setMarks({ showId, episodeIds: [episode.id], watched: !mark })}
         />
+      ) : (
+        !largeText && <Badge label={daysAway(episode, viewer, locale)} />
       )}
     </View>
   );

@@ -1,110 +1,80 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { useLocale, type Locale } from "@/hooks/use-locale";
-import { useIsWatched, useMarkWatched } from "@/hooks/use-synced";
-import { dotted } from "@/lib/i18n/phrases";
-import type { Season } from "@/shared/contracts/tv";
-import { SPECIALS } from "@/shared/rules/episodes";
+import { useLocale } from "@/hooks/use-locale";
+import { useIsWatched, useMarking } from "@/hooks/use-marks";
+import type { Season } from "@/shared/contracts/guide";
 import { fromRuns } from "@/shared/rules/id-runs";
-import { Button } from "../ui/button";
-import { CardList } from "../ui/card";
-import { Chip } from "../ui/chip";
 import { Bar } from "../ui/figures";
-import { Row } from "../ui/row";
-import { Sheet } from "../ui/sheet";
+import { Icon } from "../ui/icon";
+import { Press } from "../ui/press";
+import { ConfirmSheet, PromptSheet } from "../ui/sheet";
 import { Text } from "../ui/text";
+import { TickButton } from "./tick";
 
-/** As many as fit on a phone beside the chip that lists them all. */
-const CHIPS = 2;
-const FIRST_YEAR = 1900;
+/** A season longer than this offers a jump to an episode. */
+const LONG_SEASON = 24;
 
-function seasonName({ number }: Season, { t, format }: Locale): string {
-  return number === SPECIALS
-    ? t("tv.specials")
-    : number >= FIRST_YEAR
-      ? format.plain(number)
-      : t("tv.season", { number });
-}
+type Props = { showId: number; season: Season; airedIds: ReadonlySet<number>; onJump(typed: string): Promise<void> };
 
-type Props = {
-  showId: number;
-  seasons: Season[];
-  selected: Season;
-  airedIds: number[];
-  onSelect(number: number): void;
-  onJump?(): void;
-};
-
-export function SeasonBar({ showId, seasons, selected, airedIds, onSelect, onJump }: Props): ReactElement {
-  const locale = useLocale();
-  const { t, format } = locale;
+/** How much of a season is watched, with the actions on all of it. */
+export function SeasonBar({ showId, season, airedIds, onJump }: Props): ReactElement {
+  const { t } = useLocale();
   const isWatched = useIsWatched();
-  const mark = useMarkWatched(showId);
-  const [listsAll, setListsAll] = useState(false);
-  const watchedIn = (season: Season): number => fromRuns(season.episodeIds).filter(isWatched).length;
-  const progress = (season: Season): string =>
-    t("tv.progress", { watched: watchedIn(season), total: season.episodeCount });
-  const yearOf = ({ year, number }: Season): string | false =>
-    year !== null && number !== SPECIALS && number < FIRST_YEAR && format.plain(year);
-  const ordered = [...seasons].sort((a, b) => Number(a.number === SPECIALS) - Number(b.number === SPECIALS));
-  const from = Math.max(0, ordered.indexOf(selected) - 1);
-  const chips = ordered.length <= CHIPS + 1 ? ordered : ordered.slice(from, from + CHIPS);
-  const allWatched = airedIds.every(isWatched);
+  const setMarks = useMarking();
+  const [sheet, setSheet] = useState<"jump" | "unmark" | null>(null);
+  const close = (): void => setSheet(null);
+  const ids = fromRuns(season.episodeIds);
+  const watched = ids.filter(isWatched);
+  const unwatched = ids.filter((id) => airedIds.has(id) && !isWatched(id));
+  const done = watched.length > 0 && unwatched.length === 0;
+  const markAll = (): void => setMarks({ showId, episodeIds: unwatched, watched: true });
 
   return (
-    <View className="gap-1">
-      <View className="flex-row flex-wrap gap-x-2">
-        {chips.map((season) => (
-          <Chip
-            key={season.number}
-            label={seasonName(season, locale)}
-            icon={season.episodeCount > 0 && watchedIn(season) === season.episodeCount ? "check" : undefined}
-            selected={season === selected}
-            onPress={() => onSelect(season.number)}
-          />
-        ))}
-        {chips.length < ordered.length && <Chip label={t("tv.allSeasons")} onPress={() => setListsAll(true)} />}
+    <View className="-my-2 min-h-11 flex-row items-center pe-1.5">
+      <View className="min-w-8 flex-1">
+        <Bar share={watched.length / ids.length} />
       </View>
-      {selected.episodeCount > 0 && (
-        <View className="flex-row items-center gap-3 pt-1">
-          <View className="flex-1">
-            <Bar share={watchedIn(selected) / selected.episodeCount} />
-          </View>
-          <Text variant="caption" tone="quiet">
-            {dotted(yearOf(selected), progress(selected))}
-          </Text>
-        </View>
+      <Text
+        variant="caption"
+        tone="quiet"
+        figures
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
+        className="shrink px-2"
+      >
+        {t("tv.progress", { watched: watched.length, total: ids.length })}
+      </Text>
+      {ids.length > LONG_SEASON && (
+        <Press aria-label={t("tv.jump")} onPress={() => setSheet("jump")} className="items-center justify-center">
+          <Icon name="search" tone="quiet" size={18} />
+        </Press>
       )}
-      <View className="-mx-2 -mb-2 flex-row flex-wrap justify-between">
-        {airedIds.length > 0 && (
-          <Button
-            kind="plain"
-            label={t(allWatched ? "tv.unmarkSeason" : "tv.markSeason")}
-            onPress={() => mark(airedIds, !allWatched)}
-          />
-        )}
-        {onJump && <Button kind="plain" label={t("tv.jump")} onPress={onJump} />}
-      </View>
-      {listsAll && (
-        <Sheet title={t("tv.allSeasons")} onClose={() => setListsAll(false)}>
-          <CardList>
-            {ordered.map((season) => (
-              <Row
-                key={season.number}
-                title={seasonName(season, locale)}
-                detail={
-                  season.episodeCount
-                    ? dotted(yearOf(season), t("tv.episodes", { count: season.episodeCount }), progress(season))
-                    : t("tv.noEpisodes")
-                }
-                onPress={() => {
-                  setListsAll(false);
-                  onSelect(season.number);
-                }}
-              />
-            ))}
-          </CardList>
-        </Sheet>
+      {(done || unwatched.length > 0) && (
+        <TickButton
+          small
+          done={done}
+          label={t(done ? "tv.unmarkSeason" : "tv.markSeason")}
+          onPress={done ? () => setSheet("unmark") : markAll}
+        />
+      )}
+      {sheet === "unmark" && (
+        <ConfirmSheet
+          title={t("tv.unmarkSeason")}
+          text={t("tv.unmarkSeasonText")}
+          confirm={t("tv.unmarkSeason")}
+          onConfirm={async () => setMarks({ showId, episodeIds: watched, watched: false })}
+          onClose={close}
+        />
+      )}
+      {sheet === "jump" && (
+        <PromptSheet
+          title={t("tv.jump")}
+          field={{ label: t("tv.episodeNumber"), inputMode: "numeric", maxLength: 5 }}
+          confirm={t("tv.go")}
+          messages={{ not_found: t("tv.noSuchEpisode") }}
+          onSubmit={onJump}
+          onClose={close}
+        />
       )}
     </View>
   );

@@ -1,120 +1,123 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useMemo, useRef, useState, type ReactElement } from "react";
+import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
+import { useIsWatched } from "@/hooks/use-marks";
 import { useSeason } from "@/hooks/use-shows";
-import { useIsWatched, useLiveSync } from "@/hooks/use-synced";
+import { useLiveSync } from "@/hooks/use-synced";
 import { useViewer } from "@/hooks/use-time";
-import { episodeCode } from "@/lib/i18n/episode-phrases";
 import { ApiError } from "@/lib/api/http";
-import { dotted } from "@/lib/i18n/phrases";
+import { placeInShow } from "@/lib/i18n/episode-phrases";
 import type { Title } from "@/shared/contracts/catalog";
-import type { Episode, Show } from "@/shared/contracts/tv";
+import type { Episode } from "@/shared/contracts/tv";
 import { plainDigits } from "@/shared/rules/digits";
-import { outlookOf, SPECIALS } from "@/shared/rules/episodes";
-import { airedEpisodes, upNext, type EpisodePlace } from "@/shared/rules/progress";
+import { outlookOf } from "@/shared/rules/episodes";
+import { specialsLast, nearbyIn, seasonHolding, type Guide } from "@/shared/rules/guide";
+import { airedAmong, progressOf } from "@/shared/rules/progress";
+import { SyncProblems } from "../sync/sync-state";
 import { TitleAbout } from "../titles/title-about";
-import { TitleHero } from "../titles/title-hero";
+import { TitleHero, type KnownTitle } from "../titles/title-hero";
 import { Card } from "../ui/card";
+import { Row } from "../ui/row";
 import { CardListScreen } from "../ui/screen";
-import { PromptSheet } from "../ui/sheet";
+import { Segmented } from "../ui/segmented";
 import { Notice, Waiting } from "../ui/states";
 import { EpisodeRow } from "./episode-row";
 import { NextEpisodeCard } from "./next-episode-card";
 import { SeasonBar } from "./season-bar";
-import { SyncProblems } from "../sync/sync-state";
+import { SeasonChips } from "./season-chips";
 
-/** A season longer than this offers a jump to an episode. */
-const LONG_SEASON = 24;
+const TABS = ["episodes", "about"] as const;
 
-function UpNextCard({ showId, place }: { showId: number; place: EpisodePlace }): ReactElement | undefined {
+type Props = { title: KnownTitle; guide: Guide; details: UseQueryResult<Title>; chosenSeason: number | undefined };
+
+export function ShowPage({ title, guide, details, chosenSeason }: Props): ReactElement {
   const locale = useLocale();
-  const episode = useSeason(showId, place.season).data?.episodes.find(({ id }) => id === place.id);
-  return (
-    episode && (
-      <Card className="py-0.5" testID="up-next">
-        <EpisodeRow
-          showId={showId}
-          episode={episode}
-          kicker={dotted(locale.t("tv.upNext"), episodeCode(episode, locale))}
-        />
-      </Card>
-    )
-  );
-}
-
-export function ShowPage({ title, query }: { title: Title; query: UseQueryResult<Show> }): ReactElement {
-  const { t } = useLocale();
+  const { t } = locale;
+  const go = useGo();
   const viewer = useViewer();
-  const isWatched = useIsWatched();
   const list = useRef<FlashListRef<Episode>>(null);
-  const [chosen, setChosen] = useState<number>();
-  const [jumping, setJumping] = useState(false);
+  const [tab, setTab] = useState<(typeof TABS)[number]>("episodes");
   useLiveSync("watchlist-items", "watched-episodes");
 
-  const show = query.data;
-  const aired = useMemo(() => (show ? airedEpisodes(show, viewer) : []), [show, viewer]);
-  const forYou = useMemo(
-    () => (aired.some(({ id }) => isWatched(id)) ? upNext(aired, isWatched) : null),
-    [aired, isWatched],
+  const outlook = useMemo(() => outlookOf(nearbyIn(guide, viewer.now), viewer), [guide, viewer]);
+  const airedIds = useMemo(
+    () => new Set([guide.regularIds, guide.specialIds].flatMap((ids) => airedAmong(guide, ids, viewer))),
+    [guide, viewer],
   );
-  const { next, last } = outlookOf(show?.nearby ?? [], viewer);
+  const { furthestId, leftIds } = progressOf(guide, airedIds, useIsWatched());
+  const upNextId = furthestId === null ? undefined : leftIds[0];
+  const upNextSeason = upNextId === undefined ? undefined : seasonHolding(guide, upNextId);
+
   // The season that matters now is settled once, so that marking episodes never moves the page.
-  const opening =
-    forYou?.season ?? next?.season ?? last?.season ?? show?.seasons.find(({ number }) => number !== SPECIALS)?.number;
-  if (chosen === undefined && opening !== undefined) setChosen(opening);
-  const season = show?.seasons.find(({ number }) => number === (chosen ?? opening)) ?? show?.seasons.at(-1);
-  const listing = useSeason(title.id, season?.number);
-  const episodes = listing.data?.episodes ?? [];
-  const withStills = episodes.some((episode) => episode.stillPath);
+  const [opening] = useState(upNextSeason?.number ?? (outlook.next ?? outlook.last)?.season);
+  const seasons = new Map(guide.seasons.map((one) => [one.number as number | undefined, one]));
+  const season = seasons.get(chosenSeason) ?? seasons.get(opening) ?? specialsLast(guide.seasons)[0];
+  const { episodes, query } = useSeason(title.id, guide, season);
+  const choose = (number: number): void => go.setParams({ season: number });
 
   async function jump(typed: string): Promise<void> {
-    const index = episodes.findIndex(({ number }) => number === Number(plainDigits(typed)));
+    const index = episodes?.findIndex(({ number }) => number === Number(plainDigits(typed))) ?? -1;
     if (index < 0) throw new ApiError("not_found");
     await list.current?.scrollToIndex({ index, viewPosition: 0.3 });
   }
 
-  return (
+  const about = details.data ? <TitleAbout title={details.data} /> : <Waiting query={details} />;
+  const aboveEpisodes = (
     <>
-      <CardListScreen
-        listRef={list}
-        data={episodes}
-        keyExtractor={({ id }) => String(id)}
-        renderItem={({ item }) => (
-          <EpisodeRow showId={title.id} episode={item} isNext={item.id === next?.id} withStill={withStills} />
-        )}
-        above={
-          <>
-            <TitleHero title={title} />
-            {show ? <NextEpisodeCard show={show} /> : <Waiting query={query} />}
-            {forYou && <UpNextCard showId={title.id} place={forYou} />}
-            <SyncProblems />
-            {show && season && (
-              <SeasonBar
-                showId={title.id}
-                seasons={show.seasons}
-                selected={season}
-                airedIds={aired.filter((episode) => episode.season === season.number).map(({ id }) => id)}
-                onSelect={setChosen}
-                onJump={episodes.length > LONG_SEASON ? () => setJumping(true) : undefined}
-              />
-            )}
-            {season && !listing.data && <Waiting query={listing} />}
-            {show && !season?.episodeCount && <Notice icon="tv" text={t("tv.noEpisodes")} />}
-          </>
-        }
-        below={<TitleAbout title={title} />}
-      />
-      {jumping && (
-        <PromptSheet
-          title={t("tv.jump")}
-          field={{ label: t("tv.episodeNumber"), inputMode: "numeric", maxLength: 5 }}
-          confirm={t("tv.go")}
-          messages={{ not_found: t("tv.noSuchEpisode") }}
-          onSubmit={jump}
-          onClose={() => setJumping(false)}
+      {season && <SeasonChips seasons={guide.seasons} selected={season} onSelect={choose} />}
+      {season?.episodeCount ? (
+        <SeasonBar showId={title.id} season={season} airedIds={airedIds} onJump={jump} />
+      ) : (
+        <Notice icon="tv" text={t("tv.noEpisodes")} />
+      )}
+      {!episodes && <Waiting query={query} />}
+    </>
+  );
+
+  return (
+    <CardListScreen
+      listRef={list}
+      data={tab === "episodes" ? episodes : undefined}
+      keyExtractor={({ id }) => String(id)}
+      renderItem={({ item }) => (
+        <EpisodeRow
+          showId={title.id}
+          episode={item}
+          aired={airedIds.has(item.id)}
+          // An undated episode beyond a dated one that is still to come is marked on its own page.
+          offersTick={airedIds.has(item.id) || (item.airDate === null && !outlook.next)}
+          isUpNext={item.id === upNextId}
         />
       )}
-    </>
+      above={
+        <>
+          <TitleHero title={title} />
+          <NextEpisodeCard outlook={outlook} status={title.status ?? null} />
+          <Segmented
+            options={TABS.map((value) => ({ value, label: t(`tv.tab.${value}`) }))}
+            value={tab}
+            onChange={setTab}
+          />
+          {tab === "about" ? about : aboveEpisodes}
+        </>
+      }
+      // What a tick can bring up goes under the list, where it moves nothing.
+      below={
+        <>
+          {tab === "episodes" && upNextId && upNextSeason && upNextSeason !== season && (
+            <Card className="py-0" testID="up-next">
+              <Row
+                title={t("shows.next")}
+                detail={placeInShow(guide, upNextId, locale)}
+                onPress={() => choose(upNextSeason.number)}
+              />
+            </Card>
+          )}
+          <SyncProblems />
+        </>
+      }
+    />
   );
 }

@@ -9,20 +9,12 @@ import { Sheet } from "./sheet";
 import { Text } from "./text";
 
 /** Shows a card as it will look, and shares it as an image. */
-export function ShareSheet({
-  title,
-  onClose,
-  children,
-}: {
-  title: string;
-  onClose(): void;
-  children: ReactNode;
-}): ReactElement {
+export function Shareable({ children }: { children: ReactNode }): ReactElement {
   const { t } = useLocale();
   const card = useRef<View>(null);
   const sharing = useAction(async () => card.current && shareImage(card.current), { showsOwnError: true });
   return (
-    <Sheet title={title} onClose={onClose}>
+    <>
       <View ref={card} collapsable={false} className="gap-3 border border-line bg-page p-4">
         {children}
         <Text variant="label" tone="quiet" align="center">
@@ -31,6 +23,21 @@ export function ShareSheet({
       </View>
       <Failure error={sharing.error} />
       <Button label={t("result.shareImage")} busy={sharing.isPending} onPress={() => sharing.mutate()} />
+    </>
+  );
+}
+
+export function ShareSheet({
+  children,
+  ...sheet
+}: {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Sheet {...sheet}>
+      <Shareable>{children}</Shareable>
     </Sheet>
   );
 }

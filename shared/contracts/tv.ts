@@ -65,7 +65,8 @@ export const tvEndpoints = {
   },
   "GET /tv/schedule": { summary: "Recent and coming episodes of followed shows", access: "user", response: schedule },
   "POST /tv/guides": {
-    summary: "The episode lists of many shows, for a device to keep. It changes nothing",
+    summary: "The episode lists of many shows, for a device to keep",
+    readOnly: true,
     access: "user",
     body: z.object({ shows: z.array(z.object({ id, revision: revision.optional() })).max(MAX_GUIDES_PER_CALL) }),
     query: contentLanguage,

@@ -66,7 +66,7 @@ export function groupByDay<T extends Numbered>(episodes: T[], timeZone: string):
   return [...days.values()].sort((a, b) => a.date.localeCompare(b.date));
 }
 
-type Outlook<T> = { next: T | null; nextCount: number; last: T | null };
+export type Outlook<T> = { next: T | null; nextCount: number; last: T | null };
 
 /** The next regular episode, how many arrive on its day, and the last one aired. */
 export function outlookOf<T extends Numbered>(episodes: T[], viewer: Viewer): Outlook<T> {

@@ -1,5 +1,6 @@
+import type { TitleRef } from "../contracts/common";
 import type { PackedEpisode, PackedGuide, Season } from "../contracts/guide";
-import type { Episode } from "../contracts/tv";
+import type { Episode, EpisodePage } from "../contracts/tv";
 import { unique } from "../lists";
 import { addDays, utcDate } from "./calendar";
 import { airedEverywhereBefore, isSpecial, SPECIALS } from "./episodes";
@@ -17,6 +18,7 @@ export type Guide = Pick<PackedGuide, "over" | "runtime" | "seasons"> & {
   episodes: ReadonlyMap<number, Episode>;
   /** In viewing order. */
   regularIds: number[];
+  specialIds: number[];
   comingIds: ReadonlySet<number>;
   undatedIds: ReadonlySet<number>;
 };
@@ -31,6 +33,12 @@ function unpackEpisode(packed: PackedEpisode, usualZone: string | null): Episode
   return { id, season, number, name, airDate, airsAt, timeZone: timeZone ?? usualZone, runtime, stillPath: null };
 }
 
+export function viewingOrder(seasons: Season[], kind: "regular" | "specials"): number[] {
+  return seasons
+    .filter(({ number }) => (number === SPECIALS) === (kind === "specials"))
+    .flatMap(({ episodeIds }) => fromRuns(episodeIds));
+}
+
 const unpacked = new WeakMap<PackedGuide, Guide>();
 
 export function unpackGuide(packed: PackedGuide): Guide {
@@ -40,7 +48,8 @@ export function unpackGuide(packed: PackedGuide): Guide {
     runtime,
     seasons,
     episodes: new Map(packed.episodes.map((episode) => [episode[0], unpackEpisode(episode, timeZone)])),
-    regularIds: seasons.filter(({ number }) => number !== SPECIALS).flatMap(({ episodeIds }) => fromRuns(episodeIds)),
+    regularIds: viewingOrder(seasons, "regular"),
+    specialIds: viewingOrder(seasons, "specials"),
     comingIds: new Set(fromRuns(packed.comingIds)),
     undatedIds: new Set(fromRuns(packed.undatedIds)),
   };
@@ -50,6 +59,15 @@ export function unpackGuide(packed: PackedGuide): Guide {
 
 export function seasonHolding({ seasons }: Guide, episodeId: number): Season | undefined {
   return seasons.find(({ episodeIds }) => episodeIds.some(([first, last]) => first <= episodeId && episodeId <= last));
+}
+
+/** Previous and next cross seasons, but never between specials and the rest. */
+export function episodePageIn(guide: Guide, show: TitleRef, id: number): EpisodePage | undefined {
+  const episode = guide.episodes.get(id);
+  if (!episode) return undefined;
+  const order = isSpecial(episode) ? guide.specialIds : guide.regularIds;
+  const beside = (step: number): Episode | null => guide.episodes.get(order[order.indexOf(id) + step] ?? 0) ?? null;
+  return { show, episode: { ...episode, overview: null }, previous: beside(-1), next: beside(1) };
 }
 
 /** The origin's dates that can be today or in the coming week for some viewer. */
@@ -68,8 +86,7 @@ export function nearbyIn(guide: Guide, now: Date): Episode[] {
   return regular.filter(({ airDate }) => airDate !== null && first <= airDate && airDate <= last);
 }
 
-/** Specials come last. */
-export function inViewingOrder(seasons: Season[]): Season[] {
+export function specialsLast(seasons: Season[]): Season[] {
   return [...seasons].sort((a, b) => Number(a.number === SPECIALS) - Number(b.number === SPECIALS));
 }
 

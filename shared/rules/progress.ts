@@ -1,34 +1,48 @@
-import { airState, SPECIALS, type Airing, type Viewer } from "./episodes";
-import { fromRuns, type IdRuns } from "./id-runs";
+import { localDate } from "./calendar";
+import { isOutBy, type Viewer } from "./episodes";
+import type { Guide } from "./guide";
 
-type ShowOutline = {
-  seasons: { number: number; episodeIds: IdRuns }[];
-  /** Episodes that were undated, or not yet aired everywhere, when the outline was made. */
-  pendingIds: IdRuns;
-  nearby: (Airing & { id: number })[];
+export const FOLLOW_STATES = ["watching", "caughtUp", "notStarted", "stopped"] as const;
+export type FollowState = (typeof FOLLOW_STATES)[number];
+
+export type Progress = {
+  /** The furthest regular episode that is marked. */
+  furthestId: number | null;
+  /** The aired episodes after it. The first is up next. */
+  leftIds: number[];
+  minutesLeft: number;
 };
-export type EpisodePlace = { id: number; season: number };
 
-/** Every episode that has aired for the viewer, in viewing order. */
-export function airedEpisodes(show: ShowOutline, viewer: Viewer): EpisodePlace[] {
-  const pending = new Set(fromRuns(show.pendingIds));
-  for (const episode of show.nearby) if (airState(episode, viewer) === "aired") pending.delete(episode.id);
-  return show.seasons.flatMap((season) =>
-    fromRuns(season.episodeIds)
-      .filter((id) => !pending.has(id))
-      .map((id) => ({ id, season: season.number })),
-  );
+/**
+ * Those of `ids`, which are in viewing order, that are there to watch.
+ * One with no date is among them where a later one is, or the show is over.
+ */
+export function airedAmong(guide: Guide, ids: number[], { now, timeZone }: Viewer): number[] {
+  const today = localDate(now, timeZone);
+  const releases = ids.map((id) => {
+    const episode = guide.episodes.get(id);
+    if (episode ? episode.airDate === null : guide.undatedIds.has(id)) return "undated";
+    const isOut = episode ? isOutBy(episode, now, today) : !guide.comingIds.has(id);
+    return isOut ? "out" : "coming";
+  });
+  const lastOut = releases.lastIndexOf("out");
+  return ids.filter((_, at) => releases[at] === "out" || (releases[at] === "undated" && (guide.over || at < lastOut)));
 }
 
-/** The aired episode after the furthest one watched. Skipped episodes and specials are not offered. */
-export function upNext(aired: EpisodePlace[], isWatched: (id: number) => boolean): EpisodePlace | null {
-  const regular = aired.filter((episode) => episode.season !== SPECIALS);
-  const furthest = regular.findLastIndex((episode) => isWatched(episode.id));
-  return regular[furthest + 1] ?? null;
+/** Skipped episodes and specials are never offered. */
+export function progressOf(guide: Guide, airedIds: ReadonlySet<number>, isWatched: (id: number) => boolean): Progress {
+  const furthest = guide.regularIds.findLastIndex(isWatched);
+  const leftIds = guide.regularIds.slice(furthest + 1).filter((id) => airedIds.has(id));
+  const minutesOf = (id: number): number => guide.episodes.get(id)?.runtime ?? guide.runtime ?? 0;
+  return {
+    furthestId: guide.regularIds[furthest] ?? null,
+    leftIds,
+    minutesLeft: leftIds.reduce((sum, id) => sum + minutesOf(id), 0),
+  };
 }
 
-/** The aired regular episodes up to and including one. */
-export function airedThrough(aired: EpisodePlace[], id: number): number[] {
-  const regular = aired.filter((episode) => episode.season !== SPECIALS).map((episode) => episode.id);
-  return regular.slice(0, regular.indexOf(id) + 1);
+export function followState({ furthestId, leftIds }: Progress, stopped: boolean): FollowState {
+  if (stopped) return "stopped";
+  if (furthestId === null) return "notStarted";
+  return leftIds.length ? "watching" : "caughtUp";
 }

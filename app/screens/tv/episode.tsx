@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { SyncProblems } from "@/components/sync/sync-state";
+import { DateWatched } from "@/components/tv/date-watched";
 import { Button, IconButton } from "@/components/ui/button";
 import { Card, CardList } from "@/components/ui/card";
 import { Badge } from "@/components/ui/chip";
@@ -9,22 +10,27 @@ import { Row } from "@/components/ui/row";
 import { Header, Screen } from "@/components/ui/screen";
 import { Notice } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
-import { WaitingScreen } from "@/components/ui/waiting-screen";
-import { useAction, useRead } from "@/hooks/use-api";
+import { MissingScreen, WaitingScreen } from "@/components/ui/waiting-screen";
+import { useAction } from "@/hooks/use-api";
+import { useEpisode } from "@/hooks/use-episode";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
-import { useIsSpoiler, useShow } from "@/hooks/use-shows";
-import { useIsWatched, useLiveSync, useMarkWatched } from "@/hooks/use-synced";
+import { useIsSpoiler, useIsWatched, useMark, useMarking } from "@/hooks/use-marks";
+import { useGuide } from "@/hooks/use-shows";
+import { useLiveSync } from "@/hooks/use-synced";
 import { useViewer } from "@/hooks/use-time";
-import { airsWhenInFull, daysAway, episodeCode, episodeName } from "@/lib/i18n/episode-phrases";
+import { useTitle } from "@/hooks/use-title";
+import { airsWhenInFull, daysAway, duration, episodeName } from "@/lib/i18n/episode-phrases";
 import type { ScreenProps } from "@/lib/device/navigation";
 import { dotted } from "@/lib/i18n/phrases";
 import { SERVER_URL } from "@/lib/api/server-url";
 import { shareText } from "@/lib/device/share";
 import { showToast } from "@/lib/device/toast";
 import type { Episode, EpisodePage } from "@/shared/contracts/tv";
-import { airState } from "@/shared/rules/episodes";
-import { airedEpisodes, airedThrough } from "@/shared/rules/progress";
+import { episodeCode } from "@/shared/episode-wording";
+import { airState, canBeMarked } from "@/shared/rules/episodes";
+import { seasonHolding } from "@/shared/rules/guide";
+import { airedAmong } from "@/shared/rules/progress";
 
 function Neighbour({ label, episode }: { label: string; episode: Episode }): ReactElement {
   const locale = useLocale();
@@ -33,23 +39,28 @@ function Neighbour({ label, episode }: { label: string; episode: Episode }): Rea
   return <Row title={label} detail={detail} onPress={() => go.setParams({ id: episode.id })} />;
 }
 
-function Page({ page: { show, episode, previous, next } }: { page: EpisodePage }): ReactElement {
+/** `confirmed` says that the server has just answered with this episode. */
+function Page({ page, confirmed }: { page: EpisodePage; confirmed: boolean }): ReactElement {
+  const { show, episode, previous, next } = page;
   const locale = useLocale();
   const { t } = locale;
   const go = useGo();
   const viewer = useViewer();
   const isWatched = useIsWatched();
-  const mark = useMarkWatched(show.id);
-  const outline = useShow(show.id).data;
+  const mark = useMark(episode.id);
+  const setMarks = useMarking();
+  const { guide } = useGuide(show.id, useTitle(show.id).data);
   const [revealed, setRevealed] = useState(false);
   const hidden = useIsSpoiler(episode.id) && !revealed;
-  const watched = isWatched(episode.id);
-  const aired = airState(episode, viewer) === "aired";
-  const upToHere = outline ? airedThrough(airedEpisodes(outline, viewer), episode.id) : [];
+  const airedIds = guide ? airedAmong(guide, guide.regularIds, viewer) : [];
+  const upToHere = airedIds.slice(0, airedIds.indexOf(episode.id) + 1);
+  const aired = episode.airDate ? airState(episode, viewer) === "aired" : upToHere.length > 0;
   const sharing = useAction(async () => {
     if ((await shareText(`${SERVER_URL}/episode/${episode.id}`)) === "copied") showToast({ text: t("common.copied") });
   });
 
+  // A saved copy may be of an episode that the show no longer has.
+  if (!confirmed && guide && !seasonHolding(guide, episode.id)) return <MissingScreen />;
   return (
     <Screen>
       <Header
@@ -65,8 +76,8 @@ function Page({ page: { show, episode, previous, next } }: { page: EpisodePage }
       )}
       <Card className="py-0.5">
         <Row
-          title={airsWhenInFull(episode, viewer, locale)}
-          detail={episode.runtime ? t("time.runtime", { minutes: episode.runtime }) : null}
+          title={aired && !episode.airDate ? t("tv.dateUnknown") : airsWhenInFull(episode, viewer, locale)}
+          detail={episode.runtime ? duration(episode.runtime, locale) : null}
           end={
             <Badge
               label={aired ? t("tv.aired") : daysAway(episode, viewer, locale)}
@@ -83,16 +94,21 @@ function Page({ page: { show, episode, previous, next } }: { page: EpisodePage }
         />
       )}
       {episode.overview && !hidden && <Text>{episode.overview}</Text>}
-      {(aired || watched) && (
+      {(mark || canBeMarked(episode, viewer)) && (
         <Button
-          kind={watched ? "secondary" : "primary"}
-          label={t(watched ? "tv.markUnwatched" : "tv.markWatched")}
-          onPress={() => mark([episode.id], !watched)}
+          kind={mark ? "secondary" : "primary"}
+          label={t(mark ? "tv.markUnwatched" : "tv.markWatched")}
+          onPress={() => setMarks({ showId: show.id, episodeIds: [episode.id], watched: !mark })}
         />
       )}
       {upToHere.some((id) => id !== episode.id && !isWatched(id)) && (
-        <Button kind="secondary" label={t("tv.markUpToHere")} onPress={() => mark(upToHere, true)} />
+        <Button
+          kind="secondary"
+          label={t("tv.markUpToHere")}
+          onPress={() => setMarks({ showId: show.id, episodeIds: upToHere, watched: true })}
+        />
       )}
+      {mark && <DateWatched mark={mark} />}
       <SyncProblems />
       <CardList>
         {previous && <Neighbour label={t("tv.previousEpisode")} episode={previous} />}
@@ -101,7 +117,7 @@ function Page({ page: { show, episode, previous, next } }: { page: EpisodePage }
           title={show.name}
           detail={t("tv.allEpisodes")}
           start={<Poster title={show} width={32} />}
-          onPress={() => go.popTo("Title", { id: show.id })}
+          onPress={() => go.popTo("Title", { id: show.id, season: episode.season })}
         />
       </CardList>
     </Screen>
@@ -113,7 +129,8 @@ export function EpisodeScreen({
     params: { id },
   },
 }: ScreenProps<"Episode">): ReactElement {
-  const query = useRead("GET /episodes/{id}", { params: { id } });
+  const { page, query } = useEpisode(id);
   useLiveSync("watched-episodes");
-  return query.data ? <Page key={id} page={query.data} /> : <WaitingScreen query={query} />;
+  if (!page) return <WaitingScreen query={query} />;
+  return <Page key={id} page={page} confirmed={query.isSuccess && query.isFetchedAfterMount} />;
 }

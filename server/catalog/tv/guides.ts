@@ -2,7 +2,7 @@ import type { PackedGuide } from "@/shared/contracts/guide";
 import type { GuideUpdate } from "@/shared/contracts/tv";
 import { groupBy } from "@/shared/lists";
 import { isOver, outlookOf, showStatus } from "@/shared/rules/episodes";
-import { inViewingOrder, nearbyDates, packEpisode } from "@/shared/rules/guide";
+import { specialsLast, nearbyDates, packEpisode } from "@/shared/rules/guide";
 import { fromRuns, toRuns } from "@/shared/rules/id-runs";
 import { median } from "@/shared/rules/statistics";
 import type { Context } from "@/server/base/context";
@@ -51,7 +51,7 @@ export async function openingGuide(ctx: Context, show: TitleRow): Promise<Packed
   ]);
   const nearby = nearbyRows.map((row) => toEpisode(row, show));
   const { next, last } = outlookOf(nearby, { now, timeZone: show.timeZone ?? "UTC" });
-  const opening = seasons.find(({ number }) => number === (next ?? last)?.season) ?? inViewingOrder(seasons)[0];
+  const opening = seasons.find(({ number }) => number === (next ?? last)?.season) ?? specialsLast(seasons)[0];
   const ids = new Set([...fromRuns(opening?.episodeIds ?? []), ...nearby.map(({ id }) => id)]);
   const unlisted = pending.filter(({ id }) => !ids.has(id));
   return packGuide(show, seasons, await queries.guideRows(ctx.db, "id", [...ids]), unlisted);

@@ -3,7 +3,7 @@ import type { Episode, EpisodePage, ScheduledShow, Show } from "@/shared/contrac
 import { groupBy } from "@/shared/lists";
 import { addDays, localDate } from "@/shared/rules/calendar";
 import { outlookOf, showStatus, SPECIALS, type Viewer } from "@/shared/rules/episodes";
-import { NEARBY_LATER_DATES, nearbyDates } from "@/shared/rules/guide";
+import { NEARBY_LATER_DATES, nearbyDates, viewingOrder } from "@/shared/rules/guide";
 import { fromRuns, toRuns } from "@/shared/rules/id-runs";
 import { nextToAir } from "@/shared/rules/schedule";
 import type { Context } from "@/server/base/context";
@@ -90,9 +90,10 @@ export async function episodePage(ctx: Context, id: number): Promise<EpisodePage
   const row = found(await queries.findEpisode(ctx.db, id), "episode");
   const show = await showOf(ctx, row.showId);
   // Previous and next cross seasons, but never between specials and the rest.
-  const order = (await queries.seasonsOf(ctx.db, [show.id]))
-    .filter((season) => (season.number === SPECIALS) === (row.season === SPECIALS))
-    .flatMap((season) => fromRuns(season.episodeIds));
+  const order = viewingOrder(
+    await queries.seasonsOf(ctx.db, [show.id]),
+    row.season === SPECIALS ? "specials" : "regular",
+  );
   const [previousId = 0, nextId = 0] = [order[order.indexOf(id) - 1], order[order.indexOf(id) + 1]];
   const neighbours = await episodesInOrder(ctx, show, [previousId, nextId]);
   return {

@@ -11,7 +11,9 @@ export type TvNotice =
 
 /** The clock of the reader's device, or else the usual one in their region. */
 function clockOf({ hourCycle, region }: Reader): HourCycle {
-  return hourCycle ?? hourCycleOf(new Intl.Locale("und", { region }).maximize().toString());
+  if (hourCycle) return hourCycle;
+  const { language } = new Intl.Locale("und", { region }).maximize();
+  return hourCycleOf(`${language}-${region}`);
 }
 
 export function tvWording({ kind, details }: TvNotice, reader: Reader, ownName?: string | null): Wording {

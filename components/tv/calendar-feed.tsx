@@ -6,42 +6,54 @@ import { useLocale } from "@/hooks/use-locale";
 import { api } from "@/lib/api/client";
 import { refresh } from "@/lib/api/queries";
 import { SERVER_URL } from "@/lib/api/server-url";
+import { isAndroid, subscribeToCalendar } from "@/lib/device/calendar-app";
 import { Button } from "../ui/button";
 import { Card } from "../ui/card";
-import { Failure, ErrorText } from "../ui/field";
-import { Sheet } from "../ui/sheet";
+import { ErrorText, Failure } from "../ui/field";
 import { Loaded } from "../ui/states";
 import { Text } from "../ui/text";
 
-export function CalendarSheet({ onClose }: { onClose(): void }): ReactElement {
+const OWN_ERROR = { showsOwnError: true };
+
+function Subscribing({ address }: { address: string }): ReactElement {
+  const { t } = useLocale();
+  const copy = useAction(() => setStringAsync(address), OWN_ERROR);
+  const subscribe = useAction(() => subscribeToCalendar(address), OWN_ERROR);
+  const download = useAction(() => openURL(address), OWN_ERROR);
+  return (
+    <>
+      <Card>
+        <Text variant="caption" selectable testID="calendar-address">
+          {address}
+        </Text>
+      </Card>
+      <Button label={t(isAndroid() ? "calendar.google" : "calendar.subscribe")} onPress={() => subscribe.mutate()} />
+      {(subscribe.error ?? download.error) && <ErrorText>{t("calendar.noApp")}</ErrorText>}
+      {isAndroid() && (
+        <Text variant="caption" tone="quiet">
+          {t("calendar.androidSteps")}
+        </Text>
+      )}
+      <Button kind="secondary" label={t(copy.data ? "common.copied" : "calendar.copy")} onPress={() => copy.mutate()} />
+      {isAndroid() && <Button kind="secondary" label={t("calendar.download")} onPress={() => download.mutate()} />}
+    </>
+  );
+}
+
+export function CalendarFeed(): ReactElement {
   const { t } = useLocale();
   const change = useAction(
     (call: "POST /calendar" | "DELETE /calendar") => api(call, {}).then(() => refresh("GET /calendar")),
-    { showsOwnError: true },
+    OWN_ERROR,
   );
-  const copy = useAction((address: string) => setStringAsync(address), { showsOwnError: true });
-  const subscribe = useAction((address: string) => openURL(address.replace(/^https?/, "webcal")), {
-    showsOwnError: true,
-  });
   return (
-    <Sheet title={t("calendar.title")} onClose={onClose}>
+    <>
       <Text tone="quiet">{t("calendar.about")}</Text>
       <Loaded query={useRead("GET /calendar", {}, { saved: false })} rows={1}>
         {({ path }) =>
           path ? (
             <>
-              <Card>
-                <Text variant="caption" selectable testID="calendar-address">
-                  {SERVER_URL + path}
-                </Text>
-              </Card>
-              <Button label={t("calendar.subscribe")} onPress={() => subscribe.mutate(SERVER_URL + path)} />
-              {subscribe.error && <ErrorText>{t("calendar.noApp")}</ErrorText>}
-              <Button
-                kind="secondary"
-                label={t(copy.variables === SERVER_URL + path ? "common.copied" : "calendar.copy")}
-                onPress={() => copy.mutate(SERVER_URL + path)}
-              />
+              <Subscribing address={SERVER_URL + path} />
               <Button
                 kind="danger"
                 label={t("calendar.revoke")}
@@ -59,6 +71,6 @@ export function CalendarSheet({ onClose }: { onClose(): void }): ReactElement {
         }
       </Loaded>
       <Failure error={change.error} />
-    </Sheet>
+    </>
   );
 }
