@@ -35,7 +35,7 @@ const tasks = {
   prepare: build,
   async start() {
     await build();
-    await boxoffice(["demo"]);
+    await boxoffice(["demo", ...args]);
   },
   async cli() {
     if (args[0] === "demo") await buildWebApp();
@@ -54,6 +54,10 @@ const tasks = {
     await buildServer();
     run(tool("vitest"), ["run", "--project=real"], env);
     await browserTests("real", env);
+  },
+  async "test-slow"() {
+    await buildServer();
+    run(tool("vitest"), ["run", "tests/slow/"]);
   },
   async "test-kills"() {
     await buildServer();

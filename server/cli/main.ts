@@ -1,5 +1,5 @@
 import { setFlagsFromString } from "node:v8";
-import { program } from "commander";
+import { Option, program } from "commander";
 import { version } from "@/package.json";
 import { loggable, Refusal } from "@/server/base/errors";
 import { readSettings } from "@/server/base/settings";
@@ -9,8 +9,15 @@ import { addPlayerCommands } from "./commands/players";
 import { addSettlementCommands } from "./commands/settlement";
 import { addStatusCommands } from "./commands/status";
 
-async function runServer(demo: boolean): Promise<void> {
-  await (await import("./serve")).serve({ settings: readSettings(process.env), demo });
+type ServerFlags = { host?: string };
+
+const hostOption = (): Option =>
+  new Option("--host [address]", "listen there; with no address, on all, so that a phone can connect").preset(
+    "0.0.0.0",
+  );
+
+async function runServer(demo: boolean, { host = process.env.HOST }: ServerFlags): Promise<void> {
+  await (await import("./serve")).serve({ settings: readSettings({ ...process.env, HOST: host }), demo });
 }
 
 // By default V8 lets garbage reach four times the live heap, which doubles the memory of a long import.
@@ -20,11 +27,13 @@ program.name("boxoffice").description("The Movie Box Office Tracker server and i
 program
   .command("demo")
   .description("serve a sample catalogue, in a store of its own")
-  .action(() => runServer(true));
+  .addOption(hostOption())
+  .action((flags: ServerFlags) => runServer(true, flags));
 program
   .command("serve")
   .description("serve the API, the web app and the jobs")
-  .action(() => runServer(false));
+  .addOption(hostOption())
+  .action((flags: ServerFlags) => runServer(false, flags));
 
 addImportCommands(program);
 addSettlementCommands(program);
