@@ -30,6 +30,11 @@ const INNER_PATHS = {
   Archive: "archive/:market",
   Chart: "chart/:market/:weekend",
   Run: { path: "run/:id", parse: { id: Number, beside: Number } },
+  Practice: "practice",
+  PracticeWeekends: "practice-weekends",
+  MyShows: "shows",
+  Organise: "organise/:key",
+  Invite: "invite/:code",
   Analytics: "analytics/:market",
   ...OFFICE_PATHS,
 };

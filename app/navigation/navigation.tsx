@@ -10,6 +10,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useState, type ComponentType, type ReactElement } from "react";
 import { AppState } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { guardedScreen } from "@/components/ui/error-boundary";
 import { Icon } from "@/components/ui/icon";
 import { useLocale } from "@/hooks/use-locale";
 import { usePalette } from "@/hooks/use-palette";
@@ -32,7 +33,7 @@ function TabStack({ first }: { first: keyof typeof FIRST_SCREENS }): ReactElemen
   const showsAd = !usePremium().premium && first !== "Play";
   return (
     <>
-      <Stack.Navigator initialRouteName={first} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={guardedScreen} initialRouteName={first} screenOptions={{ headerShown: false }}>
         {Object.entries({ [first]: FIRST_SCREENS[first], ...INNER_SCREENS }).map(([name, screen]) => (
           <Stack.Screen key={name} name={name as keyof StackParams} component={screen as ComponentType} />
         ))}
@@ -105,7 +106,7 @@ export function Navigation({ position }: { position: InitialState | undefined })
       documentTitle={{ formatter: () => t("common.appName") }}
       onReady={() => setReady(true)}
     >
-      <Root.Navigator screenOptions={{ headerShown: false }}>
+      <Root.Navigator screenLayout={guardedScreen} screenOptions={{ headerShown: false }}>
         <Root.Screen name="Tabs" component={Tabs} />
         {Object.entries(COVERING_SCREENS).map(([name, screen]) => (
           <Root.Screen key={name} name={name as keyof RootParams} component={screen as ComponentType} />

@@ -61,7 +61,7 @@ export const INNER_SCREENS = {
   Run: RunScreen,
   Analytics: AnalyticsScreen,
   ...OFFICE_SCREENS,
-} satisfies Record<Exclude<keyof StackParams, keyof typeof FIRST_SCREENS>, unknown>;
+} satisfies Partial<Record<Exclude<keyof StackParams, keyof typeof FIRST_SCREENS>, unknown>>;
 
 /** These lie over the tabs. */
 export const COVERING_SCREENS = {

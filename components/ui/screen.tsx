@@ -55,7 +55,7 @@ function Frame({ children, footer }: { children: ReactNode; footer?: ReactNode }
       <View className="flex-1" style={{ paddingTop: useSafeAreaInsets().top }}>
         <OfflineBanner />
         {children}
-        {footer && <View className="gap-2 px-4 py-2.5">{footer}</View>}
+        {footer && <View className="gap-2 border-t border-line px-4 py-2.5">{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );

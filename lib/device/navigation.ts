@@ -31,6 +31,11 @@ export type StackParams = OfficeParams & {
   Archive: { market: Market; year?: string };
   Chart: { market: Market; weekend: string };
   Run: { id: number; beside?: number };
+  Practice: { weekend?: string } | undefined;
+  PracticeWeekends: undefined;
+  MyShows: undefined;
+  Organise: { key: string };
+  Invite: { code: string };
   Analytics: { market: Market };
 };
 export type TabParams = Record<
