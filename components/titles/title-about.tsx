@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
+import { usePremium } from "@/hooks/use-premium";
 import { dotted } from "@/lib/i18n/phrases";
 import type { Title } from "@/shared/contracts/catalog";
 import { TitleRail } from "../home/title-rail";
@@ -14,9 +15,12 @@ import { Text } from "../ui/text";
 import { Scores } from "./scores";
 import { TitleTabs } from "./title-tabs";
 
-function Revenue({ title: { openingUsd, domesticUsd, internationalUsd } }: { title: Title }): ReactElement | null {
+function Revenue({ title }: { title: Title }): ReactElement | null {
   const { t, format } = useLocale();
-  if ((openingUsd ?? domesticUsd ?? internationalUsd) === null) return null;
+  const go = useGo();
+  const { gate } = usePremium();
+  const { id, openingUsd, openingTheaters, domesticUsd, internationalUsd, charted } = title;
+  if (!charted && (domesticUsd ?? internationalUsd) === null) return null;
   const worldwide = domesticUsd && internationalUsd ? domesticUsd + internationalUsd : null;
   const homeShare = worldwide ? (domesticUsd ?? 0) / worldwide : 0;
   return (
@@ -41,6 +45,33 @@ function Revenue({ title: { openingUsd, domesticUsd, internationalUsd } }: { tit
             {t("title.split", { domestic: format.percent(homeShare), international: format.percent(1 - homeShare) })}
           </Text>
         </View>
+      )}
+      {openingUsd ? (
+        <Tiles>
+          {openingTheaters ? (
+            <Tile
+              tone="up"
+              figure={format.usd(Math.round(openingUsd / openingTheaters))}
+              caption={t("run.perTheater")}
+            />
+          ) : null}
+          {domesticUsd !== null && (
+            <Tile
+              tone="accent"
+              figure={t("run.times", { times: Math.round((10 * domesticUsd) / openingUsd) / 10 })}
+              caption={t("run.multiple")}
+            />
+          )}
+        </Tiles>
+      ) : null}
+      {charted && (
+        <Card className="py-0">
+          <Row
+            title={t("run.title")}
+            start={<Icon name="chart" tone="accent" />}
+            onPress={() => gate(() => go.push("Run", { id }))}
+          />
+        </Card>
       )}
     </>
   );
