@@ -5,8 +5,8 @@ import { openContext } from "@/server/base/context";
 import { readSettings } from "@/server/base/settings";
 import { readFeedFiles } from "@/server/feeds/formats/files";
 import { importFeed } from "@/server/feeds/service";
+import { historyBefore } from "@/server/game/forecast/history";
 import { fitModels } from "@/server/game/forecast/models";
-import { withoutDrift } from "@/server/game/forecast/openers";
 import type { Model } from "@/server/game/forecast/regression";
 import { importOptions } from "@/shared/contracts/imports";
 import { scratchStore } from "@/tests/support/scratch";
@@ -20,14 +20,14 @@ async function main(data: string): Promise<void> {
   const ctx = await openContext({ settings: readSettings(env) });
   await importFeed(ctx, "titles", await readFeedFiles([path.join(data, "openings")]), importOptions.parse({}));
   await importFeed(ctx, "charts", await readFeedFiles([path.join(data, "charts-json")]), importOptions.parse({}));
-  const { openers, holdovers } = await fitModels(ctx, FIRST_HELD_BACK, { openers: NOTHING, holdovers: NOTHING });
+  const history = await historyBefore(ctx, FIRST_HELD_BACK);
+  // These weights serve any later year, so every year counts alike.
+  const models = await fitModels(history, () => 0, { openers: NOTHING, holdovers: NOTHING });
   await ctx.store.close();
   await remove();
 
-  const { guess, centre, miss } = openers;
-  const lasting = { guess: withoutDrift(guess), centre: withoutDrift(centre), miss: withoutDrift(miss) };
   const rounded = (_key: string, value: unknown): unknown => (typeof value === "number" ? +value.toFixed(3) : value);
-  fs.writeFileSync(TARGET, `${JSON.stringify({ openers: lasting, holdovers }, rounded, 2)}\n`);
+  fs.writeFileSync(TARGET, `${JSON.stringify(models, rounded, 2)}\n`);
 }
 
 void main(process.argv[2] ?? "");

@@ -52,7 +52,7 @@ export function chooseComps(model: Model, film: Debut, predecessors: Opening[], 
     const years = daysBetween(comp.weekendStart, film.weekendStart) / YEAR_DAYS;
     // A runaway hit or a flop says little about the next film of its kind.
     const surprise = Math.abs(Math.log(comp.grossUsd) - size);
-    return { comp, distance: sizeGap + 0.3 * surprise + 0.1 * years - 0.6 * kinship };
+    return { comp, distance: sizeGap + 0.6 * surprise + 0.1 * years - 0.6 * kinship };
   });
   const alike = candidates.sort((a, b) => a.distance - b.distance).map(({ comp }) => comp);
   return [...series, ...alike].slice(0, MOST_COMPS);

@@ -11,7 +11,7 @@ import { inOneSeries, stemOf } from "./series";
 /** Older years would weigh next to nothing, so a long archive costs no more than a short one. */
 const YEARS_READ = 5;
 /** Most US cinemas were shut, and grosses said nothing about the films. */
-const SHUT = { from: "2020-03-06", to: "2021-05-31" };
+const SHUT = { from: "2020-03-10", to: "2021-05-31" };
 const HALF_YEARS = [
   { from: "01-01", to: "06-30" },
   { from: "07-01", to: "12-31" },
@@ -42,7 +42,7 @@ export async function historyBefore(ctx: Context, weekend: string): Promise<Hist
   const holds = await readYears(ctx, "holds", years, queries.holdsBetween);
   return {
     openings: openings.filter((film) => film.grossUsd > 0 && teaches(film.weekendStart)),
-    holds: holds.filter((hold) => teaches(hold.chartedOn)),
+    holds: holds.filter((hold) => teaches(addWeeks(hold.chartedOn, 1))),
   };
 }
 

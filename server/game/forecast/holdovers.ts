@@ -1,4 +1,3 @@
-import { daysBetween } from "@/shared/rules/calendar";
 import { addWeeks } from "@/shared/rules/weekends";
 import type { Hold, Opening } from "./queries";
 import type { Example, Terms, Tuning } from "./regression";
@@ -47,19 +46,18 @@ export function holdoverFeatures(
   };
 }
 
-export function holdoverExamples(holds: Hold[], openings: Opening[], weekend: string): Example[] {
+export function holdoverExamples(holds: Hold[], openings: Opening[], ageOf: (weekend: string) => number): Example[] {
   const rivalsAfter = new Map<string, Rival[]>();
   for (const opening of openings) {
     const before = addWeeks(opening.weekendStart, -1);
     rivalsAfter.set(before, [...(rivalsAfter.get(before) ?? []), opening]);
   }
-  const lastChart = addWeeks(weekend, -1);
   return holds.flatMap((hold) =>
-    hold.nextUsd && hold.chartedOn < lastChart
+    hold.nextUsd
       ? {
           features: holdoverFeatures(hold, rivalsAfter.get(hold.chartedOn) ?? []),
           logResult: Math.log(hold.nextUsd / hold.grossUsd) - USUAL_HOLD,
-          weight: 0.5 ** (daysBetween(hold.chartedOn, weekend) / HALF_LIFE_DAYS),
+          weight: 0.5 ** (ageOf(hold.chartedOn) / HALF_LIFE_DAYS),
         }
       : [],
   );

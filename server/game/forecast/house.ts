@@ -2,7 +2,7 @@ import { remembered, type Context } from "@/server/base/context";
 import type { SlateFacts } from "@/server/base/db/round-facts";
 import type { HouseForecast, HouseRound } from "@/server/base/db/schema/forecast";
 import { latestChart } from "@/server/catalog/charts/service";
-import { titlesById } from "@/server/catalog/titles/service";
+import { titleOf, titlesById } from "@/server/catalog/titles/service";
 import { MAX_GUESS_USD, MIN_GUESS_USD } from "@/shared/rules/amounts";
 import type { Picks } from "@/shared/rules/points";
 import { MAX_GUESSES } from "@/shared/rules/slate";
@@ -73,13 +73,23 @@ export async function forecastSlate(
   return round;
 }
 
+/** A film that has since been merged goes by the id that it was merged into. */
+async function frozenRound(ctx: Context, weekend: string): Promise<HouseRound | undefined> {
+  const round = await queries.findFrozen(ctx.db, weekend);
+  const films = round ? [...round.openers, ...round.holdovers] : [];
+  const ids = films.map(({ titleId }) => titleId);
+  const titles = await titlesById(ctx, ids);
+  for (const film of films)
+    if (titles.get(film.titleId)?.mergedInto) film.titleId = (await titleOf(ctx, film.titleId)).id;
+  return round;
+}
+
 /** A round's forecasts: as frozen, or else from the slate as it stands. The caller hides the guesses until the last lock. */
 export function forecastsOf(ctx: Context, weekend: string): Promise<HouseRound> {
   return remembered(
     ctx,
     `house ${weekend}`,
-    async () =>
-      (await queries.findFrozen(ctx.db, weekend)) ?? forecastSlate(ctx, weekend, await liveSlate(ctx, weekend)),
+    async () => (await frozenRound(ctx, weekend)) ?? forecastSlate(ctx, weekend, await liveSlate(ctx, weekend)),
   );
 }
 

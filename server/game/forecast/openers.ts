@@ -1,4 +1,3 @@
-import { daysBetween } from "@/shared/rules/calendar";
 import type { Debut, Opening } from "./queries";
 import type { Example, Terms, Tuning } from "./regression";
 import { inOneSeries, readsAsSequel, seriesKeys } from "./series";
@@ -67,19 +66,14 @@ export function openerFeatures(film: Debut, predecessor: Opening | undefined, ag
   return features;
 }
 
-/** The weights for another time and server: the last months' mood is taken out, and nothing is known of the drift. */
-export function withoutDrift({ monthsDrift = 0, yearsDrift: _years, widthDrift: _width, ...weights }: Terms): Terms {
-  return { ...weights, level: (weights.level ?? 0) + DRIFT * monthsDrift };
-}
-
 /** `openings` are oldest first. */
-export function openerExamples(openings: Opening[], weekend: string): Example[] {
+export function openerExamples(openings: Opening[], ageOf: (weekend: string) => number): Example[] {
   const latestBySeries = new Map<string, Opening>();
   return openings.map((film) => {
     const keys = seriesKeys(film);
     const predecessor = keys.map((key) => latestBySeries.get(key)).find((other) => other && inOneSeries(film, other));
     for (const key of keys) latestBySeries.set(key, film);
-    const ageDays = daysBetween(film.weekendStart, weekend);
+    const ageDays = ageOf(film.weekendStart);
     return {
       features: openerFeatures(film, predecessor, ageDays),
       logResult: Math.log(film.grossUsd) - roughOpening(film),

@@ -3,7 +3,7 @@ import { letOthersRun } from "@/server/base/db/sql";
 
 const REWEIGHINGS = 6;
 /** Four results in five lie within this many average misses of the centre. */
-const MISSES_IN_RANGE = 1.7;
+const MISSES_IN_RANGE = 1.9;
 const LEAST_MISS = 0.05;
 
 /** Numbers by name: a film's features, or a model's weight for each. */
