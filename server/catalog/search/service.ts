@@ -1,0 +1,1 @@
+export { searchTitles } from "../titles/service";
