@@ -1,10 +1,10 @@
 import { z } from "zod";
-import { plainDigits } from "../rules/digits";
-
+import { plainDigits, withoutDirectionMarks } from "../rules/digits";
+import { MAX_NAME_LENGTH } from "../rules/players";
 import { ACCENTS, ICON_IDS, TEXT_COLORS } from "../rules/theming";
 import { instant, language, line, region, timeZone, type EndpointTable } from "./common";
 
-const email = z.string().trim().toLowerCase().max(254).pipe(z.email());
+const email = z.string().overwrite(withoutDirectionMarks).trim().toLowerCase().max(254).pipe(z.email());
 
 const code = z
   .string()
@@ -20,7 +20,7 @@ const colorAmong = (choices: Record<string, { dark: string }>): z.ZodType<string
     .pipe(z.enum(Object.values(choices).map(({ dark }) => dark)));
 
 const profile = z.object({
-  displayName: line(30),
+  displayName: line(MAX_NAME_LENGTH),
   timeZone,
   language,
   region,
@@ -41,6 +41,7 @@ export const user = profile.extend({
 });
 export const onePlayer = z.object({ id: z.uuid() });
 const firstChoices = profile.pick({ timeZone: true, region: true, language: true }).partial();
+const invite = line(100).optional().describe("The code of the invite link, where a new account needs one");
 const clientId = z.string().nullable();
 const session = z.object({ token: z.string(), user });
 
@@ -77,14 +78,14 @@ export const accountEndpoints = {
   "POST /auth/token": {
     summary: "Trade a Google or Apple ID token for a token",
     access: "public",
-    body: firstChoices.extend({ provider, idToken: z.string().max(8000), nonce: line(100) }),
+    body: firstChoices.extend({ provider, idToken: z.string().max(8000), nonce: line(100), invite }),
     response: session,
   },
   "POST /auth/verify": {
     summary: "Trade a code for a token. The zone, region and language set up a new account",
     access: "public",
     body: firstChoices
-      .extend({ email: email.optional(), phone: phone.optional(), code })
+      .extend({ email: email.optional(), phone: phone.optional(), code, invite })
       .refine((given) => !given.email !== !given.phone, "must have either email or phone"),
     response: session,
   },
@@ -102,6 +103,19 @@ export const accountEndpoints = {
     access: "user",
     body: z.object({ key: line(100) }),
     response: user,
+  },
+  "GET /time-zones": {
+    summary: "The time zones of the largest cities whose names start with the text",
+    access: "public",
+    query: z.object({ q: z.string().min(1).max(60) }),
+    response: z.object({
+      cities: z.array(z.object({ name: z.string(), province: z.string().nullable(), region: z.string(), timeZone })),
+    }),
+  },
+  "GET /me/providers": {
+    summary: "The providers that the account has signed in with",
+    access: "user",
+    response: z.object({ providers: z.array(provider) }),
   },
   "GET /me/hidden": {
     summary: "The players hidden from the caller's tables",

@@ -17,6 +17,12 @@ const kind = z.enum([
 const preferences = z.object({ enabled: z.record(kind, z.boolean()) });
 const messageId = z.int().min(1);
 const messageIdParam = z.coerce.number().pipe(messageId);
+const emailChoice = z.object({
+  available: z.boolean().describe("Whether the server sends email and the account has an address"),
+  enabled: z.boolean(),
+  asked: z.boolean().describe("Whether the player has said yes or no"),
+});
+const unsubscribeLink = z.object({ key: line(100) });
 const unread = z.object({ unread: z.int() });
 const message = z.object({
   id: messageId,
@@ -56,5 +62,33 @@ export const notificationEndpoints = {
     access: "user",
     body: z.object({ enabled: z.partialRecord(kind, z.boolean()).default({}), pushToken: line(300).optional() }),
     response: preferences,
+  },
+  "GET /notifications/email": {
+    summary: "Whether the reminder and the result also come by email",
+    access: "user",
+    response: emailChoice,
+  },
+  "PUT /notifications/email": {
+    summary: "Turn email on or off",
+    access: "user",
+    body: z.object({
+      enabled: z.boolean(),
+      appUrl: z
+        .url({ protocol: /^https?$/ })
+        .max(300)
+        .describe("Where the emails' links lead, unless PUBLIC_URL is set"),
+    }),
+    response: emailChoice,
+  },
+  "POST /unsubscribe/{key}": {
+    summary: "Turn email off with one click (RFC 8058)",
+    access: "public",
+    params: unsubscribeLink,
+  },
+  "GET /unsubscribe/{key}": {
+    summary: "Leads to the app's page that turns email off. Changes nothing, since mail scanners follow links",
+    access: "public",
+    params: unsubscribeLink,
+    produces: "text/plain",
   },
 } as const satisfies EndpointTable;

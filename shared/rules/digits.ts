@@ -5,12 +5,16 @@ const ZEROS = [
   0xa900, 0xa9d0, 0xa9f0, 0xaa50, 0xabf0,
 ];
 
-/** Digits of any script as 0 to 9, without the direction marks that right-to-left keyboards add. */
+/** Right-to-left keyboards add these, and a phone wraps a copied number or address in them. */
+export function withoutDirectionMarks(text: string): string {
+  return text.replace(/[\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g, "");
+}
+
+/** Digits of any script as 0 to 9, without direction marks. */
 export function plainDigits(text: string): string {
   if (/^[ -~]*$/.test(text)) return text;
-  return text
+  return withoutDirectionMarks(text)
     .normalize("NFKC")
-    .replace(/[\u061c\u200e\u200f\u2066-\u2069]/g, "")
     .replace(/[\u0660-\uabf9]/g, (character) => {
       const code = character.charCodeAt(0);
       const zero = ZEROS.find((start) => code >= start && code < start + 10);

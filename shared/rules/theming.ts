@@ -20,3 +20,13 @@ export type IconId = (typeof ICON_IDS)[number];
 export function shadesOf(choices: Record<string, Shades>, stored: string | undefined): Shades | undefined {
   return Object.values(choices).find(({ dark }) => dark === stored);
 }
+
+export type Look = { iconId: IconId; accent: string; textColor: string };
+
+export const DEFAULT_LOOK: Look = { iconId: "amber", accent: ACCENTS.amber.dark, textColor: TEXT_COLORS.neutral.dark };
+
+/** Only a look of one's own needs Premium. Anyone may go back to the default. */
+export function isOwnLook(changes: Partial<Look>): boolean {
+  const parts = Object.keys(DEFAULT_LOOK) as (keyof Look)[];
+  return parts.some((part) => changes[part] !== undefined && changes[part] !== DEFAULT_LOOK[part]);
+}

@@ -1,10 +1,25 @@
-import type { JWTVerifyGetKey } from "jose";
+import type { JWTPayload, JWTVerifyGetKey } from "jose";
 import type { Provider } from "@/shared/contracts/accounts";
 import type { Context } from "@/server/base/context";
 import { Refusal } from "@/server/base/errors";
 import type { Settings } from "@/server/base/settings";
 
-type Identity = { subject: string; verifiedEmail: string | null };
+/** `ownEmail` is the user's address, if the provider is the authority for it. */
+type Identity = { subject: string; ownEmail: string | null };
+
+const OWN_DOMAINS: Record<Provider, string[]> = {
+  google: ["gmail.com", "googlemail.com"],
+  apple: ["icloud.com", "me.com", "mac.com", "privaterelay.appleid.com"],
+};
+
+/** A provider checked any other address just once, perhaps years ago, and it may have changed hands since. */
+function ownEmailOf(provider: Provider, { email, email_verified: isVerified, hd }: JWTPayload): string | null {
+  // Apple sends the flag as text.
+  if (typeof email !== "string" || String(isVerified) !== "true") return null;
+  const address = email.trim().toLowerCase();
+  const isWorkspace = provider === "google" && Boolean(hd);
+  return isWorkspace || OWN_DOMAINS[provider].some((domain) => address.endsWith(`@${domain}`)) ? address : null;
+}
 
 function termsOf(provider: Provider, settings: Settings): { issuer: string[]; audience: string[]; keysUrl: string } {
   const { GOOGLE_WEB_CLIENT_ID, GOOGLE_IOS_CLIENT_ID, GOOGLE_ANDROID_CLIENT_ID, APPLE_CLIENT_ID } = settings;
@@ -41,11 +56,8 @@ export async function verifyIdToken(
   }).catch((error: Error) => {
     ctx.log.info({ provider, cause: error.message }, "an ID token was refused");
   });
-  const { sub, email, email_verified: isVerified, nonce: signedNonce } = verified?.payload ?? {};
-  if (!sub || signedNonce !== nonce) throw new Refusal("unauthenticated", "That sign-in could not be verified.");
-  // Apple sends the flag as text.
-  return {
-    subject: sub,
-    verifiedEmail: typeof email === "string" && String(isVerified) === "true" ? email.trim().toLowerCase() : null,
-  };
+  const claims = verified?.payload;
+  if (!claims?.sub || claims.nonce !== nonce)
+    throw new Refusal("unauthenticated", "That sign-in could not be verified.");
+  return { subject: claims.sub, ownEmail: ownEmailOf(provider, claims) };
 }

@@ -1,47 +1,42 @@
-import fs from "node:fs/promises";
-import path from "node:path";
 import type { Context } from "@/server/base/context";
-import { Refusal } from "@/server/base/errors";
-import type { Settings } from "@/server/base/settings";
+import { addToOutbox } from "./outbox";
 
-const TIMEOUT_MS = 10_000;
+export { outboxFile } from "./outbox";
 
-export function outboxFile(settings: Settings): string {
-  return path.join(settings.DATA_DIR, "outbox.jsonl");
-}
+/** Less than the app waits for an answer, so that the user hears the true cause. */
+const TIMEOUT_MS = 8000;
 
-/** Sends through the gateway if there is one, and otherwise to the terminal and the outbox. */
-async function deliver(
-  { settings, log }: Context,
-  to: string,
-  text: string,
-  gateway: (() => Promise<unknown>) | null,
-): Promise<void> {
-  if (!gateway) {
-    if (settings.LOG_LEVEL !== "silent") console.log(`Message to ${to}: ${text}`);
-    return fs.appendFile(outboxFile(settings), `${JSON.stringify({ to, text })}\n`, { mode: 0o600 });
+export type Mail = { to: string; subject: string; text: string; messageId?: string; headers?: Record<string, string> };
+type GatewayError = Error & { code?: string; command?: string; responseCode?: number; status?: number };
+
+/** Failures of the connection itself, whose message cannot hold the address. */
+const BEFORE_ANY_ADDRESS = /^(CONN|STARTTLS|AUTH)/;
+
+/** Resolves to whether the gateway took the message. Its own words often repeat the address, so they are not logged. */
+async function wasTaken({ log }: Context, sending: Promise<unknown>, deadline: AbortSignal): Promise<boolean> {
+  try {
+    await sending;
+    return true;
+  } catch (error) {
+    const { code, command = "", responseCode, status = responseCode, message } = error as GatewayError;
+    const cause = BEFORE_ANY_ADDRESS.test(command) && !message.includes("@") ? message : undefined;
+    log.error({ code: deadline.aborted ? "ETIMEDOUT" : code, command, status, cause }, "a message was not sent");
+    return false;
   }
-  await gateway().catch((error: Error) => {
-    log.error({ cause: error.message }, "a message was not sent");
-    throw new Refusal("unavailable", "The code could not be sent. Try again shortly.");
-  });
 }
 
-export function sendMail(ctx: Context, to: string, subject: string, text: string): Promise<void> {
+export async function sendMail(ctx: Context, mail: Mail, timeoutMs = TIMEOUT_MS): Promise<boolean> {
   const { SMTP_URL: url, MAIL_FROM: from } = ctx.settings;
-  const send = async (): Promise<unknown> =>
-    (await import("nodemailer"))
-      .createTransport({ url, connectionTimeout: TIMEOUT_MS, greetingTimeout: TIMEOUT_MS })
-      .sendMail({ from, to, subject, text });
-  return deliver(ctx, to, text, url ? send : null);
+  if (!url) return addToOutbox(ctx, mail.to, mail.text).then(() => true);
+  const { createTransport } = await import("nodemailer");
+  const signal = AbortSignal.timeout(timeoutMs);
+  return wasTaken(ctx, createTransport(url).sendMail({ ...mail, from, signal }), signal);
 }
 
-export function sendText(ctx: Context, to: string, text: string): Promise<void> {
+export async function sendText(ctx: Context, to: string, text: string): Promise<boolean> {
   const url = ctx.settings.SMS_WEBHOOK_URL;
-  return deliver(
-    ctx,
-    to,
-    text,
-    url ? async () => (await import("axios")).default.post(url, { to, text }, { timeout: TIMEOUT_MS }) : null,
-  );
+  if (!url) return addToOutbox(ctx, to, text).then(() => true);
+  const { default: axios } = await import("axios");
+  const signal = AbortSignal.timeout(TIMEOUT_MS);
+  return wasTaken(ctx, axios.post(url, { to, text }, { signal }), signal);
 }

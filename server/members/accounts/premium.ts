@@ -14,11 +14,6 @@ export async function hasPremium(ctx: Context, account: Account | null): Promise
   return isPremium(account?.premiumUntil, ctx.now()) || (await gameSettings(ctx)).premiumForAll;
 }
 
-/** @deprecated Use `await checkPremium`, which knows of Premium for everyone. */
-export function requirePremium(ctx: Context, account: Account | null): void {
-  if (!isPremium(account?.premiumUntil, ctx.now())) throw new Refusal("premium_required", "This needs Premium.");
-}
-
 export async function grantPremium(ctx: Context, address: string, premiumUntil: Date): Promise<User> {
   return toUser(await updateAccount(ctx, await accountAt(ctx, address), { premiumUntil }));
 }

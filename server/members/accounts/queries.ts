@@ -1,4 +1,4 @@
-import { and, eq, gt, isNotNull, isNull, lt, max, or, sql } from "drizzle-orm";
+import { and, eq, isNull, lt, max, or, sql } from "drizzle-orm";
 import type { Provider } from "@/shared/contracts/accounts";
 import { batched } from "@/server/base/db/batching";
 import { identities, sessions, signInCodes, users, type Account } from "@/server/base/db/schema/accounts";
@@ -7,51 +7,6 @@ import type { Database } from "@/server/base/db/store";
 
 export type { Account };
 type NewAccount = typeof users.$inferInsert;
-type SignInCode = typeof signInCodes.$inferSelect;
-
-/** Replaces the address's code, unless it has had `most` since `windowStart`. */
-export async function saveCode(db: Database, code: SignInCode, windowStart: Date, most: number): Promise<boolean> {
-  const fresh = lt(signInCodes.countedSince, windowStart);
-  const saved = await db
-    .insert(signInCodes)
-    .values(code)
-    .onConflictDoUpdate({
-      target: signInCodes.address,
-      set: {
-        ...code,
-        sent: sql`case when ${fresh} then 1 else ${signInCodes.sent} + 1 end`,
-        countedSince: sql`case when ${fresh} then excluded.counted_since else ${signInCodes.countedSince} end`,
-      },
-      setWhere: sql`${fresh} or ${signInCodes.sent} < ${most}`,
-    })
-    .returning({ address: signInCodes.address });
-  return saved.length > 0;
-}
-
-/** Counts the try before it is judged, so parallel guesses cannot exceed the limit. */
-export async function spendTry(
-  db: Database,
-  address: string,
-  now: Date,
-  most: number,
-): Promise<SignInCode | undefined> {
-  const { tries, expiresAt, codeHash } = signInCodes;
-  const [code] = await db
-    .update(signInCodes)
-    .set({ tries: sql`${tries} + 1` })
-    .where(and(eq(signInCodes.address, address), lt(tries, most), gt(expiresAt, now), isNotNull(codeHash)))
-    .returning();
-  return code;
-}
-
-export async function consumeCode(db: Database, address: string, codeHash: string): Promise<boolean> {
-  const consumed = await db
-    .update(signInCodes)
-    .set({ codeHash: null })
-    .where(and(eq(signInCodes.address, address), eq(signInCodes.codeHash, codeHash)))
-    .returning({ address: signInCodes.address });
-  return consumed.length > 0;
-}
 
 export async function findOrCreateAccount(db: Database, account: NewAccount): Promise<Account> {
   const [stored] = await db
@@ -120,6 +75,10 @@ export async function deleteSession(db: Database, tokenHash: string): Promise<vo
   await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
 }
 
+export async function deleteSessionsOf(db: Database, userId: number): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.userId, userId));
+}
+
 export async function deleteExpired(db: Database, idleSince: Date, codesBefore: Date): Promise<void> {
   await db.delete(sessions).where(lt(sessions.lastUsedAt, idleSince));
   await db.delete(signInCodes).where(lt(signInCodes.expiresAt, codesBefore));
@@ -153,4 +112,12 @@ export async function findByIdentity(db: Database, provider: Provider, subject: 
 
 export async function saveIdentity(db: Database, identity: typeof identities.$inferSelect): Promise<void> {
   await db.insert(identities).values(identity).onConflictDoNothing();
+}
+
+export async function providersOf(db: Database, userId: number): Promise<Provider[]> {
+  const found = await db
+    .selectDistinct({ provider: identities.provider })
+    .from(identities)
+    .where(eq(identities.userId, userId));
+  return found.map(({ provider }) => provider);
 }

@@ -1,9 +1,19 @@
+import { isOwnLook } from "@/shared/rules/theming";
 import type { Routes } from "@/server/base/http/route";
 import { hiddenPlayersOf, hidePlayer, showPlayer } from "../hiding/service";
 import { claimOrganiser } from "../organisers/service";
+import { citiesStartingWith } from "../zones/service";
 import { checkPremium } from "./premium";
 import { signOut, toUser, updateAccount } from "./service";
-import { issueNonce, sendEmailCode, sendPhoneCode, signInMethods, signInWithCode, signInWithToken } from "./signing-in";
+import {
+  issueNonce,
+  providersOf,
+  sendEmailCode,
+  sendPhoneCode,
+  signInMethods,
+  signInWithCode,
+  signInWithToken,
+} from "./signing-in";
 
 export const accountRoutes = {
   "GET /auth/methods": async (ctx) => signInMethods(ctx),
@@ -15,10 +25,12 @@ export const accountRoutes = {
   "POST /auth/sign-out": (ctx, { caller }) => signOut(ctx, caller),
   "GET /me": async (_ctx, { caller }) => toUser(caller),
   "PATCH /me": async (ctx, { caller, body }) => {
-    if (body.iconId || body.accent || body.textColor) await checkPremium(ctx, caller);
+    if (isOwnLook(body)) await checkPremium(ctx, caller);
     return toUser(await updateAccount(ctx, caller, body));
   },
   "POST /me/organiser": async (ctx, { caller, body }) => toUser(await claimOrganiser(ctx, caller, body.key)),
+  "GET /time-zones": async (_ctx, { query }) => ({ cities: await citiesStartingWith(query.q) }),
+  "GET /me/providers": (ctx, { caller }) => providersOf(ctx, caller),
   "GET /me/hidden": (ctx, { caller }) => hiddenPlayersOf(ctx, caller),
   "PUT /me/hidden/{id}": (ctx, { caller, params }) => hidePlayer(ctx, caller, params.id),
   "DELETE /me/hidden/{id}": (ctx, { caller, params }) => showPlayer(ctx, caller, params.id),

@@ -1,13 +1,12 @@
-import { randomInt } from "node:crypto";
 import type { Profile, Session, User } from "@/shared/contracts/accounts";
 
 import { DAY_MS, HOUR_MS } from "@/shared/rules/calendar";
-import { changeContent, type Context } from "@/server/base/context";
+import { changeContent, inTransaction, signal, type Context } from "@/server/base/context";
 import { found, Refusal } from "@/server/base/errors";
 import type { Caller } from "@/server/base/http/route";
-import { translatorFor } from "@/server/base/i18n";
 import { digest, newSecret } from "@/server/base/secrets";
-
+import { defaultName, fillNameKeys, givenName, newName } from "./names";
+import { pruneOutbox } from "./outbox";
 import * as queries from "./queries";
 
 const IDLE_LIMIT_MS = 90 * DAY_MS;
@@ -33,21 +32,25 @@ export function toUser({ publicId, premiumUntil, createdAt, ...account }: Accoun
 }
 
 /** The choices set up a new account, and leave an existing one as it is. */
-export function accountFor(
+export async function accountFor(
   ctx: Context,
   address: { email: string | null } | { phone: string },
-  choices: FirstChoices,
+  { timeZone = "UTC", language = "en", region, displayName }: FirstChoices,
 ): Promise<Account> {
-  const { timeZone = "UTC", language = "en" } = choices;
-  const displayName =
-    choices.displayName ?? translatorFor(language)("account.defaultName", { number: randomInt(1000, 10_000) });
-  return queries.findOrCreateAccount(ctx.db, {
-    ...address,
-    displayName,
-    timeZone,
-    language,
-    region: choices.region,
-    createdAt: ctx.now(),
+  const written = "phone" in address ? address.phone : address.email;
+  const existing = written && (await queries.findByAddress(ctx.db, written));
+  if (existing) return existing;
+  await fillNameKeys(ctx);
+  return inTransaction(ctx, async (inner) => {
+    const name = displayName ? givenName(displayName) : await defaultName(inner, language);
+    return queries.findOrCreateAccount(inner.db, {
+      ...address,
+      ...name,
+      timeZone,
+      language,
+      region,
+      createdAt: ctx.now(),
+    });
   });
 }
 
@@ -67,6 +70,7 @@ export function playerCount(ctx: Context): Promise<number> {
 }
 
 export async function startSession(ctx: Context, account: Account): Promise<Session> {
+  if (account.bannedAt) throw new Refusal("forbidden", "The organiser has banned this account.").because("banned");
   const token = newSecret();
   await queries.insertSession(ctx.db, { tokenHash: digest(token), userId: account.id, lastUsedAt: ctx.now() });
   return { token, user: toUser(account) };
@@ -86,8 +90,18 @@ export function signOut(ctx: Context, caller: Caller): Promise<void> {
   return queries.deleteSession(ctx.db, caller.tokenHash);
 }
 
+export function signOutEverywhere(ctx: Context, account: Account): Promise<void> {
+  return queries.deleteSessionsOf(ctx.db, account.id);
+}
+
 export function registerDevice(ctx: Context, caller: Caller, pushToken: string): Promise<void> {
   return queries.updateSession(ctx.db, caller.tokenHash, { pushToken });
+}
+
+async function save(ctx: Context, account: Account, changes: Partial<Account>): Promise<Account> {
+  const saved = found(await queries.updateAccount(ctx.db, account.id, changes), "account");
+  signal(ctx, [account.id], "me");
+  return saved;
 }
 
 export async function updateAccount(
@@ -95,9 +109,14 @@ export async function updateAccount(
   account: Account,
   changes: Partial<Profile> & Partial<Pick<Account, "mutedNotifications" | "premiumUntil" | "organiser" | "bannedAt">>,
 ): Promise<Account> {
-  const update = ({ db }: Context): Promise<Account | undefined> => queries.updateAccount(db, account.id, changes);
-  const renamed = changes.displayName !== undefined && changes.displayName !== account.displayName;
-  return found(await (renamed ? changeContent(ctx, update, "players") : update(ctx)), "account");
+  const { displayName } = changes;
+  if (displayName === undefined) return save(ctx, account, changes);
+  // A player may keep their name, even one from before names had to differ.
+  if (displayName === account.displayName) return save(ctx, account, { ...changes, ...givenName(displayName) });
+  await fillNameKeys(ctx);
+  const rename = async (inner: Context): Promise<Account> =>
+    save(inner, account, { ...changes, ...(await newName(inner, account, displayName)) });
+  return changeContent(ctx, rename, "players");
 }
 
 export function deleteAccount(ctx: Context, account: Account): Promise<void> {
@@ -108,6 +127,7 @@ export function zonesInUse(ctx: Context): Promise<string[]> {
   return queries.zonesInUse(ctx.db);
 }
 
-export function forgetExpiredSignIns(ctx: Context): Promise<void> {
-  return queries.deleteExpired(ctx.db, new Date(+ctx.now() - IDLE_LIMIT_MS), new Date(+ctx.now() - HOUR_MS));
+export async function forgetExpiredSignIns(ctx: Context): Promise<void> {
+  await queries.deleteExpired(ctx.db, new Date(+ctx.now() - IDLE_LIMIT_MS), new Date(+ctx.now() - HOUR_MS));
+  await pruneOutbox(ctx);
 }

@@ -5,12 +5,15 @@ import { plainDigits } from "@/shared/rules/digits";
 import { inTransaction, type Context } from "@/server/base/context";
 import { Refusal } from "@/server/base/errors";
 import { translatorFor } from "@/server/base/i18n";
-import { newSecret } from "@/server/base/secrets";
-import { issueCode, redeemCode } from "./codes";
+import { newSecret, sameSecret } from "@/server/base/secrets";
+import { settingsWithInvite } from "../game-settings/service";
+import { isOrganiserKey } from "../organisers/service";
+import { issueCode, redeemCode, sendCode } from "./codes";
 import { verifyIdToken } from "./id-tokens";
 import { sendMail, sendText } from "./messages";
+import { fillNameKeys } from "./names";
 import * as queries from "./queries";
-import { accountFor, startSession } from "./service";
+import { accountFor, startSession, type Account } from "./service";
 
 /** A server that sends real mail has real users, who could not read a code in its outbox. */
 const offersPhone = ({ settings }: Context): boolean => Boolean(settings.SMS_WEBHOOK_URL || !settings.SMTP_URL);
@@ -37,7 +40,9 @@ function phoneNumber(typed: string, region = ""): string {
 
 export async function sendEmailCode(ctx: Context, email: string, language = "en"): Promise<void> {
   const t = translatorFor(language);
-  await sendMail(ctx, email, t("email.codeSubject"), t("email.codeBody", { code: await issueCode(ctx, email) }));
+  await sendCode(ctx, email, (code) =>
+    sendMail(ctx, { to: email, subject: t("email.codeSubject"), text: t("email.codeBody", { code }) }),
+  );
 }
 
 export async function sendPhoneCode(
@@ -46,15 +51,23 @@ export async function sendPhoneCode(
 ): Promise<void> {
   if (!offersPhone(ctx)) throw new Refusal("not_found", "This server does not offer sign-in by phone.");
   const to = phoneNumber(phone, region);
-  await sendText(ctx, to, translatorFor(language)("email.codeBody", { code: await issueCode(ctx, to) }));
+  await sendCode(ctx, to, (code) => sendText(ctx, to, translatorFor(language)("email.codeBody", { code })));
+}
+
+/** Asked only of someone who has proved their address, so the answer tells a stranger nothing about who plays. */
+async function checkInvite(ctx: Context, invite = ""): Promise<void> {
+  const { inviteCode } = await settingsWithInvite(ctx);
+  if (inviteCode === null || sameSecret(inviteCode, invite) || (await isOrganiserKey(ctx, invite))) return;
+  throw new Refusal("forbidden", "Joining this game needs its current invite link.").because("inviteNeeded");
 }
 
 export async function signInWithCode(
   ctx: Context,
-  { email, phone, code, ...choices }: Received<"POST /auth/verify">["body"],
+  { email, phone, code, invite, ...choices }: Received<"POST /auth/verify">["body"],
 ): Promise<Session> {
   const address = email ?? phoneNumber(phone ?? "", choices.region);
   await redeemCode(ctx, address, code);
+  if (!(await queries.findByAddress(ctx.db, address))) await checkInvite(ctx, invite);
   return startSession(ctx, await accountFor(ctx, email ? { email } : { phone: address }, choices));
 }
 
@@ -66,17 +79,22 @@ export async function issueNonce(ctx: Context): Promise<string> {
 
 export async function signInWithToken(
   ctx: Context,
-  { provider, idToken, nonce, ...choices }: Received<"POST /auth/token">["body"],
+  { provider, idToken, nonce, invite, ...choices }: Received<"POST /auth/token">["body"],
 ): Promise<Session> {
-  const { subject, verifiedEmail } = await verifyIdToken(ctx, provider, idToken, nonce);
+  const { subject, ownEmail } = await verifyIdToken(ctx, provider, idToken, nonce);
   const [name = "", code = ""] = nonce.split(".");
   await redeemCode(ctx, name, code);
+  const returning = await queries.findByIdentity(ctx.db, provider, subject);
+  if (returning) return startSession(ctx, returning);
+  if (!ownEmail || !(await queries.findByAddress(ctx.db, ownEmail))) await checkInvite(ctx, invite);
+  await fillNameKeys(ctx);
   return inTransaction(ctx, async (inner) => {
-    // Two methods share an account only through a verified address.
-    const account =
-      (await queries.findByIdentity(inner.db, provider, subject)) ??
-      (await accountFor(inner, { email: verifiedEmail }, choices));
+    const account = await accountFor(inner, { email: ownEmail }, choices);
     await queries.saveIdentity(inner.db, { provider, subject, userId: account.id });
     return startSession(inner, account);
   });
+}
+
+export async function providersOf(ctx: Context, account: Account): Promise<Answer<"GET /me/providers">> {
+  return { providers: await queries.providersOf(ctx.db, account.id) };
 }

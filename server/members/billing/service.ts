@@ -4,6 +4,7 @@ import { paidUntil, subscriptionStatus } from "@/shared/rules/subscription";
 import { updateAccount, type Account } from "../accounts/service";
 import { inTransaction, type Context } from "@/server/base/context";
 import { found, Refusal } from "@/server/base/errors";
+import { gameSettings } from "../game-settings/service";
 import * as queries from "./queries";
 
 const PLANS: Plan[] = [
@@ -12,7 +13,8 @@ const PLANS: Plan[] = [
 ];
 
 /** Local billing takes no money, so a real server sells nothing unless its operator says so. */
-export function plansOnSale(ctx: Context): Plan[] {
+export async function plansOnSale(ctx: Context): Promise<Plan[]> {
+  if ((await gameSettings(ctx)).premiumForAll) return [];
   return ctx.demo || ctx.settings.LOCAL_BILLING ? PLANS : [];
 }
 
@@ -38,8 +40,10 @@ function reviseSubscription(ctx: Context, account: Account, revise: Revise): Pro
 }
 
 export async function purchase(ctx: Context, account: Account, plan: PlanId): Promise<Subscription | null> {
-  if (!plansOnSale(ctx).length) throw new Refusal("forbidden", "This server does not sell Premium.");
+  if (!(await plansOnSale(ctx)).length) throw new Refusal("forbidden", "This server does not sell Premium.");
   return reviseSubscription(ctx, account, (stored) => {
+    // Sent twice, a purchase is still one.
+    if (stored?.plan === plan && subscriptionStatus(stored, ctx.now()) === "active") return stored;
     const start = DateTime.fromMillis(Math.max(+ctx.now(), Number(stored?.periodEnd ?? 0)), { zone: "utc" });
     return {
       userId: account.id,

@@ -1,9 +1,8 @@
 import type { GameSettings } from "@/shared/contracts/game-settings";
 import { changeContent, remembered, type Context } from "@/server/base/context";
-import { newSecret } from "@/server/base/secrets";
+import { newLinkKey } from "../accounts/link-keys";
 import * as queries from "./queries";
 
-const INVITE_LENGTH = 16;
 const DEFAULTS: queries.StoredSettings = {
   name: null,
   contact: null,
@@ -13,9 +12,6 @@ const DEFAULTS: queries.StoredSettings = {
   holdoverGuesses: false,
   inviteCode: null,
 };
-
-/** Letters and digits alone, since a chat app leaves a link's closing dash or underscore out of it. */
-const newInviteCode = (): string => newSecret().replace(/[-_]/g, "").slice(0, INVITE_LENGTH);
 
 /** With the invite code, which only organisers may see. */
 export async function settingsWithInvite(ctx: Context): Promise<queries.StoredSettings> {
@@ -34,12 +30,12 @@ export function changeSettings(
   changes: Partial<queries.StoredSettings>,
 ): Promise<queries.StoredSettings> {
   return changeContent(ctx, async (inner) => {
-    const { inviteCode = newInviteCode() } = await queries.storedSettings(inner.db);
+    const { inviteCode = newLinkKey() } = await queries.storedSettings(inner.db);
     await queries.saveSettings(inner.db, { inviteCode, ...changes });
     return settingsWithInvite(inner);
   });
 }
 
 export function replaceInvite(ctx: Context): Promise<queries.StoredSettings> {
-  return changeSettings(ctx, { inviteCode: newInviteCode() });
+  return changeSettings(ctx, { inviteCode: newLinkKey() });
 }

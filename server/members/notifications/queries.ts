@@ -1,24 +1,38 @@
 import { and, desc, eq, lt, lte, not, sql, type SQL } from "drizzle-orm";
-import { announcements, notifications, users } from "@/server/base/db/schema/accounts";
+import { announcements, emailChoices, notifications, users } from "@/server/base/db/schema/accounts";
+import { rowsOf } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
 
 /** A query for `user_id`, written by the domain that knows who is concerned. If `personal`, also for `own` details. */
 export type Audience = { users: SQL; personal?: boolean };
 export type Stored = typeof notifications.$inferSelect;
 
+const EMAILED_KINDS: Stored["kind"][] = ["reminder", "result"];
+
+/** Returns who got the message now. */
 export async function insertFor(
   db: Database,
   audience: Audience,
   { event, kind, details, createdAt }: Pick<Stored, "event" | "kind" | "details" | "createdAt">,
-): Promise<void> {
+): Promise<number[]> {
+  const at = sql`${createdAt.toISOString()}::timestamptz`;
+  const allDetails = sql`${JSON.stringify(details)}::text::jsonb ${audience.personal ? sql`|| audience.own` : sql``}`;
+  const emailDueAt = EMAILED_KINDS.includes(kind)
+    ? sql`(select ${at} from ${emailChoices} choice where choice.user_id = member.id and choice.enabled)`
+    : sql`null`;
   // The row lock keeps an account from being deleted between being chosen and being written to.
-  await db.execute(sql`
-    insert into ${notifications} (user_id, event, kind, details, created_at)
-    select member.id, ${event}, ${kind}, ${JSON.stringify(details)}::text::jsonb ${audience.personal ? sql`|| audience.own` : sql``}, ${createdAt.toISOString()}
+  const written = await rowsOf<{ id: number }>(
+    db,
+    sql`
+    insert into ${notifications} (user_id, event, kind, details, created_at, email_due_at)
+    select member.id, ${event}, ${kind}, ${allDetails}, ${at}, ${emailDueAt}
     from (${audience.users}) audience join ${users} member on member.id = audience.user_id
-    where ${kind} <> all(member.muted_notifications)
+    where ${kind} <> all(member.muted_notifications) and member.banned_at is null
     for key share of member
-    on conflict do nothing`);
+    on conflict do nothing
+    returning user_id as id`,
+  );
+  return written.map(({ id }) => id);
 }
 
 export async function claimAnnouncement(db: Database, key: string, createdAt: Date): Promise<boolean> {

@@ -1,5 +1,7 @@
+import { Readable } from "node:stream";
 import { registerDevice, updateAccount } from "../accounts/service";
 import type { Routes } from "@/server/base/http/route";
+import { chooseEmail, emailChoiceOf, unsubscribe } from "./email-choice";
 import { markRead, mutedAfter, preferencesOf, unreadOf } from "./service";
 
 export const notificationRoutes = {
@@ -10,4 +12,12 @@ export const notificationRoutes = {
     if (body.pushToken) await registerDevice(ctx, caller, body.pushToken);
     return preferencesOf(await updateAccount(ctx, caller, { mutedNotifications: mutedAfter(caller, body.enabled) }));
   },
+  "GET /notifications/email": (ctx, { caller }) => emailChoiceOf(ctx, caller),
+  "PUT /notifications/email": (ctx, { caller, body }) => chooseEmail(ctx, caller, body),
+  "POST /unsubscribe/{key}": (ctx, { params }) => unsubscribe(ctx, params.key),
+  "GET /unsubscribe/{key}": async (_ctx, { params }) => ({
+    status: 303,
+    headers: { location: `/unsubscribe/${encodeURIComponent(params.key)}` },
+    body: Readable.from([]),
+  }),
 } satisfies Partial<Routes>;

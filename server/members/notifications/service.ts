@@ -2,7 +2,7 @@ import type { Answer, Received } from "@/shared/contracts";
 import { NOTIFICATION_KINDS, type Message, type NotificationPreferences } from "@/shared/contracts/notifications";
 import { DAY_MS } from "@/shared/rules/calendar";
 import type { Account } from "../accounts/service";
-import { inTransaction, type Context } from "@/server/base/context";
+import { inTransaction, signal, type Context } from "@/server/base/context";
 import * as queries from "./queries";
 import { titleIdOf, wordingOf, type Notice } from "./wording";
 
@@ -12,8 +12,9 @@ const KEPT_MS = 30 * DAY_MS;
 export type Audience = queries.Audience;
 
 /** Puts a message in the inbox of everyone in the audience who wants its kind, once for each event. */
-export function notify(ctx: Context, event: string, notice: Notice, audience: Audience): Promise<void> {
-  return queries.insertFor(ctx.db, audience, { event, ...notice, createdAt: ctx.now() });
+export async function notify(ctx: Context, event: string, notice: Notice, audience: Audience): Promise<void> {
+  const readers = await queries.insertFor(ctx.db, audience, { event, ...notice, createdAt: ctx.now() });
+  signal(ctx, readers, "notifications");
 }
 
 /** For jobs that run every minute: each part of an event's audience is searched for only once. */

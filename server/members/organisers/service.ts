@@ -1,7 +1,8 @@
 import { inTransaction, type Context } from "@/server/base/context";
 import { Refusal } from "@/server/base/errors";
-import { digest, newSecret } from "@/server/base/secrets";
-import { accountAt, updateAccount, type Account } from "../accounts/service";
+import { digest } from "@/server/base/secrets";
+import { newLinkKey } from "../accounts/link-keys";
+import { updateAccount, type Account } from "../accounts/service";
 import * as queries from "./queries";
 
 /** The audience of a message to every organiser. */
@@ -10,8 +11,7 @@ export const ORGANISERS = queries.ORGANISERS;
 /** While there is no organiser, the path of a link that makes its first signed-in visitor one. */
 export async function newOrganiserPath(ctx: Context): Promise<string | null> {
   if (await queries.hasOrganiser(ctx.db)) return null;
-  // A terminal may leave a closing dash out of the link.
-  const key = newSecret().replace(/[-_]/g, "");
+  const key = newLinkKey();
   await queries.saveLink(ctx.db, digest(key));
   return `/organise/${key}`;
 }
@@ -30,9 +30,8 @@ export function claimOrganiser(ctx: Context, account: Account, key: string): Pro
   });
 }
 
-export function setOrganiser(ctx: Context, address: string, organiser: boolean): Promise<Account> {
+export function setOrganiser(ctx: Context, account: Account, organiser: boolean): Promise<Account> {
   return inTransaction(ctx, async (inner) => {
-    const account = await accountAt(inner, address);
     if (organiser && account.bannedAt) throw new Refusal("invalid", "That account is banned. Lift the ban first.");
     if (organiser) await queries.deleteLinks(inner.db);
     return updateAccount(inner, account, { organiser });
