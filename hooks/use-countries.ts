@@ -1,27 +1,36 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { APP_LANGUAGES } from "@/lib/i18n/language";
+import type { Choice } from "@/shared/rules/choices";
 import type { Language } from "@/shared/rules/languages";
-
 import { useOnDemand } from "./use-api";
 import { useLocale } from "./use-locale";
 
-/** Every country's name in the app's language, by code and in alphabetical order. Hermes has no such list. */
-export function useCountries(): {
-  query: UseQueryResult<unknown>;
-  names: Map<string, string> | undefined;
-  nameOf(code: string): string;
-} {
+type Names = Record<string, string | string[]>;
+
+async function loadNames(language: Language): Promise<Names> {
+  return (await APP_LANGUAGES[language].countries()).default.countries;
+}
+
+/** Of "United States of America", "United States" and "USA", the second. */
+function everydayName(names: Names[string]): string {
+  return [names].flat().find((name) => name.length > 4 && name.length < 22) ?? [names].flat()[0] ?? "";
+}
+
+/** Names countries in the app's language. Hermes has no such list. */
+export function useCountries(): { nameOf(code: string): string } {
   const { language } = useLocale();
-  const query = useOnDemand(`countries ${language}`, async () => {
-    const { countries } = (await APP_LANGUAGES[language as Language].countries()).default;
-    const shortest = (names: string | string[]): string =>
-      [names].flat().find((name) => name.length > 4 && name.length < 22) ?? [names].flat()[0] ?? "";
+  const names = useOnDemand(`countries ${language}`, () => loadNames(language as Language)).data;
+  return { nameOf: (code) => everydayName(names?.[code] ?? code) };
+}
+
+/** Every country in alphabetical order, to be found by any of its names, the English ones included. */
+export function useCountryChoices(): UseQueryResult<Choice[]> {
+  const { language } = useLocale();
+  return useOnDemand(`country choices ${language}`, async () => {
+    const [own, english] = await Promise.all([loadNames(language as Language), loadNames("en")]);
     const { compare } = new Intl.Collator(language);
-    return new Map(
-      Object.entries(countries)
-        .map(([code, names]) => [code, shortest(names)] as const)
-        .sort(([, a], [, b]) => compare(a, b)),
-    );
+    return Object.entries(own)
+      .map(([value, names]) => ({ value, title: everydayName(names), aliases: [names, english[value] ?? []].flat() }))
+      .sort((a, b) => compare(a.title, b.title));
   });
-  return { query, names: query.data, nameOf: (code) => query.data?.get(code) ?? code };
 }

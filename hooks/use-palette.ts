@@ -1,16 +1,13 @@
 import { createContext, useContext, useMemo } from "react";
 import { useColorScheme } from "react-native";
 import { PALETTES, type Palette } from "@/constants/theme";
-import { useClock } from "@/lib/api/clock";
-import { useSession } from "@/lib/device/session";
-import { isPremium } from "@/shared/rules/premium";
 import { ACCENTS, shadesOf, TEXT_COLORS } from "@/shared/rules/theming";
+import { useLook } from "./use-theming";
 
 /** The colours in force: the system's light or dark, with the user's own while they have Premium. */
 export function useChosenPalette(): Palette {
   const scheme = useColorScheme() === "dark" ? "dark" : "light";
-  const user = useSession((session) => session.user);
-  const { accent, textColor } = (useClock(({ now }) => isPremium(user?.premiumUntil, new Date(now))) && user) || {};
+  const { accent, textColor } = useLook();
   return useMemo(() => {
     const base = PALETTES[scheme];
     return {

@@ -5,9 +5,8 @@ import amber from "@/assets/icon.png";
 import mint from "@/assets/icon-mint.png";
 import rose from "@/assets/icon-rose.png";
 import sky from "@/assets/icon-sky.png";
-import { useUser } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
-import { useChangeLook } from "@/hooks/use-theming";
+import { useChangeLook, useLook } from "@/hooks/use-theming";
 import { cn } from "@/components/ui/cn";
 import { ACCENTS, ICON_IDS, TEXT_COLORS } from "@/shared/rules/theming";
 import { ChipGroup } from "../ui/chip-group";
@@ -20,7 +19,7 @@ const namesOf = <T extends object>(choices: T): (keyof T & string)[] => Object.k
 
 export function Appearance(): ReactElement {
   const { t } = useLocale();
-  const user = useUser();
+  const look = useLook();
   const change = useChangeLook();
   return (
     <>
@@ -34,9 +33,9 @@ export function Appearance(): ReactElement {
             key={iconId}
             role="radio"
             aria-label={t(`theming.name.${iconId}`)}
-            aria-checked={iconId === user?.iconId}
+            aria-checked={iconId === look.iconId}
             onPress={() => change({ iconId })}
-            className={cn("rounded-card border-2 p-0.5", iconId === user?.iconId ? "border-accent" : "border-line")}
+            className={cn("rounded-card border-2 p-0.5", iconId === look.iconId ? "border-accent" : "border-line")}
           >
             <Image source={ICONS[iconId]} accessibilityLabel="" style={{ width: 52, height: 52, borderRadius: 12 }} />
           </Press>
@@ -48,7 +47,7 @@ export function Appearance(): ReactElement {
       <ChipGroup
         values={namesOf(ACCENTS)}
         labelOf={(name) => t(`theming.name.${name}`)}
-        isSelected={(name) => ACCENTS[name].dark === user?.accent}
+        isSelected={(name) => ACCENTS[name].dark === look.accent}
         onPress={(name) => change({ accent: ACCENTS[name].dark })}
       />
       <Text variant="label" tone="quiet">
@@ -57,7 +56,7 @@ export function Appearance(): ReactElement {
       <ChipGroup
         values={namesOf(TEXT_COLORS)}
         labelOf={(name) => t(`theming.name.${name}`)}
-        isSelected={(name) => TEXT_COLORS[name].dark === user?.textColor}
+        isSelected={(name) => TEXT_COLORS[name].dark === look.textColor}
         onPress={(name) => change({ textColor: TEXT_COLORS[name].dark })}
       />
     </>

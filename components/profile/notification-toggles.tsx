@@ -1,6 +1,6 @@
 import { openSettings } from "expo-linking";
 import type { ReactElement } from "react";
-import { useAction, useRead } from "@/hooks/use-api";
+import { useAction, useRead, useUser } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
 import { usePushPermission } from "@/hooks/use-push";
 import { api } from "@/lib/api/client";
@@ -13,6 +13,7 @@ import { Loaded, Notice } from "../ui/states";
 export function NotificationToggles(): ReactElement {
   const { t } = useLocale();
   const { permission, request } = usePushPermission();
+  const organiser = useUser()?.organiser;
   const saving = useAction(async (enabled: Partial<Record<NotificationKind, boolean>>) =>
     setAnswer(
       "GET /notifications/preferences",
@@ -41,14 +42,16 @@ export function NotificationToggles(): ReactElement {
           <CardList>
             {(
               Object.entries({ ...enabled, ...(saving.isPending && saving.variables) }) as [NotificationKind, boolean][]
-            ).map(([kind, on]) => (
-              <SwitchRow
-                key={kind}
-                title={t(`profile.notify.${kind}`)}
-                value={on}
-                onChange={(value) => saving.mutate({ [kind]: value })}
-              />
-            ))}
+            )
+              .filter(([kind]) => organiser || kind !== "overdue")
+              .map(([kind, on]) => (
+                <SwitchRow
+                  key={kind}
+                  title={t(`profile.notify.${kind}`)}
+                  value={on}
+                  onChange={(value) => saving.mutate({ [kind]: value })}
+                />
+              ))}
           </CardList>
         )}
       </Loaded>

@@ -1,7 +1,10 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import { useState, type ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
+import { useAction } from "@/hooks/use-api";
+import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
-import { foldName } from "@/shared/rules/names";
+import { outlastingDoubleTap } from "@/lib/device/double-tap";
+import type { Choice } from "@/shared/rules/choices";
 import { Input } from "./field";
 import { Icon } from "./icon";
 import { Row } from "./row";
@@ -9,31 +12,60 @@ import { Header, CardListScreen } from "./screen";
 import { EmptyState, Loaded } from "./states";
 import { Text } from "./text";
 
-type Choice = { value: string; title: string; detail?: string };
 type Props = {
   title: string;
   about: string;
   hint: string;
+  typed: string;
+  onType(text: string): void;
   query: UseQueryResult<unknown>;
+  /** Those that match what was typed. */
   choices: Choice[];
   chosen: string | undefined;
-  onChoose(value: string): void;
+  /** Stands before a choice that not everyone may make. */
+  gate?(choose: () => void): void;
+  onChoose(value: string): unknown;
 };
 
-/** One choice from a long list, with search. */
-export function PickerScreen({ title, about, hint, query, choices, chosen, onChoose }: Props): ReactElement {
+/** One choice from a long list, with search. It goes back once the choice is saved. */
+export function PickerScreen({
+  title,
+  about,
+  hint,
+  typed,
+  onType,
+  query,
+  choices,
+  chosen,
+  gate = (action) => action(),
+  onChoose,
+}: Props): ReactElement {
   const { t } = useLocale();
-  const [typed, setTyped] = useState("");
-  const wanted = foldName(typed);
-  const shown = choices.filter((choice) =>
-    foldName(`${choice.title} ${choice.detail ?? ""} ${choice.value}`).includes(wanted),
-  );
+  const go = useGo();
+  const hasChosen = useRef(false);
+  const saving = useAction(async (value: string) => {
+    await outlastingDoubleTap(onChoose(value));
+    if (go.isFocused()) go.goBack();
+  });
+  const ticked = saving.isPending ? saving.variables : chosen;
+
+  function choose(value: string): void {
+    if (hasChosen.current) return;
+    hasChosen.current = true;
+    saving.mutate(value, { onSettled: () => void (hasChosen.current = false) });
+  }
+
   return (
     <CardListScreen
-      data={shown}
+      data={choices}
       keyExtractor={({ value }) => value}
-      renderItem={({ item: { value, ...row } }) => (
-        <Row {...row} end={value === chosen && <Icon name="check" tone="accent" />} onPress={() => onChoose(value)} />
+      renderItem={({ item }) => (
+        <Row
+          title={item.title}
+          detail={item.detail}
+          end={item.value === ticked && <Icon name="check" tone="accent" />}
+          onPress={() => gate(() => choose(item.value))}
+        />
       )}
       above={
         <>
@@ -41,13 +73,20 @@ export function PickerScreen({ title, about, hint, query, choices, chosen, onCho
           <Text variant="caption" tone="quiet">
             {about}
           </Text>
-          <Input label={hint} placeholder={hint} inputMode="search" value={typed} onChangeText={setTyped} />
+          <Input
+            label={hint}
+            placeholder={hint}
+            inputMode="search"
+            maxLength={60}
+            value={typed}
+            onChangeText={onType}
+          />
         </>
       }
       below={
         <Loaded query={query}>
           {() =>
-            shown.length === 0 && <EmptyState icon="search" title={t("search.none")} text={t("search.noneText")} />
+            choices.length === 0 && <EmptyState icon="search" title={t("search.none")} text={t("search.noneText")} />
           }
         </Loaded>
       }

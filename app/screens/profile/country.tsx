@@ -1,25 +1,24 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { PickerScreen } from "@/components/ui/picker-screen";
-import { useAction } from "@/hooks/use-api";
-import { useCountries } from "@/hooks/use-countries";
+import { useCountryChoices } from "@/hooks/use-countries";
 import { useLocale } from "@/hooks/use-locale";
 import { usePreferences } from "@/hooks/use-preferences";
 import { usePremium } from "@/hooks/use-premium";
 import type { ScreenProps } from "@/lib/device/navigation";
 import { useTrendingRegion } from "@/lib/device/preferences";
+import { matchingChoices } from "@/shared/rules/choices";
 
-export function CountryScreen({ route, navigation }: ScreenProps<"Country">): ReactElement {
+export function CountryScreen({ route }: ScreenProps<"Country">): ReactElement {
   const { t } = useLocale();
-  const { query, names } = useCountries();
+  const [typed, setTyped] = useState("");
+  const countries = useCountryChoices();
   const { region: home, save } = usePreferences();
   const { gate } = usePremium();
   const picked = useTrendingRegion().region;
   const isHome = route.params.choosing !== "trending";
-  const saving = useAction((region: string) => save({ region }).then(() => navigation.goBack()));
 
   function showTrending(region: string): void {
     useTrendingRegion.setState({ region: region === home ? null : region });
-    navigation.goBack();
   }
 
   return (
@@ -27,10 +26,13 @@ export function CountryScreen({ route, navigation }: ScreenProps<"Country">): Re
       title={t(isHome ? "profile.region" : "home.trending")}
       about={t(isHome ? "profile.regionText" : "home.trendingText")}
       hint={t("profile.findCountry")}
-      query={query}
-      choices={[...(names ?? [])].map(([value, title]) => ({ value, title }))}
+      typed={typed}
+      onType={setTyped}
+      query={countries}
+      choices={matchingChoices(countries.data ?? [], typed)}
       chosen={(!isHome && picked) || home}
-      onChoose={(region) => (isHome ? saving.mutate(region) : gate(() => showTrending(region)))}
+      gate={isHome ? undefined : gate}
+      onChoose={(region) => (isHome ? save({ region }) : showTrending(region))}
     />
   );
 }

@@ -1,5 +1,6 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
-import { useState, type ReactElement } from "react";
+import { useEffect, useRef, useState, type ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { CardList } from "@/components/ui/card";
 import { ChipGroup } from "@/components/ui/chip-group";
@@ -7,13 +8,16 @@ import { ErrorText } from "@/components/ui/field";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
 import { Header, Screen } from "@/components/ui/screen";
+import { ConfirmSheet } from "@/components/ui/sheet";
 import { Loaded, Notice } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
 import { useAction, useOnline, useUser } from "@/hooks/use-api";
+import { useGameSettings } from "@/hooks/use-game-settings";
+import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
-import { usePremium } from "@/hooks/use-premium";
+import { takeLockedAction, useHasPremium } from "@/hooks/use-premium";
 import { rereadProfile } from "@/lib/api/account";
-import type { ScreenProps } from "@/lib/device/navigation";
+import { outlastingDoubleTap } from "@/lib/device/double-tap";
 import { refresh } from "@/lib/api/queries";
 import { showToast } from "@/lib/device/toast";
 import { accountKey } from "@/lib/device/session";
@@ -33,11 +37,36 @@ const SETBACKS = { purchased: null, failed: "failed", cancelled: "abandoned" } a
 
 type Setback = "failed" | "abandoned" | "nothingToRestore" | null;
 
-export function PaywallScreen({ navigation }: ScreenProps<"Paywall">): ReactElement {
+async function catchUp(): Promise<void> {
+  await rereadProfile();
+  await refresh();
+}
+
+/** Once a visitor who came without Premium has it, takes them back to what was locked, and on through the lock. */
+function useReturnWhenUnlocked(busy: boolean): void {
+  const { t } = useLocale();
+  const go = useGo();
+  const premium = useHasPremium();
+  const inView = useIsFocused();
+  const isLocked = useRef(!premium);
+  const [lockedAction] = useState(takeLockedAction);
+  useEffect(() => {
+    if (!isLocked.current || !premium || !inView || busy) return;
+    isLocked.current = false;
+    showToast({ text: t("premium.unlocked") });
+    go.goBack();
+    lockedAction?.();
+  }, [premium, inView, busy, go, lockedAction, t]);
+}
+
+export function PaywallScreen(): ReactElement {
+  const go = useGo();
+  const isFree = useGameSettings()?.premiumForAll;
+  const [cancelling, setCancelling] = useState(false);
   const { t, format } = useLocale();
   const user = useUser();
   const online = useOnline();
-  const { premium } = usePremium();
+  const premium = useHasPremium();
   const { outcome } = useForcedOutcome();
   const [setback, setSetback] = useState<Setback>(null);
   const plans = useQuery({ queryKey: ["plans"], queryFn: billing.getPlans });
@@ -48,13 +77,13 @@ export function PaywallScreen({ navigation }: ScreenProps<"Paywall">): ReactElem
   }).data;
 
   const action = useAction(async (step: () => Promise<Setback>) => {
-    setSetback(await step());
-    await rereadProfile();
-    await refresh();
+    setSetback(await outlastingDoubleTap(step()));
+    await catchUp();
   });
+  useReturnWhenUnlocked(action.isPending);
   const standing = ({ status, periodEnd }: Subscription): string =>
     t(`premium.status.${status}`, { date: format.date(periodEnd, "medium") });
-  const run = (step: () => Promise<Setback>) => () => (user ? action.mutate(step) : navigation.navigate("SignIn"));
+  const run = (step: () => Promise<Setback>) => () => (user ? action.mutate(step) : go.navigate("SignIn"));
   const buy = (plan: PlanId): (() => void) => run(async () => SETBACKS[await billing.purchase(plan)]);
   const restore = run(async () => {
     const restored = await billing.restore();
@@ -67,6 +96,7 @@ export function PaywallScreen({ navigation }: ScreenProps<"Paywall">): ReactElem
   return (
     <Screen>
       <Header back title={t("premium.title")} subtitle={t("premium.about")} />
+      {isFree && <Notice icon="premium" tone="accent" text={t("premium.forAll")} />}
       {premium && user?.premiumUntil && (!subscription || subscription.status === "expired") ? (
         <Notice
           icon="premium"
@@ -92,7 +122,7 @@ export function PaywallScreen({ navigation }: ScreenProps<"Paywall">): ReactElem
                 kind="danger"
                 label={t("premium.cancel")}
                 disabled={disabled}
-                onPress={run(() => billing.cancel().then(() => null))}
+                onPress={() => setCancelling(true)}
               />
             ) : (
               onSale.map(({ id, priceUsd }) => (
@@ -104,7 +134,7 @@ export function PaywallScreen({ navigation }: ScreenProps<"Paywall">): ReactElem
                 />
               ))
             )}
-            <Button kind="plain" label={t("premium.restore")} disabled={disabled} onPress={restore} />
+            {!isFree && <Button kind="plain" label={t("premium.restore")} disabled={disabled} onPress={restore} />}
             {onSale.length > 0 && (
               <>
                 <Text variant="caption" tone="quiet">
@@ -121,6 +151,15 @@ export function PaywallScreen({ navigation }: ScreenProps<"Paywall">): ReactElem
           </>
         )}
       </Loaded>
+      {cancelling && subscription && (
+        <ConfirmSheet
+          title={t("premium.cancel")}
+          text={t("premium.cancelText", { date: format.date(subscription.periodEnd, "medium") })}
+          confirm={t("premium.cancel")}
+          onConfirm={() => billing.cancel().then(catchUp)}
+          onClose={() => setCancelling(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,24 +1,32 @@
 import { useState, type ReactElement } from "react";
 import { Appearance } from "@/components/premium/appearance";
+import { AboutGame } from "@/components/profile/about-game";
+import { DeleteAccountSheet } from "@/components/profile/delete-account";
+import { EmailSwitch } from "@/components/profile/email-choice";
+import { HiddenPlayers } from "@/components/profile/hidden-players";
+import { NameSheet } from "@/components/profile/name-sheet";
 import { NotificationToggles } from "@/components/profile/notification-toggles";
 import { SampleEntry } from "@/components/profile/sample-entry";
 import { ServicePicker } from "@/components/profile/service-picker";
+import { ExpiredNotice } from "@/components/sync/expired-notice";
 import { Button } from "@/components/ui/button";
 import { CardList } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
 import { Row, SwitchRow } from "@/components/ui/row";
 import { Header, Screen } from "@/components/ui/screen";
 import { SectionHeader } from "@/components/ui/section-header";
-
-import { ConfirmSheet, PromptSheet } from "@/components/ui/sheet";
+import { ConfirmSheet } from "@/components/ui/sheet";
 import { SignInPrompt } from "@/components/ui/states";
 import { useAction } from "@/hooks/use-api";
 import { useCountries } from "@/hooks/use-countries";
+import { useGameSettings } from "@/hooks/use-game-settings";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
 import { usePreferences } from "@/hooks/use-preferences";
-import { usePremium } from "@/hooks/use-premium";
-import { deleteAccount, signOut, updateProfile } from "@/lib/api/account";
+import { useHasPremium } from "@/hooks/use-premium";
+import { signOut, updateProfile } from "@/lib/api/account";
 import { APP_LANGUAGES, appLanguage } from "@/lib/i18n/language";
+import { leftToRight } from "@/lib/i18n/left-to-right";
 import { zoneName } from "@/lib/i18n/phrases";
 import { useSession } from "@/lib/device/session";
 import { useSynced } from "@/lib/sync/engine";
@@ -28,15 +36,19 @@ import type { User } from "@/shared/contracts/accounts";
 function Preferences(): ReactElement {
   const { t } = useLocale();
   const go = useGo();
+  const premium = useHasPremium();
+  const isFree = useGameSettings()?.premiumForAll;
   const region = useCountries().nameOf(usePreferences().region);
   return (
     <>
       <CardList>
-        <Row
-          title={t("premium.title")}
-          detail={t(usePremium().premium ? "premium.active" : "premium.free")}
-          onPress={() => go.navigate("Paywall")}
-        />
+        {!isFree && (
+          <Row
+            title={t("premium.title")}
+            detail={t(premium ? "premium.active" : "premium.free")}
+            onPress={() => go.navigate("Paywall")}
+          />
+        )}
         <Row title={t("profile.region")} detail={region} onPress={() => go.push("Country", { choosing: "home" })} />
         <Row
           title={t("profile.language")}
@@ -60,6 +72,16 @@ function Account({ user }: { user: User }): ReactElement {
   const onClose = (): void => setAsking(null);
   return (
     <>
+      {user.organiser && (
+        <CardList>
+          <Row
+            title={t("profile.office")}
+            detail={t("profile.officeText")}
+            start={<Icon name="office" tone="accent" />}
+            onPress={() => go.navigate("Office")}
+          />
+        </CardList>
+      )}
       <CardList>
         <Row title={t("profile.displayName")} detail={user.displayName} onPress={() => setAsking("name")} />
         <Row
@@ -76,7 +98,10 @@ function Account({ user }: { user: User }): ReactElement {
       </CardList>
       <Preferences />
       <SectionHeader title={t("inbox.title")} />
+      <EmailSwitch />
       <NotificationToggles />
+      <HiddenPlayers />
+      <AboutGame />
       <Button
         kind="secondary"
         label={t("profile.signOut")}
@@ -84,16 +109,7 @@ function Account({ user }: { user: User }): ReactElement {
         onPress={() => (unsent ? setAsking("signOut") : leaving.mutate())}
       />
       <Button kind="danger" label={t("profile.delete")} onPress={() => setAsking("delete")} />
-      {asking === "name" && (
-        <PromptSheet
-          title={t("profile.displayName")}
-          field={{ label: t("profile.displayNameHint"), maxLength: 30 }}
-          initial={user.displayName}
-          confirm={t("common.save")}
-          onSubmit={(displayName) => updateProfile({ displayName })}
-          onClose={onClose}
-        />
-      )}
+      {asking === "name" && <NameSheet title={t("profile.displayName")} initial={user.displayName} onClose={onClose} />}
       {asking === "signOut" && (
         <ConfirmSheet
           title={t("profile.signOut")}
@@ -103,15 +119,7 @@ function Account({ user }: { user: User }): ReactElement {
           onClose={onClose}
         />
       )}
-      {asking === "delete" && (
-        <ConfirmSheet
-          title={t("profile.delete")}
-          text={t("profile.deleteText")}
-          confirm={t("profile.deleteForGood")}
-          onConfirm={deleteAccount}
-          onClose={onClose}
-        />
-      )}
+      {asking === "delete" && <DeleteAccountSheet onClose={onClose} />}
     </>
   );
 }
@@ -119,19 +127,21 @@ function Account({ user }: { user: User }): ReactElement {
 export function ProfileScreen(): ReactElement {
   const { t } = useLocale();
   const { user, expired } = useSession();
+  const address = user?.email ?? user?.phone;
   return (
     <Screen>
       <Header
         title={t("profile.title")}
-        subtitle={user ? (user.email ?? user.phone ?? user.displayName) : t("profile.guest")}
+        subtitle={address ? leftToRight(address) : (user?.displayName ?? t("profile.guest"))}
       />
       {user ? (
         <Account user={user} />
       ) : (
         <>
-          <SignInPrompt icon="profile" text={t(expired ? "signIn.expired" : "signIn.about")} />
+          {expired ? <ExpiredNotice /> : <SignInPrompt icon="profile" text={t("signIn.about")} />}
           <SampleEntry />
           <Preferences />
+          <AboutGame />
         </>
       )}
     </Screen>

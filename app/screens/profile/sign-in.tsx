@@ -1,7 +1,9 @@
 import { useEffect, useState, type ReactElement } from "react";
+import { AppleButton } from "@/components/profile/apple-button";
+import { InviteField } from "@/components/profile/invite-field";
 import { SampleEntry } from "@/components/profile/sample-entry";
 import { Button } from "@/components/ui/button";
-import { Field } from "@/components/ui/field";
+import { ErrorText, Field } from "@/components/ui/field";
 import { Header, Screen } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
@@ -10,10 +12,10 @@ import { useLocale } from "@/hooks/use-locale";
 import { useFirstChoices, useSignInMethods } from "@/hooks/use-sign-in";
 import { beginSession } from "@/lib/api/account";
 import { api } from "@/lib/api/client";
-
 import { failureCode } from "@/lib/api/http";
-
 import type { ScreenProps } from "@/lib/device/navigation";
+import { failureText } from "@/lib/i18n/failure-text";
+import { LEFT_TO_RIGHT_FIELD, leftToRight } from "@/lib/i18n/left-to-right";
 import { plainDigits } from "@/shared/rules/digits";
 
 const CODE_LENGTH = 6;
@@ -48,18 +50,14 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
     },
     { showsOwnError: true },
   );
-  const failure = (verifying.error ?? sending.error) && failureCode(verifying.error ?? sending.error);
-  const error =
-    failure &&
-    t(
-      failure === "unauthenticated"
-        ? "signIn.badCode"
-        : failure === "invalid"
-          ? by === "email"
-            ? "signIn.badEmail"
-            : "signIn.badPhone"
-          : `errors.${failure}`,
-    );
+  const failure = verifying.error ?? sending.error;
+  const error = failure && explain(failure);
+
+  function explain(cause: Error): string {
+    if (failureCode(cause) === "unauthenticated") return t("signIn.badCode");
+    if (failureCode(cause) === "invalid") return t(by === "email" ? "signIn.badEmail" : "signIn.badPhone");
+    return failureText(cause);
+  }
 
   function typeCode(typed: string): void {
     const digits = plainDigits(typed).replace(/\D/g, "").slice(0, CODE_LENGTH);
@@ -81,7 +79,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
   return (
     <Screen>
       <Header back title={t("signIn.title")} />
-      <Text tone="quiet">{sentTo ? t("signIn.sent", { address: sentTo }) : t("signIn.about")}</Text>
+      <Text tone="quiet">{sentTo ? t("signIn.sent", { address: leftToRight(sentTo) }) : t("signIn.about")}</Text>
       {sentTo ? (
         <>
           <Field
@@ -122,20 +120,23 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
             inputMode={by === "email" ? "email" : "tel"}
             autoComplete={by === "email" ? "email" : "tel"}
             value={address}
-            onChangeText={setAddress}
+            onChangeText={(typed) => setAddress(plainDigits(typed))}
+            {...LEFT_TO_RIGHT_FIELD}
             onSubmitEditing={() => sending.mutate()}
             error={error}
           />
+          <InviteField />
           <Button label={t("signIn.send")} busy={sending.isPending} onPress={() => sending.mutate()} />
-          {methods.providers.map((provider) => (
+          {methods.apple && <AppleButton onPress={() => methods.signInWith("apple")} />}
+          {methods.google && (
             <Button
-              key={provider}
               kind="secondary"
-              label={t(`signIn.${provider}`)}
+              label={t("signIn.google")}
               disabled={methods.busy}
-              onPress={() => methods.signInWith(provider)}
+              onPress={() => methods.signInWith("google")}
             />
-          ))}
+          )}
+          {methods.error && <ErrorText>{failureText(methods.error)}</ErrorText>}
           <SampleEntry />
         </>
       )}

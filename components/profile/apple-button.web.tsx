@@ -1,0 +1,4 @@
+/** Sign in with Apple is offered on iOS alone. */
+export function AppleButton(): null {
+  return null;
+}
