@@ -39,7 +39,10 @@ export async function countTitles(db: Database): Promise<number> {
   return row?.total ?? 0;
 }
 
-/** Sources disagree by a year on when a film came out. Among namesakes, the one stored last is the new one. */
+/**
+ * Sources disagree by a year on when a film came out, and what looked like a year may be the end of the name. Among
+ * namesakes, the one stored last is the new one. Ordering by `-id` keeps the planner on the index of names.
+ */
 export function findArrivals(db: Database, limit: number): Promise<Arrival[]> {
   return rowsOf(
     db,
@@ -47,9 +50,10 @@ export function findArrivals(db: Database, limit: number): Promise<Arrival[]> {
       from (select key, folded_name, max(kind) as kind, year from ${titleRequests} group by key, folded_name, year) asked
       cross join lateral (
         select id, name from ${titles}
-        where folded_name = asked.folded_name and merged_into is null and kind = coalesce(asked.kind, kind)
-          and coalesce(abs(year - asked.year) <= 1, true)
-        order by id desc limit 1
+        where folded_name in (asked.folded_name, asked.folded_name || asked.year)
+          and (folded_name <> asked.folded_name or coalesce(abs(year - asked.year) <= 1, true))
+          and merged_into is null and kind = coalesce(asked.kind, kind)
+        order by -id limit 1
       ) title
       limit ${limit}`,
   );

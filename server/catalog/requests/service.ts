@@ -1,6 +1,6 @@
 import type { Answer } from "@/shared/contracts";
 import type { TitleKind } from "@/shared/contracts/common";
-import { foldName } from "@/shared/rules/names";
+import { titleKey } from "@/shared/rules/title-names";
 import { inTransaction, type Context } from "@/server/base/context";
 import { letOthersRun } from "@/server/base/db/sql";
 import { found, Refusal } from "@/server/base/errors";
@@ -19,12 +19,12 @@ const ENDS_IN_YEAR = /^(.+?)\s+\(?((?:19|20)\d\d)\)?$/;
 type Wanted = { name: string; kind?: TitleKind | null; year?: number | null };
 
 function keyOf({ name, year }: Wanted): string {
-  return digest(`${foldName(name)} ${year ?? ""}`).slice(0, 24);
+  return digest(`${titleKey(name)} ${year ?? ""}`).slice(0, 24);
 }
 
 function toStored(ctx: Context, userId: number, wanted: Wanted, byHand: boolean): queries.StoredRequest {
   const { name, kind = null, year = null } = wanted;
-  return { userId, key: keyOf(wanted), name, foldedName: foldName(name), kind, year, byHand, askedAt: ctx.now() };
+  return { userId, key: keyOf(wanted), name, foldedName: titleKey(name), kind, year, byHand, askedAt: ctx.now() };
 }
 
 function readTyped(typed: string, now: Date): Wanted {
@@ -66,7 +66,7 @@ export async function mostWanted(ctx: Context, limit: number): Promise<Answer<"G
   return { requests: await queries.mostWanted(ctx.db, limit), total: await requestCount(ctx) };
 }
 
-function fulfil(ctx: Context, { key, titleId, name }: queries.Arrival): Promise<string | undefined> {
+export function fulfilRequest(ctx: Context, { key, titleId, name }: queries.Arrival): Promise<string | undefined> {
   return inTransaction(ctx, async (inner) => {
     const notice = { kind: "arrived", details: { titleId, name } } as const;
     await notify(inner, `arrived ${titleId}`, notice, queries.askersByHand(key));
@@ -77,7 +77,7 @@ function fulfil(ctx: Context, { key, titleId, name }: queries.Arrival): Promise<
 export async function closeRequest(ctx: Context, key: string, titleId?: number): Promise<{ name: string }> {
   const title = titleId ? await titleOf(ctx, titleId) : null;
   const name = title
-    ? await fulfil(ctx, { key, titleId: title.id, name: title.name })
+    ? await fulfilRequest(ctx, { key, titleId: title.id, name: title.name })
     : await queries.deleteByKey(ctx.db, key);
   return { name: found(name, "request") };
 }
@@ -85,7 +85,7 @@ export async function closeRequest(ctx: Context, key: string, titleId?: number):
 /** Closes the requests that a stored title now answers, however it came, and tells those who asked. */
 export async function announceArrivals(ctx: Context): Promise<void> {
   for (const arrival of await queries.findArrivals(ctx.db, ARRIVALS_PER_RUN)) {
-    await fulfil(ctx, arrival);
+    await fulfilRequest(ctx, arrival);
     await letOthersRun();
   }
 }
