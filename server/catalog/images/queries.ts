@@ -1,6 +1,7 @@
 import { and, eq } from "drizzle-orm";
 import { images, imageSizes } from "@/server/base/db/schema/catalog";
-import { writeMany } from "@/server/base/db/sql";
+import { imageFailures } from "@/server/base/db/schema/office";
+import { isAnyOf, writeMany } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
 
 export function saveSources(db: Database, sources: (typeof images.$inferInsert)[]): Promise<void> {
@@ -22,4 +23,18 @@ export async function findSize(db: Database, key: string, width: number): Promis
 
 export async function saveSize(db: Database, size: typeof imageSizes.$inferInsert): Promise<void> {
   await db.insert(imageSizes).values(size).onConflictDoNothing();
+}
+
+type Failure = typeof imageFailures.$inferSelect;
+
+export function findFailures(db: Database, keys: string[]): Promise<Failure[]> {
+  return db.select().from(imageFailures).where(isAnyOf(imageFailures.key, keys));
+}
+
+export async function saveFailure(db: Database, failure: Failure): Promise<void> {
+  await db.insert(imageFailures).values(failure).onConflictDoUpdate({ target: imageFailures.key, set: failure });
+}
+
+export async function deleteFailure(db: Database, key: string): Promise<void> {
+  await db.delete(imageFailures).where(eq(imageFailures.key, key));
 }

@@ -1,3 +1,4 @@
+import { DAY_MS, MINUTE_MS } from "@/shared/rules/calendar";
 import { IMAGE_WIDTHS, imageWidthFor } from "@/shared/rules/images";
 import type { Context } from "@/server/base/context";
 import { found, Refusal } from "@/server/base/errors";
@@ -8,6 +9,12 @@ import * as queries from "./queries";
 const MAX_SOURCE_BYTES = 20 * 1024 * 1024;
 const FETCH_TIMEOUT_MS = 10_000;
 const LARGEST = Math.max(...IMAGE_WIDTHS);
+const FIRST_RETRY_MS = 5 * MINUTE_MS;
+/** Not SVG, which is a program for drawing and can take any time to run. */
+const UPLOAD_FORMATS = ["jpeg", "png", "webp", "heif", "gif"];
+
+const keyOf = (content: string): string => digest(content).slice(0, 24);
+const unavailable = (): Refusal => new Refusal("not_found", "That image is unavailable.");
 
 /** Gathers the image addresses of an import. Rows store only the key, and nothing is fetched until someone looks. */
 export class ImageSources {
@@ -15,7 +22,7 @@ export class ImageSources {
 
   keyFor<Absent extends null | undefined>(source: string | Absent): string | Absent {
     if (typeof source !== "string") return source;
-    const key = digest(source).slice(0, 24);
+    const key = keyOf(source);
     this.sources.set(key, source);
     return key;
   }
@@ -37,22 +44,65 @@ async function download(ctx: Context, source: string): Promise<Uint8Array> {
   return (await fetchMedia<Uint8Array>(ctx, source, { responseType: "arraybuffer", ...limits })).data;
 }
 
-async function resized(ctx: Context, key: string, width: number): Promise<Uint8Array> {
-  const stored = await queries.findSize(ctx.db, key, width);
-  if (stored) return stored;
-  // The largest size stands in for the original, so a source is fetched once.
-  const original =
-    width < LARGEST
-      ? await imageOf(ctx, key, LARGEST)
-      : await download(ctx, found(await queries.findSource(ctx.db, key), "image"));
+async function toWebp(picture: Uint8Array, width: number): Promise<Buffer> {
   const { default: sharp } = await import("sharp");
-  const webp = await sharp(original)
+  return sharp(picture)
     .rotate()
     .resize({ width, withoutEnlargement: true })
     .webp({ quality: 85, effort: 2 })
     .toBuffer();
+}
+
+/** A source that failed is left alone for a while, twice as long after each failure. */
+async function fromSource(ctx: Context, key: string): Promise<Uint8Array> {
+  const source = found(await queries.findSource(ctx.db, key), "image");
+  const [failed] = await queries.findFailures(ctx.db, [key]);
+  const wait = failed ? +failed.retryAt - +ctx.now() : 0;
+  // A longer wait than was ever set means that the clock stepped back.
+  if (wait > 0 && wait <= DAY_MS) throw unavailable();
+  try {
+    const webp = await toWebp(await download(ctx, source), LARGEST);
+    if (failed) await queries.deleteFailure(ctx.db, key);
+    return webp;
+  } catch (error) {
+    ctx.log.info({ key, cause: (error as Error).message }, "image is unavailable");
+    const earlier = failed?.failures ?? 0;
+    const retryAt = new Date(+ctx.now() + Math.min(FIRST_RETRY_MS * 2 ** earlier, DAY_MS));
+    await queries.saveFailure(ctx.db, { key, failures: earlier + 1, retryAt });
+    throw unavailable();
+  }
+}
+
+async function resized(ctx: Context, key: string, width: number): Promise<Uint8Array> {
+  const stored = await queries.findSize(ctx.db, key, width);
+  if (stored) return stored;
+  // The largest size stands in for the original, so a source is fetched once.
+  const webp = width < LARGEST ? await toWebp(await imageOf(ctx, key, LARGEST), width) : await fromSource(ctx, key);
   await queries.saveSize(ctx.db, { key, width, webp });
   return webp;
+}
+
+/** Those of the keys whose last fetch failed. */
+export async function failingImages(ctx: Context, keys: string[]): Promise<Set<string>> {
+  return new Set((await queries.findFailures(ctx.db, keys)).map(({ key }) => key));
+}
+
+/** Returns the picture's key. Only its pixels are kept, so nothing else in the file ever reaches a viewer. */
+export async function storeUpload(ctx: Context, file: Uint8Array): Promise<string> {
+  if (file.length > MAX_SOURCE_BYTES)
+    throw new Refusal("too_large", `The picture is over the limit of ${MAX_SOURCE_BYTES / 2 ** 20} MB.`);
+  const webp = await uploadAsWebp(file).catch(() => null);
+  if (!webp) throw new Refusal("invalid", "That file is not a JPEG, PNG, WebP, AVIF or GIF picture.");
+  const key = keyOf(webp.toString("base64"));
+  await queries.saveSources(ctx.db, [{ key, source: "upload" }]);
+  await queries.saveSize(ctx.db, { key, width: LARGEST, webp });
+  return key;
+}
+
+async function uploadAsWebp(file: Uint8Array): Promise<Buffer | null> {
+  const { default: sharp } = await import("sharp");
+  const { format } = await sharp(file).metadata();
+  return UPLOAD_FORMATS.includes(format) ? toWebp(file, LARGEST) : null;
 }
 
 const underWay = new Map<string, Promise<Uint8Array>>();
@@ -61,14 +111,7 @@ const underWay = new Map<string, Promise<Uint8Array>>();
 export function imageOf(ctx: Context, key: string, wanted: number): Promise<Uint8Array> {
   const width = imageWidthFor(wanted);
   const job = `${key} ${width}`;
-  const image =
-    underWay.get(job) ??
-    resized(ctx, key, width)
-      .catch((error: Error) => {
-        ctx.log.info({ key, cause: error.message }, "image is unavailable");
-        throw new Refusal("not_found", "That image is unavailable.");
-      })
-      .finally(() => underWay.delete(job));
+  const image = underWay.get(job) ?? resized(ctx, key, width).finally(() => underWay.delete(job));
   underWay.set(job, image);
   return image;
 }
