@@ -1,4 +1,4 @@
-import { foldName } from "@/shared/rules/names";
+import { titleKey } from "@/shared/rules/title-names";
 
 /** What follows a series' name in a sequel's: a subtitle, a part, or a number. */
 const SEQUEL_MARK = /(:| [-–—] |,? \b(part|chapter|vol|volume)\b).*$| ([1-9]|II|III|IV|V|VI|VII|VIII|IX|X)(:.*)?$/i;
@@ -11,7 +11,7 @@ export function readsAsSequel(name: string): boolean {
 
 /** The folded name without its sequel mark: "Harbor Watch II" and "Harbor Watch: Ebb" share one. */
 export function stemOf(name: string): string {
-  return foldName(name.replace(SEQUEL_MARK, "") || name);
+  return titleKey(name.replace(SEQUEL_MARK, "") || name);
 }
 
 /** Two films are of one series where they share any of these. A name stands in where a feed gave no series. */

@@ -1,7 +1,8 @@
 import type { Context } from "@/server/base/context";
 import type { HouseForecast, HouseRound } from "@/server/base/db/schema/forecast";
 import { found } from "@/server/base/errors";
-import { searchTitles, titlesById, toRef } from "@/server/catalog/titles/service";
+import { searchTitles } from "@/server/catalog/search/service";
+import { titlesById, toRef } from "@/server/catalog/titles/service";
 import type { Comp, Forecast, Outlook, PastOpening } from "@/shared/contracts/forecast";
 import type { Opener } from "@/shared/contracts/predictions";
 import { addWeeks, isLocked, lastLock } from "@/shared/rules/weekends";
