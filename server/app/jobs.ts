@@ -9,6 +9,8 @@ import { sendAiringAlerts } from "@/server/catalog/tv/alerts";
 import type { Job } from "./scheduler";
 import { freezeHouse } from "@/server/game/forecast/house";
 import { currentWeekend } from "@/shared/rules/weekends";
+import { sendEmails } from "./member-jobs";
+import { announceArrivals } from "@/server/catalog/requests/service";
 
 const EVERY_MINUTE = "* * * * *";
 
@@ -34,6 +36,7 @@ export const JOBS: Job[] = [
         await sendLockReminders(ctx);
         await sendAiringAlerts(ctx);
         await sendReleaseAlerts(ctx);
+        await announceArrivals(ctx);
       }),
   },
   {
@@ -47,5 +50,6 @@ export const JOBS: Job[] = [
         await forgetIdlePolls(ctx);
       }),
   },
+  { name: "email", pattern: EVERY_MINUTE, run: sendEmails },
   { name: "maintain", pattern: "*/10 * * * *", run: (ctx) => ctx.store.maintain() },
 ];

@@ -8,6 +8,7 @@ import { addImportCommands } from "./commands/imports";
 import { addPlayerCommands } from "./commands/players";
 import { addSettlementCommands } from "./commands/settlement";
 import { addStatusCommands } from "./commands/status";
+import { printable } from "./output";
 
 type ServerFlags = { host?: string };
 
@@ -43,6 +44,6 @@ addPlayerCommands(program);
 
 program.parseAsync().catch((error: unknown) => {
   const { cause, stack } = loggable(error);
-  console.error(error instanceof Refusal ? error.message : (stack ?? cause));
+  console.error(printable(error instanceof Refusal ? error.message : (stack ?? cause)));
   process.exit(1);
 });
