@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, View } from "react-native";
+import { useLocale } from "@/hooks/use-locale";
 import { usePalette } from "@/hooks/use-palette";
 import { cn } from "./cn";
 import { Icon, type IconName } from "./icon";
@@ -44,12 +45,28 @@ export function Button({ label, onPress, kind = "primary", disabled, busy, class
   );
 }
 
-export function IconButton({ icon, label, onPress }: { icon: IconName; label: string; onPress(): void }): ReactElement {
+type IconButtonProps = {
+  icon: IconName;
+  label: string;
+  /** How many unread things lie behind it. */
+  count?: number;
+  onPress(): void;
+};
+
+export function IconButton({ icon, label, count = 0, onPress }: IconButtonProps): ReactElement {
+  const { t, format } = useLocale();
   return (
-    <Press aria-label={label} onPress={onPress}>
+    <Press aria-label={count ? t("common.withUnread", { label, unread: count }) : label} onPress={onPress}>
       <View className="size-11 items-center justify-center rounded-full bg-raised">
         <Icon name={icon} />
       </View>
+      {count > 0 && (
+        <View className="absolute -end-1 -top-1 min-w-5 items-center rounded-full bg-accent px-1 py-0.5">
+          <Text variant="micro" tone="on-accent" figures maxFontSizeMultiplier={1.3} className="font-bold">
+            {format.number(count)}
+          </Text>
+        </View>
+      )}
     </Press>
   );
 }

@@ -3,7 +3,7 @@ import { TextInput, View, type TextInputProps } from "react-native";
 import { useLocale } from "@/hooks/use-locale";
 import { usePalette } from "@/hooks/use-palette";
 import { cn } from "./cn";
-import { failureCode } from "@/lib/api/http";
+import { failureText } from "@/lib/i18n/failure-text";
 import { Text, textAlign, type Align } from "./text";
 
 type InputProps = TextInputProps & { label: string; invalid?: boolean; align?: Align };
@@ -40,8 +40,7 @@ export function ErrorText({ children }: { children: string }): ReactElement {
 
 /** Why an action failed, if it did. */
 export function Failure({ error }: { error: Error | null }): ReactElement | null {
-  const { t } = useLocale();
-  return error && <ErrorText>{t(`errors.${failureCode(error)}`)}</ErrorText>;
+  return error && <ErrorText>{failureText(error)}</ErrorText>;
 }
 
 export function Field({ error, ...props }: InputProps & { error?: string | null }): ReactElement {

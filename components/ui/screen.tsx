@@ -8,6 +8,7 @@ import {
   ScrollView,
   View,
   type RefreshControlProps,
+  type ScrollViewProps,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useGo } from "@/hooks/use-go";
@@ -76,13 +77,22 @@ const SCROLLING = {
   showsVerticalScrollIndicator: false,
 } as const;
 
-export function Screen({ children, footer }: { children: ReactNode; footer?: ReactNode }): ReactElement {
-  const scroller = useRef<ScrollView>(null);
+type ScreenProps = Pick<ScrollViewProps, "onScroll"> & {
+  children: ReactNode;
+  footer?: ReactNode;
+  scrollRef?: RefObject<ScrollView | null>;
+};
+
+export function Screen({ children, footer, scrollRef, onScroll }: ScreenProps): ReactElement {
+  const ownRef = useRef<ScrollView>(null);
+  const scroller = scrollRef ?? ownRef;
   useScrollToTop(scroller);
   return (
     <Frame footer={footer}>
       <ScrollView
         ref={scroller}
+        onScroll={onScroll}
+        scrollEventThrottle={16}
         refreshControl={usePullToRefresh()}
         contentContainerClassName="gap-3 px-4 pb-6"
         {...SCROLLING}

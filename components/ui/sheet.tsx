@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAction } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
 import { failureCode, type FailureCode } from "@/lib/api/http";
+import { failureText } from "@/lib/i18n/failure-text";
 import { Button, IconButton } from "./button";
 import { cn } from "./cn";
 import { Failure, Field } from "./field";
@@ -94,10 +95,8 @@ export function PromptSheet({
   children,
   ...sheet
 }: PromptProps): ReactElement {
-  const { t } = useLocale();
   const [text, setText] = useState(initial);
   const action = useAction(() => onSubmit(text.trim()).then(sheet.onClose), { showsOwnError: true });
-  const code = action.error && failureCode(action.error);
   const submit = (): void => void (text.trim() && action.mutate());
   return (
     <Sheet {...sheet}>
@@ -106,7 +105,7 @@ export function PromptSheet({
         value={text}
         onChangeText={setText}
         onSubmitEditing={submit}
-        error={code && (messages?.[code] ?? t(`errors.${code}`))}
+        error={action.error && (messages?.[failureCode(action.error)] ?? failureText(action.error))}
         {...field}
       />
       {children}
