@@ -35,6 +35,7 @@ const INNER_PATHS = {
   MyShows: "shows",
   Organise: "organise/:key",
   Invite: "invite/:code",
+  Unsubscribe: "unsubscribe/:key",
   Analytics: "analytics/:market",
   ...OFFICE_PATHS,
 };

@@ -26,9 +26,12 @@ import { SearchScreen } from "../screens/titles/search";
 import { TitleScreen } from "../screens/titles/title";
 import { PosterScreen, VideoScreen } from "../screens/titles/viewers";
 import { EpisodeScreen } from "../screens/tv/episode";
-import { ScheduleScreen } from "../screens/tv/schedule";
+import { MyShowsScreen, ScheduleScreen } from "../screens/tv/my-shows";
 import { RunScreen } from "../screens/charts/run";
 import { OFFICE_SCREENS } from "../screens/office/on-demand";
+import { OrganiseScreen } from "../screens/profile/organise";
+import { InviteScreen } from "../screens/profile/invite";
+import { UnsubscribeScreen } from "../screens/profile/unsubscribe";
 
 export const FIRST_SCREENS = {
   Home: HomeScreen,
@@ -42,6 +45,9 @@ export const INNER_SCREENS = {
   Inbox: InboxScreen,
   Title: TitleScreen,
   Episode: EpisodeScreen,
+  MyShows: MyShowsScreen,
+  Organise: OrganiseScreen,
+  Invite: InviteScreen,
   Schedule: ScheduleScreen,
   Result: ResultScreen,
   History: HistoryScreen,
@@ -59,6 +65,7 @@ export const INNER_SCREENS = {
   Archive: ArchiveScreen,
   Chart: PastChartScreen,
   Run: RunScreen,
+  Unsubscribe: UnsubscribeScreen,
   Analytics: AnalyticsScreen,
   ...OFFICE_SCREENS,
 } satisfies Partial<Record<Exclude<keyof StackParams, keyof typeof FIRST_SCREENS>, unknown>>;

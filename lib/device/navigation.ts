@@ -36,6 +36,7 @@ export type StackParams = OfficeParams & {
   MyShows: undefined;
   Organise: { key: string };
   Invite: { code: string };
+  Unsubscribe: { key: string };
   Analytics: { market: Market };
 };
 export type TabParams = Record<

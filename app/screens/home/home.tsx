@@ -4,7 +4,7 @@ import { LockCard } from "@/components/predictions/lock-card";
 import { ResultCard } from "@/components/predictions/result-card";
 import { SampleEntry } from "@/components/profile/sample-entry";
 import { PosterTile } from "@/components/titles/poster-tile";
-import { AiringRail } from "@/components/tv/airing-rail";
+import { HomeShows } from "@/components/tv/home-shows";
 import { IconButton } from "@/components/ui/button";
 import { Rail } from "@/components/ui/rail";
 import { Header, Screen } from "@/components/ui/screen";
@@ -12,10 +12,9 @@ import { SectionHeader } from "@/components/ui/section-header";
 import { Loaded } from "@/components/ui/states";
 import { useRead, useUser } from "@/hooks/use-api";
 import { useGo } from "@/hooks/use-go";
+import { useUnreadCount } from "@/hooks/use-inbox";
 import { useLocale } from "@/hooks/use-locale";
 import { useCurrentWeekend, useRound } from "@/hooks/use-rounds";
-import { useFollowedShows } from "@/hooks/use-shows";
-import { useLiveSync } from "@/hooks/use-synced";
 import { useViewer } from "@/hooks/use-time";
 import { localDate } from "@/shared/rules/calendar";
 import { addWeeks } from "@/shared/rules/weekends";
@@ -26,8 +25,7 @@ export function HomeScreen(): ReactElement {
   const user = useUser();
   const { now, timeZone } = useViewer();
   const weekend = useCurrentWeekend();
-  const followed = useFollowedShows().shows;
-  useLiveSync("watchlist-items");
+  const unread = useUnreadCount();
   const play = (): void => go.navigate("PlayTab", { screen: "Play", params: { weekend }, pop: true });
 
   return (
@@ -37,7 +35,9 @@ export function HomeScreen(): ReactElement {
         subtitle={format.date(localDate(now, timeZone), "day")}
         actions={
           <>
-            {user && <IconButton icon="bell" label={t("inbox.title")} onPress={() => go.push("Inbox")} />}
+            {user && (
+              <IconButton icon="bell" label={t("inbox.title")} count={unread} onPress={() => go.push("Inbox")} />
+            )}
             <IconButton icon="search" label={t("search.title")} onPress={() => go.push("Search")} />
           </>
         }
@@ -58,22 +58,7 @@ export function HomeScreen(): ReactElement {
           </>
         )}
       </Loaded>
-      {followed.length > 0 && (
-        <>
-          <SectionHeader
-            title={t("home.yourShows")}
-            action={{ label: t("schedule.title"), onPress: () => go.push("Schedule") }}
-          />
-          <AiringRail shows={followed} />
-        </>
-      )}
-      <SectionHeader
-        title={t("home.airingNext")}
-        action={followed.length ? undefined : { label: t("schedule.title"), onPress: () => go.push("Schedule") }}
-      />
-      <Loaded query={useRead("GET /tv/airing", {})} rows={2}>
-        {({ shows }) => <AiringRail shows={shows} />}
-      </Loaded>
+      <HomeShows />
       <Discovery />
     </Screen>
   );
