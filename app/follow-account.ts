@@ -1,16 +1,19 @@
+import { onChange, watchChanges } from "@/lib/api/changes";
 import { api } from "@/lib/api/client";
 import { rereadProfile } from "@/lib/api/profile";
 import { queryClient, refresh } from "@/lib/api/queries";
 import { finishGuestAction } from "@/lib/device/after-sign-in";
-import { navigationRef } from "@/lib/device/navigation";
+import { navigationRef, openPath } from "@/lib/device/navigation";
 import { onOwnerChange, useSession } from "@/lib/device/session";
 import { showToast } from "@/lib/device/toast";
 import { showAppLanguage, useLanguageChoice } from "@/lib/i18n/language";
 import { i18n } from "@/lib/i18n/translator";
-import { openAccount } from "@/lib/sync/engine";
+import { COLLECTIONS } from "@/lib/sync/account-records";
+import { openAccount, retryRefused, syncNow, useSynced } from "@/lib/sync/engine";
 import { adoptGuestPlays } from "@/lib/sync/guest-plays";
 import { localPush } from "@/services/local-push";
 import { notifier } from "@/services/notifier";
+import { tabInView } from "./navigation/position";
 
 export type Stop = () => void;
 
@@ -37,6 +40,15 @@ function announceExpiry(): void {
   showToast({ text: i18n.t("signIn.expired"), action: signIn });
 }
 
+/** The Diary tab shows what was set aside or refused, so only someone elsewhere needs telling. */
+function pointToDiary(): void {
+  if (!navigationRef.isReady() || tabInView() === "DiaryTab") return;
+  showToast({
+    text: i18n.t("sync.attention"),
+    action: { label: i18n.t("common.open"), run: () => openPath("/diary") },
+  });
+}
+
 /** Keeps the records, answers, messages and language those of whoever is signed in. */
 export async function followAccount(): Promise<Stop> {
   let watches: Stop[] = [];
@@ -45,11 +57,12 @@ export async function followAccount(): Promise<Stop> {
   async function switchAccount(): Promise<void> {
     const { user, token } = useSession.getState();
     watches.forEach((stop) => stop());
-    watches = user ? [watchMessages()] : [];
+    watches = user ? [watchChanges(token), watchMessages()] : [watchChanges(null)];
     void rereadProfile();
-    await openAccount(user?.id ?? null);
+    await openAccount(user?.id, token);
     if (!token || token !== useSession.getState().token) return;
     finishGuestAction();
+    retryRefused("tierlists");
     await adoptGuestPlays();
   }
 
@@ -57,11 +70,17 @@ export async function followAccount(): Promise<Stop> {
   const followLanguage = (): void => void opened.then(showAppLanguage);
 
   const stops = [
+    ...COLLECTIONS.map((collection) => onChange(collection, () => void syncNow(collection))),
+    onChange("me", () => void rereadProfile()),
+    useSynced.subscribe((now, before) => {
+      if (now.conflicts.size > before.conflicts.size || now.refused.length > before.refused.length) pointToDiary();
+    }),
     onOwnerChange(clearAway),
     useSession.subscribe((now, before) => {
       if (now.token !== before.token) opened = switchAccount();
       if (now.expired && !before.expired) announceExpiry();
       if (before.expired && !now.expired) showToast(null);
+      if (now.user?.premiumUntil !== before.user?.premiumUntil) retryRefused("tierlists");
       followLanguage();
     }),
     useLanguageChoice.subscribe(followLanguage),

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { api } from "@/lib/api/client";
 import { useGuestPlays, type Play } from "@/lib/sync/guest-plays";
 import { setAnswer } from "@/lib/api/queries";
+import { useSession } from "@/lib/device/session";
 import { editRecords, useSynced } from "@/lib/sync/engine";
 import type { Puzzle } from "@/shared/contracts/puzzle";
 import { addDays, utcDate } from "@/shared/rules/calendar";
@@ -39,8 +40,8 @@ export function usePuzzle(): Game {
     const puzzle = await api("GET /puzzle/{date}", { params: { date }, query: { guesses: [...guesses, titleId] } });
     const play = { id: date, guesses: puzzle.guesses.map(({ id }) => id), result: puzzle.result };
     setAnswer("GET /puzzle/{date}", { params: { date }, query: { guesses: play.guesses } }, puzzle);
-    if (user) editRecords("streak", [{ ...play, deleted: false }]);
-    else useGuestPlays.setState({ plays: { ...guestPlays, [date]: play } });
+    if (useSession.getState().user) editRecords("streak", [{ ...play, deleted: false }]);
+    else useGuestPlays.setState(({ plays: earlier }) => ({ plays: { ...earlier, [date]: play } }));
   });
 
   const otherDate = date === yesterday ? today : playOn(yesterday)?.result === "playing" && yesterday;

@@ -1,7 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { selectionAsync } from "expo-haptics";
 import { useCallback } from "react";
-import { AppState } from "react-native";
 import { addToList } from "@/lib/sync/lists";
 import { editRecords, syncNow, useSynced } from "@/lib/sync/engine";
 import { showToast } from "@/lib/device/toast";
@@ -14,19 +13,10 @@ import { useGo } from "./use-go";
 import { useLocale } from "./use-locale";
 import { useSignedIn } from "./use-signed-in";
 
-const PULL_MS = 4000;
-
-/** For screens that show synced records: pulls on focus, and every few seconds while in view. */
+/** For screens that show synced records: pulls on focus. While they are in view, the server's change signal asks for the rest. */
 export function useLiveSync(...collections: Collection[]): void {
   const names = collections.join();
-  useFocusEffect(
-    useCallback(() => {
-      const sync = (): void => void syncNow(...(names.split(",") as Collection[]));
-      sync();
-      const timer = setInterval(() => AppState.currentState === "active" && sync(), PULL_MS);
-      return () => clearInterval(timer);
-    }, [names]),
-  );
+  useFocusEffect(useCallback(() => void syncNow(...(names.split(",") as Collection[])), [names]));
 }
 
 type WatchLater = { item: WatchlistItem | undefined; toggle(): void; toggleMuted(): void; toggleStopped(): void };

@@ -26,9 +26,12 @@ export async function restoredPosition(): Promise<InitialState | undefined> {
   return getStateFromPath(path, linking.config);
 }
 
+export function tabInView(): string {
+  const tabs = navigationRef.isReady() ? navigationRef.getRootState()?.routes[0]?.state : undefined;
+  return tabs?.routes[tabs.index ?? 0]?.name ?? "HomeTab";
+}
+
 /** The first screen of the tab in view, with nothing behind it or in any other tab. */
 export function bareTab(): InitialState {
-  const tabs = navigationRef.isReady() ? navigationRef.getRootState()?.routes[0]?.state : undefined;
-  const name = tabs?.routes[tabs.index ?? 0]?.name ?? "HomeTab";
-  return { routes: [{ name: "Tabs", state: { routes: [{ name }] } }] };
+  return { routes: [{ name: "Tabs", state: { routes: [{ name: tabInView() }] } }] };
 }

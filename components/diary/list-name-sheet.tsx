@@ -1,18 +1,55 @@
-import type { ReactElement, ReactNode } from "react";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useLocale } from "@/hooks/use-locale";
-import { MAX_LIST_NAME_LENGTH, storable } from "@/shared/rules/diary";
-import { PromptSheet } from "../ui/sheet";
+import { listNameOf, MAX_LIST_NAME_LENGTH } from "@/shared/rules/diary";
+import { Button } from "../ui/button";
+import { Field } from "../ui/field";
+import { Sheet } from "../ui/sheet";
 
-type Props = { title: string; initial?: string; onName(name: string): void; onClose(): void; children?: ReactNode };
+type FormProps = { initial?: string; onName(name: string): void; children?: ReactNode };
 
-export function ListNameSheet({ onName, ...sheet }: Props): ReactElement {
+export function ListNameForm({ initial = "", onName, children }: FormProps): ReactElement {
   const { t } = useLocale();
+  const [typed, setTyped] = useState(initial);
+  const submitted = useRef(false);
+  const name = listNameOf(typed);
+
+  function submit(): void {
+    if (!name || submitted.current) return;
+    submitted.current = true;
+    onName(name);
+  }
+
   return (
-    <PromptSheet
-      field={{ label: t("lists.name"), maxLength: MAX_LIST_NAME_LENGTH, autoCapitalize: "sentences" }}
-      confirm={t("common.save")}
-      onSubmit={async (name) => onName(storable(name).replace(/\s+/g, " "))}
-      {...sheet}
-    />
+    <>
+      <Field
+        autoFocus
+        autoCapitalize="sentences"
+        label={t("lists.name")}
+        maxLength={MAX_LIST_NAME_LENGTH}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={submit}
+        error={typed.trim() && !name ? t("lists.blankName") : null}
+      />
+      {children}
+      <Button label={t("common.save")} disabled={!name} onPress={submit} />
+    </>
+  );
+}
+
+export function ListNameSheet({
+  title,
+  onName,
+  onClose,
+  ...form
+}: FormProps & { title: string; onClose(): void }): ReactElement {
+  function finish(name: string): void {
+    onClose();
+    onName(name);
+  }
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <ListNameForm {...form} onName={finish} />
+    </Sheet>
   );
 }

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from "react";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
-import { inOrder, itemsOf } from "@/lib/sync/lists";
-import { newId } from "@/lib/device/new-id";
-import { editRecords, useSynced } from "@/lib/sync/engine";
+import { createList, inOrder, itemsOf } from "@/lib/sync/lists";
+import { changeRecord, useSynced } from "@/lib/sync/engine";
 import { WATCH_LATER } from "@/shared/rules/merge";
 import { Button } from "../ui/button";
 import { CardList } from "../ui/card";
@@ -22,8 +21,6 @@ export function Watchlists(): ReactElement {
     detail: t("lists.titles", { count: itemsOf(id, items).length }),
     onPress: () => go.push("Watchlist", { id }),
   });
-  const create = (name: string): void =>
-    editRecords("watchlists", [{ id: newId(), name, position: (lists.at(-1)?.position ?? 0) + 1, deleted: false }]);
   return (
     <>
       <CardList>
@@ -38,7 +35,7 @@ export function Watchlists(): ReactElement {
                   name={list.name}
                   among={lists}
                   index={index}
-                  onMove={(position) => editRecords("watchlists", [{ ...list, position }])}
+                  onMove={(position) => changeRecord("watchlists", list, { position })}
                 />
               }
             />
@@ -55,7 +52,9 @@ export function Watchlists(): ReactElement {
           onPress={() => setMode(reordering ? null : "reordering")}
         />
       )}
-      {mode === "creating" && <ListNameSheet title={t("lists.new")} onName={create} onClose={() => setMode(null)} />}
+      {mode === "creating" && (
+        <ListNameSheet title={t("lists.new")} onName={createList} onClose={() => setMode(null)} />
+      )}
     </>
   );
 }

@@ -1,28 +1,30 @@
 import { useState, type ReactElement } from "react";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
-import { addToTierList } from "@/lib/sync/lists";
 import { useSynced } from "@/lib/sync/engine";
+import { addToTierList, createTierList } from "@/lib/sync/lists";
 import type { TitleRef } from "@/shared/contracts/common";
+import { ListNameForm } from "../diary/list-name-sheet";
 import { Button } from "../ui/button";
 import { CardList } from "../ui/card";
 import { Row } from "../ui/row";
 import { Sheet } from "../ui/sheet";
-import { NewTierListSheet } from "./new-tier-list";
 
-export function AddToTierListSheet({ title, onClose }: { title: TitleRef; onClose(): void }): ReactElement {
+/** A sheet's content. Naming a new list swaps it, since iOS can freeze when two sheets close together. */
+export function AddToTierList({ title, onDone }: { title: TitleRef; onDone(): void }): ReactElement {
   const { t } = useLocale();
   const go = useGo();
   const lists = [...useSynced((synced) => synced.tierlists).values()].filter(({ kind }) => kind === title.kind);
-  const [hadNone] = useState(lists.length === 0);
-  const [creating, setCreating] = useState(false);
+  const [naming, setNaming] = useState(lists.length === 0);
+
   function open(id: string): void {
-    onClose();
+    onDone();
     go.push("TierList", { id });
   }
-  if (hadNone) return <NewTierListSheet first={title} onCreated={open} onClose={onClose} />;
+
+  if (naming) return <ListNameForm onName={(name) => open(createTierList(name, title.kind, [title]))} />;
   return (
-    <Sheet title={t("tiers.addTo")} onClose={onClose}>
+    <>
       <CardList>
         {lists.map((list) => (
           <Row
@@ -35,9 +37,15 @@ export function AddToTierListSheet({ title, onClose }: { title: TitleRef; onClos
           />
         ))}
       </CardList>
-      <Button kind="secondary" label={t("tiers.new")} onPress={() => setCreating(true)} />
-      {/* Within this sheet, since iOS cannot show one while another is closing. */}
-      {creating && <NewTierListSheet first={title} onCreated={open} onClose={() => setCreating(false)} />}
+      <Button kind="secondary" label={t("tiers.new")} onPress={() => setNaming(true)} />
+    </>
+  );
+}
+
+export function AddToTierListSheet({ title, onClose }: { title: TitleRef; onClose(): void }): ReactElement {
+  return (
+    <Sheet title={useLocale().t("tiers.addTo")} onClose={onClose}>
+      <AddToTierList title={title} onDone={onClose} />
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { useLocale } from "@/hooks/use-locale";
 import { usePremium } from "@/hooks/use-premium";
 import { dotted } from "@/lib/i18n/phrases";
 import { useSynced } from "@/lib/sync/engine";
+import { OncePulled } from "../sync/sync-state";
 import { Button } from "../ui/button";
 import { CardList } from "../ui/card";
 import { Row } from "../ui/row";
@@ -33,7 +34,9 @@ export function TierLists(): ReactElement {
           ))}
         </CardList>
       ) : (
-        <EmptyState icon="table" title={t("tiers.empty")} text={t("tiers.about")} />
+        <OncePulled of="tierlists">
+          <EmptyState icon="table" title={t("tiers.empty")} text={t("tiers.about")} />
+        </OncePulled>
       )}
       <Button label={t("tiers.new")} onPress={() => gate(() => setCreating(true))} />
       {creating && <NewTierListSheet onCreated={open} onClose={() => setCreating(false)} />}

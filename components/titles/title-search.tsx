@@ -1,33 +1,71 @@
-import { useState, type ReactElement } from "react";
-import { useRead } from "@/hooks/use-api";
+import { useMemo, useState, type ReactElement } from "react";
+import { useOnline, useRead } from "@/hooks/use-api";
 import { useDebounced } from "@/hooks/use-debounced";
 import { useLocale } from "@/hooks/use-locale";
+import { savedTitles, searchAmong } from "@/lib/sync/saved-titles";
 import type { TitleKind, TitleRef } from "@/shared/contracts/common";
 import { CardList } from "../ui/card";
 import { Input } from "../ui/field";
 import { Sheet } from "../ui/sheet";
-import { EmptyState, Loaded } from "../ui/states";
+import { EmptyState, Loaded, Notice } from "../ui/states";
+import { AskForTitle } from "./ask-for-title";
 import { TitleRow } from "./title-row";
 
 const DEBOUNCE_MS = 300;
 
-type Props = {
-  hint: string;
-  kinds?: TitleKind[];
-  onChoose?(title: TitleRef): void;
-  idle?: ReactElement;
-  withPosters?: boolean;
-};
+type Listing = { kinds?: TitleKind[]; onChoose?(title: TitleRef): void; withPosters?: boolean };
+/** `canAsk` offers to ask the organiser for a title that is not found. */
+type Props = Listing & { hint: string; idle?: ReactElement; canAsk?: boolean; autoFocus?: boolean };
 
-export function TitleSearch({ hint, kinds, onChoose, idle, withPosters }: Props): ReactElement {
+const ofKinds = (titles: TitleRef[], kinds: TitleKind[] | undefined): TitleRef[] =>
+  titles.filter(({ kind }) => kinds?.includes(kind) ?? true);
+
+function Results({ titles, onChoose, withPosters }: Listing & { titles: TitleRef[] }): ReactElement {
   const { t } = useLocale();
+  if (titles.length === 0) return <EmptyState icon="search" title={t("search.none")} text={t("search.noneText")} />;
+  return (
+    <CardList>
+      {titles.map((title) => (
+        <TitleRow key={title.id} title={title} withPoster={withPosters} onPress={onChoose && (() => onChoose(title))} />
+      ))}
+    </CardList>
+  );
+}
+
+function SavedResults({ q, kinds, ...listing }: Listing & { q: string }): ReactElement {
+  const { t } = useLocale();
+  const saved = useMemo(() => [...savedTitles().values()], []);
+  const titles = useMemo(() => searchAmong(ofKinds(saved, kinds), q), [saved, kinds, q]);
+  return (
+    <>
+      <Notice icon="offline" text={t("search.savedOnly")} />
+      <Results titles={titles} {...listing} />
+    </>
+  );
+}
+
+function ServerResults({ q, kinds, canAsk, ...listing }: Omit<Props, "hint"> & { q: string }): ReactElement {
+  const query = useRead("GET /search", { query: { q } }, { saved: false, keepPrevious: true });
+  return (
+    <Loaded query={query}>
+      {({ results }) => (
+        <>
+          <Results titles={ofKinds(results, kinds)} {...listing} />
+          {canAsk && results.length === 0 && !query.isPlaceholderData && <AskForTitle key={q} name={q} />}
+        </>
+      )}
+    </Loaded>
+  );
+}
+
+export function TitleSearch({ hint, idle, autoFocus = true, ...listing }: Props): ReactElement {
   const [typed, setTyped] = useState("");
   const q = useDebounced(typed.trim(), DEBOUNCE_MS);
-  const query = useRead("GET /search", { query: { q } }, { enabled: q !== "", saved: false, keepPrevious: true });
+  const Found = useOnline() ? ServerResults : SavedResults;
   return (
     <>
       <Input
-        autoFocus
+        autoFocus={autoFocus}
         label={hint}
         placeholder={hint}
         inputMode="search"
@@ -36,29 +74,7 @@ export function TitleSearch({ hint, kinds, onChoose, idle, withPosters }: Props)
         value={typed}
         onChangeText={setTyped}
       />
-      {q ? (
-        <Loaded query={query}>
-          {({ results }) => {
-            const titles = results.filter(({ kind }) => kinds?.includes(kind) ?? true);
-            return titles.length ? (
-              <CardList>
-                {titles.map((title) => (
-                  <TitleRow
-                    key={title.id}
-                    title={title}
-                    withPoster={withPosters}
-                    onPress={onChoose && (() => onChoose(title))}
-                  />
-                ))}
-              </CardList>
-            ) : (
-              <EmptyState icon="search" title={t("search.none")} text={t("search.noneText")} />
-            );
-          }}
-        </Loaded>
-      ) : (
-        idle
-      )}
+      {q ? <Found q={q} {...listing} /> : idle}
     </>
   );
 }

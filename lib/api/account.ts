@@ -1,4 +1,5 @@
 import { adoptGuestDrafts, forgetDrafts } from "@/lib/device/drafts";
+import { forgetEntryDrafts } from "@/lib/device/entry-drafts";
 import { useGuestPreferences, useTrendingRegion } from "@/lib/device/preferences";
 import { accountKey, endSession, owner, useSession } from "@/lib/device/session";
 import { useLanguageChoice } from "@/lib/i18n/language";
@@ -50,6 +51,7 @@ export async function deleteAccount(): Promise<void> {
   await api("DELETE /account", {});
   leave();
   forgetDrafts(account);
+  forgetEntryDrafts(account);
   forgetProfileEdits(account);
   await eraseReplicas(account);
 }

@@ -1,143 +1,218 @@
 import { create } from "zustand";
-import type { Collection, Records } from "@/shared/contracts/sync";
 import { api } from "@/lib/api/client";
+import { AccountLeft } from "@/lib/api/failures";
 import { failureCode } from "@/lib/api/http";
-import { newId } from "@/lib/device/new-id";
 import { refresh } from "@/lib/api/queries";
-import { useSession } from "@/lib/device/session";
-import { Replica, type Edit, type Remote } from "./replica";
-import { Shelf } from "./shelf";
+import { expireSession } from "@/lib/device/session";
+import type { ErrorCode } from "@/shared/contracts/common";
+import type { Collection, Records } from "@/shared/contracts/sync";
+import type { Synced } from "@/shared/rules/merge";
+import { AccountRecords, COLLECTIONS, GROUPS, storedName } from "./account-records";
+import type { Remote } from "./exchange";
+import type { Edit } from "./replica";
 import { syncStorage } from "./storage";
 
-type Replicas = { [C in Collection]: Replica<Records[C]> };
+export type Refused = { collection: Collection; record: Records[Collection]; code: ErrorCode };
 type Views = { [C in Collection]: ReadonlyMap<string, Records[C]> };
-type SyncState = Views & { unsent: number; orphans: number; failed: boolean };
+type SyncState = Views & {
+  /** Changes that the server lacks, the refused ones included. */
+  unsent: number;
+  refused: Refused[];
+  failed: boolean;
+  /** The collections that this device has never pulled whole, and so cannot call empty. */
+  unloaded: Collection[];
+};
 
-const COLLECTIONS: Collection[] = ["diary", "watchlists", "watchlist-items", "watched-episodes", "tierlists", "streak"];
-const EMPTY = {
-  ...Object.fromEntries(COLLECTIONS.map((collection) => [collection, new Map()])),
+/** One account's time on this device. */
+type Opened = {
+  records: AccountRecords;
+  due: Set<Collection[]>;
+  failing: Set<Collection[]>;
+  running?: Promise<void>;
+  retry?: ReturnType<typeof setTimeout>;
+};
+
+const EMPTY: SyncState = {
+  ...(Object.fromEntries(COLLECTIONS.map((collection) => [collection, new Map()])) as unknown as Views),
   unsent: 0,
-  orphans: 0,
+  refused: [],
   failed: false,
-} as SyncState;
+  unloaded: COLLECTIONS,
+};
 /** Edits wait through these, and nothing is wrong with them. */
-const WAITING = ["offline", "timeout", "premium_required"];
+const WAITING = ["offline", "timeout"];
+const RETRY_MS = 10_000;
 
 /** The signed-in account's synced records, by id. */
 export const useSynced = create<SyncState>(() => EMPTY);
 
-let open: { account: string; replicas: Replicas } | null = null;
-let opening: Promise<unknown> = Promise.resolve();
-let running: Promise<void> | null = null;
-const due = new Set<Collection>();
-const failing = new Set<Collection>();
+let current: Opened | null = null;
+let opening: Promise<Opened | null> = Promise.resolve(null);
 
-const storedName = (account: string, collection: Collection): string => `sync:${account}:${collection}`;
-const allReplicas = (): Replica<Records[Collection]>[] => Object.values(open?.replicas ?? {});
-
-function publish(collection: Collection): void {
-  if (!open) return;
+function publish({ records, failing }: Opened, changed: Collection[]): void {
+  const pending = COLLECTIONS.flatMap((collection) =>
+    [...records.of(collection).shelf.pending.values()].map(({ record, refused }) => ({
+      collection,
+      record,
+      code: refused,
+    })),
+  );
   useSynced.setState({
-    [collection]: new Map(open.replicas[collection].records().map((record) => [record.id, record])),
-    unsent: allReplicas().reduce((count, replica) => count + replica.unsent().length, 0),
-    orphans: allReplicas().reduce((count, replica) => count + replica.orphans().length, 0),
+    ...Object.fromEntries(changed.map((collection) => [collection, new Map(records.of(collection).shelf.live)])),
+    unsent: pending.length,
+    // A conflict is on show already, whether or not the server holds it.
+    refused: pending.filter((one): one is Refused => one.code !== undefined && one.collection !== "conflicts"),
+    failed: failing.size > 0,
+    unloaded: COLLECTIONS.filter((collection) => records.of(collection).shelf.cursor === ""),
   });
 }
 
-async function openReplica(
-  account: string,
-  token: string | null,
-  collection: Collection,
-): Promise<Replica<Records[Collection]>> {
-  // Bound to this account's token, so a sync in flight can never write to the next account.
-  const remote: Remote<Records[Collection]> = {
-    pull: (since) => api(`GET /${collection}`, { query: { since } }, token),
+/** Bound to one account and its token, so a sync in flight can never reach the next account. */
+function remoteOf(account: string, token: string, collection: Collection): Remote<Synced> {
+  return {
+    async pull(since) {
+      const page = await api(`GET /${collection}`, { query: { since } }, token);
+      if (page.userId === account) return page;
+      // Two tabs of 0.1.0 could store one person's token beside another's name.
+      expireSession(token);
+      throw new AccountLeft();
+    },
     push: (records) => api(`PUT /${collection}`, { body: { records } }, token),
   };
-  return new Replica(
-    await Shelf.open(syncStorage, storedName(account, collection), () => publish(collection)),
-    remote,
-    () => new Date(),
-    newId,
-  );
 }
 
-/** Switches to an account's records, or to none. */
-export function openAccount(account: string | null): Promise<unknown> {
-  const { token } = useSession.getState();
-  opening = opening.then(async () => {
-    open = null;
-    failing.clear();
-    useSynced.setState(EMPTY);
-    if (!account) return;
-    const entries = await Promise.all(
-      COLLECTIONS.map(async (collection) => [collection, await openReplica(account, token, collection)]),
-    );
-    open = { account, replicas: Object.fromEntries(entries) as Replicas };
-    COLLECTIONS.forEach(publish);
-    void syncNow();
+function prepare(account: string, token: string): Opened {
+  const records = new AccountRecords({
+    account,
+    storage: syncStorage,
+    remote: (collection) => remoteOf(account, token, collection),
+    now: () => new Date(),
+    onChange(collection, what) {
+      if (current?.records === records) publish(current, what === "records" ? [collection] : []);
+    },
   });
-  return opening;
+  return { records, due: new Set(), failing: new Set() };
 }
 
-async function syncOnce(collection: Collection): Promise<void> {
-  const before = useSynced.getState()[collection];
+/** Switches to an account's records, or to none. The last account's leave the screens at once. */
+export function openAccount(account: string | undefined, token: string | null): Promise<unknown> {
+  const opened = account && token ? prepare(account, token) : null;
+  const last = current;
+  current = opened;
+  useSynced.setState(EMPTY);
+  const open = async (): Promise<Opened | null> => {
+    last?.records.close();
+    clearTimeout(last?.retry);
+    await opened?.records.open();
+    if (opened && opened === current) publish(opened, COLLECTIONS);
+    return opened;
+  };
+  opening = opening.then(open, open);
+  void syncNow();
+  return opening.catch(() => undefined);
+}
+
+async function syncGroup(opened: Opened, group: Collection[]): Promise<void> {
+  const before = useSynced.getState();
   try {
-    await open?.replicas[collection].sync();
-    failing.delete(collection);
+    await opened.records.sync(group);
+    opened.failing.delete(group);
   } catch (error) {
-    if (!WAITING.includes(failureCode(error))) failing.add(collection);
+    if (!WAITING.includes(failureCode(error))) opened.failing.add(group);
+    clearTimeout(opened.retry);
+    if (opened === current) opened.retry = setTimeout(() => void syncNow(), RETRY_MS);
   }
-  useSynced.setState({ failed: failing.size > 0 });
-  if (before === useSynced.getState()[collection]) return;
-  void (collection === "watchlist-items"
+  if (opened !== current) return;
+  publish(opened, []);
+  const changed = (collection: Collection): boolean => before[collection] !== useSynced.getState()[collection];
+  if (!group.includes("conflicts") && changed("conflicts")) markDue(opened, []);
+  if (!group.some(changed)) return;
+  void (changed("watchlist-items")
     ? refresh("GET /tv/schedule", "GET /recommendations")
     : refresh("GET /recommendations"));
 }
 
+function markDue({ records, due, failing }: Opened, named: Collection[]): void {
+  const isDue = (collection: Collection): boolean =>
+    named.includes(collection) || records.of(collection).unsent().length > 0;
+  for (const group of GROUPS) if (failing.has(group) || group.some(isDue)) due.add(group);
+}
+
+async function syncDue(opened: Opened): Promise<void> {
+  do {
+    const groups = [...opened.due];
+    opened.due.clear();
+    await Promise.all(groups.map((group) => syncGroup(opened, group)));
+  } while (opened.due.size && opened === current);
+  opened.running = undefined;
+}
+
+/** The device's own storage failed. That stays on show until every collection has synced and saved again. */
+function showFailure(): void {
+  for (const group of GROUPS) current?.failing.add(group);
+  useSynced.setState({ failed: true });
+}
+
 /** Syncs the named collections, or all, and any with unsent edits. Asked for while one is running, it follows that one. */
-export function syncNow(...collections: Collection[]): Promise<void> {
-  for (const collection of COLLECTIONS) {
-    if (!collections.length || collections.includes(collection) || open?.replicas[collection].unsent().length)
-      due.add(collection);
+export async function syncNow(...collections: Collection[]): Promise<void> {
+  const opened = await opening.catch(showFailure);
+  if (!opened || opened !== current) return;
+  markDue(opened, collections.length ? collections : COLLECTIONS);
+  opened.running ??= syncDue(opened);
+  await opened.running;
+}
+
+/** Changes the records of whoever is signed in now, and then syncs. Resolves to whether the device has stored the change. */
+async function write(collection: Collection, work: (records: AccountRecords) => Promise<unknown>): Promise<boolean> {
+  try {
+    const opened = await opening;
+    if (opened) await work(opened.records);
+    return opened !== null;
+  } catch {
+    showFailure();
+    return false;
+  } finally {
+    void syncNow(collection);
   }
-  running ??= (async () => {
-    while (due.size) {
-      const batch = [...due];
-      due.clear();
-      await Promise.all(batch.map(syncOnce));
-    }
-    running = null;
-  })();
-  return running;
 }
 
-function afterSaving(saved: Promise<unknown>, ...collections: Collection[]): void {
-  saved.catch(() => useSynced.setState({ failed: true })).finally(() => void syncNow(...collections));
-}
-
+/** Creates records, or changes the fields in which they differ from the device's. */
 export function editRecords<C extends Collection>(collection: C, edits: Edit<Records[C]>[]): void {
-  afterSaving(
-    opening.then(() => open?.replicas[collection].edit(edits)),
-    collection,
-  );
+  void write(collection, (records) => records.of(collection).edit(edits));
+}
+
+/** Changes fields of a record as the user saw it. What a sync has brought since is kept, or offered as a copy. */
+export function changeRecord<C extends Collection>(
+  collection: C,
+  seen: Records[C],
+  changes: Partial<Records[C]>,
+): void {
+  void write(collection, (records) => records.of(collection).change(seen, changes));
+}
+
+export function undelete(collection: Collection, id: string): void {
+  void write(collection, async (records) => {
+    const replica = records.of(collection);
+    const deleted = replica.shelf.get(id)?.record;
+    if (deleted) await replica.change(deleted, { deleted: false });
+  });
 }
 
 /** Resolves to whether an account took them. */
-export async function adoptRecords<C extends Collection>(collection: C, records: Records[C][]): Promise<boolean> {
-  await opening;
-  await open?.replicas[collection].adopt(records);
-  void syncNow(collection);
-  return open !== null;
+export function adoptRecords<C extends Collection>(collection: C, adopted: Records[C][]): Promise<boolean> {
+  return write(collection, (records) => records.of(collection).adopt(adopted));
 }
 
-export function resolveOrphans(keep: boolean): void {
-  afterSaving(
-    Promise.all(allReplicas().map((replica) => (keep ? replica.edit(replica.orphans()) : replica.discardOrphans()))),
-  );
+export function retryRefused(collection: Collection): void {
+  void write(collection, (records) => records.of(collection).retryRefused());
+}
+
+export function discardRefused(collection: Collection, refused: Refused[]): void {
+  const ids = refused.map(({ record }) => record.id);
+  void write(collection, (records) => records.of(collection).discard(ids));
 }
 
 export async function eraseReplicas(account: string): Promise<void> {
-  await Promise.all([opening, running]);
+  await opening;
   await Promise.all(COLLECTIONS.map((collection) => syncStorage.erase(storedName(account, collection))));
 }

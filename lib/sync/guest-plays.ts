@@ -6,12 +6,12 @@ export type Play = Pick<PuzzlePlay, "id" | "guesses" | "result">;
 
 export const useGuestPlays = storedState<{ plays: Record<string, Play> }>("guest-plays", { plays: {} });
 
-/** Stamped as older than anything, so that they fill the account's gaps and never replace a game of its own. */
+/** Stamped as older than anything, so that they fill the account's gaps. Only a finished one replaces a game, and only one still in play. */
 export async function adoptGuestPlays(): Promise<void> {
   const records = Object.values(useGuestPlays.getState().plays).map((play) => ({
     ...play,
     deleted: false,
     updatedAt: new Date(0).toISOString(),
   }));
-  if (await adoptRecords("streak", records)) useGuestPlays.setState({ plays: {} });
+  if (records.length && (await adoptRecords("streak", records))) useGuestPlays.setState({ plays: {} });
 }

@@ -1,137 +1,132 @@
-import { hashKey } from "@tanstack/react-query";
-import type { Pulled } from "@/shared/contracts/sync";
-
-import { MAX_RECORDS_PER_CALL, stampEdit, supersedes, type Synced } from "@/shared/rules/merge";
+import type { ErrorCode } from "@/shared/contracts/common";
+import { stampEdit, supersedes, withChanges, type Synced } from "@/shared/rules/merge";
+import { reconcile, type Guarded, type Loss, type Versions } from "@/shared/rules/reconcile";
 import type { Entry, Shelf } from "./shelf";
 
-export type Remote<T> = { pull(since: string): Promise<Pulled<T>>; push(records: T[]): Promise<{ records: T[] }> };
-export type Edit<T> = Omit<T, "updatedAt">;
+export type Edit<T> = Omit<T, "updatedAt"> & { id: string };
 
-/** At three bytes a character, this stays under the server's 1 MB. */
-const BATCH_CHARACTERS = 300_000;
+const isSameVersion = (one: Synced, other: Synced): boolean =>
+  one.updatedAt === other.updatedAt && one.version === other.version;
 
-function batchesOf<T>(records: T[]): T[][] {
-  const batches: T[][] = [];
-  let size = Infinity;
-  for (const record of records) {
-    const { length } = JSON.stringify(record);
-    const isFull = size + length > BATCH_CHARACTERS || batches.at(-1)?.length === MAX_RECORDS_PER_CALL;
-    if (isFull) batches.push([]);
-    size = isFull ? length : size + length;
-    batches.at(-1)?.push(record);
-  }
-  return batches;
-}
+const baseOf = <T>(entry: Entry<T>): Entry<T>["base"] => (entry.state === "synced" ? entry.record : entry.base);
 
-const contentOf = (record: Synced): string => hashKey([{ ...record, updatedAt: null }]);
-
-/** One collection of one account on this device. Edits land here first, and `sync` trades them with the server. */
+/** One collection of one account on this device: what becomes of a record when the user or the server changes it. */
 export class Replica<T extends Synced> {
+  private losses: Loss<T>[] = [];
+
   constructor(
-    private readonly shelf: Shelf<T>,
-    private readonly remote: Remote<T>,
+    readonly shelf: Shelf<T>,
+    private readonly guarded: Guarded,
     private readonly now: () => Date,
-    private readonly newId: () => string,
+    private readonly keepLosses: (losses: Loss<T>[]) => Promise<void>,
   ) {}
 
-  /** The records that exist, as this device sees them. */
-  records(): T[] {
-    return this.where((entry) => entry.state !== "orphaned" && !entry.record.deleted);
+  /** What the next push sends. */
+  unsent(): Entry<T>[] {
+    return [...this.shelf.pending.values()].filter(({ state, refused }) => state === "unsent" && !refused);
   }
 
-  unsent(): T[] {
-    return this.where((entry) => entry.state === "new" || entry.state === "edited");
-  }
-
-  /** Unsent edits to records that were deleted elsewhere long ago, or that lost to a higher version. Editing one again makes it a new copy. */
-  orphans(): T[] {
-    return this.where((entry) => entry.state === "orphaned");
-  }
-
+  /** Creates records, or changes the fields in which they differ from this device's. */
   edit(edits: Edit<T>[]): Promise<void> {
-    for (const edit of edits) {
-      const entry = this.shelf.get(edit.id);
-      const isNew = !entry || entry.state === "new" || entry.state === "orphaned";
-      this.shelf.set({
-        record: { ...edit, updatedAt: stampEdit(this.now(), entry?.record) } as T,
-        state: isNew ? "new" : "edited",
-      });
+    for (const { editedAt: _copied, ...edit } of edits as T[]) {
+      const known = this.shelf.get(edit.id)?.record;
+      if (known) this.put(withChanges(known, edit as T, this.now()));
+      else this.put({ ...edit, updatedAt: stampEdit(this.now(), null) } as T);
     }
-    return this.shelf.save();
+    return this.save();
   }
 
-  /** Adds records made elsewhere, with their own stamps, where this device has none. */
+  /** Changes a record as the user saw it, which a sync may since have changed or deleted. */
+  change(seen: T, changes: Partial<T>): Promise<void> {
+    const mine = withChanges(seen, changes, this.now());
+    const theirs = this.shelf.get(seen.id)?.record ?? { ...seen, deleted: true };
+    this.put(this.merge({ mine, theirs, base: seen }));
+    return this.save();
+  }
+
+  /** Adds records made elsewhere, with their own stamps, where this device has nothing that beats them. */
   adopt(records: T[]): Promise<void> {
-    for (const record of records) if (!this.shelf.get(record.id)) this.shelf.set({ record, state: "new" });
-    return this.shelf.save();
-  }
-
-  discardOrphans(): Promise<void> {
-    for (const { id } of this.orphans()) this.shelf.delete(id);
-    return this.shelf.save();
-  }
-
-  /** Pulls first: an edit pushed blind after a long absence could bring a deleted record back. Run one at a time. */
-  async sync(): Promise<void> {
-    await this.pull();
-    for (const batch of batchesOf(this.unsent())) await this.push(batch);
-  }
-
-  /** Takes the server's record. A versioned one is much work, so an unsent edit that loses to it is offered as a copy. */
-  private accept(record: T): void {
-    const { record: local, state = "synced" } = this.shelf.get(record.id) ?? {};
-    if (
-      local?.version !== undefined &&
-      state !== "synced" &&
-      !local.deleted &&
-      contentOf(local) !== contentOf(record)
-    ) {
-      this.shelf.set({ record: { ...local, id: this.newId() }, state: "orphaned" });
+    for (const record of records) {
+      const known = this.shelf.get(record.id)?.record;
+      if (!known || supersedes(record, known)) this.put(record);
     }
-    this.shelf.set({ record, state: "synced" });
+    return this.save();
   }
 
-  private where(test: (entry: Entry<T>) => boolean): T[] {
-    return this.shelf
-      .entries()
-      .filter(test)
-      .map((entry) => entry.record);
+  /** Takes the server's version, under whatever is unsent here. With `restoredAt`, that version may be an old one. */
+  receive(stored: T, restoredAt: string | null = null): void {
+    const entry = this.shelf.get(stored.id);
+    if (!entry) return this.accept(stored);
+    const { record: mine, state, sent, refused } = entry;
+    const base = baseOf(entry);
+    if (base && isSameVersion(base, stored)) return;
+    const theirs = base && restoredAt ? this.recover(base, stored, restoredAt) : stored;
+    const record = state === "synced" ? theirs : this.merge({ mine, theirs, base, sent });
+    if (record === stored) this.accept(stored);
+    else this.shelf.set({ record, state: "unsent", base: stored, refused });
   }
 
-  private async pull(): Promise<void> {
-    let page: Pulled<T> = { records: [], cursor: this.shelf.cursor, more: true, reset: false };
-    let listed: Set<string> | null = null;
-    while (page.more) {
-      page = await this.remote.pull(page.cursor);
-      if (page.reset) listed = new Set();
-      for (const record of page.records) {
-        listed?.add(record.id);
-        const entry = this.shelf.get(record.id);
-        const localWins = entry && entry.state !== "synced" && supersedes(entry.record, record);
-        if (localWins) this.shelf.set({ record: entry.record, state: "edited" });
-        else this.accept(record);
-      }
-    }
-    for (const { record, state } of listed ? this.shelf.entries() : []) {
-      if (listed?.has(record.id) || state === "new") continue;
-      if (state === "synced" || record.deleted) this.shelf.delete(record.id);
-      else this.shelf.set({ record, state: "orphaned" });
-    }
-    await this.shelf.save(page.cursor);
+  accept(stored: T): void {
+    this.shelf.set({ record: stored, state: "synced" });
   }
 
-  private async push(batch: T[]): Promise<void> {
-    // From here the server may hold these, even if its reply is lost.
-    for (const { id } of batch) {
-      const entry = this.shelf.get(id);
-      if (entry?.state === "new") this.shelf.set({ ...entry, state: "edited" });
+  /** A full listing lacked this record, because it was deleted long ago. */
+  receivePurge({ record, state, base, sent }: Entry<T>): void {
+    const wasNeverSent = base === null && !sent;
+    if (wasNeverSent) return;
+    if (state !== "synced" && !record.deleted) this.losses.push({ record, reason: "deleted" });
+    this.shelf.delete(record.id);
+  }
+
+  /** Sends a record as new, because the server has none under its id. */
+  resend({ record, refused }: Entry<T>): void {
+    this.shelf.set({ record, state: "unsent", base: null, refused });
+  }
+
+  refuse({ record, base }: Entry<T>, refused: ErrorCode): void {
+    // The server has no such record, which is all that the user asked for.
+    if (record.deleted && (base === null || base?.deleted)) this.accept(base ?? record);
+    else this.shelf.set({ record, state: "unsent", base, refused });
+  }
+
+  retryRefused(): Promise<void> {
+    for (const { refused, ...entry } of [...this.shelf.pending.values()]) if (refused) this.shelf.set(entry);
+    return this.save();
+  }
+
+  /** Goes back to the server's version. Where that is not known, the next pull lists everything again. */
+  discard(ids: string[]): Promise<void> {
+    const entries = ids.flatMap((id) => this.shelf.pending.get(id) ?? []);
+    for (const { record, base } of entries) {
+      if (base) this.accept(base);
+      else this.shelf.delete(record.id);
     }
-    await this.shelf.save();
-    const sent = new Set(batch);
-    for (const record of (await this.remote.push(batch)).records) {
-      const local = this.shelf.get(record.id)?.record;
-      if (local && sent.has(local)) this.accept(record);
-    }
-    await this.shelf.save();
+    return entries.some(({ base }) => base === undefined) ? this.save("") : this.save();
+  }
+
+  /** What lost is stored before what replaced it. */
+  async save(cursor?: string): Promise<void> {
+    const losses = this.losses.splice(0);
+    if (losses.length) await this.keepLosses(losses);
+    await this.shelf.save(cursor);
+  }
+
+  private put(record: T): void {
+    const entry = this.shelf.get(record.id);
+    if (record === entry?.record) return;
+    this.shelf.set({ record, state: "unsent", base: entry ? baseOf(entry) : null, sent: entry?.sent });
+  }
+
+  private merge(versions: Versions<T>): T {
+    const { record, losses } = reconcile(versions, this.guarded);
+    this.losses.push(...losses);
+    return record;
+  }
+
+  /** The newer of each field. Only an edit made since the restore can have missed the other version. */
+  private recover(synced: T, stored: T, restoredAt: string): T {
+    const { record, losses } = reconcile({ mine: synced, theirs: stored }, this.guarded);
+    if (Date.parse(stored.updatedAt) > Date.parse(restoredAt)) this.losses.push(...losses);
+    return record;
   }
 }

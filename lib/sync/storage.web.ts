@@ -1,5 +1,5 @@
 import { createStore, get, promisifyRequest, set } from "idb-keyval";
-import type { Entry, SyncStorage } from "./shelf";
+import type { News, StoredEntry, SyncStorage } from "./shelf";
 
 // IndexedDB, because a large diary outgrows a browser's 5 MB of localStorage.
 // A record has a key of its own, so one tab's write never covers another's.
@@ -17,12 +17,12 @@ function change(work: (records: IDBObjectStore) => void): Promise<void> {
 }
 
 export const syncStorage: SyncStorage = {
-  async read<T>(name: string) {
+  async read(name: string) {
     const [cursor = "", texts] = await Promise.all([
       get<string>(name, store),
       store("readonly", (records) => promisifyRequest<string[]>(records.getAll(entriesOf(name)))),
     ]);
-    return { cursor, entries: texts.map((text) => JSON.parse(text) as Entry<T>) };
+    return { cursor, entries: texts.map((text) => JSON.parse(text) as StoredEntry) };
   },
   write: (name, changes) =>
     change((records) => {
@@ -37,4 +37,9 @@ export const syncStorage: SyncStorage = {
       records.delete(name);
       records.delete(entriesOf(name));
     }),
+  channel(name, hear) {
+    const channel = new BroadcastChannel(name);
+    channel.onmessage = ({ data }: MessageEvent<News>) => hear(data);
+    return { tell: (news) => channel.postMessage(news), close: () => channel.close() };
+  },
 };

@@ -1,12 +1,20 @@
 import { z } from "zod";
-import { MAX_LIST_NAME_LENGTH, MAX_NOTE_LENGTH } from "../rules/diary";
+import { EARLIEST_WATCH_DATE, MAX_LIST_NAME_LENGTH, MAX_NOTE_LENGTH } from "../rules/diary";
 import { MAX_RECORDS_PER_CALL, WATCH_LATER, watchlistItemId } from "../rules/merge";
 import { PUZZLE_GUESSES } from "../rules/puzzle";
 import { MAX_PER_TIER, TIERS } from "../rules/tiers";
 import { date, id, instant, line, titleKind, titleRef, type EndpointTable } from "./common";
 import { puzzleResult } from "./puzzle";
 
-const synced = z.object({ id: z.string().max(80), updatedAt: instant, deleted: z.boolean().default(false) });
+const synced = z.object({
+  id: z.string().max(80),
+  updatedAt: instant,
+  deleted: z.boolean().default(false),
+  editedAt: z
+    .record(z.string(), instant)
+    .optional()
+    .describe("When each field last changed. Stored only with `basedOn`"),
+});
 
 // Stored in lower case, so that one record cannot exist under two spellings of its id.
 const uuid = z.guid().toLowerCase();
@@ -39,16 +47,14 @@ const tierList = synced.extend({
 
 const puzzlePlay = synced.extend({ id: date, guesses: z.array(id).max(PUZZLE_GUESSES), result: puzzleResult });
 
-const watchlistItem = synced
-  .extend({
-    listId: z.union([z.literal(WATCH_LATER), uuid]),
-    position: z.number().default(0),
-    title: titleRef,
-    addedAt: instant,
-    muted: z.boolean().default(false),
-    stopped: z.boolean().default(false),
-  })
-  .refine((item) => item.id === watchlistItemId(item.listId, item.title.id), "id must be listId:titleId");
+const watchlistItem = synced.extend({
+  listId: z.union([z.literal(WATCH_LATER), uuid]),
+  position: z.number().default(0),
+  title: titleRef,
+  addedAt: instant,
+  muted: z.boolean().default(false),
+  stopped: z.boolean().default(false),
+});
 
 /** A mark names only the episode's id, so it follows the episode through any renumbering. */
 const watchedEpisode = synced.extend({
@@ -57,6 +63,20 @@ const watchedEpisode = synced.extend({
   watchedAt: instant.nullable().default(null),
 });
 
+/** Work that lost to an edit made without seeing it. It waits on every device until the user keeps or discards it. */
+const conflict = synced.extend({
+  id: uuid,
+  reason: z.enum(["overwritten", "deleted"]),
+  lost: z.discriminatedUnion("collection", [
+    z.object({ collection: z.literal("diary"), record: diaryEntry }),
+    z.object({ collection: z.literal("watchlists"), record: watchlist }),
+    z.object({ collection: z.literal("tierlists"), record: tierList }),
+    z.object({ collection: z.literal("watched-episodes"), record: watchedEpisode }),
+    z.object({ collection: z.literal("watchlist-items"), record: watchlistItem, listName: listName.optional() }),
+  ]),
+});
+
+export type Conflict = z.infer<typeof conflict>;
 export type WatchlistItem = z.infer<typeof watchlistItem>;
 export type WatchedEpisode = z.infer<typeof watchedEpisode>;
 export type DiaryEntry = z.infer<typeof diaryEntry>;
@@ -70,47 +90,86 @@ export type Records = {
   streak: PuzzlePlay;
   "watchlist-items": WatchlistItem;
   "watched-episodes": WatchedEpisode;
+  conflicts: Conflict;
 };
 export type Collection = keyof Records;
-export type Pulled<T> = { records: T[]; cursor: string; more: boolean; reset: boolean };
+export type Pulled<T> = z.infer<typeof page> & { records: T[] };
+export type Sending<T> = T & { basedOn?: string | null };
+export type Pushed<T> = { records: T[]; stale?: string[] };
 
 const since = z.object({
   since: z
     .string()
-    .regex(/^(\d{1,15}\.\d{1,15})?$/, "must be a cursor")
+    .regex(/^(\d{1,15}(\.\d{1,15}){1,2})?$/, "must be a cursor")
     .optional(),
 });
 
+const page = z.object({
+  cursor: z.string(),
+  more: z.boolean(),
+  reset: z.boolean().describe("The cursor was too old: this starts a full listing"),
+  restoredAt: instant
+    .nullable()
+    .describe("The server went back to a backup: this starts a full listing, and the client should send what it lacks"),
+  userId: z.string(),
+  serverTime: instant,
+});
+
+const sending = {
+  basedOn: instant
+    .nullish()
+    .describe("Store this only over the version with this `updatedAt`, or with null only as a new record"),
+};
+
 type Pull<T> = { summary: string; access: "user"; query: typeof since; response: z.ZodType<Pulled<T>> };
-type Batch<T> = z.ZodType<{ records: T[] }, { records: unknown[] }>;
-type Push<T> = { summary: string; access: "user"; body: Batch<T>; response: Batch<T> };
+type Push<T, Edit> = {
+  summary: string;
+  access: "user";
+  body: z.ZodType<{ records: Edit[] }, { records: unknown[] }>;
+  response: z.ZodType<Pushed<T>>;
+};
 
 function pull<T>(record: z.ZodType<T>): Pull<T> {
-  const response = z.object({
-    records: z.array(record),
-    cursor: z.string(),
-    more: z.boolean(),
-    reset: z.boolean().describe("The cursor was too old: this starts a full listing"),
-  });
+  const response = page.extend({ records: z.array(record) });
   return { summary: "Changes since a cursor, tombstones included", access: "user", query: since, response };
 }
 
-function push<T>(record: z.ZodType<T>): Push<T> {
-  const batch = z.object({ records: z.array(record).max(MAX_RECORDS_PER_CALL) });
-  return { summary: "Upsert records, and read them as they now stand", access: "user", body: batch, response: batch };
+function push<T, Edit>(record: z.ZodType<T>, edit: z.ZodType<Edit>): Push<T, Edit> {
+  return {
+    summary: "Upsert records, and read them as they now stand",
+    access: "user",
+    body: z.object({ records: z.array(edit).max(MAX_RECORDS_PER_CALL) }),
+    response: z.object({
+      records: z.array(record),
+      stale: z.array(z.string()).optional().describe("The ids whose stored versions were kept"),
+    }),
+  };
 }
+
+const diaryEdit = diaryEntry
+  .extend(sending)
+  .refine((entry) => entry.deleted || entry.watchedOn >= EARLIEST_WATCH_DATE, {
+    path: ["watchedOn"],
+    error: `must be ${EARLIEST_WATCH_DATE} or later`,
+  });
+const itemEdit = watchlistItem
+  .extend({ ...sending, stopped: z.boolean().optional() })
+  .refine((item) => item.id === watchlistItemId(item.listId, item.title.id), "id must be listId:titleId");
+const markEdit = watchedEpisode.extend({ ...sending, watchedAt: instant.nullish() });
 
 export const syncEndpoints = {
   "GET /diary": pull(diaryEntry),
-  "PUT /diary": push(diaryEntry),
+  "PUT /diary": push(diaryEntry, diaryEdit),
   "GET /watchlists": pull(watchlist),
-  "PUT /watchlists": push(watchlist),
+  "PUT /watchlists": push(watchlist, watchlist.extend(sending)),
   "GET /tierlists": pull(tierList),
-  "PUT /tierlists": push(tierList),
+  "PUT /tierlists": push(tierList, tierList.extend(sending)),
   "GET /streak": pull(puzzlePlay),
-  "PUT /streak": push(puzzlePlay),
+  "PUT /streak": push(puzzlePlay, puzzlePlay.extend(sending)),
   "GET /watchlist-items": pull(watchlistItem),
-  "PUT /watchlist-items": push(watchlistItem),
+  "PUT /watchlist-items": push(watchlistItem, itemEdit),
   "GET /watched-episodes": pull(watchedEpisode),
-  "PUT /watched-episodes": push(watchedEpisode),
+  "PUT /watched-episodes": push(watchedEpisode, markEdit),
+  "GET /conflicts": pull(conflict),
+  "PUT /conflicts": push(conflict, conflict.extend(sending)),
 } as const satisfies EndpointTable;

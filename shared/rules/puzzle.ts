@@ -23,7 +23,7 @@ export function judge(guesses: number[], answer: number): { counted: number[]; r
 export function streakOf(plays: { id: string; result: PuzzleResult }[], today: string): Streak {
   const streak: Streak = { current: 0, best: 0, lastPlayed: null };
   for (const { id: date, result } of plays
-    .filter((play) => play.result !== "playing")
+    .filter((play) => play.result !== "playing" && play.id <= today)
     .sort((a, b) => a.id.localeCompare(b.id))) {
     streak.current = result === "lost" ? 0 : streak.lastPlayed === addDays(date, -1) ? streak.current + 1 : 1;
     streak.best = Math.max(streak.best, streak.current);

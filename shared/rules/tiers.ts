@@ -41,3 +41,12 @@ export function dropIndex(items: Box[], point: { x: number; y: number }, mirrore
     return point.y >= y - height / 4 && (mirrored ? point.x < x + width / 2 : point.x > x + width / 2);
   }).length;
 }
+
+const EDGE = 64;
+const TOP_SPEED = 16;
+
+/** How far to scroll in one frame of a drag: nothing in the middle of the window, and faster towards its top or bottom. */
+export function edgeSpeed(pointerY: number, window: Box): number {
+  const depthAt = (gap: number): number => Math.max(0, Math.min(1, 1 - gap / EDGE));
+  return TOP_SPEED * (depthAt(window.y + window.height - pointerY) - depthAt(pointerY - window.y));
+}

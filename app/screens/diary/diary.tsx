@@ -3,7 +3,8 @@ import { DiaryRow } from "@/components/diary/entry-row";
 import { Watchlists } from "@/components/diary/watchlists";
 import { TierLists } from "@/components/tiers/tier-lists";
 import { ChooseTitleSheet } from "@/components/titles/title-search";
-import { SyncProblems, SyncState } from "@/components/sync/sync-state";
+import { ExpiredNotice } from "@/components/sync/expired-notice";
+import { OncePulled, SyncProblems, SyncState } from "@/components/sync/sync-state";
 import { IconButton } from "@/components/ui/button";
 import { Header, CardListScreen } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
@@ -25,6 +26,7 @@ export function DiaryScreen(): ReactElement {
   const go = useGo();
   const user = useUser();
   const diary = useSynced((synced) => synced.diary);
+  const isPulled = useSynced(({ unloaded }) => !unloaded.includes("diary"));
   const [part, setPart] = useState<(typeof PARTS)[number]>("watched");
   const [logging, setLogging] = useState(false);
   const entries = useMemo(() => (part === "watched" ? [...diary.values()].sort(newestFirst) : []), [diary, part]);
@@ -42,7 +44,7 @@ export function DiaryScreen(): ReactElement {
         <>
           <Header
             title={t("diary.title")}
-            subtitle={user ? t("diary.entries", { count: diary.size }) : undefined}
+            subtitle={isPulled ? t("diary.entries", { count: diary.size }) : undefined}
             actions={
               user && (
                 <>
@@ -52,6 +54,7 @@ export function DiaryScreen(): ReactElement {
               )
             }
           />
+          <ExpiredNotice />
           {user ? (
             <>
               <Segmented
@@ -62,7 +65,9 @@ export function DiaryScreen(): ReactElement {
               <SyncState />
               <SyncProblems />
               {part === "watched" && diary.size === 0 && (
-                <EmptyState icon="diary" title={t("diary.empty")} text={t("diary.about")} action={log} />
+                <OncePulled of="diary">
+                  <EmptyState icon="diary" title={t("diary.empty")} text={t("diary.about")} action={log} />
+                </OncePulled>
               )}
               {part === "lists" && <Watchlists />}
               {part === "tiers" && <TierLists />}

@@ -1,7 +1,8 @@
 import { usePreventRemove, type NavigationAction } from "@react-navigation/native";
-import { useEffect, useState, type ReactElement } from "react";
+import { useEffect, useMemo, useState, type ReactElement } from "react";
 import { ShareCardSheet } from "@/components/diary/share-card";
 import { RatingField } from "@/components/diary/stars";
+import { ExpiredNotice } from "@/components/sync/expired-notice";
 import { Button, IconButton } from "@/components/ui/button";
 import { DateField } from "@/components/ui/date-field";
 import { ErrorText, Field } from "@/components/ui/field";
@@ -10,7 +11,7 @@ import { Header, Screen } from "@/components/ui/screen";
 import { ConfirmSheet } from "@/components/ui/sheet";
 import { SignInPrompt } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
-import { WaitingScreen } from "@/components/ui/waiting-screen";
+import { MissingScreen, WaitingScreen } from "@/components/ui/waiting-screen";
 import { useUser } from "@/hooks/use-api";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
@@ -19,32 +20,54 @@ import { useTitle } from "@/hooks/use-title";
 import { deleteWithUndo, refOf } from "@/lib/sync/lists";
 import type { ScreenProps } from "@/lib/device/navigation";
 import { newId } from "@/lib/device/new-id";
-import { editRecords, useSynced } from "@/lib/sync/engine";
+import { setEntryDraft, useEntryDrafts, type EntryDraft } from "@/lib/device/entry-drafts";
+import { GUEST, useOwner } from "@/lib/device/session";
+import { savedTitles } from "@/lib/sync/saved-titles";
+import { changeRecord, editRecords, useSynced } from "@/lib/sync/engine";
 import type { TitleRef } from "@/shared/contracts/common";
 import type { DiaryEntry } from "@/shared/contracts/sync";
 import { isCalendarDate, localDate } from "@/shared/rules/calendar";
-import { MAX_NOTE_LENGTH, storable } from "@/shared/rules/diary";
+import { EARLIEST_WATCH_DATE, MAX_NOTE_LENGTH, storable } from "@/shared/rules/diary";
 
-function EntryForm({ title, entry }: { title: TitleRef; entry: DiaryEntry | undefined }): ReactElement {
+type FormProps = EntryDraft & { title: TitleRef; onDraft(draft: EntryDraft | null): void };
+
+function EntryForm({ title, seen: entry, edits: firstEdits, onDraft }: FormProps): ReactElement {
   const { t } = useLocale();
   const go = useGo();
+  const user = useUser();
   const { now, timeZone } = useViewer();
   const today = localDate(now, timeZone);
-  const [edits, setEdits] = useState<Partial<DiaryEntry>>({});
+  const [id] = useState(newId);
+  const [edits, setEdits] = useState(firstEdits);
   const [done, setDone] = useState(false);
   const [sheet, setSheet] = useState<"share" | NavigationAction | null>(null);
   const values = { watchedOn: today, rating: null, note: "", rewatch: false, ...entry, ...edits };
-  const change = (changes: Partial<DiaryEntry>): void => setEdits({ ...edits, ...changes });
+  const badYear = values.watchedOn !== "" && values.watchedOn < EARLIEST_WATCH_DATE;
   const badDate =
-    !isCalendarDate(values.watchedOn) || (values.watchedOn > today && values.watchedOn !== entry?.watchedOn);
+    badYear || !isCalendarDate(values.watchedOn) || (values.watchedOn > today && values.watchedOn !== entry?.watchedOn);
   usePreventRemove(!done && Object.keys(edits).length > 0, ({ data }) => setSheet(data.action));
   useEffect(() => void (done && go.goBack()), [done, go]);
 
-  function save(): void {
-    editRecords("diary", [
-      { id: newId(), ...values, title: refOf(title), note: storable(values.note), deleted: false },
-    ]);
+  function change(changes: Partial<DiaryEntry>): void {
+    setEdits({ ...edits, ...changes });
+    onDraft({ seen: entry, edits: { ...edits, ...changes } });
+  }
+
+  function finish(): void {
+    onDraft(null);
     setDone(true);
+  }
+
+  function save(): void {
+    const touched = edits.note === undefined ? edits : { ...edits, note: storable(edits.note) };
+    if (entry) changeRecord("diary", entry, touched);
+    else editRecords("diary", [{ ...values, ...touched, id, title: refOf(title), deleted: false }]);
+    finish();
+  }
+
+  async function leave(action: NavigationAction): Promise<void> {
+    onDraft(null);
+    go.dispatch(action);
   }
 
   return (
@@ -64,7 +87,7 @@ function EntryForm({ title, entry }: { title: TitleRef; entry: DiaryEntry | unde
         latest={today}
         onChange={(watchedOn) => change({ watchedOn })}
       />
-      {badDate && <ErrorText>{t("diary.badDate")}</ErrorText>}
+      {badDate && <ErrorText>{t(badYear ? "diary.badYear" : "diary.badDate")}</ErrorText>}
       <Text variant="label" tone="quiet">
         {t("diary.rating")}
       </Text>
@@ -84,14 +107,20 @@ function EntryForm({ title, entry }: { title: TitleRef; entry: DiaryEntry | unde
         {t("diary.noteLength", { used: values.note.length, most: MAX_NOTE_LENGTH })}
       </Text>
       <SwitchRow title={t("diary.rewatch")} value={values.rewatch} onChange={(rewatch) => change({ rewatch })} />
-      <Button label={t("common.save")} disabled={badDate} busy={done} onPress={save} />
-      {entry && (
+      <ExpiredNotice />
+      <Button
+        label={t("common.save")}
+        disabled={badDate}
+        busy={done}
+        onPress={user ? save : () => go.navigate("SignIn")}
+      />
+      {entry && user && (
         <Button
           kind="danger"
           label={t("common.delete")}
           onPress={() => {
             deleteWithUndo("diary", entry);
-            setDone(true);
+            finish();
           }}
         />
       )}
@@ -101,7 +130,7 @@ function EntryForm({ title, entry }: { title: TitleRef; entry: DiaryEntry | unde
           title={t("diary.unsaved")}
           text={t("diary.unsavedText")}
           confirm={t("diary.discard")}
-          onConfirm={async () => go.dispatch(sheet)}
+          onConfirm={() => leave(sheet)}
           onClose={() => setSheet(null)}
         />
       )}
@@ -110,18 +139,35 @@ function EntryForm({ title, entry }: { title: TitleRef; entry: DiaryEntry | unde
 }
 
 export function DiaryEntryScreen({ route: { params } }: ScreenProps<"DiaryEntry">): ReactElement {
+  const { titleId, entryId } = params;
   const { t } = useLocale();
   const user = useUser();
+  const owner = useOwner();
+  const draftKey = entryId ?? String(titleId);
+  const draft = useEntryDrafts(({ drafts }) => drafts[owner]?.[draftKey]);
+  const stored = useSynced(({ diary }) => diary.get(entryId ?? ""));
   // The form keeps the entry that it opened with, so that a sync never changes it under the user's hands.
-  const [entry] = useState(() => useSynced.getState().diary.get(params.entryId ?? ""));
-  const query = useTitle(params.titleId);
-  const title = entry?.title ?? query.data;
-  if (!user)
+  const [seen, setSeen] = useState(draft?.seen ?? stored);
+  if (!seen && stored) setSeen(stored);
+  const query = useTitle(titleId);
+  const known = seen?.title ?? query.data;
+  const title = useMemo(() => known ?? savedTitles().get(titleId), [known, titleId]);
+  const isMissing = entryId !== undefined && !seen;
+  if (owner === GUEST || (isMissing && !user))
     return (
       <Screen>
         <Header back title={t("diary.log")} />
         <SignInPrompt icon="diary" text={t("diary.about")} />
       </Screen>
     );
-  return title ? <EntryForm title={title} entry={entry} /> : <WaitingScreen query={query} />;
+  if (isMissing) return <MissingScreen />;
+  if (!title) return <WaitingScreen query={query} />;
+  return (
+    <EntryForm
+      title={title}
+      seen={seen}
+      edits={draft?.edits ?? {}}
+      onDraft={(next) => setEntryDraft(owner, draftKey, next)}
+    />
+  );
 }

@@ -9,12 +9,13 @@ import { Sheet } from "@/components/ui/sheet";
 import { Loaded, Notice } from "@/components/ui/states";
 import { MissingScreen } from "@/components/ui/waiting-screen";
 import { useGestures } from "@/components/use-gestures";
+import { useEdgeScroll } from "@/hooks/use-edge-scroll";
 import { useLocale } from "@/hooks/use-locale";
 import { usePremium } from "@/hooks/use-premium";
 import { useLiveSync } from "@/hooks/use-synced";
-import { addToTierList, reviseTierList } from "@/lib/sync/lists";
+import { addToTierList } from "@/lib/sync/lists";
 import type { ScreenProps } from "@/lib/device/navigation";
-import { useSynced } from "@/lib/sync/engine";
+import { changeRecord, useSynced } from "@/lib/sync/engine";
 import type { TitleRef } from "@/shared/contracts/common";
 import { placeItem, tierOf, TIERS, type Tier } from "@/shared/rules/tiers";
 
@@ -22,6 +23,7 @@ export function TierListScreen({ route: { params }, navigation }: ScreenProps<"T
   const { t } = useLocale();
   const { premium, gate } = usePremium();
   const gestures = useGestures();
+  const scrolling = useEdgeScroll();
   const list = useSynced((synced) => synced.tierlists.get(params.id));
   const [sheet, setSheet] = useState<"add" | TitleRef | null>(null);
   useLiveSync("tierlists");
@@ -29,13 +31,13 @@ export function TierListScreen({ route: { params }, navigation }: ScreenProps<"T
 
   const close = (): void => setSheet(null);
   const move = (item: TitleRef, tier: Tier | null, index?: number): void =>
-    reviseTierList(list, { tiers: placeItem(list.tiers, item, tier, index) });
+    changeRecord("tierlists", list, { tiers: placeItem(list.tiers, item, tier, index) });
   const held = sheet === "add" ? null : sheet;
   const heldIn = held && tierOf(list.tiers, held.id);
   const heldAt = heldIn ? list.tiers[heldIn].findIndex(({ id }) => id === held.id) : 0;
 
   return (
-    <Screen>
+    <Screen {...scrolling.screen}>
       <Header
         back
         title={list.name}
@@ -56,6 +58,7 @@ export function TierListScreen({ route: { params }, navigation }: ScreenProps<"T
           <TierBoard
             tiers={list.tiers}
             editable={premium}
+            scrolling={scrolling}
             onMove={move}
             onTap={(item) => (premium ? setSheet(item) : navigation.push("Title", { id: item.id }))}
           />
@@ -64,9 +67,9 @@ export function TierListScreen({ route: { params }, navigation }: ScreenProps<"T
       {premium && (
         <ListOptions
           name={list.name}
-          onName={(name) => reviseTierList(list, { name })}
+          onName={(name) => changeRecord("tierlists", list, { name })}
           onDelete={() => {
-            reviseTierList(list, { deleted: true });
+            changeRecord("tierlists", list, { deleted: true });
             navigation.goBack();
           }}
         />

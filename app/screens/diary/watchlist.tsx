@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { ListOptions } from "@/components/diary/list-options";
 import { ReorderButtons } from "@/components/diary/reorder-buttons";
-import { SyncProblems } from "@/components/sync/sync-state";
+import { OncePulled, SyncProblems } from "@/components/sync/sync-state";
 import { TitleRow } from "@/components/titles/title-row";
 import { ChooseTitleSheet } from "@/components/titles/title-search";
 import { Button, IconButton } from "@/components/ui/button";
@@ -14,7 +14,7 @@ import { useLocale } from "@/hooks/use-locale";
 import { useLiveSync } from "@/hooks/use-synced";
 import { addToList, deleteList, deleteWithUndo, itemsOf } from "@/lib/sync/lists";
 import type { ScreenProps } from "@/lib/device/navigation";
-import { editRecords, useSynced } from "@/lib/sync/engine";
+import { changeRecord, useSynced } from "@/lib/sync/engine";
 import { WATCH_LATER } from "@/shared/rules/merge";
 
 export function WatchlistScreen({
@@ -49,7 +49,7 @@ export function WatchlistScreen({
                 name={item.title.name}
                 among={items}
                 index={index}
-                onMove={(position) => editRecords("watchlist-items", [{ ...item, position }])}
+                onMove={(position) => changeRecord("watchlist-items", item, { position })}
                 onRemove={() => deleteWithUndo("watchlist-items", item)}
               />
             }
@@ -75,7 +75,9 @@ export function WatchlistScreen({
               onPress={() => setMode(editing ? null : "editing")}
             />
           ) : (
-            <EmptyState icon="diary" title={t("lists.empty")} text={t("lists.emptyText")} action={add} />
+            <OncePulled of="watchlist-items">
+              <EmptyState icon="diary" title={t("lists.empty")} text={t("lists.emptyText")} action={add} />
+            </OncePulled>
           )}
           {mode === "adding" && (
             <ChooseTitleSheet
@@ -91,7 +93,7 @@ export function WatchlistScreen({
         list && (
           <ListOptions
             name={list.name}
-            onName={(name) => editRecords("watchlists", [{ ...list, name }])}
+            onName={(name) => changeRecord("watchlists", list, { name })}
             onDelete={() => {
               deleteList(list);
               navigation.goBack();

@@ -1,7 +1,7 @@
 import { and, eq, gt, isNull, lt, sql, type SQL } from "drizzle-orm";
-import type { Collection, WatchlistItem } from "@/shared/contracts/sync";
+import type { Collection, Records, WatchlistItem } from "@/shared/contracts/sync";
 import { WATCH_LATER, watchlistItemId } from "@/shared/rules/merge";
-import { clampedEdits, syncCounters, syncRecords } from "@/server/base/db/schema/sync";
+import { clampedEdits, syncCounters, syncRecords, syncUsage } from "@/server/base/db/schema/sync";
 import { users } from "@/server/base/db/schema/accounts";
 import { titles } from "@/server/base/db/schema/catalog";
 import { intArray, isAnyOf, rowsOf, writeMany } from "@/server/base/db/sql";
@@ -9,6 +9,9 @@ import type { Database } from "@/server/base/db/store";
 import type { Audience } from "../notifications/service";
 
 export type StoredRecord = typeof syncRecords.$inferSelect;
+export type ClampedEdit = typeof clampedEdits.$inferSelect;
+export type Usage = Omit<typeof syncUsage.$inferSelect, "userId" | "collection">;
+export type Owned<T> = { userId: number; record: T };
 type Counter = typeof syncCounters.$inferSelect;
 
 const inCollection = (userId: number, collection: Collection): SQL | undefined =>
@@ -26,6 +29,29 @@ export async function reserveSequence(db: Database, userId: number, count: numbe
     .onConflictDoUpdate({ target: syncCounters.userId, set: { sequence: sql`${syncCounters.sequence} + ${count}` } })
     .returning();
   return (counter as Counter).sequence;
+}
+
+/** For one account, or for all. */
+export async function noteRestore(db: Database, restoredAt: Date, userId?: number): Promise<void> {
+  await db.execute(sql`
+    insert into ${syncCounters} (user_id, restored_at)
+    select id, ${restoredAt.toISOString()}::timestamptz from ${users} ${userId ? sql`where id = ${userId}` : sql``}
+    on conflict (user_id) do update
+    set restored_at = excluded.restored_at, purged_before_restore = ${syncCounters}.purged_through`);
+}
+
+/** Returns the new totals. */
+export async function addUsage(db: Database, userId: number, collection: Collection, growth: Usage): Promise<Usage> {
+  const grown = (measure: keyof Usage): SQL => sql`${syncUsage[measure]} + ${growth[measure]}`;
+  const [usage] = await db
+    .insert(syncUsage)
+    .values({ userId, collection, ...growth })
+    .onConflictDoUpdate({
+      target: [syncUsage.userId, syncUsage.collection],
+      set: { records: grown("records"), bytes: grown("bytes"), bytesWithDeleted: grown("bytesWithDeleted") },
+    })
+    .returning();
+  return usage as Usage;
 }
 
 export function changedAfter(
@@ -75,7 +101,7 @@ export async function knownEdits(db: Database, userId: number, digests: string[]
   return new Set(rows.map((row) => row.digest));
 }
 
-export function saveClampedEdits(db: Database, edits: (typeof clampedEdits.$inferSelect)[]): Promise<void> {
+export function saveClampedEdits(db: Database, edits: ClampedEdit[]): Promise<void> {
   return writeMany(db, clampedEdits, edits);
 }
 
@@ -83,11 +109,32 @@ export async function forgetClampedEdits(db: Database, before: Date): Promise<vo
   await db.delete(clampedEdits).where(lt(clampedEdits.createdAt, before));
 }
 
-export async function purgeTombstones(db: Database, before: Date): Promise<void> {
+/** One step of the purge, for a transaction of its own. Resolves to whether it found anything. */
+export async function purgeTombstones(db: Database, before: Date, limit: number): Promise<boolean> {
+  const isDue = sql`deleted_at < ${before.toISOString()}`;
+  // Counters first, as in a push, so that the two cannot deadlock.
+  const owners = await rowsOf<{ id: number }>(
+    db,
+    sql`
+    select user_id as id from ${syncCounters}
+    where user_id in (select user_id from ${syncRecords} where ${isDue} order by deleted_at limit ${limit})
+    order by user_id for update`,
+  );
+  if (owners.length === 0) return false;
   await db.execute(sql`
-    with purged as (delete from ${syncRecords} where deleted_at < ${before.toISOString()} returning user_id, sequence)
+    with purged as (
+      delete from ${syncRecords} where ctid = any(array(
+        select ctid from ${syncRecords} where ${isDue} and user_id = any(${intArray(owners.map(({ id }) => id))})
+        order by deleted_at limit ${limit}))
+      returning user_id, collection, sequence, bytes
+    ), freed as (
+      update ${syncUsage} used set bytes_with_deleted = bytes_with_deleted - gone.bytes
+      from (select user_id, collection, sum(bytes) as bytes from purged group by user_id, collection) gone
+      where used.user_id = gone.user_id and used.collection = gone.collection
+    )
     update ${syncCounters} counter set purged_through = greatest(purged_through, newest.sequence)
     from (select user_id, max(sequence) as sequence from purged group by user_id) newest where counter.user_id = newest.user_id`);
+  return true;
 }
 
 const NOT_STOPPED = sql`(item.record->>'stopped')::boolean is not true`;
@@ -134,8 +181,25 @@ export function placesOfListers(db: Database, titleId: number): Promise<Place[]>
   return rowsOf(db, sql`select distinct lister.time_zone as zone, lister.region ${listing(titleId)}`);
 }
 
-export function itemsNaming(db: Database, titleId: number): Promise<{ userId: number; record: WatchlistItem }[]> {
+export function itemsNaming(db: Database, titleId: number): Promise<Owned<WatchlistItem>[]> {
   return rowsOf(db, sql`select item.user_id as "userId", item.record ${listing(titleId)} order by item.user_id`);
+}
+
+const TITLE_PATHS = { diary: "$.title.id", tierlists: "$.tiers.*[*].id", "watched-episodes": "$.showId" };
+
+export function recordsNaming<C extends keyof typeof TITLE_PATHS>(
+  db: Database,
+  collection: C,
+  titleId: number,
+): Promise<Owned<Records[C]>[]> {
+  return rowsOf(
+    db,
+    sql`
+    select user_id as "userId", record from ${syncRecords}
+    where collection = ${collection} and deleted_at is null
+      and record @@ ${`${TITLE_PATHS[collection]} == ${titleId}`}::text::jsonpath
+    order by user_id`,
+  );
 }
 
 /** Those who have a title on any of their lists. */
