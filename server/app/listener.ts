@@ -19,7 +19,7 @@ export function createListener(ctx: Context, adminTokens: string[]): RequestList
   const rateLimit = new RateLimit(ctx, callers);
   const api = createApi(ctx, callers, rateLimit);
   const inTurn = createTurnstile();
-  const webApp = createWebApp();
+  const webApp = createWebApp(ctx, rateLimit);
   const allowOrigins = ctx.settings.CORS_ORIGINS.length ? cors({ origin: ctx.settings.CORS_ORIGINS }) : null;
 
   const answer: RequestListener = async (request, response) => {

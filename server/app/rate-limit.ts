@@ -16,7 +16,7 @@ const SMALLEST_PART = 10;
 const KNOWN_TOKENS = 100_000;
 
 const SENDS_A_CODE: Call[] = ["POST /auth/email/code", "POST /auth/phone/code"];
-const TAKES_A_CODE: Call[] = ["POST /auth/verify", "POST /leagues/join"];
+const TAKES_A_CODE: Call[] = ["POST /auth/verify", "POST /leagues/join", "GET /invites/{code}"];
 
 export const TOO_MANY = new Refusal("rate_limited", "Too many requests. Try again in a minute.");
 

@@ -4,6 +4,10 @@ import { z } from "zod";
 import { validated } from "./errors";
 
 const list = z.string().transform((text) => text.split(",").map((item) => item.trim()));
+const fingerprint = z
+  .string()
+  .toUpperCase()
+  .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, "must be 32 pairs of hex digits, with colons between them");
 
 const schema = z
   .object({
@@ -34,6 +38,12 @@ const schema = z
     GOOGLE_KEYS_URL: z.url().default("https://www.googleapis.com/oauth2/v3/certs"),
     APPLE_CLIENT_ID: z.string().optional(),
     APPLE_KEYS_URL: z.url().default("https://appleid.apple.com/auth/keys"),
+    IOS_APP_ID: z
+      .string()
+      .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, "must be a team id and a bundle id, such as ABCDE12345.app.boxofficetracker")
+      .optional(),
+    ANDROID_APP_ID: z.string().default("app.boxofficetracker"),
+    ANDROID_CERT_SHA256: list.pipe(z.array(fingerprint)).default([]),
     LOCAL_BILLING: z.stringbool().default(false),
     RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(0).default(1200),
     TRUST_PROXY: list.default([]),

@@ -1,4 +1,4 @@
-import { outboxFile } from "@/server/members/accounts/messages";
+import { outboxFile } from "@/server/members/accounts/outbox";
 import { newOrganiserPath } from "@/server/members/organisers/service";
 import { openContext, type ContextOptions } from "@/server/base/context";
 import { hasWebApp } from "@/server/app/web-app";
