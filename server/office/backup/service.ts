@@ -8,6 +8,7 @@ import { changeContentAlone, signal, type Context } from "@/server/base/context"
 import type { Database } from "@/server/base/db/store";
 import { loggable, Refusal } from "@/server/base/errors";
 import type { Stream } from "@/server/base/http/route";
+import { noteRestore } from "@/server/members/sync/service";
 import * as queries from "./queries";
 import { spooled } from "./spool";
 
@@ -103,6 +104,7 @@ export async function restore(ctx: Context, upload: Readable): Promise<Answer<"P
     });
     await queries.setSequences(db, sequences);
     await queries.runAll(db, known.slice(migrations).flat());
+    await noteRestore(inner);
     await queries.analyze(db);
     signal(inner, "everyone", "everything");
     return { createdAt, rows };
