@@ -1,24 +1,16 @@
 import { once } from "node:events";
 import http from "node:http";
 import { expect, onTestFinished, test } from "vitest";
-
-import { listen } from "@/server/app/start";
 import { endpoints } from "@/shared/contracts";
 import { requestLine } from "@/shared/request-line";
-import { clientFor } from "../support/client";
 import { worldForEachTest } from "../support/each-test";
 import { chart, seedSlate } from "../support/fixtures";
+import { serverWith } from "../support/second-server";
 
 const world = await worldForEachTest();
 const { guest } = world;
 
-/** A second listener on the same store, under other settings. */
-async function serverWith(settings) {
-  const { ctx } = world;
-  const server = await listen({ ...ctx, settings: { ...ctx.settings, ...settings } });
-  onTestFinished(() => server.stop());
-  return clientFor(server.url);
-}
+const guestWith = async (settings) => (await serverWith(world, settings)).guest;
 
 test("every private call refuses a guest, and every admin call a player", async () => {
   const player = await world.signIn("Ann");
@@ -28,6 +20,18 @@ test("every private call refuses a guest, and every admin call a player", async 
       expect(await guest.refusal(method, url), call).toBe("401 unauthenticated");
     if (url.startsWith("/admin/")) expect(await player.refusal(method, url), call).toBe("403 forbidden");
   }
+});
+
+test("an organiser's sign-in opens the admin calls, but not backup or restore, for as long as they are one", async () => {
+  const ann = await world.signIn("Ann");
+  const setRole = (organiser) => world.admin.post("/admin/organisers", { address: ann.user.email, organiser });
+  await setRole(true);
+  await ann.post("/admin/import/titles", [{ name: "Nightjar" }]);
+  expect(JSON.stringify((await ann.get("/admin/log")).changes[0])).toContain("Ann");
+  expect(await ann.refusal("GET", "/admin/backup")).toBe("403 forbidden");
+  expect(await ann.refusal("POST", "/admin/restore")).toBe("403 forbidden");
+  await setRole(false);
+  expect(await ann.refusal("GET", "/admin/status")).toBe("403 forbidden");
 });
 
 test.each([
@@ -83,10 +87,17 @@ test("a kept reply has the same headers, revalidates, and ends with the change",
   expect((await revalidate()).body.rows[0].weekendGross).toBe(5);
 });
 
+test("an address with an unknown parameter is answered, and its reply is not kept", async () => {
+  await seedSlate(world);
+  expect(await guest.get("/charts?junk=1")).toEqual(await guest.get("/charts?market=US"));
+  const isKept = (query) => Boolean(world.ctx.cache.get(`GET /api/charts?${query}`));
+  expect([isKept("junk=1"), isKept("market=US")]).toEqual([false, true]);
+});
+
 test("CORS is closed unless origins are listed", async () => {
   const allowed = async (client, origin) =>
     (await client.request("GET", "/health", undefined, { origin })).headers.get("access-control-allow-origin");
-  const open = await serverWith({ CORS_ORIGINS: ["https://app.example"] });
+  const open = await guestWith({ CORS_ORIGINS: ["https://app.example"] });
   expect([
     await allowed(guest, "https://app.example"),
     await allowed(open, "https://app.example"),
@@ -95,7 +106,7 @@ test("CORS is closed unless origins are listed", async () => {
 });
 
 test("the rate limit covers kept replies, and ignores a forged address", async () => {
-  const limited = await serverWith({ RATE_LIMIT_PER_MINUTE: 3 });
+  const limited = await guestWith({ RATE_LIMIT_PER_MINUTE: 3 });
   const statuses = [];
   for (const host of [1, 2, 3, 4])
     statuses.push(
@@ -125,7 +136,7 @@ test("images are served as WebP, and never fetched from the server's own network
     { name: "Drawn", poster: svg },
     { name: "Local", poster: `http://127.0.0.1:${local.address().port}/a.png` },
   ]);
-  const fetching = await serverWith({ FETCH_MEDIA: true });
+  const fetching = await guestWith({ FETCH_MEDIA: true });
   const poster = async (name) =>
     fetching.request("GET", `${(await guest.get(`/titles/${await world.idOf(name)}`)).posterPath.slice(4)}?w=100`);
   expect((await poster("Drawn")).headers.get("content-type")).toBe("image/webp");
