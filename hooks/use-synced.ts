@@ -1,16 +1,11 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { selectionAsync } from "expo-haptics";
 import { useCallback } from "react";
 import { addToList } from "@/lib/sync/lists";
 import { editRecords, syncNow, useSynced } from "@/lib/sync/engine";
-import { showToast } from "@/lib/device/toast";
 import { localPush } from "@/services/local-push";
 import type { TitleRef } from "@/shared/contracts/common";
 import type { Collection, WatchlistItem } from "@/shared/contracts/sync";
 import { WATCH_LATER, watchlistItemId } from "@/shared/rules/merge";
-import { useUser } from "./use-api";
-import { useGo } from "./use-go";
-import { useLocale } from "./use-locale";
 import { useSignedIn } from "./use-signed-in";
 
 /** For screens that show synced records: pulls on focus. While they are in view, the server's change signal asks for the rest. */
@@ -37,33 +32,5 @@ export function useWatchLater(title: TitleRef): WatchLater {
     },
     toggleMuted: () => item && editRecords("watchlist-items", [{ ...item, muted: !item.muted }]),
     toggleStopped: () => item && editRecords("watchlist-items", [{ ...item, stopped: !item.stopped }]),
-  };
-}
-
-export function useIsWatched(): (episodeId: number) => boolean {
-  const marks = useSynced((synced) => synced["watched-episodes"]);
-  return useCallback((episodeId) => marks.has(String(episodeId)), [marks]);
-}
-
-/** Marks or unmarks episodes, and offers to undo exactly those that changed. */
-export function useMarkWatched(showId: number): (episodeIds: number[], watched: boolean) => void {
-  const user = useUser();
-  const go = useGo();
-  const { t } = useLocale();
-  return (episodeIds, watched) => {
-    if (!user) return go.navigate("SignIn");
-    const ids = episodeIds.map(String).filter((id) => useSynced.getState()["watched-episodes"].has(id) !== watched);
-    const set = (deleted: boolean): void =>
-      editRecords(
-        "watched-episodes",
-        ids.map((id) => ({ id, showId, watchedAt: new Date().toISOString(), deleted })),
-      );
-    if (ids.length === 0) return;
-    set(!watched);
-    selectionAsync().catch(() => undefined);
-    showToast({
-      text: t(watched ? "tv.marked" : "tv.unmarked", { count: ids.length }),
-      action: { label: t("common.undo"), run: () => set(watched) },
-    });
   };
 }

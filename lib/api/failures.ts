@@ -1,6 +1,6 @@
 import { showToast } from "@/lib/device/toast";
-import { i18n } from "@/lib/i18n/translator";
-import { ApiError, failureCode } from "./http";
+import { failureText } from "@/lib/i18n/failure-text";
+import { ApiError } from "./http";
 
 /** The account that made a call left before its answer came. Whoever is here now sees neither answer nor error. */
 export class AccountLeft extends ApiError {
@@ -10,5 +10,5 @@ export class AccountLeft extends ApiError {
 }
 
 export function toastFailure(error: Error): void {
-  if (!(error instanceof AccountLeft)) showToast({ text: i18n.t(`errors.${failureCode(error)}`) });
+  if (!(error instanceof AccountLeft)) showToast({ text: failureText(error) });
 }

@@ -72,7 +72,8 @@ function remoteOf(account: string, token: string, collection: Collection): Remot
   return {
     async pull(since) {
       const page = await api(`GET /${collection}`, { query: { since } }, token);
-      if (page.userId === account) return page;
+      // A phone may be updated before its server, which then names nobody.
+      if (!page.userId || page.userId === account) return page;
       // Two tabs of 0.1.0 could store one person's token beside another's name.
       expireSession(token);
       throw new AccountLeft();
@@ -126,10 +127,7 @@ async function syncGroup(opened: Opened, group: Collection[]): Promise<void> {
   publish(opened, []);
   const changed = (collection: Collection): boolean => before[collection] !== useSynced.getState()[collection];
   if (!group.includes("conflicts") && changed("conflicts")) markDue(opened, []);
-  if (!group.some(changed)) return;
-  void (changed("watchlist-items")
-    ? refresh("GET /tv/schedule", "GET /recommendations")
-    : refresh("GET /recommendations"));
+  if (group.some(changed)) void refresh("GET /recommendations");
 }
 
 function markDue({ records, due, failing }: Opened, named: Collection[]): void {

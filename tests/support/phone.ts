@@ -26,6 +26,7 @@ async function loadApp(phone) {
     deleteItemAsync: async (key) => void keychain.delete(key),
   }));
   vi.doMock("expo-localization", () => ({ getLocales: () => [{ languageCode: "en" }], getCalendars: () => [] }));
+  vi.doMock("@/lib/i18n/direction", () => ({ applyDirection: async () => undefined }));
   vi.doMock("expo-crypto", () => ({ getRandomValues }));
   vi.doMock("@/lib/api/server-url", () => ({ SERVER_URL: phone.url }));
   vi.doMock("@/lib/api/http", async (original) => {
