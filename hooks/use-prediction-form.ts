@@ -1,87 +1,74 @@
-import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useState } from "react";
-import { api } from "@/lib/api/client";
 import { setDraft, useDrafts } from "@/lib/device/drafts";
-import { failureCode, type FailureCode } from "@/lib/api/http";
-import { refresh, setAnswer } from "@/lib/api/queries";
-import { accountKey } from "@/lib/device/session";
-import { localPush } from "@/services/local-push";
+import { useOwner } from "@/lib/device/session";
 import type { Round } from "@/shared/contracts/predictions";
-import { draftOf, reviewDraft, type Draft, type DraftReview } from "@/shared/rules/draft";
+import {
+  draftOf,
+  NO_EDITS,
+  reviewDraft,
+  withoutFilm,
+  type Draft,
+  type DraftReview,
+  type Slate,
+} from "@/shared/rules/draft";
 import type { Picks } from "@/shared/rules/points";
-import { useAction, useUser } from "./use-api";
-import { useGo } from "./use-go";
-import { roundRequest } from "./use-rounds";
 import { useHasPassed } from "./use-time";
 
 export type PredictionForm = {
   draft: Draft;
   review: DraftReview;
-  locked: boolean;
   editable: boolean;
-  /** There are edits on this device that the server does not hold. */
-  unsent: boolean;
-  /** Faults are shown once Submit has been tried. */
-  tried: boolean;
-  sending: boolean;
-  failure: FailureCode | null;
-  change(changes: Partial<Draft>): void;
-  discard(): void;
-  submit(): void;
+  pick(titleId: number): void;
+  type(titleId: number, text: string): void;
 };
 
-export function usePredictionForm(round: Round): PredictionForm {
-  const user = useUser();
-  const go = useGo();
-  const account = accountKey(user);
-  const { weekendStart: weekend, prediction } = round;
-  const edits = useDrafts(({ drafts }) => drafts[account]?.[weekend]);
-  const locked = useHasPassed(round.lockAt) || (prediction !== null && prediction.state !== "draft");
-  const [tried, setTried] = useState(false);
-  const draft = (!locked && edits) || draftOf(prediction);
-  const review = reviewDraft(draft, round, prediction);
-  const unsent = edits !== undefined && reviewDraft(edits, round, prediction).differs;
+export type RoundForm = PredictionForm & {
+  locked: boolean;
+  /** There are edits on this device that the server does not hold. */
+  unsent: boolean;
+  /** The films of the saved prediction that can no longer score. */
+  voided: number[];
+  /** "saved" only while the server holds what the form shows, and all of it counts. */
+  status: "unsent" | "void" | "saved" | null;
+  edits: Draft | undefined;
+  /** Forgets the unsent edits, or only those about one film. */
+  discard(titleId?: number): void;
+};
 
-  const saving = useAction(
-    async (picks: Picks) => {
-      try {
-        setAnswer(
-          "GET /predictions/{weekend}",
-          roundRequest(weekend),
-          await api("PUT /predictions/{weekend}", { params: { weekend }, body: picks }),
-        );
-      } catch (error) {
-        // After a timeout the server may hold the prediction all the same; after a refusal the slate or lock has changed.
-        await refresh("GET /predictions/{weekend}");
-        throw error;
-      }
-      if (useDrafts.getState().drafts[account]?.[weekend] === edits) setDraft(account, weekend, null);
-      void refresh("GET /predictions/history");
-      notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
-      void localPush.requestPermission();
-    },
-    { showsOwnError: true },
-  );
-
+function formOver(slate: Slate, saved: Picks | null, edits: Draft, setEdits: (edits: Draft) => void): PredictionForm {
+  const draft = draftOf(saved, edits);
   return {
     draft,
-    review,
-    locked,
+    review: reviewDraft(draft, slate, saved),
+    editable: true,
+    pick: (pickNo1) => setEdits({ ...edits, pickNo1 }),
+    type: (titleId, text) => setEdits({ ...edits, amounts: { ...edits.amounts, [titleId]: text } }),
+  };
+}
+
+/** A form that is kept nowhere. */
+export function usePracticeForm(slate: Slate): PredictionForm {
+  const [edits, setEdits] = useState(NO_EDITS);
+  return formOver(slate, null, edits, setEdits);
+}
+
+/** The saved prediction under this device's unsent edits. Every caller sees the same form. */
+export function useRoundForm(round: Round): RoundForm {
+  const owner = useOwner();
+  const { weekendStart: weekend, prediction } = round;
+  const edits = useDrafts(({ drafts }) => drafts[owner]?.[weekend]);
+  const locked = useHasPassed(round.lockAt) || (prediction !== null && prediction.state !== "draft");
+  const setEdits = (changed: Draft | null): void => setDraft(owner, weekend, changed);
+  const unsent = reviewDraft(draftOf(prediction, edits), round, prediction).differs;
+  const voided = reviewDraft(draftOf(prediction), round, prediction).dropped;
+  return {
+    ...formOver(round, prediction, (!locked && edits) || NO_EDITS, setEdits),
     editable: round.open && !locked,
+    locked,
     unsent,
-    tried,
-    sending: saving.isPending,
-    failure: saving.error && unsent ? failureCode(saving.error) : null,
-    change(changes) {
-      saving.reset();
-      setDraft(account, weekend, { ...draft, ...changes });
-    },
-    discard: () => setDraft(account, weekend, null),
-    submit() {
-      setTried(review.fault !== null);
-      if (review.fault) return;
-      if (user) saving.mutate(review.picks);
-      else go.navigate("SignIn");
-    },
+    voided,
+    status: unsent && !locked ? "unsent" : voided.length ? "void" : prediction && "saved",
+    edits,
+    discard: (titleId) => setEdits(titleId && edits ? withoutFilm(edits, titleId) : null),
   };
 }

@@ -1,13 +1,10 @@
-import { useIsFocused } from "@react-navigation/native";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { deviceTimeZone } from "@/lib/api/clock";
 import type { TitleRef } from "@/shared/contracts/common";
-import type { Round } from "@/shared/contracts/predictions";
+import type { Holdover, Opener, Round } from "@/shared/contracts/predictions";
 import { currentWeekend } from "@/shared/rules/weekends";
 import { useRead, useUser } from "./use-api";
 import { useViewer } from "./use-time";
-
-const RECHECK_MS = 60_000;
 
 export function roundRequest(weekend: string): { params: { weekend: string }; query: { tz: string } } {
   return { params: { weekend }, query: { tz: deviceTimeZone() } };
@@ -19,12 +16,11 @@ export function useCurrentWeekend(): string {
 }
 
 export function useRound(weekend: string, enabled = true): UseQueryResult<Round> {
-  return useRead("GET /predictions/{weekend}", roundRequest(weekend), {
-    enabled,
-    refetchInterval: useIsFocused() && RECHECK_MS,
-  });
+  return useRead("GET /predictions/{weekend}", roundRequest(weekend), { enabled });
 }
 
-export function titleIn(round: Round, id: number): TitleRef | undefined {
-  return [...round.openers, ...round.holdovers, ...round.otherTitles].find((title) => title.id === id);
+export function titlesIn(
+  round: Pick<Round, "openers" | "holdovers" | "otherTitles">,
+): (Opener | Holdover | TitleRef)[] {
+  return [...round.openers, ...round.holdovers, ...round.otherTitles];
 }

@@ -1,9 +1,11 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { useRead } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
 import { useViewer } from "@/hooks/use-time";
 import { localDate } from "@/shared/rules/calendar";
 import { CardList } from "../ui/card";
+import { Badge } from "../ui/chip";
 import { Row } from "../ui/row";
 import { Loaded, Notice } from "../ui/states";
 import { Text } from "../ui/text";
@@ -33,16 +35,19 @@ export function LeaguePicks({ id, weekend }: { id: number; weekend: string }): R
         if (players.length === 0) return <Notice icon="league" text={t("leagues.noPicks")} />;
         return (
           <CardList>
-            {players.map(({ userId, displayName, prediction: { pickNo1, openings, points } }) => (
+            {players.map(({ userId, displayName, prediction: { pickNo1, openings, points, provisional } }) => (
               <Row
                 key={userId}
                 title={displayName}
                 start={<Avatar name={displayName} />}
                 end={
-                  points !== null && (
-                    <Text variant="heading" tone="accent" figures>
-                      {format.number(points)}
-                    </Text>
+                  (points !== null || provisional) && (
+                    <View className="items-end">
+                      <Text variant="heading" tone="accent" figures>
+                        {format.number(provisional?.points ?? points ?? 0)}
+                      </Text>
+                      {provisional && <Badge label={t("result.provisional")} />}
+                    </View>
                   )
                 }
               >

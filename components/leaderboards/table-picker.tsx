@@ -1,43 +1,47 @@
 import type { ReactElement } from "react";
-import { useRead, useUser } from "@/hooks/use-api";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
+import { useCurrentWeekend } from "@/hooks/use-rounds";
 import { unique } from "@/shared/lists";
-import { yearOf } from "@/shared/rules/calendar";
-import { isSeason, seasonOf, weekendsOfSeason } from "@/shared/rules/weekends";
+import type { League } from "@/shared/contracts/leaderboards";
+import { isSeason, isWeekend, LEAGUE_SEASON, seasonOf, weekendsOfSeason } from "@/shared/rules/weekends";
 import { Chip } from "../ui/chip";
 import { Rail } from "../ui/rail";
 import { Segmented } from "../ui/segmented";
+import { periodName } from "./period-name";
 import { Stepper } from "./stepper";
 
 type Props = {
   period: string;
   league: number | undefined;
+  leagues: League[];
   /** Those that have a table, newest first. */
-  weekends: { weekendStart: string; provisional: boolean }[];
+  weeks: string[];
   onChange(choice: { period?: string; league?: number }): void;
 };
 
-export function TablePicker({ period, league, weekends, onChange }: Props): ReactElement {
-  const { t, format } = useLocale();
+export function TablePicker({ period, league, leagues, weeks, onChange }: Props): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
   const go = useGo();
-  const leagues = useRead("GET /leagues", {}, { enabled: useUser() !== null }).data?.leagues ?? [];
-  const weeks = weekends.map(({ weekendStart }) => weekendStart);
-  const seasonal = isSeason(period);
-  const season = seasonal ? period : seasonOf(period);
-  const week = seasonal
-    ? (weeks.find((one) => seasonOf(one) === season) ?? weekendsOfSeason(season)[0] ?? period)
-    : period;
-  const steps = seasonal
-    ? unique(weekends.filter(({ provisional }) => !provisional).map(({ weekendStart }) => seasonOf(weekendStart)))
-    : weeks;
+  const current = useCurrentWeekend();
+  const ownSeasonOf = (id: number | undefined): League["season"] =>
+    leagues.find((one) => one.id === id)?.season ?? null;
+  const season = isSeason(period) ? period : seasonOf(isWeekend(period) ? period : (weeks[0] ?? current));
+  const week = isWeekend(period)
+    ? period
+    : (weeks.find((one) => seasonOf(one) === season) ?? weekendsOfSeason(season)[0] ?? current);
+  // A season with only estimates so far has an empty table, and is a step all the same.
+  const steps = isSeason(period) ? unique(weeks.map(seasonOf)) : isWeekend(period) ? weeks : [];
+  const chooseLeague = (id: number | undefined): void =>
+    onChange({ league: id, period: period === LEAGUE_SEASON && !ownSeasonOf(id) ? season : period });
   const chips = [
-    { key: "all", label: t("leaderboard.everyone"), selected: !league, onPress: () => onChange({ league: undefined }) },
+    { key: "all", label: t("leaderboard.everyone"), selected: !league, onPress: () => chooseLeague(undefined) },
     ...leagues.map(({ id, name }) => ({
       key: String(id),
       label: name,
       selected: id === league,
-      onPress: () => onChange({ league: id }),
+      onPress: () => chooseLeague(id),
     })),
     { key: "add", label: t("leaderboard.addLeague"), selected: undefined, onPress: () => go.push("Leagues") },
   ];
@@ -49,17 +53,14 @@ export function TablePicker({ period, league, weekends, onChange }: Props): Reac
         options={[
           { value: week, label: t("leaderboard.weekly") },
           { value: season, label: t("leaderboard.season") },
+          ...(ownSeasonOf(league) ? [{ value: LEAGUE_SEASON, label: t("leagues.season") }] : []),
         ]}
       />
       <Rail items={chips} keyOf={({ key }) => key}>
         {({ key: _key, ...chip }) => <Chip {...chip} />}
       </Rail>
       <Stepper
-        label={
-          seasonal
-            ? t("leaderboard.seasonName", { number: Number(season.slice(-1)), year: yearOf(season) })
-            : format.weekend(period, true)
-        }
+        label={periodName(period, ownSeasonOf(league), locale)}
         earlier={steps.find((step) => step < period)}
         later={steps.findLast((step) => step > period)}
         onChange={(chosen) => onChange({ period: chosen })}

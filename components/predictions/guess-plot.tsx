@@ -4,24 +4,15 @@ import { useLocale } from "@/hooks/use-locale";
 import { cn } from "@/components/ui/cn";
 import { signedError } from "@/shared/rules/points";
 import { Text } from "../ui/text";
+import { Marker } from "./marker";
 
-/** The track spans the misses that score: 50% under at its start, to 50% over at its end. */
-function place(usd: number, actual: number): `${number}%` {
-  return `${Math.min(100, Math.max(0, 50 + 100 * signedError(usd, actual)))}%`;
-}
+const TONES = { you: "accent", house: "note", crowd: "quiet" } as const;
 
-function Dot({ at, className }: { at: `${number}%`; className: string }): ReactElement {
-  return (
-    <View className="absolute inset-x-0 flex-row">
-      <View style={{ width: at }} />
-      <View className={cn("-ms-2 size-4 rounded-full border-2 border-card", className)} />
-    </View>
-  );
-}
+export type PlottedGuess = { whose: keyof typeof TONES; usd: number };
+type Props = { guesses: PlottedGuess[]; actual: number; final: boolean };
 
-type Props = { guess: number; actual: number; crowd: number | undefined; final: boolean };
-
-export function GuessPlot({ guess, actual, crowd, final }: Props): ReactElement {
+/** The track spans the misses that score: 50% under at its start, to 50% over at its end. The first guess lies on top. */
+export function GuessPlot({ guesses, actual, final }: Props): ReactElement {
   const { t, format } = useLocale();
   return (
     <View className="gap-1.5">
@@ -30,19 +21,19 @@ export function GuessPlot({ guess, actual, crowd, final }: Props): ReactElement 
           <View key={band} className={cn("absolute h-1.5 rounded-full", band)} />
         ))}
         <View className="h-5 w-[3px] rounded-full bg-text" />
-        {crowd !== undefined && <Dot at={place(crowd, actual)} className="bg-note" />}
-        <Dot at={place(guess, actual)} className="bg-accent" />
+        {[...guesses].reverse().map(({ whose, usd }) => (
+          <Marker key={whose} whose={whose} share={0.5 + signedError(usd, actual)} />
+        ))}
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text variant="caption" tone="accent">
-          {t("result.you", { amount: format.usdShort(guess) })}
-        </Text>
-        {crowd !== undefined && (
-          <Text variant="caption" tone="note">
-            {t("result.crowd", { amount: format.usdShort(crowd) })}
-          </Text>
-        )}
-        <Text variant="caption">
+      <View className="flex-row items-start justify-between gap-x-3">
+        <View className="flex-1 flex-row flex-wrap gap-x-3">
+          {guesses.map(({ whose, usd }) => (
+            <Text key={whose} variant="caption" tone={TONES[whose]} className="shrink">
+              {t(`result.${whose}`, { amount: format.usdShort(usd) })}
+            </Text>
+          ))}
+        </View>
+        <Text variant="caption" align="end" className="max-w-[50%]">
           {t(final ? "result.actual" : "result.estimate", { amount: format.usdShort(actual) })}
         </Text>
       </View>

@@ -1,6 +1,8 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+import { useLargeText } from "@/hooks/use-large-text";
 import { useLocale } from "@/hooks/use-locale";
+import { useRoundForm } from "@/hooks/use-prediction-form";
 import { useSecondsUntil } from "@/hooks/use-time";
 import { countdown, zoneName } from "@/lib/i18n/phrases";
 import type { Round } from "@/shared/contracts/predictions";
@@ -9,35 +11,50 @@ import { Badge } from "../ui/chip";
 import { Icon } from "../ui/icon";
 import { Text } from "../ui/text";
 
-export function LockCard({
-  round,
-  unsent = false,
-  onPress,
-}: {
-  round: Round;
-  unsent?: boolean;
-  onPress?(): void;
-}): ReactElement {
+export const STATUS_TONES = { unsent: "accent", void: "down", saved: "up" } as const;
+
+function Status({ round }: { round: Round }): ReactElement {
+  const { t } = useLocale();
+  const { status } = useRoundForm(round);
+  return (
+    <>
+      {status && <Badge label={t(`play.status.${status}`)} tone={STATUS_TONES[status]} />}
+      <Icon name="forward" tone="quiet" size={18} />
+    </>
+  );
+}
+
+type Props = { round: Round } & ({ onPress(): void; end?: never } | { onPress?: never; end: ReactNode });
+
+/** With `onPress` it leads to the form, and says how the prediction stands. Above the form it names the weekend. */
+export function LockCard({ round, onPress, end }: Props): ReactElement {
   const { t, format } = useLocale();
+  const largeText = useLargeText();
   const seconds = useSecondsUntil(round.lockAt);
   const open = seconds > 0;
+  const days = Math.floor(seconds / 86_400);
+  const timeLeft = days ? t("play.daysLeft", { days, hours: Math.floor(seconds / 3600) % 24 }) : countdown(t, seconds);
+  const awaitsSlate = onPress && open && !round.slateIn;
   return (
-    <Card highlighted={open} onPress={onPress} className="flex-row items-center gap-3">
-      <Icon name={open ? "clock" : "lock"} tone={open ? "accent" : "quiet"} size={24} />
-      <View className="flex-1">
-        <Text variant="strong" figures>
-          {open ? t("play.locksIn", { time: countdown(t, seconds) }) : t("play.locked")}
-        </Text>
+    <Card
+      highlighted={open}
+      onPress={onPress}
+      className="min-h-14 flex-row flex-wrap items-center justify-end gap-x-3 py-1.5"
+    >
+      {!largeText && <Icon name={open ? "clock" : "lock"} tone={open ? "accent" : "quiet"} size={22} />}
+      <View className={largeText ? "w-full" : "flex-1"}>
+        <View className="flex-row flex-wrap gap-x-1">
+          {!onPress && <Text variant="strong">{format.weekend(round.weekendStart)}</Text>}
+          {!onPress && <Text aria-hidden>·</Text>}
+          <Text variant="strong" figures>
+            {open ? t("play.locksIn", { time: timeLeft }) : t("play.locked")}
+          </Text>
+        </View>
         <Text variant="caption" tone="quiet">
-          {t("play.lockTime", { time: format.time(round.lockAt, round.timeZone), zone: zoneName(round.timeZone) })}
+          {awaitsSlate ? t("play.slateAwaited") : t("play.lockMoment", { zone: zoneName(round.timeZone) })}
         </Text>
       </View>
-      {unsent && open ? (
-        <Badge label={t("play.unsent")} tone="down" />
-      ) : (
-        round.prediction && <Badge label={t("play.saved")} tone="up" />
-      )}
-      {onPress && <Icon name="forward" tone="quiet" size={18} />}
+      {onPress ? <Status round={round} /> : end}
     </Card>
   );
 }

@@ -1,110 +1,59 @@
 import type { ReactElement } from "react";
-import { useOnline, useRead, useUser } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
-import { usePredictionForm, type PredictionForm as Form } from "@/hooks/use-prediction-form";
-import { titleIn } from "@/hooks/use-rounds";
+import type { PredictionForm as Form } from "@/hooks/use-prediction-form";
+import { titlesIn } from "@/hooks/use-rounds";
+import type { Outlook } from "@/shared/contracts/forecast";
 import type { Round } from "@/shared/contracts/predictions";
+import { choicesIn } from "@/shared/rules/draft";
 import { GUESS_POINTS, PICK_POINTS } from "@/shared/rules/points";
 import { MAX_GUESSES } from "@/shared/rules/slate";
-import { Button } from "../ui/button";
-import { ErrorText } from "../ui/field";
 import { SectionHeader } from "../ui/section-header";
-import { EmptyState, Notice } from "../ui/states";
-import { Text } from "../ui/text";
+import { Notice } from "../ui/states";
 import { GuessCard } from "./guess-card";
-import { LockCard } from "./lock-card";
 import { PickRail } from "./pick-rail";
 
-function Submit({ round, form }: { round: Round; form: Form }): ReactElement {
-  const { t } = useLocale();
-  const online = useOnline();
-  const user = useUser();
-  const { fault } = form.review;
-  const isSaved =
-    round.prediction !== null &&
-    !form.unsent &&
-    !round.voids.some(({ titleId }) => form.draft.amounts[titleId] || titleId === form.draft.pickNo1);
-  return (
-    <>
-      {fault && (form.tried || fault === "tooMany") && (
-        <ErrorText>{t(`play.fault.${fault}`, { max: MAX_GUESSES })}</ErrorText>
-      )}
-      {form.failure && online && (
-        <ErrorText>{t(form.failure === "invalid" ? "play.slateChanged" : `errors.${form.failure}`)}</ErrorText>
-      )}
-      <Button
-        label={t(user ? "play.submit" : "play.signInToSubmit")}
-        disabled={!online || isSaved}
-        busy={form.sending}
-        onPress={form.submit}
-      />
-      {(!online || isSaved) && (
-        <Text variant="caption" tone="quiet" align="center">
-          {t(online ? "play.savedNote" : "play.offline")}
-        </Text>
-      )}
-      {form.unsent && round.prediction && <Button kind="plain" label={t("play.discard")} onPress={form.discard} />}
-    </>
-  );
-}
+/** What a weekend's round and a practice round have in common. */
+export type FormRound = Pick<
+  Round,
+  "weekendStart" | "openers" | "holdovers" | "otherTitles" | "guessable" | "slateIn" | "voids" | "crowd" | "prediction"
+>;
+type Props = { round: FormRound; form: Form; outlook: Outlook | undefined; onOpenFilm?(id: number): void };
 
-export function PredictionForm({ round }: { round: Round }): ReactElement {
+/** The #1 pick and the guesses. */
+export function PredictionForm({ round, form, outlook, onOpenFilm }: Props): ReactElement {
   const { t } = useLocale();
-  const form = usePredictionForm(round);
-  const comps = useRead("GET /predictions/{weekend}/comps", { params: { weekend: round.weekendStart } }).data?.openers;
-  const { prediction } = round;
-  const ownVoids = round.voids.filter(
-    ({ titleId }) => titleId === prediction?.pickNo1 || prediction?.openings.some((guess) => guess.titleId === titleId),
+  const { pickable, guessable } = choicesIn(round, round.prediction);
+  const contenders = titlesIn(round).filter(
+    ({ id }) => pickable.includes(id) || (!form.editable && id === form.draft.pickNo1),
   );
-  if (!prediction && round.openers.length + round.holdovers.length === 0) {
-    return <EmptyState icon="film" title={t("play.noSlate")} text={t("play.noSlateText")} />;
-  }
+  const toGuess = titlesIn(round).filter(({ id }) => guessable.includes(id));
+  const forecasts = outlook ? [...outlook.openers, ...outlook.holdovers] : [];
+  const worth =
+    toGuess.length > MAX_GUESSES
+      ? t("play.guessesWorth", { used: form.review.guessCount, max: MAX_GUESSES, points: GUESS_POINTS })
+      : t("play.eachWorth", { points: GUESS_POINTS });
 
   return (
     <>
-      <LockCard round={round} unsent={form.unsent} />
-      {form.locked && form.unsent && (
-        <Notice
-          icon="alert"
-          tone="down"
-          text={t("play.missedLock")}
-          action={{ label: t("common.dismiss"), onPress: form.discard }}
-        />
-      )}
-      {ownVoids.map(({ titleId, reason }) => (
-        <Notice
-          key={titleId}
-          icon="alert"
-          tone="accent"
-          text={t(`play.void.${reason}`, { film: titleIn(round, titleId)?.name })}
-        />
-      ))}
       <SectionHeader title={t("play.whoWins")} note={t("play.pickWorth", { points: PICK_POINTS })} />
-      <PickRail round={round} form={form} />
+      <PickRail films={contenders} crowd={round.crowd} form={form} />
       <SectionHeader
-        title={t("play.openings")}
-        note={
-          round.openers.length
-            ? t("play.guessesWorth", {
-                used: form.review.guessCount,
-                max: Math.min(MAX_GUESSES, round.openers.length),
-                points: GUESS_POINTS,
-              })
-            : undefined
-        }
+        title={t(toGuess.length > round.openers.length ? "play.grosses" : "play.openings")}
+        note={toGuess.length ? worth : undefined}
       />
-      {round.openers.length === 0 && <Notice icon="film" text={t("play.noOpeners")} />}
-      {round.openers.map((opener) => (
+      {!round.slateIn && <Notice icon="film" text={t("play.slateAwaitedNote")} />}
+      {round.slateIn && toGuess.length === 0 && <Notice icon="film" text={t("play.noOpeners")} />}
+      {toGuess.map((film) => (
         <GuessCard
-          key={opener.id}
-          opener={opener}
-          form={form}
+          key={film.id}
+          film={film}
           weekend={round.weekendStart}
-          forecast={comps?.find(({ titleId }) => titleId === opener.id)}
-          crowdUsd={round.crowd?.medians.find(({ titleId }) => titleId === opener.id)?.grossUsd}
+          form={form}
+          forecast={forecasts.find(({ titleId }) => titleId === film.id)}
+          crowdUsd={round.crowd?.medians.find(({ titleId }) => titleId === film.id)?.grossUsd}
+          onOpen={onOpenFilm && (() => onOpenFilm(film.id))}
         />
       ))}
-      {form.editable && <Submit round={round} form={form} />}
     </>
   );
 }

@@ -1,19 +1,21 @@
 import { useState, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
+import { useGo } from "@/hooks/use-go";
 import { useLocale, type Locale } from "@/hooks/use-locale";
-import { titleIn } from "@/hooks/use-rounds";
 import { dotted } from "@/lib/i18n/phrases";
-import type { Prediction, Round } from "@/shared/contracts/predictions";
-import { GUESS_POINTS, signedError } from "@/shared/rules/points";
-import { Card, CardList } from "../ui/card";
+import type { Entry } from "@/shared/contracts/predictions";
+import { signedError } from "@/shared/rules/points";
+import { Card } from "../ui/card";
 import { Poster } from "../ui/picture";
+import { Press } from "../ui/press";
 import { Row } from "../ui/row";
-import { Sheet } from "../ui/sheet";
 import { Text } from "../ui/text";
-import { GuessPlot } from "./guess-plot";
+import { Arithmetic } from "./arithmetic";
+import { GuessPlot, type PlottedGuess } from "./guess-plot";
+import type { Scoresheet } from "./scoresheet";
 
-type ScoredGuess = Prediction["openings"][number];
 type LineProps = {
-  round: Round;
+  sheet: Scoresheet;
   titleId: number;
   heading: string;
   points: number | null;
@@ -22,30 +24,44 @@ type LineProps = {
   onPress?(): void;
 };
 
+function nameIn({ titles }: Scoresheet, titleId: number): string {
+  return titles.find(({ id }) => id === titleId)?.name ?? "";
+}
+
 /** Why a title's figure is missing or has changed. */
-function remarkOn(round: Round, titleId: number, { t, format }: Locale): string | undefined {
-  const reason = round.voids.find((one) => one.titleId === titleId)?.reason;
+function remarkOn({ voids, result }: Scoresheet, titleId: number, { t, format }: Locale): string | undefined {
+  const reason = voids.find((one) => one.titleId === titleId)?.reason;
   if (reason) return t(`result.void.${reason}`);
-  const { earlierUsd, actualUsd } = round.result?.corrections.find((one) => one.titleId === titleId) ?? {};
+  const { earlierUsd, actualUsd } = result?.corrections.find((one) => one.titleId === titleId) ?? {};
   return earlierUsd && actualUsd
     ? t("result.corrected", { from: format.usd(earlierUsd), to: format.usd(actualUsd) })
     : undefined;
 }
 
-function Line({ round, titleId, heading, points, children, below, onPress }: LineProps): ReactElement {
+function Line({ sheet, titleId, heading, points, children, below, onPress }: LineProps): ReactElement {
   const locale = useLocale();
-  const title = titleIn(round, titleId);
-  const remark = remarkOn(round, titleId, locale);
+  const go = useGo();
+  const title = sheet.titles.find(({ id }) => id === titleId);
+  const remark = remarkOn(sheet, titleId, locale);
   const score = points !== null && (
     <Text variant="title" tone={points ? "accent" : "quiet"} figures testID="line-points">
       {locale.format.number(points)}
     </Text>
   );
   return (
-    <Card onPress={onPress} className={below || remark ? "gap-1 pt-1" : "py-1"}>
-      <Row title={heading} start={title && <Poster title={title} width={36} />} end={score}>
-        {children}
-      </Row>
+    <Card className={below || remark ? "gap-1 pt-1.5" : "py-1.5"}>
+      <View className="flex-row items-center">
+        {title && (
+          <Press aria-label={title.name} onPress={() => go.push("Title", { id: titleId })}>
+            <Poster title={title} width={32} />
+          </Press>
+        )}
+        <View className="flex-1">
+          <Row title={heading} end={score} onPress={onPress}>
+            {children}
+          </Row>
+        </View>
+      </View>
       {below}
       {remark && (
         <Text variant="caption" tone="accent">
@@ -56,105 +72,47 @@ function Line({ round, titleId, heading, points, children, below, onPress }: Lin
   );
 }
 
-export function PickLine({
-  round,
-  pickNo1,
-  points,
-}: {
-  round: Round;
-  pickNo1: number;
-  points: number | null;
-}): ReactElement {
+function PickLine({ sheet }: { sheet: Scoresheet }): ReactElement {
   const { t, format } = useLocale();
-  const share = round.crowd?.picks.find(({ titleId }) => titleId === pickNo1)?.share;
-  const winners = round.result?.winners.map((id) => titleIn(round, id)?.name).join(" · ");
-  const stage = round.result?.final ? "final" : "provisional";
-  const verdict =
-    points === null
-      ? null
-      : points
-        ? t(`result.pickRight.${stage}`)
-        : t(`result.pickWrong.${stage}`, { film: winners });
+  const { crowd, result, house } = sheet;
+  const { pickNo1, pickPoints: points } = sheet.entry;
+  // The share is always that of the film which the verdict names.
+  const named = points === 0 && result ? result.winners : [pickNo1];
+  const share = crowd?.picks.reduce((sum, pick) => sum + (named.includes(pick.titleId) ? pick.share : 0), 0);
+  const stage = result?.final ? "final" : "provisional";
+  const film = named.map((id) => nameIn(sheet, id)).join(" · ");
+  const verdict = points !== null && t(points ? `result.pickRight.${stage}` : `result.pickWrong.${stage}`, { film });
   return (
-    <Line
-      round={round}
-      titleId={pickNo1}
-      heading={t("result.pick", { film: titleIn(round, pickNo1)?.name })}
-      points={points}
-    >
+    <Line sheet={sheet} titleId={pickNo1} heading={t("result.pick", { film: nameIn(sheet, pickNo1) })} points={points}>
       <Text variant="caption" tone={points ? "up" : "quiet"}>
         {dotted(verdict, share !== undefined && t("play.pickedBy", { share: format.percent(share) }))}
       </Text>
+      {house && (
+        <Text variant="caption" tone="note">
+          {t("result.housePick", { film: nameIn(sheet, house.pickNo1) })}
+        </Text>
+      )}
     </Line>
   );
 }
 
-function Arithmetic({
-  name,
-  guess,
-  actual,
-  points,
-  onClose,
-}: {
-  name: string;
-  guess: number;
-  actual: number;
-  points: number;
-  onClose(): void;
-}): ReactElement {
-  const { t, format } = useLocale();
-  const miss = Math.abs(signedError(guess, actual));
-  const steps = [
-    [t("arithmetic.guess"), format.usd(guess)],
-    [t("arithmetic.actual"), format.usd(actual)],
-    [t("arithmetic.miss"), format.usd(Math.abs(guess - actual))],
-    [t("arithmetic.share"), format.percent(miss, 2)],
-    [t("arithmetic.sum", { most: GUESS_POINTS, miss: Math.round(miss * 10_000) / 100 }), format.number(points)],
-  ] as const;
-  return (
-    <Sheet title={name} onClose={onClose}>
-      <CardList>
-        {steps.map(([label, value]) => (
-          <Row
-            key={label}
-            title={label}
-            end={
-              <Text variant="strong" figures>
-                {value}
-              </Text>
-            }
-          />
-        ))}
-      </CardList>
-      <Text variant="caption" tone="quiet">
-        {t("arithmetic.rule", { most: GUESS_POINTS })}
-      </Text>
-    </Sheet>
-  );
-}
-
-export function GuessLine({
-  round,
-  guess: { titleId, grossUsd, actualUsd, points },
-}: {
-  round: Round;
-  guess: ScoredGuess;
-}): ReactElement {
+function GuessLine({ sheet, guess }: { sheet: Scoresheet; guess: Entry["openings"][number] }): ReactElement {
   const { t, format } = useLocale();
   const [explains, setExplains] = useState(false);
-  const name = titleIn(round, titleId)?.name ?? "";
-  const crowd = round.crowd?.medians.find((median) => median.titleId === titleId)?.grossUsd;
-  const line = { round, titleId, heading: name, points };
+  const { titleId, grossUsd, actualUsd, points } = guess;
+  const name = nameIn(sheet, titleId);
+  const guesses = [
+    { whose: "you", usd: grossUsd },
+    { whose: "house", usd: sheet.house?.openings.find((one) => one.titleId === titleId)?.grossUsd },
+    { whose: "crowd", usd: sheet.crowd?.medians.find((one) => one.titleId === titleId)?.grossUsd },
+  ].filter((one): one is PlottedGuess => one.usd !== undefined);
+  const line = { sheet, titleId, heading: name, points };
   if (!actualUsd) {
-    const facts = dotted(
-      t("result.you", { amount: format.usdShort(grossUsd) }),
-      crowd !== undefined && t("result.crowd", { amount: format.usdShort(crowd) }),
-      round.result?.final === false && t("result.noEstimate"),
-    );
+    const amounts = guesses.map(({ whose, usd }) => t(`result.${whose}`, { amount: format.usdShort(usd) }));
     return (
       <Line {...line}>
         <Text variant="caption" tone="quiet">
-          {facts}
+          {dotted(...amounts, sheet.result?.final === false && t("result.noEstimate"))}
         </Text>
       </Line>
     );
@@ -168,7 +126,7 @@ export function GuessLine({
       <Line
         {...line}
         onPress={() => setExplains(true)}
-        below={<GuessPlot guess={grossUsd} actual={actualUsd} crowd={crowd} final={round.result?.final ?? false} />}
+        below={<GuessPlot guesses={guesses} actual={actualUsd} final={sheet.result?.final ?? false} />}
       >
         <Text variant="caption" tone="quiet">
           {dotted(miss, t("result.how"))}
@@ -183,6 +141,45 @@ export function GuessLine({
           onClose={() => setExplains(false)}
         />
       )}
+    </>
+  );
+}
+
+/** The rest of the house's points, so that its total can be checked. */
+function HouseOnly({ sheet }: { sheet: Scoresheet }): ReactElement | null {
+  const { t, format } = useLocale();
+  const guessed = sheet.entry.openings.map(({ titleId }) => titleId);
+  const others = sheet.house?.openings.filter(({ titleId }) => !guessed.includes(titleId)) ?? [];
+  if (others.length === 0) return null;
+  return (
+    <Card className="gap-1">
+      <Text variant="label" tone="note">
+        {t("result.houseAlso")}
+      </Text>
+      {others.map(({ titleId, grossUsd, actualUsd, points }) => (
+        <Text key={titleId} variant="caption" tone="quiet">
+          {dotted(
+            nameIn(sheet, titleId),
+            format.usdShort(grossUsd),
+            actualUsd &&
+              t(sheet.result?.final ? "result.actual" : "result.estimate", { amount: format.usdShort(actualUsd) }),
+            points !== null && t("play.pickWorth", { points }),
+          )}
+        </Text>
+      ))}
+    </Card>
+  );
+}
+
+/** The pick and each guess, beside the house's and the crowd's. */
+export function ResultLines({ sheet }: { sheet: Scoresheet }): ReactElement {
+  return (
+    <>
+      <PickLine sheet={sheet} />
+      {sheet.entry.openings.map((guess) => (
+        <GuessLine key={guess.titleId} sheet={sheet} guess={guess} />
+      ))}
+      <HouseOnly sheet={sheet} />
     </>
   );
 }

@@ -1,81 +1,116 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useUser } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
-
 import { dotted } from "@/lib/i18n/phrases";
-
-import type { Round } from "@/shared/contracts/predictions";
+import type { Standing } from "@/shared/contracts/predictions";
 import { possiblePoints } from "@/shared/rules/points";
-import { topPercent } from "@/shared/rules/ranks";
-
+import { placingOf } from "@/shared/rules/ranks";
 import { Card } from "../ui/card";
-
 import { Tile, Tiles } from "../ui/figures";
 import { ShareSheet } from "../ui/share-sheet";
 import { Text } from "../ui/text";
+import type { Scoresheet } from "./scoresheet";
 
-type Props = { round: Round; points: number };
-
-export function ScoreSummary({ round: { prediction, result, voids }, points }: Props): ReactElement {
+function Total({ points, whose }: { points: number; whose: "you" | "house" }): ReactElement {
   const { t, format } = useLocale();
-  const { week, season, final } = result ?? {};
-  const counted =
-    prediction?.openings.filter((guess) => !voids.some(({ titleId }) => titleId === guess.titleId)).length ?? 0;
+  const mine = whose === "you";
+  return (
+    <View accessible>
+      <Text
+        variant="hero"
+        tone={mine ? "accent" : "note"}
+        align="center"
+        figures
+        testID={mine ? "total-points" : "house-points"}
+      >
+        {format.number(points)}
+      </Text>
+      <Text tone="quiet" align="center" className="-mt-1">
+        {t(`leaderboard.${whose}`)}
+      </Text>
+    </View>
+  );
+}
+
+function Verdict({ lead, final }: { lead: number; final: boolean }): ReactElement {
+  const { t } = useLocale();
+  const stage = final ? "final" : "provisional";
+  return (
+    <Text variant="strong" tone={lead > 0 ? "up" : "text"} align="center" className="pt-2">
+      {t(lead === 0 ? "result.level" : lead > 0 ? `result.ahead.${stage}` : `result.behind.${stage}`, {
+        points: Math.abs(lead),
+      })}
+    </Text>
+  );
+}
+
+function Standings({ week, season }: { week: Standing; season: Standing | null }): ReactElement {
+  const { t, format } = useLocale();
+  const { kind, share } = placingOf(week.rank, week.total);
+  const movement = season?.movement;
+  return (
+    <Tiles testID="standings">
+      <Tile
+        tone="note"
+        figure={t("result.rank", { rank: week.rank })}
+        caption={t("result.ofPlayers", { total: week.total })}
+      />
+      {kind === "behind" ? (
+        <Tile tone="note" figure={format.percent(share)} caption={t("result.scoredMore")} />
+      ) : (
+        <Tile tone="up" figure={t(`result.${kind}`, { share: format.percent(share) })} caption={t("result.thisWeek")} />
+      )}
+      {season && (
+        <Tile
+          tone="accent"
+          figure={t("result.rank", { rank: season.rank })}
+          caption={dotted(
+            t("result.season"),
+            movement && t(movement > 0 ? "common.up" : "common.down", { size: format.number(Math.abs(movement)) }),
+          )}
+        />
+      )}
+    </Tiles>
+  );
+}
+
+export function ScoreSummary({ sheet: { entry, house, result, voids } }: { sheet: Scoresheet }): ReactElement | null {
+  const { t } = useLocale();
+  if (entry.points === null || !result) return null;
+  const { week, season, final } = result;
+  const housePoints = house?.points ?? null;
+  const counted = entry.openings.filter((guess) => !voids.some(({ titleId }) => titleId === guess.titleId));
+  // Alone on a server, a rank says nothing, and the house is the rival.
+  const hasRivals = Math.max(week?.total ?? 0, season?.total ?? 0) > 1;
   return (
     <>
-      <Card highlighted className="py-5">
-        <Text variant="hero" tone="accent" align="center" figures testID="total-points">
-          {format.number(points)}
-        </Text>
-        <Text tone="quiet" align="center">
-          {t(final ? "result.ofPoints" : "result.ofProvisionalPoints", { most: possiblePoints(counted) })}
+      <Card highlighted>
+        <View className="flex-row flex-wrap items-center justify-center gap-x-6">
+          <Total whose="you" points={entry.points} />
+          {housePoints !== null && <Text tone="quiet">{t("result.versus")}</Text>}
+          {housePoints !== null && <Total whose="house" points={housePoints} />}
+        </View>
+        {housePoints !== null && <Verdict lead={entry.points - housePoints} final={final} />}
+        <Text variant="caption" tone="quiet" align="center">
+          {t(final ? "result.ofPoints" : "result.ofProvisionalPoints", { most: possiblePoints(counted.length) })}
         </Text>
       </Card>
-      {week && (
-        <Tiles>
-          <Tile
-            tone="note"
-            figure={t("result.rank", { rank: week.rank })}
-            caption={t("result.ofPlayers", { total: week.total })}
-          />
-          {week.rank <= Math.ceil(week.total / 2) ? (
-            <Tile
-              tone="up"
-              figure={t("result.top", { share: format.percent(topPercent(week.rank, week.total) / 100) })}
-              caption={t("result.thisWeek")}
-            />
-          ) : (
-            <Tile tone="up" figure={format.percent((week.rank - 1) / week.total)} caption={t("result.scoredMore")} />
-          )}
-          {final && season && (
-            <Tile
-              tone="accent"
-              figure={t("result.rank", { rank: season.rank })}
-              caption={dotted(
-                t("result.season"),
-                season.movement &&
-                  t(season.movement > 0 ? "common.up" : "common.down", {
-                    size: format.number(Math.abs(season.movement)),
-                  }),
-              )}
-            />
-          )}
-        </Tiles>
-      )}
+      {week && hasRivals && <Standings week={week} season={season} />}
     </>
   );
 }
 
-export function ShareResultSheet({ onClose, ...score }: Props & { onClose(): void }): ReactElement {
+type ShareProps = { heading: string | undefined; sheet: Scoresheet; onClose(): void };
+
+export function ShareResultSheet({ heading, sheet, onClose }: ShareProps): ReactElement {
   const { t, format } = useLocale();
   return (
     <ShareSheet title={t("result.share")} onClose={onClose}>
       <View>
-        <Text variant="title">{useUser()?.displayName}</Text>
-        <Text tone="quiet">{t("play.weekendOf", { dates: format.weekend(score.round.weekendStart, true) })}</Text>
+        <Text variant="title">{heading}</Text>
+        <Text tone="quiet">{t("play.weekendOf", { dates: format.weekend(sheet.weekendStart, true) })}</Text>
       </View>
-      <ScoreSummary {...score} />
+      <ScoreSummary sheet={sheet} />
     </ShareSheet>
   );
 }

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { MAX_LEAGUE_NAME_LENGTH } from "../rules/players";
 import { LEAGUE_SEASON } from "../rules/weekends";
 import { date, id, idParam, line, period, weekend, type EndpointTable } from "./common";
 
@@ -45,7 +46,7 @@ export type League = z.infer<typeof league>;
 export type LeagueDetail = z.infer<typeof leagueDetail>;
 
 const params = z.object({ id: idParam });
-const named = z.object({ name: line(40) });
+const named = z.object({ name: line(MAX_LEAGUE_NAME_LENGTH) });
 
 export const leaderboardEndpoints = {
   "GET /leaderboard": {

@@ -25,8 +25,7 @@ function readScaled(figure: string, scale: number): number | null {
   return isDecimal ? Number(figure.replace(",", ".")) : readNumber(figure);
 }
 
-/** Reads an opening gross as a player types it: 40m, $40M, 40,000,000, 40.000.000, 42,5m or ٤٠٬٠٠٠٬٠٠٠. */
-export function parseAmount(typed: string): TypedAmount {
+function readAmount(typed: string): { usd: number; hasUnit: boolean } | null {
   const text = plainDigits(typed)
     .toLowerCase()
     .replace(/us\$|usd|\$/g, "")
@@ -38,9 +37,20 @@ export function parseAmount(typed: string): TypedAmount {
   const [, figure = "", unit] = /^([\d.,' ]*\d) ?(\D*)$/.exec(text) ?? [];
   const scale = unit ? UNITS.find(([spelling]) => spelling.test(unit))?.[1] : 1;
   const value = !scale ? null : unit ? readScaled(figure, scale) : readNumber(figure);
-  if (value === null || !scale) return { usd: null, didYouMean: null };
-  const usd = withinRange(value * scale);
-  return usd === null ? { usd, didYouMean: unit ? null : withinRange(value * 1e6) } : { usd };
+  return value === null || !scale ? null : { usd: value * scale, hasUnit: Boolean(unit) };
+}
+
+/** Whether the text is written as an amount at all, whatever its size. */
+export function isAmount(typed: string): boolean {
+  return readAmount(typed) !== null;
+}
+
+/** Reads an opening gross as a player types it: 40m, $40M, 40,000,000, 40.000.000, 42,5m or ٤٠٬٠٠٠٬٠٠٠. */
+export function parseAmount(typed: string): TypedAmount {
+  const amount = readAmount(typed);
+  if (!amount) return { usd: null, didYouMean: null };
+  const usd = withinRange(amount.usd);
+  return usd === null ? { usd, didYouMean: amount.hasUnit ? null : withinRange(amount.usd * 1e6) } : { usd };
 }
 
 /** The shortest text that `parseAmount` reads back exactly. */

@@ -26,6 +26,9 @@ export function ranksOf(tally: Tally): Map<number, number> {
   return ranks;
 }
 
-export function topPercent(rank: number, total: number): number {
-  return Math.ceil((100 * rank) / total);
+/** How to tell a rank: as the best, as a top share while that is at most half, or by the share that scored more. */
+export function placingOf(rank: number, total: number): { kind: "best" | "top" | "behind"; share: number } {
+  const top = Math.ceil((100 * rank) / total) / 100;
+  if (rank === 1) return { kind: "best", share: top };
+  return top <= 0.5 ? { kind: "top", share: top } : { kind: "behind", share: (rank - 1) / total };
 }

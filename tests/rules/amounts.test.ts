@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { amountAsTyped, parseAmount } from "@/shared/rules/amounts";
+import { amountAsTyped, isAmount, parseAmount } from "@/shared/rules/amounts";
 import { plainDigits } from "@/shared/rules/digits";
 
 test.each([
@@ -46,6 +46,10 @@ test.each([
   ["40m5", null],
   ["€40m", null],
 ])("%s is refused, offering %s", (typed, didYouMean) => expect(parseAmount(typed)).toEqual({ usd: null, didYouMean }));
+
+test("text that is no amount is told apart from an amount that is out of range", () => {
+  expect(["40 mil", "abc", "40m5", "40", "9999", "2bn"].filter(isAmount)).toEqual(["40", "9999", "2bn"]);
+});
 
 test("any amount reads back from any language's spelling, and from our own", () => {
   const locales = fc.constantFrom(

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { PointsChart } from "@/components/predictions/points-chart";
 import { Badge } from "@/components/ui/chip";
 import { Tile, Tiles } from "@/components/ui/figures";
@@ -19,8 +20,19 @@ function Record({ rounds }: { rounds: PastRound[] }): ReactElement | null {
   const scored = rounds.filter(({ prediction }) => prediction.state === "scored").reverse();
   const { hitRate, medianError, lean } = accuracyOf(scored.map(({ prediction }) => prediction));
   if (hitRate === null) return null;
+  const duels = scored.filter(({ housePoints }) => housePoints !== null);
+  const won = duels.filter(({ prediction, housePoints }) => Number(prediction.points) > Number(housePoints));
   return (
     <>
+      {duels.length > 0 && (
+        <Tiles testID="against-house">
+          <Tile
+            tone="accent"
+            figure={t("history.wonOf", { won: won.length, total: duels.length })}
+            caption={t("history.againstHouse")}
+          />
+        </Tiles>
+      )}
       <Tiles>
         <Tile tone="up" figure={format.percent(hitRate)} caption={t("history.hitRate")} />
         {medianError !== null && (
@@ -36,33 +48,38 @@ function Record({ rounds }: { rounds: PastRound[] }): ReactElement | null {
 }
 
 function RoundRow({
-  round: { weekendStart: weekend, pick, prediction, standing },
+  round: { weekendStart: weekend, pick, prediction, standing, housePoints, held },
 }: {
   round: PastRound;
 }): ReactElement {
   const { t, format } = useLocale();
   const go = useGo();
-  const stage = prediction.provisional
-    ? "result.provisional"
-    : prediction.state === "draft"
-      ? "play.saved"
-      : "play.locked";
+  const points = prediction.points ?? prediction.provisional?.points;
+  const stage = held
+    ? "result.checking"
+    : prediction.provisional
+      ? "result.provisional"
+      : prediction.state === "draft"
+        ? "history.open"
+        : "play.locked";
   return (
     <Row
       title={format.weekend(weekend, true)}
       detail={dotted(
         t("result.pick", { film: pick.name }),
-        standing && t("result.rankOf", { rank: standing.rank, total: standing.total }),
+        standing && standing.total > 1 && t("result.rankOf", { rank: standing.rank, total: standing.total }),
+        housePoints !== null && t("result.house", { amount: format.number(housePoints) }),
       )}
       start={<Poster title={pick} width={32} />}
       end={
-        prediction.points === null ? (
-          <Badge label={t(stage)} />
-        ) : (
-          <Text variant="heading" tone="accent" figures>
-            {format.number(prediction.points)}
-          </Text>
-        )
+        <View className="items-end">
+          {points !== undefined && (
+            <Text variant="heading" tone="accent" figures>
+              {format.number(points)}
+            </Text>
+          )}
+          {(held || prediction.state !== "scored") && <Badge label={t(stage)} />}
+        </View>
       }
       onPress={() => go.push("Result", { weekend })}
     />

@@ -1,18 +1,29 @@
-import { useState, type ReactElement } from "react";
+import type { FlashListRef } from "@shopify/flash-list";
+import { useEffect, useRef, useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { EntryRow } from "@/components/leaderboards/entry-row";
+import { Champions } from "@/components/leaderboards/champions";
+import { CopyTable } from "@/components/leaderboards/copy-table";
+import { EntryRow, HouseRow } from "@/components/leaderboards/entry-row";
+import { PlayerSheet, type Player } from "@/components/leaderboards/player-sheet";
 import { TablePicker } from "@/components/leaderboards/table-picker";
 import { Button, IconButton } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { Press } from "@/components/ui/press";
 import { Header, CardListScreen } from "@/components/ui/screen";
 import { EmptyState, Notice, RetryRow, Waiting } from "@/components/ui/states";
-import { useOnline, useRead } from "@/hooks/use-api";
+import { useOnline, useRead, useUser } from "@/hooks/use-api";
 import { useLeaderboard } from "@/hooks/use-leaderboard";
 import { useLocale } from "@/hooks/use-locale";
 import { useCurrentWeekend } from "@/hooks/use-rounds";
 import type { ScreenProps } from "@/lib/device/navigation";
 import { dotted } from "@/lib/i18n/phrases";
-import { isSeason, isWeekend, seasonOf, weekendsOfSeason } from "@/shared/rules/weekends";
+import type { LeaderboardEntry } from "@/shared/contracts/leaderboards";
+import { withHouse } from "@/shared/rules/tables";
+import { isSeason, isWeekend, LEAGUE_SEASON, seasonOf, weekendsOfSeason } from "@/shared/rules/weekends";
+
+type Line = LeaderboardEntry | { points: number };
+
+const keyOf = (line: Line): string => ("userId" in line ? line.userId : "house");
 
 export function LeaderboardScreen({ route, navigation }: ScreenProps<"Leaderboard">): ReactElement {
   const { t } = useLocale();
@@ -21,13 +32,41 @@ export function LeaderboardScreen({ route, navigation }: ScreenProps<"Leaderboar
   const periods = useRead("GET /leaderboard/periods", {});
   const weekends = periods.data?.weekends;
   const { league, period: asked = "" } = route.params ?? {};
-  const period = isSeason(asked) || isWeekend(asked) ? asked : weekends && (weekends[0]?.weekendStart ?? current);
+  const user = useUser();
+  const leagues = useRead("GET /leagues", {}, { enabled: user !== null }).data?.leagues ?? [];
+  const ownLeague = leagues.find(({ id }) => id === league);
+  const isPeriod = isSeason(asked) || isWeekend(asked) || (league && asked === LEAGUE_SEASON);
+  const period = isPeriod ? asked : weekends && (weekends[0]?.weekendStart ?? current);
   const [aroundMe, setAroundMe] = useState(false);
   const table = useLeaderboard({ period, league, around: aroundMe ? "me" : undefined });
   const first = online ? table.data?.pages[0] : undefined;
   const entries = (first && table.data?.pages.flatMap((page) => page.entries)) ?? [];
   const me = first?.me;
   const settled = weekends?.filter((week) => !week.provisional && seasonOf(week.weekendStart) === period).length ?? 0;
+  const lines = withHouse(entries, first?.house, { above: table.hasPreviousPage, below: table.hasNextPage });
+  const firstLines =
+    first &&
+    withHouse(first.entries, first.house, { above: Boolean(first.previousCursor), below: Boolean(first.nextCursor) });
+  const isHouseFarOff = entries.length > 0 && firstLines === first?.entries;
+  const [opened, setOpened] = useState<Player | null>(null);
+
+  const list = useRef<FlashListRef<Line>>(null);
+  const [seeking, setSeeking] = useState(false);
+  const myPlace = lines.findIndex((line) => keyOf(line) === me?.userId);
+  useEffect(() => {
+    if (!seeking || myPlace < 0) return;
+    // Rows that have just come are measured in this frame.
+    const frame = requestAnimationFrame(() => {
+      void list.current?.scrollToIndex({ index: myPlace, viewPosition: 0.5 });
+      setSeeking(false);
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [seeking, myPlace]);
+
+  function findMe(): void {
+    if (myPlace < 0) setAroundMe(true);
+    setSeeking(true);
+  }
 
   function choose(choice: { period?: string; league?: number }): void {
     setAroundMe(false);
@@ -36,15 +75,20 @@ export function LeaderboardScreen({ route, navigation }: ScreenProps<"Leaderboar
 
   return (
     <CardListScreen
-      key={String(aroundMe)}
-      data={entries}
-      keyExtractor={({ userId }) => userId}
+      listRef={list}
+      data={lines}
+      keyExtractor={keyOf}
       onEndReached={() => void (table.hasNextPage && !table.isFetching && table.fetchNextPage())}
-      renderItem={({ item }) => (
-        <View testID="entry">
-          <EntryRow entry={item} mine={item.userId === me?.userId} />
-        </View>
-      )}
+      renderItem={({ item }) => {
+        if (!("userId" in item)) return <HouseRow points={item.points} />;
+        const row = <EntryRow entry={item} mine={item.userId === user?.id} />;
+        if (!user || item.userId === user.id) return <View testID="entry">{row}</View>;
+        return (
+          <Press testID="entry" onPress={() => setOpened(item)}>
+            {row}
+          </Press>
+        );
+      }}
       above={
         <>
           <Header
@@ -58,11 +102,14 @@ export function LeaderboardScreen({ route, navigation }: ScreenProps<"Leaderboar
             )}
             actions={
               league ? (
-                <IconButton
-                  icon="league"
-                  label={t("leagues.open")}
-                  onPress={() => navigation.push("League", { id: league })}
-                />
+                <>
+                  {ownLeague && first && entries.length > 0 && <CopyTable league={ownLeague} shown={first} />}
+                  <IconButton
+                    icon="league"
+                    label={t("leagues.open")}
+                    onPress={() => navigation.push("League", { id: league })}
+                  />
+                </>
               ) : (
                 <IconButton icon="invite" label={t("leagues.title")} onPress={() => navigation.push("Leagues")} />
               )
@@ -72,10 +119,23 @@ export function LeaderboardScreen({ route, navigation }: ScreenProps<"Leaderboar
             <EmptyState icon="offline" title={t("leaderboard.offline")} text={t("leaderboard.offlineText")} />
           )}
           {online && period && (
-            <TablePicker period={period} league={league} weekends={weekends ?? []} onChange={choose} />
+            <TablePicker
+              period={period}
+              league={league}
+              leagues={leagues}
+              weeks={weekends?.map(({ weekendStart }) => weekendStart) ?? []}
+              onChange={choose}
+            />
           )}
           {online && !first && <Waiting query={period ? table : periods} rows={5} />}
           {first?.provisional && <Notice icon="clock" tone="accent" text={t("result.provisionalNote")} />}
+          <Champions champions={first?.champions ?? []} />
+          {first?.house && isHouseFarOff && (
+            <Card className="py-0">
+              <HouseRow points={first.house.points} />
+            </Card>
+          )}
+          {opened && <PlayerSheet player={opened} league={league} onClose={() => setOpened(null)} />}
           {first?.total === 0 && (
             <EmptyState icon="table" title={t("leaderboard.empty")} text={t("leaderboard.emptyText")} />
           )}
@@ -101,10 +161,10 @@ export function LeaderboardScreen({ route, navigation }: ScreenProps<"Leaderboar
             highlighted
             testID="my-entry"
             accessibilityHint={t("leaderboard.findMeHint")}
-            onPress={() => setAroundMe(true)}
+            onPress={findMe}
             className="py-0"
           >
-            <EntryRow entry={me} mine label={t(aroundMe ? "leaderboard.you" : "leaderboard.findMe")} />
+            <EntryRow entry={me} mine label={t("leaderboard.findMe")} />
           </Card>
         )
       }

@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from "react";
 import { LeagueMembers } from "@/components/leaderboards/league-members";
 import { LeaguePicks } from "@/components/leaderboards/league-picks";
+import { LeagueSeason } from "@/components/leaderboards/league-season";
 import { Stepper } from "@/components/leaderboards/stepper";
+import { AskForName } from "@/components/profile/name-sheet";
 import { Button, IconButton } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
@@ -65,6 +67,8 @@ export function LeagueScreen({
                   end={<Button label={t("leagues.invite")} onPress={() => inviting.mutate(league)} />}
                 />
               </Card>
+              {league.season && <LeagueSeason id={id} season={league.season} />}
+              <AskForName />
               <Segmented
                 value={part}
                 onChange={setPart}

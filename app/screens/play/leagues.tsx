@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { Avatar } from "@/components/leaderboards/entry-row";
+import { Invitation } from "@/components/leaderboards/invitation";
 import { Button } from "@/components/ui/button";
 import { CardList } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
@@ -12,22 +13,20 @@ import { api } from "@/lib/api/client";
 import type { ScreenProps } from "@/lib/device/navigation";
 import { refresh } from "@/lib/api/queries";
 import type { League } from "@/shared/contracts/leaderboards";
+import { MAX_LEAGUE_NAME_LENGTH } from "@/shared/rules/players";
 
 export function LeaguesScreen({ route, navigation }: ScreenProps<"Leagues">): ReactElement {
   const { t } = useLocale();
   const user = useUser();
   const query = useRead("GET /leagues", {}, { enabled: user !== null });
   const [asking, setAsking] = useState<"create" | "join" | null>(null);
-  // An invite link fills the code in, and joining still takes a tap.
   const invite = route.params?.code;
 
-  function close(): void {
-    setAsking(null);
-    navigation.setParams({ code: undefined });
-  }
+  const close = (): void => setAsking(null);
 
   function enter({ id }: League): void {
     close();
+    navigation.setParams({ code: undefined });
     void refresh("GET /leagues");
     navigation.push("League", { id });
   }
@@ -36,13 +35,18 @@ export function LeaguesScreen({ route, navigation }: ScreenProps<"Leagues">): Re
     return (
       <Screen>
         <Header back title={t("leagues.title")} />
-        <SignInPrompt icon="league" text={t(invite ? "leagues.invited" : "leagues.about")} />
+        {invite ? (
+          <Invitation code={invite} onJoined={enter} />
+        ) : (
+          <SignInPrompt icon="league" text={t("leagues.about")} />
+        )}
       </Screen>
     );
   }
   return (
     <Screen>
       <Header back title={t("leagues.title")} />
+      {invite ? <Invitation code={invite} onJoined={enter} /> : null}
       <Loaded query={query} rows={2}>
         {({ leagues }) =>
           leagues.length ? (
@@ -58,27 +62,26 @@ export function LeaguesScreen({ route, navigation }: ScreenProps<"Leagues">): Re
               ))}
             </CardList>
           ) : (
-            <EmptyState icon="league" title={t("leagues.empty")} text={t("leagues.about")} />
+            !invite && <EmptyState icon="league" title={t("leagues.empty")} text={t("leagues.about")} />
           )
         }
       </Loaded>
-      <Button label={t("leagues.start")} onPress={() => setAsking("create")} />
+      <Button kind={invite ? "secondary" : "primary"} label={t("leagues.start")} onPress={() => setAsking("create")} />
       <Button kind="secondary" label={t("leagues.joinWithCode")} onPress={() => setAsking("join")} />
       {asking === "create" && (
         <PromptSheet
           title={t("leagues.start")}
-          field={{ label: t("leagues.name"), maxLength: 40, autoCapitalize: "words" }}
+          field={{ label: t("leagues.name"), maxLength: MAX_LEAGUE_NAME_LENGTH, autoCapitalize: "words" }}
           confirm={t("leagues.create")}
           messages={{ too_large: t("leagues.full") }}
           onSubmit={(name) => api("POST /leagues", { body: { name } }).then(enter)}
           onClose={close}
         />
       )}
-      {(asking === "join" || invite) && (
+      {asking === "join" && (
         <PromptSheet
           title={t("leagues.joinWithCode")}
           field={{ label: t("leagues.code"), maxLength: 300, autoCapitalize: "characters" }}
-          initial={invite}
           confirm={t("leagues.join")}
           messages={{ not_found: t("leagues.badCode"), too_large: t("leagues.full") }}
           onSubmit={(code) => api("POST /leagues/join", { body: { code } }).then(enter)}

@@ -1,15 +1,32 @@
 import { useState, type ReactElement } from "react";
-import { GuessLine, PickLine } from "@/components/predictions/result-lines";
+import { ResultLines } from "@/components/predictions/result-lines";
 import { ScoreSummary, ShareResultSheet } from "@/components/predictions/score-summary";
+import { scoresheetOfRound } from "@/components/predictions/scoresheet";
 import { Button, IconButton } from "@/components/ui/button";
 import { Header, Screen } from "@/components/ui/screen";
 import { EmptyState, Loaded, Notice, SignInPrompt } from "@/components/ui/states";
 import { useUser } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
-import { useRound } from "@/hooks/use-rounds";
+import { titlesIn, useRound } from "@/hooks/use-rounds";
 import type { ScreenProps } from "@/lib/device/navigation";
 import { dotted } from "@/lib/i18n/phrases";
+import type { Round } from "@/shared/contracts/predictions";
 import { isWeekend } from "@/shared/rules/weekends";
+
+/** What the points are waiting for, if anything. */
+function Stage({ round }: { round: Round }): ReactElement | null {
+  const { t } = useLocale();
+  const { held, result } = round;
+  if (!held)
+    return result?.final ? null : (
+      <Notice icon="clock" text={t(result ? "result.provisionalNote" : "result.awaitedNote")} />
+    );
+  const films = titlesIn(round).filter(({ id }) => held.missing.includes(id) || held.doubtful.includes(id));
+  const reasons = films.map(({ id, name }) =>
+    t(held.missing.includes(id) ? "result.held.missing" : "result.held.doubtful", { film: name }),
+  );
+  return <Notice icon="attention" tone="accent" text={[t("result.checkingNote"), ...reasons].join(" ")} />;
+}
 
 export function ResultScreen({
   route: {
@@ -21,9 +38,8 @@ export function ResultScreen({
   const user = useUser();
   const query = useRound(weekend);
   const [sharing, setSharing] = useState(false);
-  const { prediction, result } = query.data ?? {};
-  const score = prediction?.provisional ?? prediction;
-  const points = score?.points ?? null;
+  const result = query.data?.result;
+  const sheet = query.data && scoresheetOfRound(query.data);
 
   return (
     <Screen>
@@ -35,24 +51,23 @@ export function ResultScreen({
           result && t(result.final ? "charts.final" : "result.provisional"),
         )}
         actions={
-          points !== null && <IconButton icon="share" label={t("result.share")} onPress={() => setSharing(true)} />
+          sheet && result && <IconButton icon="share" label={t("result.share")} onPress={() => setSharing(true)} />
         }
       />
       <Loaded query={query}>
         {(round) => (
           <>
             {!user && <SignInPrompt icon="trophy" text={t("history.about")} />}
-            {user && !prediction && (
+            {user && !sheet && (
               <EmptyState icon="trophy" title={t("result.notPlayed")} text={t("result.notPlayedText")} />
             )}
-            {points !== null && <ScoreSummary round={round} points={points} />}
-            {prediction && !result?.final && (
-              <Notice icon="clock" text={t(result ? "result.provisionalNote" : "result.awaitedNote")} />
+            {sheet && (
+              <>
+                <ScoreSummary sheet={sheet} />
+                <Stage round={round} />
+                <ResultLines sheet={sheet} />
+              </>
             )}
-            {prediction && score && <PickLine round={round} pickNo1={prediction.pickNo1} points={score.pickPoints} />}
-            {score?.openings.map((guess) => (
-              <GuessLine key={guess.titleId} round={round} guess={guess} />
-            ))}
             {result && (
               <Button
                 kind="secondary"
@@ -60,8 +75,8 @@ export function ResultScreen({
                 onPress={() => navigation.push("Leaderboard", { period: weekend })}
               />
             )}
-            {sharing && points !== null && (
-              <ShareResultSheet round={round} points={points} onClose={() => setSharing(false)} />
+            {sharing && sheet && (
+              <ShareResultSheet heading={user?.displayName} sheet={sheet} onClose={() => setSharing(false)} />
             )}
           </>
         )}

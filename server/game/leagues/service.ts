@@ -2,6 +2,7 @@ import { randomInt } from "node:crypto";
 import type { Answer, Received } from "@/shared/contracts";
 import type { League, LeagueDetail } from "@/shared/contracts/leaderboards";
 import { plainDigits } from "@/shared/rules/digits";
+import { checkName } from "@/server/members/accounts/name-rules";
 import type { Account } from "@/server/members/accounts/service";
 import { inTransaction, signal, type Context } from "@/server/base/context";
 import { found, Refusal } from "@/server/base/errors";
@@ -71,6 +72,7 @@ async function admit(ctx: Context, player: Account, leagueId: number): Promise<L
 }
 
 export function createLeague(ctx: Context, player: Account, name: string): Promise<LeagueDetail> {
+  checkName(name);
   return inTransaction(ctx, async (inner) =>
     admit(inner, player, (await queries.insertLeague(inner.db, name, newCode())).id),
   );
@@ -105,6 +107,7 @@ async function updateLeague(
   leagueId: number,
   changes: Partial<Pick<League, "name" | "code" | "season">>,
 ): Promise<void> {
+  if (changes.name) checkName(changes.name);
   await queries.updateLeague(ctx.db, leagueId, changes);
   await tellMembers(ctx, leagueId);
 }

@@ -3,7 +3,7 @@ import type { Guess } from "@/shared/rules/points";
 import { batched } from "@/server/base/db/batching";
 import { users } from "@/server/base/db/schema/accounts";
 import { titles } from "@/server/base/db/schema/catalog";
-import { closedRounds, holdoverRounds, predictions, withdrawals } from "@/server/base/db/schema/game";
+import { closedRounds, holdoverRounds, leagueMembers, predictions, withdrawals } from "@/server/base/db/schema/game";
 import { isAnyOf, preparedOnce, rowsOf } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
 import type { Audience } from "@/server/members/notifications/service";
@@ -14,6 +14,8 @@ export type Withdrawal = typeof withdrawals.$inferSelect;
 /** One player's prediction, as compactly as JSON can carry a million of them. */
 export type Entry = [userId: number, pickNo1: number, openings: Guess[]];
 
+/** After a first save, `newTo` are the league mates who now see that the player has entered. */
+type Saved = StoredPrediction & { newTo?: number[] | null };
 type Save = { row: StoredPrediction; now: Date; evenIfClosed: boolean };
 
 const notBanned = sql`${predictions.userId} not in (select id from ${users} where banned_at is not null)`;
@@ -65,12 +67,16 @@ const upsert = preparedOnce((db) =>
       userId: predictions.userId,
       lockAt: predictions.lockAt,
       timeZone: predictions.timeZone,
+      // A row that was inserted, not updated, has no xmax.
+      newTo: sql<number[] | null>`case when predictions.xmax = 0 then (
+        select array_agg(distinct others.user_id) from ${leagueMembers} own join ${leagueMembers} others using (league_id)
+        where own.user_id = predictions.user_id and others.user_id <> own.user_id) end`,
     })
     .prepare("save_predictions"),
 );
 
 /** Keeps a pinned lock. Stores nothing that arrived after that lock, or before the stored prediction did. */
-export const savePrediction = batched(async (db, saves: Save[]): Promise<(StoredPrediction | undefined)[]> => {
+export const savePrediction = batched(async (db, saves: Save[]): Promise<(Saved | undefined)[]> => {
   const keyOf = ({ weekendStart, userId }: Pick<StoredPrediction, "weekendStart" | "userId">): string =>
     `${weekendStart} ${userId}`;
   if (new Set(saves.map(({ row }) => keyOf(row))).size < saves.length)

@@ -137,5 +137,3 @@ export async function roundFor(
   const round = await roundView(ctx, facts, player?.timeZone ?? guestZone, stored);
   return (await hasPremium(ctx, player)) ? round : withoutArchive(round, facts);
 }
-
-export { submitPrediction } from "./submitting";

@@ -3,7 +3,7 @@ import { choicesIn } from "@/shared/rules/draft";
 import { lockTime } from "@/shared/rules/lock";
 import type { Picks } from "@/shared/rules/points";
 import { hasOpened, isLocked, lastLock } from "@/shared/rules/weekends";
-import { changeContentAlone, remembered, type Context } from "@/server/base/context";
+import { changeContentAlone, remembered, signal, type Context } from "@/server/base/context";
 import { Refusal } from "@/server/base/errors";
 import type { Account } from "@/server/members/accounts/service";
 import * as queries from "./queries";
@@ -31,6 +31,7 @@ function storeInClosedRound(ctx: Context, row: Stored): Promise<Stored | undefin
 /** Returns the prediction that stands afterwards, or nothing if this one came too late. */
 async function store(ctx: Context, row: Stored): Promise<Stored | undefined> {
   const saved = await queries.savePrediction(ctx.db, { row, now: ctx.now(), evenIfClosed: false });
+  if (saved?.newTo) signal(ctx, saved.newTo, "leagues");
   if (saved) return saved;
   const standing = await queries.findPrediction(ctx.db, row.weekendStart, row.userId);
   if (standing && isLocked(standing.lockAt, row.submittedAt)) return undefined;
