@@ -130,7 +130,8 @@ export function PlayerSheet({ player, onClose }: { player: Player; onClose(): vo
   }
 
   function content(): ReactElement {
-    if (step === "menu") return <Menu player={player} onStep={setStep} />;
+    if (step === "menu")
+      return <Menu player={player} onStep={(next) => void outlastingDoubleTap(next).then(setStep)} />;
     if (step === "premium") return <Premium player={player} apply={apply} />;
     if (step !== "rename") return <Confirm player={player} apply={apply} step={step} />;
     return (

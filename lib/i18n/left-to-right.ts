@@ -4,7 +4,7 @@ import { i18n } from "./translator";
 
 /** A phone number or an address within other text. In Arabic its groups would otherwise run backwards. */
 export function leftToRight(text: string): string {
-  return isRightToLeft(i18n.language) ? `\u2066${text}\u2069` : text;
+  return isRightToLeft(i18n.language) ? `\u2066${text.replaceAll(" ", "\u00a0")}\u2069` : text;
 }
 
 /** The same for the field that it is typed into. */

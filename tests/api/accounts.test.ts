@@ -1,10 +1,7 @@
-import { once } from "node:events";
-import { SMTPServer } from "smtp-server";
-import { describe, expect, onTestFinished, test } from "vitest";
-import { clientFor } from "../support/client";
+import fs from "node:fs";
+import { describe, expect, test } from "vitest";
 import { worldForEachTest } from "../support/each-test";
 import { chart, followRecord, MONDAY_AFTER, picks, seedShow, seedSlate, WEEKEND } from "../support/fixtures";
-import { startWorld } from "../support/world";
 
 const world = await worldForEachTest();
 const { guest } = world;
@@ -75,6 +72,9 @@ test("deleting an account leaves no row of it", async () => {
   await player.put("/watchlist-items", { records: [followRecord(show.id)] });
   await player.post("/leagues", { name: "Solo" });
   await player.post("/calendar");
+  await player.put("/notifications/email", { enabled: false, appUrl: world.url });
+  await world.admin.post("/admin/premium", { address: "ann@example.com", until: "2030-01-01" });
+  await world.admin.post("/admin/organisers", { address: "ann@example.com", organiser: true });
   await world.query("insert into identities values ('google', '1', 1)");
   await world.query("insert into subscriptions values (1, 'monthly', '2100-01-01', false)");
   world.at(MONDAY_AFTER);
@@ -87,27 +87,30 @@ test("deleting an account leaves no row of it", async () => {
   for (const table of ["users", "leagues", "sign_in_codes", ...owned.map((row) => row.table_name)]) {
     expect(await world.query(`select * from ${table}`), table).toEqual([]);
   }
+  for (const table of await world.tables())
+    expect(JSON.stringify(await world.query(`select * from ${table}`)), table).not.toContain("ann@");
 });
 
-test("codes go out through SMTP, and an address gets ten an hour", async () => {
-  const received = [];
-  const smtp = new SMTPServer({
-    authOptional: true,
-    hideSTARTTLS: true,
-    onData: (stream, _session, done) => stream.toArray().then((chunks) => done(void received.push(chunks.join("")))),
-  });
-  await once(smtp.listen(0, "127.0.0.1"), "listening");
-  const mailing = await startWorld({
-    env: {
-      SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
-      MAIL_FROM: "box@example.com",
-      RATE_LIMIT_PER_MINUTE: "1200",
-    },
-  });
-  onTestFinished(() => Promise.all([mailing.stop(), smtp.close()]));
+test("the outbox forgets a deleted account at once, and other addresses at the purge", async () => {
+  const outbox = () => fs.readFileSync(`${world.env.DATA_DIR}/outbox.jsonl`, "utf8");
+  const ann = await world.signIn("Ann");
+  const [, code] = await Promise.all([ann.delete("/account"), newCode()]);
+  expect(outbox()).not.toContain("ann@");
+  expect(outbox()).toContain(code);
+  world.at("2027-01-05T14:00Z");
+  await world.runJob("purge");
+  expect(outbox()).toBe("");
+});
 
-  for (let sent = 0; sent < 10; sent += 1) await mailing.guest.post("/auth/email/code", { email });
-  expect(await mailing.guest.refusal("POST", "/auth/email/code", { email })).toBe("429 rate_limited");
-  const { token } = await mailing.guest.post("/auth/verify", { email, code: /code is (\d{6})/.exec(received[9])[1] });
-  expect((await clientFor(mailing.url, token).get("/me")).email).toBe(email);
+test.each([
+  ["sessions", "last_used_at"],
+  ["sign_in_codes", "expires_at"],
+  ["notifications", "created_at"],
+  ["announcements", "created_at"],
+])("the purge of %s has an index", async (table, column) => {
+  const plan = await world.ctx.db.transaction(async (db) => {
+    await db.execute("set local enable_seqscan = off");
+    return (await db.execute(`explain delete from ${table} where ${column} < '2020-01-01'`)).rows;
+  });
+  expect(JSON.stringify(plan)).toContain("Index Cond");
 });

@@ -38,7 +38,8 @@ test("a subscription is active, then in grace, then expired, and a cancelled one
   world.ctx.settings.LOCAL_BILLING = true;
   onTestFinished(() => void (world.ctx.settings.LOCAL_BILLING = false));
   const [ann, bob] = [await world.signIn("Ann"), await world.signIn("Bob")];
-  for (const player of [ann, bob]) await player.post("/billing/subscription", { plan: "monthly" });
+  // Sent twice, a purchase is still one.
+  for (const player of [ann, ann, bob]) await player.post("/billing/subscription", { plan: "monthly" });
   await bob.delete("/billing/subscription");
   expect(await ann.refusal("PATCH", "/me", { textColor: "#000000" })).toBe("422 invalid");
   const state = async (player) =>

@@ -71,13 +71,31 @@ test.each(["google", "apple"])(
   },
 );
 
-test("two methods share an account only through a verified address", async () => {
-  const { user } = await world.signIn("Ann");
-  const through = async (provider, verified) =>
-    (await guest.post("/auth/token", await tokenBody(provider, { email: "Ann@example.com", email_verified: verified })))
-      .user;
-  expect((await through("apple", "true")).id).toBe(user.id);
-  expect(await through("google", false)).toMatchObject({ email: null, id: expect.not.stringMatching(user.id) });
+test.each([
+  ["google", "gmail.com", { email_verified: true }, true],
+  ["google", "example.com", { email_verified: true, hd: "example.com" }, true],
+  ["google", "example.com", { email_verified: true }, false],
+  ["google", "notgmail.com", { email_verified: true }, false],
+  ["google", "gmail.com", { email_verified: false }, false],
+  ["apple", "icloud.com", { email_verified: "true" }, true],
+  ["apple", "privaterelay.appleid.com", { email_verified: "true" }, true],
+  ["apple", "gmail.com", { email_verified: "true", hd: "gmail.com" }, false],
+])("%s vouching for an address at %s with %j joins its account: %s", async (provider, domain, claims, joins) => {
+  const ann = await world.signIn("Ann", "UTC", domain);
+  const { user } = await guest.post("/auth/token", await tokenBody(provider, { email: `Ann@${domain}`, ...claims }));
+  expect([user.id === ann.user.id, user.email]).toEqual([joins, joins ? `ann@${domain}` : null]);
+  expect((await ann.get("/me/providers")).providers).toEqual(joins ? [provider] : []);
+});
+
+test("a provider's token is no way round an invite or a ban", async () => {
+  const enter = async (invite) =>
+    (await guest.request("POST", "/auth/token", { ...(await tokenBody("google")), invite })).body;
+  const { inviteCode } = await world.admin.patch("/admin/settings", { inviteOnly: true });
+  expect((await enter()).error.reason).toBe("inviteNeeded");
+  const { user } = await enter(inviteCode);
+  expect((await enter()).user.id).toBe(user.id);
+  await world.admin.patch(`/admin/players/${user.id}`, { banned: true });
+  expect((await enter()).error.reason).toBe("banned");
 });
 
 test("a phone number is checked before a code is sent, and works in any script or spelling", async () => {
@@ -85,7 +103,7 @@ test("a phone number is checked before a code is sent, and works in any script o
   await guest.post("/auth/phone/code", { phone: "٠٧٤٠٠ ١٢٣٤٥٦", region: "GB" });
   expect(texts[0].to).toBe("+447400123456");
   const { user } = await guest.post("/auth/verify", {
-    phone: "+44 (7400) 123-456",
+    phone: "\u202d+44 (7400) 123\u2011456\u202c",
     code: /\d{6}/.exec(texts[0].text)[0],
   });
   expect(user).toMatchObject({

@@ -19,13 +19,31 @@ test("a purchase can fail, is off offline, and once made removes the ad and unlo
   await page.context().setOffline(true);
   await expect(button(page, "Monthly: $2.99")).toBeDisabled();
   await page.context().setOffline(false);
-  await button(page, "Monthly: $2.99").click();
-  await expect(text(page, "Your plan runs until Feb 5, 2027.")).toBeVisible();
-  await button(page, "Back").click();
-  await expect(part(page, "ad")).toHaveCount(0);
-  await button(page, "Rose").click();
+  await button(page, "Yearly: $24.99").dblclick({ delay: 100 });
+  // Back at the lock, with the colour that was asked for.
   await expect(button(page, "Rose").locator("div").first()).toHaveCSS("background-color", "rgb(168, 33, 92)");
+  await expect(part(page, "ad")).toHaveCount(0);
+  await button(page, /^Premium/).click();
+  await expect(text(page, "Your plan runs until Jan 5, 2028.")).toBeVisible();
+  await button(page, "Cancel plan").click();
+  await expect(text(page, "You keep Premium until Jan 5, 2028.")).toBeVisible();
+  await button(page, "Cancel plan").click();
+  await expect(text(page, /Your plan is cancelled/)).toBeVisible();
   world.ctx.settings.LOCAL_BILLING = false;
+});
+
+test("when Premium lapses, the default colours are the chosen ones, and the default icon is free", async ({
+  device,
+  world,
+}) => {
+  const ann = await world.premium("Ann");
+  await ann.patch("/me", { iconId: "rose", accent: "#FF9EC4" });
+  const page = await signedIn({ device, world }, "Ann");
+  await expect(button(page, "Rose")).toHaveAttribute("aria-pressed", "true");
+  await world.admin.post("/admin/premium", { address: ann.user.email, until: "2020-01-01" });
+  await expect(button(page, "Amber")).toHaveAttribute("aria-pressed", "true");
+  await page.getByRole("radio", { name: "Amber" }).click();
+  await expect(page.getByRole("radio", { name: "Amber" })).toBeChecked();
 });
 
 test("a phone number is checked, and signs in", async ({ device, world }) => {

@@ -57,8 +57,15 @@ export function usersOf(url, dataDir) {
       .split("\n")
       .map((line) => JSON.parse(line));
   const lastCode = (email) => /\d{6}/.exec(outbox().findLast(({ to }) => to === email).text)[0];
+  /** Signs in, and keeps the default name. */
+  async function enter(email, timeZone = "UTC") {
+    await guest.post("/auth/email/code", { email });
+    const { token, user } = await guest.post("/auth/verify", { email, code: lastCode(email), timeZone });
+    return { ...clientFor(url, token), user };
+  }
   return {
     url,
+    enter,
     guest,
     admin,
     lastCode,
@@ -73,10 +80,7 @@ export function usersOf(url, dataDir) {
       return player;
     },
     async signIn(name, timeZone = "UTC", domain = "example.com") {
-      const email = `${name.toLowerCase()}@${domain}`;
-      await guest.post("/auth/email/code", { email });
-      const { token } = await guest.post("/auth/verify", { email, code: lastCode(email), timeZone });
-      const player = clientFor(url, token);
+      const player = await enter(`${name.toLowerCase()}@${domain}`, timeZone);
       return { ...player, user: await player.patch("/me", { displayName: name }) };
     },
   };

@@ -13,14 +13,21 @@ import { useInvite } from "@/lib/device/invite";
 
 function Claim({ linkKey }: { linkKey: string }): ReactElement {
   const { t } = useLocale();
-  const go = useGo();
   const claim = useOnArrival(async (key: string) => {
     await api("POST /me/organiser", { body: { key } });
     await rereadProfile();
   }, linkKey);
   if (failureCode(claim.error) === "forbidden")
     return <EmptyState icon="lock" title={t("joining.used")} text={t("joining.usedText")} />;
-  if (!claim.isSuccess) return <Waiting query={claim} rows={1} />;
+  return <Waiting query={claim} rows={1} />;
+}
+
+function Visit({ linkKey }: { linkKey: string }): ReactElement {
+  const { t } = useLocale();
+  const go = useGo();
+  const user = useUser();
+  if (!user) return <SignInPrompt icon="office" text={t("joining.organiseText")} />;
+  if (!user.organiser) return <Claim linkKey={linkKey} />;
   return (
     <EmptyState
       icon="office"
@@ -40,7 +47,7 @@ export function OrganiseScreen({ route }: StaticScreenProps<{ key: string }>): R
   return (
     <Screen>
       <Header back title={t("joining.organise")} />
-      {useUser() ? <Claim linkKey={key} /> : <SignInPrompt icon="office" text={t("joining.organiseText")} />}
+      <Visit linkKey={key} />
     </Screen>
   );
 }

@@ -12,7 +12,8 @@ import { useLocale } from "@/hooks/use-locale";
 import { useFirstChoices, useSignInMethods } from "@/hooks/use-sign-in";
 import { beginSession } from "@/lib/api/account";
 import { api } from "@/lib/api/client";
-import { failureCode } from "@/lib/api/http";
+import { failureCode, failureReason } from "@/lib/api/http";
+import { useInvite } from "@/lib/device/invite";
 import type { ScreenProps } from "@/lib/device/navigation";
 import { failureText } from "@/lib/i18n/failure-text";
 import { LEFT_TO_RIGHT_FIELD, leftToRight } from "@/lib/i18n/left-to-right";
@@ -31,12 +32,19 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
   const [code, setCode] = useState("");
   useEffect(() => void (signedIn && navigation.goBack()), [signedIn, navigation]);
 
+  function startOverIfUninvited(cause: unknown): never {
+    if (failureReason(cause) === "inviteNeeded") {
+      useInvite.setState({ code: null });
+      setSentTo(null);
+    }
+    throw cause;
+  }
+
   const verifying = useAction(
-    async (typed: string) =>
-      beginSession(
-        await api("POST /auth/verify", {
-          body: { [by]: address, code: typed, ...choices },
-        }),
+    (typed: string) =>
+      api("POST /auth/verify", { body: { [by]: address, code: typed, ...choices } }).then(
+        beginSession,
+        startOverIfUninvited,
       ),
     { showsOwnError: true },
   );

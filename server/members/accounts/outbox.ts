@@ -38,6 +38,9 @@ export function pruneOutbox(ctx: Context): Promise<void> {
     const lines = content.split("\n").filter(Boolean);
     const known = await addressesWithCodes(ctx.db, lines.map(addressOf));
     const kept = lines.filter((line) => known.has(addressOf(line)));
-    if (kept.length < lines.length) await fs.writeFile(file, kept.map((line) => `${line}\n`).join(""), PRIVATE);
+    if (kept.length === lines.length) return;
+    // Swapped in whole, since a script may be reading it.
+    await fs.writeFile(`${file}.new`, kept.map((line) => `${line}\n`).join(""), PRIVATE);
+    await fs.rename(`${file}.new`, file);
   });
 }
