@@ -5,6 +5,7 @@ import { changeContent, inTransaction, signal, type Context } from "@/server/bas
 import { found, Refusal } from "@/server/base/errors";
 import type { Caller } from "@/server/base/http/route";
 import { digest, newSecret } from "@/server/base/secrets";
+import { mailboxOf } from "./mailbox";
 import { defaultName, fillNameKeys, givenName, newName } from "./names";
 import { pruneOutbox } from "./outbox";
 import * as queries from "./queries";
@@ -46,6 +47,7 @@ export async function accountFor(
     return queries.findOrCreateAccount(inner.db, {
       ...address,
       ...name,
+      mailbox: "email" in address && address.email ? mailboxOf(address.email) : null,
       timeZone,
       language,
       region,

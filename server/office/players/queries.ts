@@ -4,12 +4,6 @@ import type { Database } from "@/server/base/db/store";
 
 export type Search = { address: string; nameKey: string; banned: boolean };
 
-/** Mail for name+2@ reaches name@, and Gmail also ignores dots. */
-const MAILBOX = sql<string>`case
-  when split_part(email, '@', 2) in ('gmail.com', 'googlemail.com')
-  then replace(split_part(split_part(email, '@', 1), '+', 1), '.', '') || '@gmail.com'
-  else split_part(split_part(email, '@', 1), '+', 1) || '@' || split_part(email, '@', 2) end`;
-
 function matches({ address, nameKey, banned }: Search): SQL | undefined {
   const holdsText = or(
     sql`strpos(${users.nameKey}, ${nameKey}) > 0`,
@@ -38,19 +32,19 @@ export function sharingMailboxes(
   mailboxes: number,
   accounts: number,
 ): Promise<{ mailbox: string; account: Account }[]> {
-  const isActive = and(isNotNull(users.email), isNull(users.bannedAt));
+  const isActive = and(isNotNull(users.mailbox), isNull(users.bannedAt));
   const shared = db
-    .select({ mailbox: MAILBOX })
+    .select({ mailbox: users.mailbox })
     .from(users)
     .where(isActive)
-    .groupBy(MAILBOX)
+    .groupBy(users.mailbox)
     .having(sql`count(*) > 1`)
-    .orderBy(sql`count(*) desc, max(id) desc`)
+    .orderBy(sql`count(*) desc, mailbox`)
     .limit(mailboxes);
   return db
-    .select({ mailbox: MAILBOX, account: users })
+    .select({ mailbox: sql<string>`${users.mailbox}`, account: users })
     .from(users)
-    .where(and(isActive, inArray(MAILBOX, shared)))
+    .where(and(isActive, inArray(users.mailbox, shared)))
     .orderBy(users.id)
     .limit(accounts);
 }

@@ -25,6 +25,8 @@ export const users = pgTable(
     id: integer().primaryKey().generatedByDefaultAsIdentity(),
     publicId: uuid().notNull().defaultRandom().unique(),
     email: text().unique(),
+    /** The same for all addresses that reach one mailbox. */
+    mailbox: text(),
     phone: text().unique(),
     displayName: text().notNull(),
     /** The name as it is compared with others. Not unique, since 0.1.0 let players share a name; null on its rows until filled. */
@@ -47,6 +49,9 @@ export const users = pgTable(
   (table) => [
     index().on(table.timeZone),
     index().on(table.nameKey),
+    index("users_mailboxes")
+      .on(table.mailbox)
+      .where(sql`${table.mailbox} is not null and ${table.bannedAt} is null`),
     index("users_organisers")
       .on(table.id)
       .where(sql`${table.organiser}`),
