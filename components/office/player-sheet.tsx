@@ -4,6 +4,7 @@ import { officeFormat as format, officeText as t } from "@/hooks/use-office-text
 import { useViewer } from "@/hooks/use-time";
 import { api } from "@/lib/api/client";
 import { refresh } from "@/lib/api/queries";
+import { outlastingDoubleTap } from "@/lib/device/double-tap";
 import { showToast } from "@/lib/device/toast";
 import type { Sent } from "@/shared/contracts";
 import type { Player } from "@/shared/contracts/players";
