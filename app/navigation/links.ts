@@ -36,6 +36,8 @@ const INNER_PATHS = {
   Organise: "organise/:key",
   Invite: "invite/:code",
   Unsubscribe: "unsubscribe/:key",
+  Imports: "imports",
+  Import: byId("import"),
   Analytics: "analytics/:market",
   ...OFFICE_PATHS,
 };

@@ -32,6 +32,8 @@ import { OFFICE_SCREENS } from "../screens/office/on-demand";
 import { OrganiseScreen } from "../screens/profile/organise";
 import { InviteScreen } from "../screens/profile/invite";
 import { UnsubscribeScreen } from "../screens/profile/unsubscribe";
+import { PracticeScreen } from "../screens/play/practice";
+import { PracticeWeekendsScreen } from "../screens/play/practice-weekends";
 
 export const FIRST_SCREENS = {
   Home: HomeScreen,
@@ -48,6 +50,8 @@ export const INNER_SCREENS = {
   MyShows: MyShowsScreen,
   Organise: OrganiseScreen,
   Invite: InviteScreen,
+  Practice: PracticeScreen,
+  PracticeWeekends: PracticeWeekendsScreen,
   Schedule: ScheduleScreen,
   Result: ResultScreen,
   History: HistoryScreen,

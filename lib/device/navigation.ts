@@ -37,6 +37,8 @@ export type StackParams = OfficeParams & {
   Organise: { key: string };
   Invite: { code: string };
   Unsubscribe: { key: string };
+  Imports: undefined;
+  Import: { id: number };
   Analytics: { market: Market };
 };
 export type TabParams = Record<

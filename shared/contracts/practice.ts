@@ -38,6 +38,7 @@ export const practiceEndpoints = {
     summary: "Score a practice prediction against the house. Nothing is stored",
     access: "optional",
     params: z.object({ weekend }),
+    readOnly: true,
     body: picks,
     response: result,
   },

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Discovery } from "@/components/home/discovery";
 import { LockCard } from "@/components/predictions/lock-card";
-import { ResultCard } from "@/components/predictions/result-card";
+import { LatestResult } from "@/components/predictions/result-card";
 import { SampleEntry } from "@/components/profile/sample-entry";
 import { PosterTile } from "@/components/titles/poster-tile";
 import { HomeShows } from "@/components/tv/home-shows";
@@ -10,14 +10,13 @@ import { Rail } from "@/components/ui/rail";
 import { Header, Screen } from "@/components/ui/screen";
 import { SectionHeader } from "@/components/ui/section-header";
 import { Loaded } from "@/components/ui/states";
-import { useRead, useUser } from "@/hooks/use-api";
+import { useUser } from "@/hooks/use-api";
 import { useGo } from "@/hooks/use-go";
 import { useUnreadCount } from "@/hooks/use-inbox";
 import { useLocale } from "@/hooks/use-locale";
 import { useCurrentWeekend, useRound } from "@/hooks/use-rounds";
 import { useViewer } from "@/hooks/use-time";
 import { localDate } from "@/shared/rules/calendar";
-import { addWeeks } from "@/shared/rules/weekends";
 
 export function HomeScreen(): ReactElement {
   const { t, format } = useLocale();
@@ -43,7 +42,7 @@ export function HomeScreen(): ReactElement {
         }
       />
       <SampleEntry />
-      <ResultCard weekend={addWeeks(weekend, -1)} />
+      <LatestResult />
       <SectionHeader
         title={t("play.weekendOf", { dates: format.weekend(weekend) })}
         action={{ label: t("home.predict"), onPress: play }}
