@@ -1,18 +1,17 @@
 import { api } from "@/lib/api/client";
+import { onChange } from "@/lib/api/changes";
 import { setAnswer } from "@/lib/api/queries";
 import { accountKey } from "@/lib/device/session";
 import { storedState } from "@/lib/device/stored";
 import { notifier } from "./notifier";
 import type { Push } from "./push";
 
-const COLLECT_MS = 20_000;
-
 const useDelivered = storedState<{ token: string | null; ids: Record<string, number[]> }>("push", {
   token: null,
   ids: {},
 });
 
-/** With no push vendor, the device collects the server's inbox on a timer while the app runs. */
+/** With no push vendor, the device collects the server's inbox whenever it changes. */
 export const localPush: Push = {
   permission: notifier.permission,
   requestPermission: notifier.requestPermission,
@@ -40,7 +39,6 @@ export const localPush: Push = {
           .forEach(callback);
     }
     void collect();
-    const timer = setInterval(collect, COLLECT_MS);
-    return () => clearInterval(timer);
+    return onChange("notifications", () => void collect());
   },
 };
