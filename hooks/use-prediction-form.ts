@@ -12,6 +12,7 @@ import {
   type Slate,
 } from "@/shared/rules/draft";
 import type { Picks } from "@/shared/rules/points";
+import { useSavedPrediction } from "./use-rounds";
 import { useHasPassed } from "./use-time";
 
 export type PredictionForm = {
@@ -55,7 +56,8 @@ export function usePracticeForm(slate: Slate): PredictionForm {
 /** The saved prediction under this device's unsent edits. Every caller sees the same form. */
 export function useRoundForm(round: Round): RoundForm {
   const owner = useOwner();
-  const { weekendStart: weekend, prediction } = round;
+  const weekend = round.weekendStart;
+  const prediction = useSavedPrediction(round);
   const edits = useDrafts(({ drafts }) => drafts[owner]?.[weekend]);
   const locked = useHasPassed(round.lockAt) || (prediction !== null && prediction.state !== "draft");
   const setEdits = (changed: Draft | null): void => setDraft(owner, weekend, changed);

@@ -22,6 +22,7 @@ test("a guest fills the form, restarts, signs in and loses nothing", async ({ de
   await expect(text(page, /Tap the poster/)).toBeVisible();
   await page.getByRole("radio", { name: "Iron Tide" }).click();
   await guessField(page, "Iron Tide").fill("40.5");
+  await guessField(page, "Iron Tide").blur();
   await expect(text(page, "Enter an amount from $10,000 to $500,000,000.")).toBeVisible();
   await button(page, "Use $40.5M").click();
   await page.reload();
@@ -30,6 +31,7 @@ test("a guest fills the form, restarts, signs in and loses nothing", async ({ de
   await button(page, "Sign in to submit").click();
   await enterCode(page, world, "Ann");
   await button(page, "Submit").click();
+  await button(page, /^Stay /).click();
   await expect(text(page, "Saved")).toBeVisible();
   expect((await (await world.signIn("Ann")).get("/predictions/current")).prediction).toMatchObject(
     picks(tide, { [tide]: 40_500_000 }),
@@ -102,7 +104,7 @@ test("a week with three players in three zones and a league", async ({ device, w
     await expect(text(ann, "Locked")).toBeVisible();
     await predict(cat, "Iron Tide");
     await tab(bob, "Picks").click();
-    await expect(text(bob, /Picks show once every time zone has locked: Fri, Jan 8 at 13:00/)).toBeVisible();
+    await expect(text(bob, /Picks show once every time zone has locked: Fri, Jan 8 at 1:00\sPM/)).toBeVisible();
     world.at("2027-01-08T12:00:00Z");
     await bob.reload();
     await tab(bob, "Picks").click();
@@ -165,7 +167,7 @@ test("a long table pages on, and my pinned row leads to my neighbours", async ({
   await (await world.signIn("Ann")).put(`/predictions/${WEEKEND}`, picks(nightjar));
   world.at(MONDAY_AFTER);
   await world.import("charts", chart({ "Iron Tide": 5e7 }));
-  const page = await signedIn({ device, world }, "Ann");
+  const page = await signedIn({ device, world }, "Ann", { viewport: { width: 375, height: 667 } });
   await page.goto("/play/leaderboard");
   await expect(part(page, "my-entry")).toContainText("301");
   await page.mouse.move(200, 500);
@@ -181,4 +183,11 @@ test("a long table pages on, and my pinned row leads to my neighbours", async ({
     [1, "P300", 50],
     [301, "Ann", 0],
   ]);
+  const mine = part(page, "entry").filter({ hasText: "Ann" });
+  await expect(mine).toBeInViewport({ ratio: 1 });
+  await page.mouse.move(200, 300);
+  await page.mouse.wheel(0, -2000);
+  await expect(mine).not.toBeInViewport();
+  await part(page, "my-entry").click();
+  await expect(mine).toBeInViewport({ ratio: 1 });
 });
