@@ -1,4 +1,5 @@
-import { button, expect, tab, test, text } from "../support/browser";
+import de from "@/locales/de.json";
+import { button, expect, signedIn, tab, test, text } from "../support/browser";
 import { seedSlate } from "../support/fixtures";
 
 test("a failed request shows a retry row, which recovers", async ({ device, world }) => {
@@ -15,9 +16,10 @@ test("the offline cache stays within its cap, and evicts only content", async ({
   const page = await device("/play");
   await page.getByRole("radio", { name: "Nightjar" }).click();
   await page.evaluate(() => {
+    const [prefix] = Object.keys(localStorage).find((key) => key.startsWith("cache:")).split("[");
     for (let at = 0; at < 20; at += 1)
       localStorage.setItem(
-        `cache:["old",${at}]`,
+        `${prefix}["old",${at}]`,
         JSON.stringify({ key: ["old", at], data: "x".repeat(100_000), savedAt: at }),
       );
   });
@@ -44,4 +46,38 @@ test("an empty server, a missing title and a wrong code each say what to do", as
   await button(page, "Send code").click();
   await page.getByRole("textbox", { name: "Six-digit code" }).fill("1234567");
   await expect(page.getByRole("alert")).toContainText("wrong or has expired");
+});
+
+test("a saved answer that cannot be drawn offers a way back, which keeps the draft", async ({ browser, world }) => {
+  await seedSlate(world);
+  // Not `device`, for which the error that React logs would be a failure.
+  const page = await browser.newPage({ baseURL: world.url });
+  await page.goto("/play");
+  await page.getByRole("radio", { name: "Nightjar" }).click();
+  await page.route("**/api/**", (route) => route.abort());
+  await page.addInitScript(() => {
+    for (const [key, saved] of Object.entries(localStorage)) localStorage.setItem(key, saved.replace('"openers"', '"gone"'));
+  });
+  await page.reload();
+  await expect(text(page, "This screen could not be shown")).toBeVisible();
+  await expect(tab(page, "Diary")).toBeVisible();
+  await page.unrouteAll();
+  await button(page, "Retry").click();
+  await expect(page.getByRole("radio", { name: "Nightjar" })).toBeChecked();
+  await page.close();
+});
+
+test("a language chosen offline keeps saved content in view, and reaches the account later", async ({ device, world }) => {
+  await seedSlate(world);
+  const ann = await world.signIn("Ann");
+  const page = await signedIn({ device, world }, "Ann");
+  await tab(page, "Home").click();
+  await expect(button(page, /Nightjar/)).toBeVisible();
+  await page.route("**/api/**", (route) => route.abort());
+  await page.goto("/profile/language");
+  await button(page, "Deutsch").click();
+  await tab(page, de.tabs.home).click();
+  await expect(button(page, /Nightjar/)).toBeVisible();
+  await page.unrouteAll();
+  await expect.poll(async () => (await ann.get("/me")).language).toBe("de");
 });
