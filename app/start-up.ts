@@ -1,13 +1,13 @@
 import { focusManager } from "@tanstack/react-query";
-import { chooseLanguage } from "@/lib/api/account";
+import { resumeSession } from "@/lib/api/account";
 import { startClock } from "@/lib/api/clock";
 import { isOnline, useConnection } from "@/lib/api/connection";
 import { watchNetwork } from "@/lib/api/network";
 import { rereadProfile } from "@/lib/api/profile";
 import { queryClient } from "@/lib/api/queries";
 import { startOfflineCache } from "@/lib/device/offline-cache";
-import { followOtherTabs, loadStoredState } from "@/lib/device/stored";
-import { showAppLanguage, useLanguageChoice } from "@/lib/i18n/language";
+import { followOtherTabs } from "@/lib/device/stored";
+import { showAppLanguage } from "@/lib/i18n/language";
 import { syncNow } from "@/lib/sync/engine";
 import { watchAppIcon } from "@/services/app-icon";
 import { followAccount, type Stop } from "./follow-account";
@@ -21,10 +21,7 @@ function catchUp(): void {
 /** Loads what the device holds, which is all that the first screen waits for. Returns the way to stop everything. */
 export async function startUp(): Promise<Stop> {
   const stopTabs = followOtherTabs();
-  const [stopCache] = await Promise.all([startOfflineCache(queryClient), loadStoredState()]);
-  // 0.1.0 kept a signed-in user's choice on the device too, and may not have told the account.
-  const { chosen } = useLanguageChoice.getState();
-  if (chosen) chooseLanguage(chosen);
+  const [stopCache] = await Promise.all([startOfflineCache(queryClient), resumeSession()]);
   const stops = [
     stopTabs,
     stopCache,

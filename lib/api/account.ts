@@ -1,7 +1,7 @@
 import { adoptGuestDrafts, forgetDrafts } from "@/lib/device/drafts";
 import { forgetEntryDrafts } from "@/lib/device/entry-drafts";
 import { useGuestPreferences, useTrendingRegion } from "@/lib/device/preferences";
-import { accountKey, endSession, owner, useSession } from "@/lib/device/session";
+import { accountKey, endSession, loadSession, owner, useSession } from "@/lib/device/session";
 import { useLanguageChoice } from "@/lib/i18n/language";
 import { eraseReplicas } from "@/lib/sync/engine";
 import type { Session } from "@/shared/contracts/accounts";
@@ -31,6 +31,14 @@ export function chooseLanguage(language: Language): void {
   const { user } = useSession.getState();
   if (user && user.language !== language) editProfile({ language });
   useLanguageChoice.setState({ chosen: user ? null : language });
+}
+
+/** Picks up whoever was here when the app last closed. */
+export async function resumeSession(): Promise<void> {
+  await loadSession();
+  // 0.1.0 kept a signed-in user's language on the device too, and may not have told the account.
+  const { chosen } = useLanguageChoice.getState();
+  if (chosen) chooseLanguage(chosen);
 }
 
 function leave(): void {

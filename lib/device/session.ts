@@ -1,7 +1,7 @@
 import type { StorageValue } from "zustand/middleware";
 import type { User } from "@/shared/contracts/accounts";
 import { identityStorage, secrets } from "./session-storage";
-import { storedState } from "./stored";
+import { loadStoredState, storedState } from "./stored";
 
 export const GUEST = "guest";
 
@@ -27,6 +27,11 @@ export const useSession = storedState("session", NOBODY, {
   isSound: ({ token, user }) => (user ? typeof token === "string" && typeof user.id === "string" : token === null),
   storage: identityStorage,
 });
+
+/** Loads every store. It is here so that the identity's is sure to be among them, since a keychain cannot be read ahead. */
+export function loadSession(): Promise<void> {
+  return loadStoredState();
+}
 
 /** Answers and records on the device are filed under this, so accounts never see one another's. */
 export function accountKey(user: User | null = useSession.getState().user): string {

@@ -16,7 +16,9 @@ test("a phone's storage from 0.1.0 opens offline, and its unsent edits then reac
   await phone.restart();
   const { user, token } = phone.app.useSession.getState();
   expect([user.email, phone.state().unsent, phone.app.appLanguage()]).toEqual(["bob@example.com", 7, "de"]);
-  expect(phone.app.useDrafts.getState().drafts[user.id]).toEqual({ "2027-01-08": { pickNo1: 1, amounts: { 1: "40m" } } });
+  expect(phone.app.useDrafts.getState().drafts[user.id]).toEqual({
+    "2027-01-08": { pickNo1: 1, amounts: { 1: "40m" } },
+  });
   expect(JSON.stringify([...phone.disk])).not.toContain(token);
   await phone.reconnect();
   expect(await heldBy(await world.signIn("Bob"))).toEqual(ONCE_SYNCED);
@@ -37,4 +39,11 @@ test("a reinstall, which leaves only the keychain, starts signed out", async () 
   await first.signIn("Ann");
   const second = await startPhone(world, { keychain: first.keychain });
   expect(second.app.useSession.getState()).toEqual({ token: null, user: null, expired: null });
+});
+
+test("a store whose module runs after start-up has its stored state at once, migrated", async () => {
+  await startPhone(world, { disk: new Map([["late", JSON.stringify({ state: { count: 1 }, version: 1 })]]) });
+  const { storedState } = await import("@/lib/device/stored");
+  const migrations = [({ count }) => ({ total: count })];
+  expect(storedState("late", { total: 0 }, { migrations }).getState()).toEqual({ total: 1 });
 });

@@ -174,7 +174,10 @@ test("a refused tier edit gives its reason, and is sent once Premium is back", a
   await expect.poll(async () => (await ann.get("/tierlists")).records).toMatchObject([{ name: "Renamed" }]);
 });
 
-test("offline, a saved title goes on a list and into the diary, by search or from its page", async ({ device, world }) => {
+test("offline, a saved title goes on a list and into the diary, by search or from its page", async ({
+  device,
+  world,
+}) => {
   const { tide } = await seedSlate(world);
   const ann = await world.signIn("Ann");
   await ann.put("/watchlists", { records: [watchlist("Noir")] });

@@ -8,7 +8,9 @@ const noteField = (page) => page.getByRole("textbox", { name: "Note" });
 const expiry = (page) => page.getByRole("alert").filter({ hasText: "Your sign-in has expired" });
 /** Hidden screens and typed text included. */
 const everything = (page) =>
-  page.evaluate(() => document.body.textContent + [...document.querySelectorAll("input, textarea")].map((one) => one.value));
+  page.evaluate(
+    () => document.body.textContent + [...document.querySelectorAll("input, textarea")].map((one) => one.value),
+  );
 
 async function signIn(page, world, name) {
   await button(page, "Sign in").click();
@@ -62,7 +64,10 @@ test("two tabs are always one account, and a list made offline waits for its own
 
   await tab(second, "Profile").click();
   await button(second, "Sign out").click();
-  await second.getByRole("dialog").getByRole("button", { name: /^Sign out/ }).click();
+  await second
+    .getByRole("dialog")
+    .getByRole("button", { name: /^Sign out/ })
+    .click();
   await signIn(second, world, "Bob");
   await first.context().unrouteAll();
   await expect(text(first, "Synced")).toBeVisible({ timeout: 20_000 });
@@ -110,13 +115,19 @@ test("the Follow that led to signing in is made, one that was abandoned is not, 
   await button(undecided, "Back").click();
   await tab(undecided, "Profile").click();
   await signIn(undecided, world, "Ann");
-  for (const [id, action] of [[show.id, "Follow"], [tide, /Watch Later/]]) {
+  for (const [id, action] of [
+    [show.id, "Follow"],
+    [tide, /Watch Later/],
+  ]) {
     const page = await device(`/title/${id}`);
     await button(page, action).click();
     await enterCode(page, world, "Ann");
   }
   const items = async () => (await ann.get("/watchlist-items")).records.map(({ title, muted }) => [title.id, muted]);
-  await expect.poll(items).toEqual([[show.id, true], [tide, false]]);
+  await expect.poll(items).toEqual([
+    [show.id, true],
+    [tide, false],
+  ]);
 });
 
 test("a note outlives an expired sign-in, for its writer alone", async ({ device, world }) => {
@@ -151,7 +162,10 @@ test("a guess outlives an expired sign-in", async ({ device, world }) => {
   await expect(guessField(page, "Iron Tide")).toHaveValue("40m");
 });
 
-test("a browser's storage from 0.1.0 opens, sends its unsent edits and drops its saved answers", async ({ device, world }) => {
+test("a browser's storage from 0.1.0 opens, sends its unsent edits and drops its saved answers", async ({
+  device,
+  world,
+}) => {
   await upgradeTheirServer(world);
   const storageState = { cookies: [], origins: [{ origin: world.url, ...releasedStorage("browser") }] };
   const page = await device("/diary", { storageState });
@@ -161,5 +175,7 @@ test("a browser's storage from 0.1.0 opens, sends its unsent edits and drops its
   expect(await heldBy(await world.signIn("Ann"))).toEqual(ONCE_SYNCED);
   await tab(page, "Play").click();
   await expect(guessField(page, "Iron Tide")).toHaveValue("40m");
-  expect(await page.evaluate(() => Object.keys(localStorage).filter((key) => /^(cache:\[|token)/.test(key)))).toEqual([]);
+  expect(await page.evaluate(() => Object.keys(localStorage).filter((key) => /^(cache:\[|token)/.test(key)))).toEqual(
+    [],
+  );
 });

@@ -16,7 +16,9 @@ test("the offline cache stays within its cap, and evicts only content", async ({
   const page = await device("/play");
   await page.getByRole("radio", { name: "Nightjar" }).click();
   await page.evaluate(() => {
-    const [prefix] = Object.keys(localStorage).find((key) => key.startsWith("cache:")).split("[");
+    const [prefix] = Object.keys(localStorage)
+      .find((key) => key.startsWith("cache:"))
+      .split("[");
     for (let at = 0; at < 20; at += 1)
       localStorage.setItem(
         `${prefix}["old",${at}]`,
@@ -56,7 +58,8 @@ test("a saved answer that cannot be drawn offers a way back, which keeps the dra
   await page.getByRole("radio", { name: "Nightjar" }).click();
   await page.route("**/api/**", (route) => route.abort());
   await page.addInitScript(() => {
-    for (const [key, saved] of Object.entries(localStorage)) localStorage.setItem(key, saved.replace('"openers"', '"gone"'));
+    for (const [key, saved] of Object.entries(localStorage))
+      localStorage.setItem(key, saved.replace('"openers"', '"gone"'));
   });
   await page.reload();
   await expect(text(page, "This screen could not be shown")).toBeVisible();
@@ -67,7 +70,10 @@ test("a saved answer that cannot be drawn offers a way back, which keeps the dra
   await page.close();
 });
 
-test("a language chosen offline keeps saved content in view, and reaches the account later", async ({ device, world }) => {
+test("a language chosen offline keeps saved content in view, and reaches the account later", async ({
+  device,
+  world,
+}) => {
   await seedSlate(world);
   const ann = await world.signIn("Ann");
   const page = await signedIn({ device, world }, "Ann");

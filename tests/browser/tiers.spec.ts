@@ -40,7 +40,9 @@ test("a mouse drags a poster that has an image, and a tall list scrolls under it
 });
 
 test("a tier list of people shows their names", async ({ device, world }) => {
-  const list = tierList([{ ...film(1, "Mara Quill"), kind: "person", posterPath: "/api/images/none" }], { kind: "person" });
+  const list = tierList([{ ...film(1, "Mara Quill"), kind: "person", posterPath: "/api/images/none" }], {
+    kind: "person",
+  });
   const { page } = await openList({ device, world }, list);
   await expect(text(page, "Mara Quill")).toBeVisible();
 });

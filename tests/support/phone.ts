@@ -53,7 +53,6 @@ async function loadApp(phone) {
     () => import("@/lib/device/drafts"),
     () => import("@/lib/device/preferences"),
     () => import("@/lib/device/session"),
-    () => import("@/lib/device/stored"),
     () => import("@/lib/i18n/language"),
   ])
     Object.assign(app, await load());
@@ -74,7 +73,7 @@ export async function startPhone(world, { disk = new Map(), keychain = new Map()
       const app = await loadApp(phone);
       const open = ({ user, token }) => app.openAccount(user?.id, token);
       phone.app = app;
-      await app.loadStoredState();
+      await app.resumeSession();
       app.useSession.subscribe((now, before) => now.token !== before.token && open(now));
       await open(app.useSession.getState());
       await phone.sync();

@@ -17,7 +17,11 @@ export async function upgradeTheirServer(world) {
 }
 
 export async function heldBy(player) {
-  const live = async (url, part) => (await player.get(url)).records.filter(({ deleted }) => !deleted).map(part).sort();
+  const live = async (url, part) =>
+    (await player.get(url)).records
+      .filter(({ deleted }) => !deleted)
+      .map(part)
+      .sort();
   return {
     notes: await live("/diary", ({ note }) => note),
     lists: await live("/watchlists", ({ name }) => name),
