@@ -36,7 +36,7 @@ function markWithUndo({ showId, episodeIds, watched, what }: Marking): void {
   if (changing.length === 0) return;
   const setWatched = (isWatched: boolean): void => {
     const edits = changing.map((mark) => ({ ...mark, deleted: !isWatched }));
-    void editRecords("watched-episodes", edits);
+    editRecords("watched-episodes", edits);
   };
   setWatched(watched);
   selectionAsync().catch(() => undefined);
@@ -56,5 +56,5 @@ export function useMarking(): (marking: Marking) => void {
 export function setDateWatched(mark: WatchedEpisode, date: string): void {
   const noon = new Date(`${date}T12:00:00`);
   const watchedAt = new Date(Math.min(+noon, useClock.getState().now)).toISOString();
-  void editRecords("watched-episodes", [{ ...mark, watchedAt }]);
+  editRecords("watched-episodes", [{ ...mark, watchedAt }]);
 }

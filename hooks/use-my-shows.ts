@@ -5,6 +5,7 @@ import { useGuides } from "@/lib/device/guides";
 import { useSynced } from "@/lib/sync/engine";
 import { unpackGuide } from "@/shared/rules/guide";
 import { NO_GUIDE, showToday, upNextOrder, withProgress, type MyShow } from "@/shared/rules/my-shows";
+import { useOnline } from "./use-api";
 import { useFollows } from "./use-shows";
 import { useLiveSync } from "./use-synced";
 import { useViewer } from "./use-time";
@@ -14,6 +15,8 @@ export function useMyShows(): { shows: MyShow[] | null; query: UseQueryResult<un
   const { follows, query } = useFollows();
   const guides = useGuides((state) => state.guides);
   const marks = useSynced((synced) => synced["watched-episodes"]);
+  const awaitsMarks = useSynced(({ unloaded, failed }) => unloaded.includes("watched-episodes") && !failed);
+  const online = useOnline();
   const viewer = useViewer();
   useLiveSync("watchlist-items", "watched-episodes");
 
@@ -26,7 +29,8 @@ export function useMyShows(): { shows: MyShow[] | null; query: UseQueryResult<un
     [follows, guides, viewer],
   );
   const shows = useMemo(() => today.map((show) => withProgress(show, marks)), [today, marks]);
-  const isWaiting = follows.length > 0 && guides.size === 0 && !query.isFetched;
+  const awaitsLists = guides.size === 0 && !query.isFetched;
+  const isWaiting = follows.length > 0 && (awaitsLists || (awaitsMarks && online));
   return { shows: isWaiting ? null : shows, query };
 }
 

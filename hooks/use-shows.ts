@@ -8,7 +8,7 @@ import { itemsOf, refOf } from "@/lib/sync/lists";
 import type { Title } from "@/shared/contracts/catalog";
 import type { Season } from "@/shared/contracts/guide";
 import type { WatchlistItem } from "@/shared/contracts/sync";
-import type { Episode, ScheduledShow } from "@/shared/contracts/tv";
+import type { Episode } from "@/shared/contracts/tv";
 import { unpackGuide, type Guide } from "@/shared/rules/guide";
 import { fromRuns } from "@/shared/rules/id-runs";
 import { WATCH_LATER, watchlistItemId } from "@/shared/rules/merge";
@@ -63,9 +63,4 @@ export function useSeason(
     return ids.flatMap((id) => guide.episodes.get(id) ?? byId.get(id) ?? []);
   }, [fetched, guide, ids, isListed]);
   return { episodes, query };
-}
-
-export function useFollowedShows(): { shows: ScheduledShow[] } {
-  const enabled = useFollows(false).follows.length > 0;
-  return { shows: useRead("GET /tv/schedule", {}, { enabled }).data?.shows ?? [] };
 }

@@ -5,17 +5,17 @@ import { useSynced } from "@/lib/sync/engine";
 import type { TitleRef } from "@/shared/contracts/common";
 import type { DiaryEntry } from "@/shared/contracts/sync";
 import { Poster } from "../ui/picture";
-import { ShareSheet } from "../ui/share-sheet";
+import { Shareable } from "../ui/share-sheet";
+import { Sheet } from "../ui/sheet";
 import { Text } from "../ui/text";
 import { Stars } from "./stars";
 
 const EXCERPT_LENGTH = 160;
 
-type Props = { title: TitleRef; entry?: Pick<DiaryEntry, "rating" | "note">; onClose(): void };
+type Props = { title: TitleRef; entry?: Pick<DiaryEntry, "rating" | "note"> };
 
 /** Without an entry, the card shows the title's latest one, if there is any. */
-export function ShareCardSheet({ title, entry, onClose }: Props): ReactElement {
-  const { t } = useLocale();
+export function ShareCard({ title, entry }: Props): ReactElement {
   const diary = useSynced((synced) => synced.diary);
   const { rating, note = "" } =
     entry ??
@@ -25,7 +25,7 @@ export function ShareCardSheet({ title, entry, onClose }: Props): ReactElement {
     {};
   const letters = [...note];
   return (
-    <ShareSheet title={t("diary.shareCard")} onClose={onClose}>
+    <Shareable>
       <View className="flex-row items-center gap-4">
         <Poster title={title} width={120} />
         <View className="flex-1 gap-2">
@@ -38,6 +38,15 @@ export function ShareCardSheet({ title, entry, onClose }: Props): ReactElement {
           ) : null}
         </View>
       </View>
-    </ShareSheet>
+    </Shareable>
+  );
+}
+
+export function ShareCardSheet({ onClose, ...card }: Props & { onClose(): void }): ReactElement {
+  const { t } = useLocale();
+  return (
+    <Sheet title={t("diary.shareCard")} onClose={onClose}>
+      <ShareCard {...card} />
+    </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useLocale } from "@/hooks/use-locale";
+import { useOneTap } from "@/hooks/use-one-tap";
 import { useWatchLater } from "@/hooks/use-synced";
 import type { TitleRef } from "@/shared/contracts/common";
 import { IconButton } from "../ui/button";
@@ -12,7 +13,7 @@ import { useTitleSheet } from "./title-sheet";
 function MainAction({ label, icon, onPress }: { label: string; icon?: IconName; onPress(): void }): ReactElement {
   return (
     <Press
-      onPress={onPress}
+      {...useOneTap(onPress)}
       className="flex-1 flex-row items-center justify-center gap-1.5 rounded-full bg-accent px-3 py-0.5"
     >
       {icon && <Icon name={icon} tone="on-accent" size={16} />}

@@ -30,7 +30,7 @@ export const TitleHero = memo(function TitleHero({ title }: { title: KnownTitle 
         <Picture path={title.backdropPath ?? null} width={576} />
         <LinearGradient
           colors={[`${page}00`, `${page}D9`, page]}
-          locations={[0.1, 0.62, 0.95]}
+          locations={[0.05, 0.48, 0.9]}
           style={StyleSheet.absoluteFill}
         />
       </View>

@@ -6,8 +6,9 @@ import { useSignedIn } from "@/hooks/use-signed-in";
 import { useWatchLater } from "@/hooks/use-synced";
 import { useTitle } from "@/hooks/use-title";
 import type { TitleRef } from "@/shared/contracts/common";
-import { ShareCardSheet } from "../diary/share-card";
-import { AddToTierListSheet } from "../tiers/add-to-tier-list";
+import { AddToList } from "../diary/add-to-list";
+import { ShareCard } from "../diary/share-card";
+import { AddToTierList } from "../tiers/add-to-tier-list";
 import { CardList } from "../ui/card";
 import { Icon } from "../ui/icon";
 import { Row } from "../ui/row";
@@ -47,6 +48,7 @@ function Menu({
   return (
     <CardList>
       {isShow && <Row title={t("diary.log")} start={<Icon name="diary" />} onPress={log} />}
+      <Row title={t(HEADINGS.lists)} start={<Icon name="list" />} onPress={() => open("lists")} />
       <Row title={t(HEADINGS.tiers)} start={<Icon name="table" />} onPress={() => open("tiers")} />
       <Row title={t(HEADINGS.share)} start={<Icon name="share" />} onPress={() => open("share")} />
       {isWatching && (
@@ -92,12 +94,13 @@ export function useTitleSheet(title: TitleRef): TitleSheet {
     whenSignedIn(() => go.push("DiaryEntry", { titleId: title.id }));
   }
 
-  if (content === "tiers") return { sheet: <AddToTierListSheet title={title} onClose={close} />, open, log };
-  if (content === "share") return { sheet: <ShareCardSheet title={title} onClose={close} />, open, log };
   const sheet = content && (
     <Sheet title={content === "menu" ? title.name : t(HEADINGS[content])} onClose={close}>
       {content === "menu" && <Menu title={title} open={open} log={log} close={close} />}
       {content === "offers" && <Offers titleId={title.id} />}
+      {content === "lists" && <AddToList title={title} onDone={close} />}
+      {content === "tiers" && <AddToTierList title={title} onDone={close} />}
+      {content === "share" && <ShareCard title={title} />}
     </Sheet>
   );
   return { sheet, open, log };

@@ -73,7 +73,7 @@ function MyShowsPart(): ReactElement | null {
   if (shows?.length === 0) return null;
   return (
     <>
-      <SectionHeader title={t("shows.next")} action={{ label: t("shows.title"), onPress: () => go.push("Schedule") }} />
+      <SectionHeader title={t("shows.next")} action={{ label: t("shows.title"), onPress: () => go.push("MyShows") }} />
       {shows ? <Followed shows={shows} /> : <Waiting query={query} rows={2} />}
     </>
   );
@@ -87,7 +87,7 @@ function AiringNext(): ReactElement | null {
   const query = useRead("GET /tv/airing", { query: { tz: viewer.timeZone } });
   const tiles = nextToAir(query.data?.shows ?? [], viewer);
   if (query.data && tiles.length === 0) return null;
-  const action = { label: t("shows.title"), onPress: () => go.push("Schedule") };
+  const action = { label: t("shows.title"), onPress: () => go.push("MyShows") };
   return (
     <>
       <SectionHeader title={t("home.airingNext")} action={followsNone ? action : undefined} />

@@ -21,6 +21,9 @@ export function SeasonChips({ seasons, selected, onSelect }: Props): ReactElemen
   const { t, format } = locale;
   const isWatched = useIsWatched();
   const [listsAll, setListsAll] = useState(false);
+  // Where three chips do not fit, the season before gives way to the next.
+  const [room, setRoom] = useState(Infinity);
+  const [widest, setWidest] = useState(0);
   const ordered = specialsLast(seasons);
   const watchedIn = (season: Season): number => fromRuns(season.episodeIds).filter(isWatched).length;
 
@@ -41,8 +44,14 @@ export function SeasonChips({ seasons, selected, onSelect }: Props): ReactElemen
 
   return (
     <View className="flex-row items-center gap-1.5">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-1.5">
-        {seasonsAround(ordered, selected).map((season) => (
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="gap-1.5"
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || Infinity)}
+        onContentSizeChange={(width) => setWidest(Math.max(widest, width))}
+      >
+        {seasonsAround(ordered, selected, widest > room + 1 ? 2 : 3).map((season) => (
           <Chip
             key={season.number}
             label={seasonName(season.number, locale)}

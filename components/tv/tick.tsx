@@ -1,11 +1,10 @@
-import { useEffect, useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useLocale } from "@/hooks/use-locale";
+import { useOneTap } from "@/hooks/use-one-tap";
 import { cn } from "../ui/cn";
 import { Icon } from "../ui/icon";
 import { Press } from "../ui/press";
-
-const DOUBLE_TAP_MS = 400;
 
 /** Marks or unmarks what its row shows. */
 export function Tick({ what, watched, onPress }: { what: string; watched: boolean; onPress(): void }): ReactElement {
@@ -15,7 +14,7 @@ export function Tick({ what, watched, onPress }: { what: string; watched: boolea
       role="checkbox"
       aria-checked={watched}
       aria-label={t("tv.watchedLabel", { episode: what })}
-      onPress={onPress}
+      {...useOneTap(onPress)}
       className="-me-2 items-center justify-center"
     >
       <Icon name={watched ? "watched" : "unwatched"} tone={watched ? "up" : "quiet"} size={24} />
@@ -25,22 +24,10 @@ export function Tick({ what, watched, onPress }: { what: string; watched: boolea
 
 type TickButtonProps = { label: string; done: boolean; small?: boolean; onPress?(): void };
 
-/** A tick that means something else once pressed, so it takes a double tap as one. */
+/** A tick that marks whatever is due, and so is a button and not a checkbox. */
 export function TickButton({ label, done, small, onPress }: TickButtonProps): ReactElement {
-  const [resting, setResting] = useState(false);
-  useEffect(() => {
-    if (!resting) return;
-    const timer = setTimeout(() => setResting(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [resting]);
-
-  function press(): void {
-    setResting(true);
-    onPress?.();
-  }
-
   return (
-    <Press aria-label={label} disabled={resting || !onPress} onPress={press} className="items-center justify-center">
+    <Press aria-label={label} {...useOneTap(onPress)} className="items-center justify-center">
       <View
         className={cn(
           "items-center justify-center rounded-full",

@@ -10,6 +10,7 @@ export function isAndroid(): boolean {
 /** Android's calendar app takes no `webcal:` link. Its account subscribes on the web, and the phone then syncs. */
 export async function subscribeToCalendar(address: string): Promise<void> {
   const feed = address.replace(/^https?/, "webcal");
-  const link = isAndroid() ? `https://calendar.google.com/calendar/render?cid=${encodeURIComponent(feed)}` : feed;
-  await (Platform.OS === "android" ? openBrowserAsync(link) : openURL(link));
+  if (isAndroid())
+    await openBrowserAsync(`https://calendar.google.com/calendar/render?cid=${encodeURIComponent(feed)}`);
+  else await openURL(feed);
 }

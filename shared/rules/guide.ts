@@ -90,10 +90,9 @@ export function specialsLast(seasons: Season[]): Season[] {
   return [...seasons].sort((a, b) => Number(a.number === SPECIALS) - Number(b.number === SPECIALS));
 }
 
-const SEASON_CHIPS = 3;
-
-/** The seasons offered beside the selected one: those before and after it, or the nearest two. */
-export function seasonsAround(ordered: Season[], selected: Season): Season[] {
-  const from = Math.max(0, Math.min(ordered.indexOf(selected) - 1, ordered.length - SEASON_CHIPS));
-  return ordered.slice(from, from + SEASON_CHIPS);
+/** `count` seasons in a row, with the selected one and the next among them. */
+export function seasonsAround(ordered: Season[], selected: Season, count: 2 | 3): Season[] {
+  const end = Math.min(ordered.indexOf(selected) + 2, ordered.length);
+  const from = Math.max(0, end - count);
+  return ordered.slice(from, from + count);
 }

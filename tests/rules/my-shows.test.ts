@@ -68,7 +68,8 @@ test("the season chips always hold the selected season and the next", () => {
   for (let count = 1; count < 8; count += 1) {
     const seasons = Array.from({ length: count }, (_, number) => ({ number }));
     for (const [at, season] of seasons.entries())
-      expect(seasonsAround(seasons, season)).toEqual(expect.arrayContaining(seasons.slice(at, at + 2)));
+      for (const room of [2, 3])
+        expect(seasonsAround(seasons, season, room)).toEqual(expect.arrayContaining(seasons.slice(at, at + 2)));
   }
 });
 

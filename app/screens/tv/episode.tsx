@@ -16,6 +16,7 @@ import { useEpisode } from "@/hooks/use-episode";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
 import { useIsSpoiler, useIsWatched, useMark, useMarking } from "@/hooks/use-marks";
+import { useOneTap } from "@/hooks/use-one-tap";
 import { useGuide } from "@/hooks/use-shows";
 import { useLiveSync } from "@/hooks/use-synced";
 import { useViewer } from "@/hooks/use-time";
@@ -49,6 +50,7 @@ function Page({ page, confirmed }: { page: EpisodePage; confirmed: boolean }): R
   const isWatched = useIsWatched();
   const mark = useMark(episode.id);
   const setMarks = useMarking();
+  const toggle = useOneTap(() => setMarks({ showId: show.id, episodeIds: [episode.id], watched: !mark }));
   const { guide } = useGuide(show.id, useTitle(show.id).data);
   const [revealed, setRevealed] = useState(false);
   const hidden = useIsSpoiler(episode.id) && !revealed;
@@ -98,7 +100,7 @@ function Page({ page, confirmed }: { page: EpisodePage; confirmed: boolean }): R
         <Button
           kind={mark ? "secondary" : "primary"}
           label={t(mark ? "tv.markUnwatched" : "tv.markWatched")}
-          onPress={() => setMarks({ showId: show.id, episodeIds: [episode.id], watched: !mark })}
+          onPress={toggle.onPress}
         />
       )}
       {upToHere.some((id) => id !== episode.id && !isWatched(id)) && (

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
-import { SyncProblems } from "@/components/sync/sync-state";
+import { OncePulled, SyncProblems } from "@/components/sync/sync-state";
 import { ShowsMenu } from "@/components/tv/shows-menu";
 import { groupOfAll, GroupsScreen, scheduleGroups, upNextGroups, type Group } from "@/components/tv/show-groups";
 import { IconButton } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
+import { Rail } from "@/components/ui/rail";
 import { Header } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
 import { EmptyState, Notice, RetryRow, SignInPrompt, Waiting } from "@/components/ui/states";
@@ -61,7 +61,6 @@ function MyShows({ firstTab }: { firstTab: Tab }): ReactElement {
 
   function inPlaceOfRows(): ReactElement | null {
     const find = { label: t("schedule.find"), onPress: () => go.push("Search") };
-    if (!user) return <SignInPrompt icon="tv" text={t("shows.about")} />;
     if (!loaded) return <Waiting query={query} />;
     if (!shows.length) return <EmptyState icon="tv" title={t("shows.empty")} text={t("shows.about")} action={find} />;
     if (groups[0]?.rows.length) return null;
@@ -92,19 +91,24 @@ function MyShows({ firstTab }: { firstTab: Tab }): ReactElement {
             onChange={show}
           />
           {tab === "all" && shows.length > 0 && (
-            <View className="-my-1 flex-row flex-wrap gap-x-1">
-              {FOLLOW_STATES.map((state) => (
+            <Rail items={[...FOLLOW_STATES]} keyOf={(state) => state}>
+              {(state) => (
                 <Chip
-                  key={state}
                   label={t(`shows.state.${state}`)}
                   selected={state === only}
                   onPress={() => setOnly(state === only ? undefined : state)}
                 />
-              ))}
-            </View>
+              )}
+            </Rail>
           )}
           {query.error && online && <RetryRow query={query} />}
-          {inPlaceOfRows()}
+          {user ? (
+            <OncePulled of="watchlist-items">
+              <>{inPlaceOfRows()}</>
+            </OncePulled>
+          ) : (
+            <SignInPrompt icon="tv" text={t("shows.about")} />
+          )}
           {showsMenu && <ShowsMenu onClose={() => setShowsMenu(false)} />}
         </>
       }
