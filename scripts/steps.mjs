@@ -3,6 +3,7 @@ import { spawnSync } from "node:child_process";
 import fs from "node:fs";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
+import { promisify } from "node:util";
 import zlib from "node:zlib";
 
 export const ROOT = fileURLToPath(new URL("..", import.meta.url));
@@ -17,9 +18,9 @@ const APP_SOURCES = [
   "lib",
   "services",
   "assets",
-  "public",
+  "index.html",
   "app.json",
-  "app.config.ts",
+  "vite.config.mts",
   "global.css",
   "tailwind.config.ts",
 ];
@@ -81,19 +82,22 @@ export async function buildServer() {
   fs.renameSync(draft, SERVER_BUNDLE);
 }
 
+async function compress(file) {
+  const bytes = fs.readFileSync(file);
+  fs.writeFileSync(`${file}.gz`, await promisify(zlib.gzip)(bytes, { level: 9 }));
+  fs.writeFileSync(`${file}.br`, await promisify(zlib.brotliCompress)(bytes));
+}
+
 export async function buildWebApp() {
   if (isFresh("dist/web/index.html", [...APP_SOURCES, ...COMMON_SOURCES])) return;
-  console.error("Building the web app (about a minute the first time)…");
+  console.error("Building the web app…");
   const [draft, target] = ["web-draft", "web"].map((name) => path.join(ROOT, "dist", name));
-  run(tool("expo"), ["export", "--platform", "web", "--output-dir", draft], { EXPO_OFFLINE: "1" }, PROGRESS);
-  const fonts = path.join(ROOT, "node_modules/@fontsource-variable/inter");
-  fs.copyFileSync(path.join(fonts, "files/inter-latin-wght-normal.woff2"), path.join(draft, "inter.woff2"));
-  fs.copyFileSync(path.join(fonts, "LICENSE"), path.join(draft, "inter-licence.txt"));
-  for (const file of filesIn(draft).filter((name) => /\.(js|css)$/.test(name))) {
-    const bytes = fs.readFileSync(file);
-    fs.writeFileSync(`${file}.gz`, zlib.gzipSync(bytes, { level: 9 }));
-    fs.writeFileSync(`${file}.br`, zlib.brotliCompressSync(bytes));
-  }
+  run(tool("vite"), ["build", "--outDir", draft], { NODE_ENV: "production" }, PROGRESS);
+  const fontLicence = path.join(ROOT, "node_modules/@fontsource-variable/inter/LICENSE");
+  fs.copyFileSync(fontLicence, path.join(draft, "inter-licence.txt"));
+  await (await import("./installable.mjs")).makeInstallable(ROOT, draft);
+  const texts = filesIn(draft).filter((name) => /\.(js|css)$/.test(name));
+  await Promise.all(texts.map(compress));
   fs.rmSync(target, { recursive: true, force: true });
   fs.renameSync(draft, target);
 }

@@ -26,6 +26,8 @@ export const test = base.extend({
         baseURL: world.url,
         timezoneId: "Europe/Berlin",
         locale: "en-US",
+        // Tests cannot hold back or fail a request that goes through one.
+        serviceWorkers: "block",
         ...options,
       });
       contexts.push(context);
