@@ -10,7 +10,6 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useState, type ComponentType, type ReactElement } from "react";
 import { AppState } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { guardedScreen } from "@/components/ui/error-boundary";
 import { Icon } from "@/components/ui/icon";
 import { useLocale } from "@/hooks/use-locale";
 import { usePalette } from "@/hooks/use-palette";
@@ -21,6 +20,7 @@ import { notifier } from "@/services/notifier";
 import { localAds } from "../local-ads";
 import { linking } from "./links";
 import { notePosition } from "./position";
+import { screenFrame } from "./screen-frame";
 import { COVERING_SCREENS, FIRST_SCREENS, INNER_SCREENS } from "./screens";
 import { TABS } from "./tabs";
 
@@ -33,7 +33,7 @@ function TabStack({ first }: { first: keyof typeof FIRST_SCREENS }): ReactElemen
   const showsAd = !usePremium().premium && first !== "Play";
   return (
     <>
-      <Stack.Navigator screenLayout={guardedScreen} initialRouteName={first} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={screenFrame} initialRouteName={first} screenOptions={{ headerShown: false }}>
         {Object.entries({ [first]: FIRST_SCREENS[first], ...INNER_SCREENS }).map(([name, screen]) => (
           <Stack.Screen key={name} name={name as keyof StackParams} component={screen as ComponentType} />
         ))}
@@ -106,7 +106,7 @@ export function Navigation({ position }: { position: InitialState | undefined })
       documentTitle={{ formatter: () => t("common.appName") }}
       onReady={() => setReady(true)}
     >
-      <Root.Navigator screenLayout={guardedScreen} screenOptions={{ headerShown: false }}>
+      <Root.Navigator screenLayout={screenFrame} screenOptions={{ headerShown: false }}>
         <Root.Screen name="Tabs" component={Tabs} />
         {Object.entries(COVERING_SCREENS).map(([name, screen]) => (
           <Root.Screen key={name} name={name as keyof RootParams} component={screen as ComponentType} />
