@@ -1,5 +1,5 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
 import { useRef, useState, type ReactElement, type ReactNode, type RefObject } from "react";
 import {
   KeyboardAvoidingView,
@@ -16,6 +16,7 @@ import { useLocale } from "@/hooks/use-locale";
 import { refresh } from "@/lib/api/queries";
 import { IconButton } from "./button";
 import { CardSlice } from "./card";
+import { LongList } from "./long-list";
 import { OfflineBanner } from "./states";
 import { Text } from "./text";
 
@@ -116,7 +117,7 @@ export function ListScreen<T>({ above, below, footer, listRef, ...list }: ListPr
   useScrollToTop((listRef ?? ownRef) as RefObject<FlashListRef<T>>);
   return (
     <Frame footer={footer}>
-      <FlashList
+      <LongList
         ref={listRef ?? ownRef}
         refreshControl={usePullToRefresh()}
         ListHeaderComponent={<View className="gap-3 px-4 pb-3">{above}</View>}
