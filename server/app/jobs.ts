@@ -10,7 +10,6 @@ import type { Job } from "./scheduler";
 import { freezeHouse } from "@/server/game/forecast/house";
 import { currentWeekend } from "@/shared/rules/weekends";
 import { sendEmails } from "./member-jobs";
-import { announceArrivals } from "@/server/catalog/requests/service";
 
 const EVERY_MINUTE = "* * * * *";
 
@@ -36,7 +35,6 @@ export const JOBS: Job[] = [
         await sendLockReminders(ctx);
         await sendAiringAlerts(ctx);
         await sendReleaseAlerts(ctx);
-        await announceArrivals(ctx);
       }),
   },
   {
