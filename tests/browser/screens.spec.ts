@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import AxeBuilder from "@axe-core/playwright";
 import { emptyTiers } from "@/shared/rules/tiers";
+import { seriousFaults, unreadableTexts } from "../support/access";
 import { button, expect, test as base } from "../support/browser";
 import { serve } from "../support/cli";
 import { clientFor } from "../support/client";
@@ -56,15 +56,22 @@ async function visitsTo(demo) {
       "/profile/country/home",
       "/premium",
       "/theaters",
+      "/play/practice",
+      "/play/practice-weekends",
+      "/organise/x",
+      "/invite/x",
+      "/unsubscribe/x",
     ].map((path) => [path]),
-    ["/play", "Next weekend"],
+    ["/play", "Next weekend", /Comps/],
     [`/play/result/${weekendStart}`, /See the sum/],
     ["/play/leaderboard", "Season"],
     ["/play/league/1", "Picks"],
     [`/box-office/chart/US/${weekendStart}`, "Worldwide"],
     [`/title/${pick.id}`, "Where to Watch"],
     [`/title/${credits[0].person.id}`, "Add to Tier List"],
-    [`/title/${show}`, "Share Card"],
+    [`/title/${show}`, "About", "More actions"],
+    ["/shows", "All"],
+    [`/run/${pick.id}`, "Compare with another film"],
     [`/episode/${lastEpisode.id}`],
     ["/schedule", /calendar/i],
     ["/diary", "Watchlists", "Tier Lists"],
@@ -93,7 +100,7 @@ async function walk({ device, demo }, { fontSize = 16, ...options }, inspect) {
   };
   await look("/sign-in");
   await button(page, "Enter as a sample player").click();
-  await page.getByRole("heading", { name: "Your shows" }).waitFor();
+  await button(page, /^Inbox|^Messages|^Notifications/).waitFor();
   for (const [path, ...presses] of demo.visits) {
     await page.goto(path);
     await look(path);
@@ -109,44 +116,8 @@ test.describe.configure({ timeout: 600_000 });
 for (const colorScheme of ["light", "dark"]) {
   test(`axe finds no serious fault on any screen, ${colorScheme}`, ({ device, demo }) =>
     walk({ device, demo }, { colorScheme }, async (page, where) => {
-      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-      const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
-      expect
-        .soft(
-          serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`),
-          where,
-        )
-        .toEqual([]);
+      expect.soft(await seriousFaults(page), where).toEqual([]);
     }));
-}
-
-/** Runs in the page: the texts that spill out of the screen or their control, or break within a word. */
-function unreadableTexts() {
-  const isInRail = (element) =>
-    element &&
-    (getComputedStyle(element).overflowY === "hidden" && getComputedStyle(element).overflowX === "auto"
-      ? true
-      : isInRail(element.parentElement));
-  const breaksWord = (node) =>
-    node.nodeType === Node.TEXT_NODE &&
-    [...node.data.matchAll(/[\w$]+([.,]\d+\w?)*/g)].some(({ index, 0: word }) => {
-      const range = new Range();
-      range.setStart(node, index);
-      range.setEnd(node, index + word.length);
-      return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
-    });
-  return [...document.querySelectorAll("[dir=auto]")]
-    .filter((text) => text.textContent.trim() && !text.closest("[aria-hidden=true]"))
-    .filter((text) => {
-      const box = text.getBoundingClientRect();
-      const control = text.closest("[role=button], [role=tab], [role=radio], button")?.getBoundingClientRect() ?? box;
-      const spills =
-        box.right > control.right + 1 ||
-        box.bottom > control.bottom + 1 ||
-        (!isInRail(text) && (box.left < -1 || box.right > innerWidth + 1));
-      return spills || breaksWord(text.firstChild);
-    })
-    .map((text) => text.textContent);
 }
 
 test("with text at 200%, every screen keeps its text readable", ({ device, demo }) =>
