@@ -79,7 +79,15 @@ test("times and instants", () => {
 });
 
 test("no cell crashes a reader", () => {
-  const { BadValue, nonZero: _nonZero, oneOf: _oneOf, yesOrNo: _yesOrNo, ...readers } = read;
+  const {
+    BadValue,
+    UnclearValue: _unclear,
+    recognised: _recognised,
+    nonZero: _nonZero,
+    oneOf: _oneOf,
+    yesOrNo: _yesOrNo,
+    ...readers
+  } = read;
   const cells = fc.oneof(fc.jsonValue({ maxDepth: 2 }), fc.string({ unit: fc.constantFrom(..."0129.,-/:$%TZ+ ") }));
   fc.assert(
     fc.property(cells, (cell) => {

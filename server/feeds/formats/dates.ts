@@ -2,7 +2,7 @@ import { strict as spelledDates } from "chrono-node/en";
 import { DateTime } from "luxon";
 import { isCalendarDate } from "@/shared/rules/calendar";
 import { plainDigits } from "@/shared/rules/digits";
-import { BadValue, figureText } from "./values";
+import { BadValue, figureText, UnclearValue } from "./values";
 
 export type DateOrder = "dmy" | "mdy";
 
@@ -12,9 +12,14 @@ const YEAR_LAST = new RegExp(String.raw`^(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?(\d{4}|
 /** Television begins around 1950, so two-digit years run from there to 2049. */
 const CENTURY_PIVOT = 50;
 
-/** Whether a cell is a date such as 03/04/2026, which cannot be read by itself. */
-export function needsOrder(value: unknown): boolean {
-  return typeof value === "string" && YEAR_LAST.test(plainDigits(value).trim());
+export const MONTHS = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"];
+export const MONTH_NAME = String.raw`\b(${MONTHS.join("|")})(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?\b\.?`;
+const DAY_AND_MONTH = new RegExp(String.raw`${MONTH_NAME} \d\d?(?!\d)|\b\d\d?(?:st|nd|rd|th)?[ -]${MONTH_NAME}`, "i");
+const ANY_YEAR = /\d{4}|\d[ -][a-z]+[ -]\d\d$|, ?'?\d\d$/i;
+
+/** Whether a cell is a date such as "March 14". */
+export function lacksYear(written: string): boolean {
+  return !ANY_YEAR.test(written) && DAY_AND_MONTH.test(written);
 }
 
 /** The order that a column's own values prove, or null if none does. */
@@ -35,7 +40,7 @@ function partsOf(written: string, order: DateOrder | null): (string | number | n
   const [, first, second, year] = YEAR_LAST.exec(written) ?? [];
   if (year) {
     if (!order && Number(first) !== Number(second)) {
-      throw new BadValue(
+      throw new UnclearValue(
         "could be day first or month first, and no date in the column settles it. Add --date-order dmy or --date-order mdy",
       );
     }
@@ -53,6 +58,11 @@ function partsOf(written: string, order: DateOrder | null): (string | number | n
 export function date(value: unknown, order: DateOrder | null): string | null {
   const written = figureText(value);
   if (written === null) return null;
+  if (lacksYear(written)) throw new UnclearValue('has no year. Add it, or put a line such as "March 2025" above it');
+  if (/^[2-5]\d{4}$/.test(written))
+    throw new UnclearValue(
+      "looks like a spreadsheet's number for a date. Format the column as dates, and save it again",
+    );
   const iso = partsOf(written, order)
     .map((part) => String(part).padStart(2, "0"))
     .join("-");

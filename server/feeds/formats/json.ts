@@ -1,107 +1,113 @@
-import { jsonDocuments } from "./json-documents";
-import { limitRows } from "./limits";
+import { isObject, JsonColumns } from "./json-columns";
+import { jsonDocuments, LongList } from "./json-documents";
+import { visitEach } from "./pace";
 import { fileProblem } from "./problems";
-import { each, mapOnDemand, type Column, type OnDemand, type Row, type Table } from "./rows";
+import { each, joinOnDemand, listed, mapOnDemand, type Column, type OnDemand, type Row, type Table } from "./rows";
 
-/** Values nested deeper than this within a row are not columns. */
-const MAX_DEPTH = 6;
+/** How many values at each level are looked at to recognise a layout. */
+const GLIMPSE = 5;
 
-type JsonObject = Record<string, unknown>;
 type Located = { cells: unknown; parents: unknown[]; line?: number };
 
-function isObject(value: unknown): value is JsonObject {
-  return typeof value === "object" && value !== null && !Array.isArray(value);
+/** Says where the rows lie, given a way to see the columns at any path. */
+export type RowFinder = (columnsAt: (path: string) => Column[]) => string | undefined;
+
+function stepsOf(path: string): string[] {
+  return path
+    .replace(/\[\*?\]|^\$/g, "")
+    .split(".")
+    .filter(Boolean);
 }
 
-/** A lone wrapper such as `{"date": …, "chart": […]}` needs no `--rows`. One with a name is a row itself. */
-function obviousPath(documents: OnDemand<Located>): string[] {
-  const wrapper = documents.length === 1 && documents.at(0).cells;
-  if (!isObject(wrapper)) return [];
-  const lists = Object.keys(wrapper).filter((key) => Array.isArray(wrapper[key]) && wrapper[key].every(isObject));
-  const isNamed = "name" in wrapper || "title" in wrapper;
-  return lists.length === 1 && (!isNamed || /^(rows|chart|episodes|data|results)$/i.test(lists[0] ?? "")) ? lists : [];
+function itemsOf(value: unknown): OnDemand<unknown> {
+  if (value instanceof LongList) return value;
+  return listed(Array.isArray(value) ? value : value === null || value === undefined ? [] : [value]);
 }
 
-type Path = { keys: string[]; inList: boolean };
+/** A step is a key, several as in `cast|crew`, or `*` for all. With more than one, each child has its own as `$key`. */
+function childrenOf({ cells, parents }: Located, step: string): OnDemand<Located> {
+  if (!isObject(cells)) return listed([]);
+  const lineage = [cells, ...parents];
+  const under = (key: string): OnDemand<unknown> => itemsOf(Object.hasOwn(cells, key) ? cells[key] : null);
+  if (!/[*|]/.test(step)) return mapOnDemand(under(step), (child) => ({ cells: child, parents: lineage }));
 
-/** Every path to a value. A list of objects counts as one column for each of their paths. */
-function collectPaths(value: JsonObject, prefix: string, above: Path, paths: Map<string, Path | "branch">): void {
-  for (const key in value) {
-    const isList = Array.isArray(value[key]);
-    const inner = isList ? (value[key] as unknown[])[0] : value[key];
-    if (!isObject(inner) && paths.has(prefix + key)) continue;
-    const path = { keys: [...above.keys, key], inList: above.inList || (isList && isObject(inner)) };
-    // `network: null` in one row is no column of its own, when another row has `network: {name}`.
-    paths.set(prefix + key, isObject(inner) ? "branch" : path);
-    if (isObject(inner) && path.keys.length < MAX_DEPTH) collectPaths(inner, `${prefix}${key}.`, path, paths);
-  }
-}
-
-function valueAt(value: unknown, keys: string[], from = 0): unknown {
-  const key = keys[from];
-  if (key === undefined) return value;
-  if (value === null) return null;
-  if (Array.isArray(value)) return value.map((item) => (Array.isArray(item) ? undefined : valueAt(item, keys, from)));
-  return isObject(value) && Object.hasOwn(value, key) ? valueAt(value[key], keys, from + 1) : undefined;
-}
-
-function columnsOf(objects: Iterable<unknown>, level: number, via = ""): Column[] {
-  const paths = new Map<string, Path | "branch">();
-  for (const object of objects) {
-    if (isObject(object))
-      collectPaths(level ? { ...object, [via]: null } : object, "", { keys: [], inList: false }, paths);
-  }
-  return [...paths].flatMap(([name, path]) => {
-    if (path === "branch" || name === via) return [];
-    return {
-      name: "../".repeat(level) + name,
-      shortName: level || path.inList ? undefined : path.keys.slice(-2).join("."),
-      inherited: level > 0,
-      valueIn: (row: Row) => valueAt(level ? row.parents[level - 1] : row.cells, path.keys),
-    };
+  const lists = (step === "*" ? Object.keys(cells) : step.split("|")).map(($key) => ({ $key, items: under($key) }));
+  const spots = lists.flatMap((list) => Array.from({ length: list.items.length }, (_, at) => ({ list, at })));
+  return mapOnDemand(listed(spots), ({ list, at }) => {
+    const child = list.items.at(at);
+    return { cells: isObject(child) ? { ...child, $key: list.$key } : child, parents: lineage };
   });
 }
 
-export function jsonTable(file: string | null, utf8: Buffer, rowsPath: string | undefined): Table {
-  let found = mapOnDemand(jsonDocuments(file, utf8), ({ value, line }): Located => ({
+/** A lone wrapper such as `{"date": …, "chart": […]}` needs no `--rows`. One with a name is a row itself. */
+function obviousPath(wrapper: unknown): string {
+  if (!isObject(wrapper)) return "";
+  const holdsRows = (value: unknown): boolean =>
+    value instanceof LongList || (Array.isArray(value) && value.every(isObject));
+  const [list = "", another] = Object.keys(wrapper).filter((key) => holdsRows(wrapper[key]));
+  const isNamed = "name" in wrapper || "title" in wrapper;
+  return !another && (!isNamed || /^(rows|chart|episodes|data|results)$/i.test(list)) ? list : "";
+}
+
+function glimpse(file: string | null, documents: Located[], steps: string[]): Column[] {
+  const found = steps.reduce(
+    (above, step) => above.flatMap((parent) => [...each(childrenOf(parent, step), GLIMPSE)]),
+    documents,
+  );
+  const columns = new JsonColumns(file, steps);
+  for (const row of found) columns.add(row);
+  return columns.columns();
+}
+
+function toRow(file: string | null, { cells, parents, line }: Located, at: number): Row {
+  const fault = isObject(cells) ? undefined : "it is not an object.";
+  return { place: { file, line: line ?? at + 1, unit: line ? "line" : "row" }, cells, parents, fault };
+}
+
+/** The children of every value at one step, and the values that have none. */
+async function descend(
+  file: string | null,
+  above: OnDemand<Located>,
+  step: string,
+): Promise<{ found: OnDemand<Located>; childless: OnDemand<Located> }> {
+  const empty = new Set<number>();
+  let hasStep = false;
+  const families = mapOnDemand(above, (parent, at) => {
+    const children = childrenOf(parent, step);
+    hasStep ||= children.length > 0 || (isObject(parent.cells) && step in parent.cells);
+    if (!children.length) empty.add(at);
+    return children;
+  });
+  const found = await joinOnDemand(file, families);
+  if (!hasStep) throw fileProblem(file, `--rows: it has no "${step}" at that place.`);
+  const childless = mapOnDemand(listed([...empty]), (at) => {
+    const { cells, parents } = above.at(at);
+    return { cells: {}, parents: [cells, ...parents] };
+  });
+  return { found, childless };
+}
+
+export async function jsonTable(file: string | null, pages: Buffer[], findRows: RowFinder): Promise<Table> {
+  const byPage = [];
+  for (const page of pages) byPage.push(await jsonDocuments(file, page));
+  const documents = mapOnDemand(await joinOnDemand(file, listed(byPage)), ({ value, line }): Located => ({
     cells: value,
     parents: [],
-    line,
+    line: pages.length > 1 ? undefined : line,
   }));
-  const steps = rowsPath
-    ? rowsPath
-        .replace(/\[\*?\]|^\$/g, "")
-        .split(".")
-        .filter(Boolean)
-    : obviousPath(found);
-  let childless: Located[] = [];
+  const opening = [...each(documents, GLIMPSE)];
+  const wrapper = byPage[0]?.length === 1 ? opening[0]?.cells : null;
+  const steps = stepsOf(findRows((path) => glimpse(file, opening, stepsOf(path))) ?? obviousPath(wrapper));
 
-  for (const step of steps) {
-    const above = [...each(found)];
-    if (!above.some(({ cells }) => isObject(cells) && step in cells))
-      throw fileProblem(file, `--rows: it has no "${step}" at that place.`);
-    childless = [];
-    const below = above.flatMap(({ cells, parents, line }) => {
-      const children = isObject(cells) ? [cells[step] ?? []].flat() : [];
-      const lineage = [cells, ...parents];
-      if (children.length === 0) childless.push({ cells: {}, parents: lineage, line });
-      return children.map((child) => ({ cells: child, parents: lineage, line }));
-    });
-    found = { length: below.length, at: (at) => below[at] as Located };
-  }
-  limitRows(file, found.length);
-  const toRow = ({ cells, parents, line }: Located, at: number): Row => {
-    const fault = isObject(cells) ? undefined : "it is not an object.";
-    return { file, line: line ?? at + 1, unit: line ? "line" : "row", cells, parents, fault };
-  };
-  const inherited = steps
-    .toReversed()
-    .flatMap((step, up) =>
-      columnsOf(new Set([...each(found), ...childless].map(({ parents }) => parents[up])), up + 1, step),
-    );
+  let level = { found: documents, childless: listed<Located>([]) };
+  for (const step of steps) level = await descend(file, level.found, step);
+  const { found, childless } = level;
+  const columns = new JsonColumns(file, steps);
+  for (const rows of [found, childless]) await visitEach(each(rows), (row) => columns.add(row));
   return {
-    columns: [...columnsOf(each(mapOnDemand(found, ({ cells }) => cells)), 0), ...inherited],
-    rows: mapOnDemand(found, toRow),
-    childless: childless.map(toRow),
+    columns: columns.columns(),
+    rows: mapOnDemand(found, (row, at) => toRow(file, row, at)),
+    childless: mapOnDemand(childless, (row, at) => toRow(file, row, found.length + at)),
+    unread: [],
   };
 }

@@ -1,127 +1,128 @@
-import type { ImportOptions, ImportReport } from "@/shared/contracts/imports";
 import type { Market } from "@/shared/contracts/catalog";
-import { groupBy } from "@/shared/lists";
+import type { ImportReport } from "@/shared/contracts/imports";
+import { addDays } from "@/shared/rules/calendar";
 import { isLocked, isWeekend, lastLock, weekendOf } from "@/shared/rules/weekends";
+import { instantOfWallTime } from "@/shared/rules/zones";
 import type { Context } from "@/server/base/context";
-import type { Fields } from "../formats/columns";
-import { date } from "../formats/dates";
-import { describePlace, Problems } from "../formats/problems";
+import { describePlace, Problems, quoted } from "../formats/problems";
+import type { Section } from "../formats/rows";
+import { hasSummaryLabel, SUMMARY_LABEL } from "../formats/sifting";
+import { coversOtherDays, lineOfOtherDays, weekendInCaption } from "../formats/weekends";
 import { eachRow } from "../progress";
-import { openFeed, recordOf, SUMMARY_LABEL, type FeedRecord, type Reading } from "../records";
-import { withoutRepeats } from "./repeats";
-import type { FeedFile } from "../formats/rows";
-import * as read from "../formats/values";
+import { recordOf } from "../records";
+import type { ChartFeed, ChartReading, ChartRecord } from "./chart-fields";
 
-const total = read.nonZero(read.money);
-const FIELDS = {
-  weekendStart: {
-    read: date,
-    required: true,
-    inherits: true,
-    aliases: "weekend weekendof weekenddate friday datefrom startdate date",
-  },
-  name: { read: read.text, required: true, aliases: "title movie film movietitle moviename filmtitle release" },
-  weekendGross: {
-    read: read.money,
-    required: true,
-    aliases: "weekendusd weekendboxoffice gross grossusd weekendrevenue revenue",
-  },
-  market: { read: read.market, inherits: true, aliases: "territory" },
-  final: { read: read.isFinal, inherits: true, aliases: "isfinal actuals status" },
-  estimate: {
-    read: read.isEstimate,
-    inherits: true,
-    aliases: "estimates estimated isestimate isestimates isestimated",
-  },
-  id: { read: read.key, aliases: "key titleid movieid filmid movieurl" },
-  rank: { read: read.nonZero(read.count), aliases: "position pos tw" },
-  totalGross: { read: total, aliases: "total totalusd cumulative cumulativegross cume todate grosstodate" },
-  theaters: { read: read.nonZero(read.count), aliases: "theatres thtrs theatercount theatrecount screens locations" },
-  weekNo: { read: read.nonZero(read.count), aliases: "weeksinrelease weeks week wk weeknumber" },
-  days: { read: read.nonZero(read.count), aliases: "daysinrelease" },
-  changePct: { read: read.percent, aliases: "change percentchange pctchange changepercent" },
-  domesticTotal: { read: total, aliases: "domestic domesticgross" },
-  intlTotal: { read: total, aliases: "international internationaltotal internationalgross intl overseas foreign" },
-} satisfies Fields;
+/** `rows` are its films' places in the feed. */
+export type ListedChart = { market: Market; weekendStart: string; final: boolean; rows: number[] };
 
-export type ChartRecord = FeedRecord<typeof FIELDS>;
-export type GivenChart = { market: Market; weekendStart: string; final: boolean; records: ChartRecord[] };
+type Tally = {
+  rows: number[];
+  gross: number;
+  finalRows: number;
+  /** The first row from each sheet or table. */
+  openers: number[];
+  section?: Section;
+};
 
 /** Published totals are rounded, and may leave out a late row. */
 const SUMMARY_TOLERANCE = 0.98;
 
 const chartKey = ({ market, weekendStart }: ChartRecord): string => `${market ?? "US"} ${weekendStart}`;
+const isFinal = ({ final, estimate }: ChartRecord): boolean => final ?? estimate === false;
 
-function isLabelled({ row, record }: Reading<typeof FIELDS>): boolean {
-  const labels = [record.name, Array.isArray(row.cells) ? row.cells[0] : null];
-  return (
-    (!record.id || SUMMARY_LABEL.test(record.id)) &&
-    labels.some((label) => typeof label === "string" && SUMMARY_LABEL.test(label.trim()))
-  );
+function mayBeSummary({ row, record }: ChartReading): boolean {
+  if (record.id && !SUMMARY_LABEL.test(record.id)) return false;
+  // A spreadsheet's sum often has no label at all.
+  if (record.name === null && record.weekendGross && !record.rank) return true;
+  return SUMMARY_LABEL.test(record.name ?? "") || hasSummaryLabel(row);
 }
 
-function withoutSummaries(readings: Reading<typeof FIELDS>[], report: ImportReport): Reading<typeof FIELDS>[] {
-  const labelled = new Set(readings.filter(isLabelled));
-  const films = groupBy(
-    readings.filter((one) => !labelled.has(one)),
-    ({ record }) => chartKey(record),
-  );
-  return readings.filter((reading, at) => {
-    if (!labelled.has(reading)) return true;
-    // A summary with no date of its own sums up the chart above it.
-    const others =
-      films.get(chartKey((reading.record.weekendStart ? reading : (readings[at - 1] ?? reading)).record)) ?? [];
-    const sum = others.reduce((gross, { record }) => gross + (record.weekendGross ?? 0), 0);
-    if (!others.length || (reading.record.weekendGross ?? Infinity) < sum * SUMMARY_TOLERANCE) return true;
-    report.skipped.push(`${describePlace(reading.row)}: "${reading.record.name ?? "Total"}" is a summary, not a film`);
-    return false;
-  });
+/** Why a chart of this weekend cannot be taken at this moment, if it cannot. */
+export function untimelyCause(weekendStart: string, final: boolean, now: Date): string | null {
+  if (!isWeekend(weekendStart))
+    return `${weekendStart} is not a Friday. That week's Friday is ${weekendOf(weekendStart)}.`;
+  if (!isLocked(lastLock(weekendStart), now))
+    return `the weekend of ${weekendStart} is open for predictions until ${lastLock(weekendStart).toISOString()}.`;
+  if (final && +now < instantOfWallTime(Date.parse(addDays(weekendStart, 3)), "America/New_York"))
+    return `the chart of ${weekendStart} cannot be final until Sunday has ended in New York. Send it as estimates.`;
+  return null;
 }
 
-function finalityOf({ final, estimate }: ChartRecord): boolean {
-  return final ?? estimate === false;
+/** What a table says, above its rows or beside them, against their being this weekend's. */
+function contradiction(feed: ChartFeed, { row, record }: ChartReading): string | null {
+  const { weekendStart, weekendEnd } = record;
+  if (weekendEnd && weekendEnd !== addDays(weekendStart, 2))
+    return `it ${coversOtherDays(`${weekendStart} to ${weekendEnd}`)}.`;
+  const caption = row.section?.caption ?? [];
+  const heading = feed.columnsOf.get("weekendGross")?.[0]?.name ?? "";
+  const line = /\b(3|three)[- ]day|fri\w*-sun/i.test(heading)
+    ? null
+    : lineOfOtherDays([...caption, heading], weekendStart);
+  if (line) return `${quoted(line)} says that it ${coversOtherDays("other days")}.`;
+  const named = feed.isSet("weekendStart") && weekendInCaption(caption)?.slice(0, weekendStart.length);
+  return named && named !== weekendStart ? `its title names the weekend of ${named}, not ${weekendStart}.` : null;
 }
 
-export async function readCharts(
-  ctx: Context,
-  file: FeedFile,
-  options: ImportOptions,
-  report: ImportReport,
-): Promise<GivenChart[]> {
-  const feed = openFeed(file, FIELDS, options);
-  const readings: Reading<typeof FIELDS>[] = [];
-  await eachRow(ctx, feed.length, (at) => readings.push(feed.at(at)));
-  report.rows += readings.length;
+/** A long chart may run over several tables. Two that start with the same film are two versions of it. */
+function checkSections(feed: ChartFeed, { openers }: Tally, problems: Problems): void {
+  const names = new Set<string>();
+  for (const at of openers) {
+    const reading = feed.at(at);
+    const { place, name } = reading.record;
+    const cause = contradiction(feed, reading);
+    if (cause) problems.add(place, "weekendStart", cause);
+    if (names.has(name))
+      problems.add(place, null, "an earlier sheet or table has this chart too. Choose one with --rows.");
+    names.add(name);
+  }
+}
+
+function chartOf(ctx: Context, feed: ChartFeed, tally: Tally, report: ImportReport, problems: Problems): ListedChart {
+  const { rows, finalRows } = tally;
+  const { place, weekendStart, market } = feed.at(rows[0] as number).record;
+  const final = finalRows === rows.length;
+  if (finalRows && !final)
+    report.warnings.push(`${weekendStart}: some rows are not final, so the chart is an estimate`);
+  const cause = untimelyCause(weekendStart, final, ctx.now());
+  if (cause) problems.add(place, "weekendStart", cause);
+  else checkSections(feed, tally, problems);
+  return { market: market ?? "US", weekendStart, final, rows };
+}
+
+/** Checks every row, leaves out the summaries, and groups the rest by market and weekend. */
+export async function listCharts(ctx: Context, feed: ChartFeed, report: ImportReport): Promise<ListedChart[]> {
   const problems = new Problems();
-  const rows = withoutSummaries(readings, report).map((reading) => recordOf(reading, problems));
-  problems.refuseIfAny();
-  const groups = groupBy(rows, chartKey);
+  const tallies = new Map<string, Tally>();
+  function addFilm(reading: ChartReading, at: number): void {
+    const { record } = reading;
+    recordOf(reading, problems);
+    const tally = tallies.get(chartKey(record)) ?? { rows: [], gross: 0, finalRows: 0, openers: [] };
+    tallies.set(chartKey(record), tally);
+    if (!tally.rows.length || tally.section !== reading.row.section) tally.openers.push(at);
+    tally.section = reading.row.section;
+    tally.rows.push(at);
+    tally.gross += record.weekendGross ?? 0;
+    tally.finalRows += Number(isFinal(record));
+  }
 
-  const charts = [...groups.values()].map((records) => {
-    const { place, weekendStart, market } = records[0];
-    if (!isWeekend(weekendStart)) {
-      problems.add(
-        place,
-        "weekendStart",
-        `${weekendStart} is not a Friday. That week's Friday is ${weekendOf(weekendStart)}.`,
-      );
-    } else if (!isLocked(lastLock(weekendStart), ctx.now())) {
-      problems.add(
-        place,
-        "weekendStart",
-        `the weekend of ${weekendStart} is open for predictions until ${lastLock(weekendStart).toISOString()}.`,
-      );
-    }
-    const final = records.every(finalityOf);
-    if (!final && records.some(finalityOf))
-      report.warnings.push(`${weekendStart}: some rows are not final, so the chart is an estimate`);
-    return {
-      market: market ?? "US",
-      weekendStart,
-      final,
-      records: withoutRepeats(records, ({ id }) => (id ? `id "${id}"` : null), report),
-    };
+  const summaries: { at: number; key: string }[] = [];
+  let key = "";
+  await eachRow(ctx, feed.length, (at) => {
+    const reading = feed.at(at);
+    // A summary with no date of its own sums up the chart above it.
+    if (reading.record.weekendStart) key = chartKey(reading.record);
+    if (mayBeSummary(reading)) summaries.push({ at, key });
+    else addFilm(reading, at);
   });
+  for (const summary of summaries) {
+    const reading = feed.at(summary.at);
+    const { place, name, weekendGross } = reading.record;
+    const films = tallies.get(summary.key);
+    if (!films || (weekendGross ?? Infinity) < films.gross * SUMMARY_TOLERANCE) addFilm(reading, summary.at);
+    else report.skipped.push(`${describePlace(place)}: "${name ?? "Total"}" is a summary, not a film`);
+  }
+  problems.refuseIfAny();
+  const charts = [...tallies.values()].map((tally) => chartOf(ctx, feed, tally, report, problems));
   problems.refuseIfAny();
   return charts;
 }
