@@ -1,26 +1,34 @@
-import type { Progress } from "@/shared/contracts/imports";
+import type { ImportReport, Progress } from "@/shared/contracts/imports";
 import type { Context } from "@/server/base/context";
 import { letOthersRun } from "@/server/base/db/sql";
 
-export const ROWS_PER_STEP = 2000;
+/** Few enough that a request which waits for one step is still answered promptly. */
+export const ROWS_PER_STEP = 1000;
+const MOST_LISTED = 10_000;
 
-/** Notes how far an import has come, and lets waiting requests in. */
-export function advance(ctx: Context, stage: Progress["stage"], done: number, total: number): Promise<void> {
-  ctx.importing.progress = { stage, done, total };
+/** A note for each of two million rows would take more memory than the rows. */
+export function trimLists(report: ImportReport): void {
+  for (const list of [report.skipped, report.newTitles, report.warnings])
+    report.unlisted += list.splice(MOST_LISTED).length;
+}
+
+/** Notes what share of a stage is done, over all of an import's files, and lets waiting requests in. */
+export function advance(
+  { ctx, report }: { ctx: Context; report: ImportReport },
+  stage: Progress["stage"],
+  share: number,
+): Promise<void> {
+  ctx.importing.progress = { stage, done: Math.round(share * report.rows), total: report.rows };
+  trimLists(report);
   return letOthersRun();
 }
 
-/** Visits every row number, pausing between steps. */
+/** Visits every row number of one file, pausing between steps. */
 export async function eachRow(ctx: Context, total: number, visit: (at: number) => void): Promise<void> {
+  const { progress } = ctx.importing;
   for (let at = 0; at < total; at += 1) {
-    if (at % ROWS_PER_STEP === 0) await advance(ctx, "reading", at, total);
+    if (at % ROWS_PER_STEP === 0) await letOthersRun();
     visit(at);
-  }
-}
-
-export async function storeInSteps<T>(ctx: Context, items: T[], store: (step: T[]) => Promise<void>): Promise<void> {
-  for (let at = 0; at < items.length; at += ROWS_PER_STEP) {
-    await advance(ctx, "storing", at, items.length);
-    await store(items.slice(at, at + ROWS_PER_STEP));
+    if (progress?.stage === "reading" && progress.done < progress.total) progress.done += 1;
   }
 }

@@ -1,10 +1,15 @@
 import { feedKind, type FeedKind, type ImportOptions, type ImportReport } from "@/shared/contracts/imports";
 import { type Status } from "@/shared/contracts/admin";
-import { changeContentAlone, type Context } from "@/server/base/context";
+import { inTransaction, type Context } from "@/server/base/context";
 import type { ListKind } from "@/server/catalog/details/service";
 import { Refusal } from "@/server/base/errors";
 import { scoreDueRounds, settle } from "@/server/game/settlement/service";
-import type { Importer } from "./importers/importer";
+import type { Import, Importer } from "./importers/importer";
+import type { SettlementReport } from "@/shared/contracts/settlement";
+import { suggestMatches } from "./matching/suggestions";
+import { advance, trimLists } from "./progress";
+import { storeChanges } from "./storing/changes";
+import { Plan, recoverImport } from "./storing/plan";
 import * as queries from "./queries";
 import type { FeedFile } from "./formats/rows";
 
@@ -27,11 +32,35 @@ const IMPORTERS: Record<FeedKind, () => Promise<Importer>> = {
   translations: listFeed("translations"),
 };
 
-/** Thrown to roll a dry run back. */
-class DryRun extends Error {}
-
-/** After this many rows, plans that were made for the smaller tables would be slow. */
+/** After this many rows, query plans that were made for the smaller tables would be slow. */
 const LARGE_IMPORT = 10_000;
+
+/** Thrown to roll a dry run back. */
+class Rehearsed extends Error {
+  constructor(readonly settlement: SettlementReport) {
+    super();
+  }
+}
+
+function rehearseSettlement({ ctx, plan }: Import): Promise<SettlementReport> {
+  return inTransaction(ctx, async (inner) => {
+    for (const changes of plan.bearingOnRounds) await storeChanges(inner, changes);
+    throw new Rehearsed(await scoreDueRounds(inner, { dryRun: true }));
+  }).catch((error: unknown) => (error instanceof Rehearsed ? error.settlement : Promise.reject(error)));
+}
+
+function checkOptions(kind: FeedKind, { replace, merge }: ImportOptions): void {
+  if (replace && merge) throw new Refusal("invalid", "Choose --replace or --merge, not both.");
+  if (replace && kind !== "episodes" && kind !== "charts")
+    throw new Refusal("invalid", "--replace is only for charts and episodes.");
+  if (merge && kind !== "charts") throw new Refusal("invalid", "--merge is only for charts.");
+}
+
+function emptyReport(kind: FeedKind, dryRun: boolean): ImportReport {
+  const counts = { rows: 0, created: 0, changed: 0, unchanged: 0, removed: 0, unlisted: 0 };
+  const notes = { skipped: [], newTitles: [], warnings: [], unusedColumns: [], unmatched: [], charts: [] };
+  return { kind, dryRun, ...counts, ...notes, settled: [], held: [] };
+}
 
 /** `vet` sees the report before anything is stored, and may throw to refuse the import. */
 export async function importFeed(
@@ -41,41 +70,37 @@ export async function importFeed(
   options: ImportOptions,
   vet?: (report: ImportReport) => void,
 ): Promise<ImportReport> {
-  if (options.replace && kind !== "episodes") throw new Refusal("invalid", "--replace is only for episodes.");
-  const { dryRun } = options;
-  const report: ImportReport = {
-    kind,
-    dryRun,
-    rows: 0,
-    created: 0,
-    changed: 0,
-    unchanged: 0,
-    removed: 0,
-    skipped: [],
-    newTitles: [],
-    warnings: [],
-    unusedColumns: [],
-    unmatched: [],
-    charts: [],
-    settled: [],
-    held: [],
-  };
+  checkOptions(kind, options);
+  const report = emptyReport(kind, options.dryRun);
   const importer = await IMPORTERS[kind]();
-  await changeContentAlone(ctx, async (inner) => {
-    await queries.preferIndexes(inner.db);
-    await importer(inner, files, options, report).finally(() => (ctx.importing.progress = null));
-    vet?.(report);
-    if (dryRun) {
-      Object.assign(report, await scoreDueRounds(inner, { dryRun }));
-      throw new DryRun();
+  await ctx.store.exclusively("content", async () => {
+    const job: Import = { ctx, options, report, plan: await Plan.begin(ctx, options.dryRun) };
+    try {
+      await importer(job, files);
+      vet?.(report);
+      if (options.dryRun) Object.assign(report, await rehearseSettlement(job));
+      else await job.plan.store((share) => advance(job, "storing", share));
+    } finally {
+      ctx.importing.progress = null;
+      await job.plan.discardUnlessChecked();
     }
-    await queries.recordImport(inner.db, { kind, importedAt: ctx.now() });
-  }).catch((error: unknown) => (error instanceof DryRun ? undefined : Promise.reject(error)));
-  if (dryRun) return report;
+  });
+  trimLists(report);
+  if (options.dryRun) await suggestMatches(ctx, report);
+  // New titles are what a titles file is for, so only those that look like a stored one need a second look.
+  if (kind === "titles") report.unmatched = report.unmatched.filter(({ likely }) => likely);
+  if (options.dryRun) return report;
+
+  await queries.recordImport(ctx.db, { kind, importedAt: ctx.now() });
   if (report.created + report.changed >= LARGE_IMPORT) await queries.refreshStatistics(ctx.db);
   // A chart is what settlement waits for, and a moved release can end a hold.
-  const { settled, held } = kind === "charts" || kind === "titles" ? await settle(ctx) : report;
-  return { ...report, settled, held };
+  return kind === "charts" || kind === "titles" ? { ...report, ...(await settle(ctx)) } : report;
+}
+
+/** Finishes or undoes an import whose process was killed. Returns whether it stored anything. */
+export async function resumeImport(ctx: Context): Promise<boolean> {
+  const isWaiting = !ctx.importing.progress && (await queries.lastStep(ctx.db));
+  return isWaiting ? ctx.store.exclusively("content", () => recoverImport(ctx)) : false;
 }
 
 export async function feedFreshness(ctx: Context): Promise<Status["feeds"]> {

@@ -53,7 +53,7 @@ export type ChartWeek = z.infer<typeof chartWeek>;
 
 export const catalogEndpoints = {
   "GET /search": {
-    summary: "Titles by name, ignoring case, accents and punctuation",
+    summary: "Titles by the words of their names, in any order. A year narrows it, and a typo is forgiven",
     access: "public",
     query: z.object({
       q: z

@@ -50,6 +50,7 @@ const plannedRow = z.object({
   rank: z.int(),
   weekendGross: usd,
   totalGross: usd.nullable(),
+  doubt: z.string().nullable().describe("Why its gross is doubtful"),
 });
 const plannedChart = z.object({
   market: market.out,
@@ -69,12 +70,13 @@ const importReport = settlementReport.extend({
   skipped: z.array(z.string()),
   newTitles: z.array(z.string()).describe("Titles made because a row matched none"),
   warnings: z.array(z.string()),
+  unlisted: z.int().describe("Entries left out of those three lists, which hold 10,000 each"),
   unusedColumns: z.array(z.string()),
   unmatched: z.array(unmatchedTitle).describe("The first rows that matched no title"),
   charts: z.array(plannedChart).describe("On a dry run of a few charts, each as it would be stored"),
 });
 
-const progress = z.object({ stage: z.enum(["reading", "storing"]), done: z.int(), total: z.int() });
+const progress = z.object({ stage: z.enum(["reading", "checking", "storing"]), done: z.int(), total: z.int() });
 
 type Options = z.infer<typeof importOptions>;
 
@@ -89,7 +91,7 @@ export type Progress = z.infer<typeof progress>;
 
 export const importEndpoints = {
   "POST /admin/import/{kind}": {
-    summary: "Import a file, or several as one transaction",
+    summary: "Import a file, or several as one, all or nothing",
     access: "admin",
     params: z.object({ kind: feedKind }),
     query: importOptions,
@@ -102,7 +104,7 @@ export const importEndpoints = {
     response: z.object({ progress: progress.nullable() }),
   },
   "POST /admin/link": {
-    summary: "Merge a chart's stray film into the right one",
+    summary: "Merge a stray film, show or person into the right one",
     access: "admin",
     body: z.object({ stray: titleName, into: titleName }),
     response: settlementReport,

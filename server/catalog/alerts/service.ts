@@ -5,7 +5,7 @@ import { finalTotalBefore } from "../charts/service";
 import type { Context } from "@/server/base/context";
 import { cinemaReleases, listsOf } from "../details/service";
 import { notify, notifyOnce } from "@/server/members/notifications/service";
-import { listedAmong, listers, placesOfListers, subscribers } from "@/server/members/sync/service";
+import { listers, placesOfListers } from "@/server/members/sync/service";
 import { filmsReleased, titleOf, titlesById } from "../titles/service";
 
 const MILESTONES: Record<Market, number[]> = { US: [100e6, 250e6, 500e6], WW: [500e6, 1e9, 2e9] };
@@ -31,31 +31,6 @@ export async function sendReleaseAlerts(ctx: Context): Promise<void> {
         listers(id, { zone, region }),
       );
     }
-  }
-}
-
-/** One message for a title, however many of the user's services it reaches on the day. */
-export async function announceStreaming(
-  ctx: Context,
-  offers: { titleId: number; region: string; service: string }[],
-): Promise<void> {
-  const listed = await titlesById(
-    ctx,
-    await listedAmong(
-      ctx,
-      offers.map(({ titleId }) => titleId),
-    ),
-  );
-  for (const { titleId, region, service } of offers) {
-    const name = listed.get(titleId)?.name;
-    if (!name) continue;
-    const details = { titleId, name, service };
-    await notify(
-      ctx,
-      `streaming ${titleId} ${utcDate(ctx.now())}`,
-      { kind: "streaming", details },
-      subscribers(titleId, region, service),
-    );
   }
 }
 

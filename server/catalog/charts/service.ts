@@ -7,6 +7,7 @@ import { found, Refusal } from "@/server/base/errors";
 import { imagePath } from "../images/service";
 import { digest } from "@/server/base/secrets";
 import { unique } from "@/shared/lists";
+import { refreshTitles } from "../titles/saving";
 import { titlesById } from "../titles/service";
 import * as queries from "./queries";
 
@@ -99,12 +100,7 @@ export function wideOpenings(ctx: Context): Promise<queries.WideOpening[]> {
   return remembered(ctx, "wide openings", () => queries.wideOpenings(ctx.db));
 }
 
-/** Returns whether anything differed from the stored chart. */
-export async function saveChart(
-  ctx: Context,
-  chart: Pick<Chart, "market" | "weekendStart" | "final">,
-  rows: StoredRow[],
-): Promise<boolean> {
+export function chartDigest(final: boolean, rows: StoredRow[]): string {
   const content = rows
     .toSorted((a, b) => a.titleId - b.titleId)
     .map((r) => [
@@ -117,18 +113,32 @@ export async function saveChart(
       r.theaters,
       r.weekNo,
       r.changePct,
+      ...(r.maybeCut ? ["maybe cut"] : []),
     ]);
-  const fingerprint = digest(JSON.stringify([chart.final, content]));
+  return digest(JSON.stringify([final, content]));
+}
+
+/** Returns whether anything differed from the stored chart. */
+export async function saveChart(
+  ctx: Context,
+  chart: Pick<Chart, "market" | "weekendStart" | "final">,
+  rows: StoredRow[],
+): Promise<boolean> {
+  const fingerprint = chartDigest(chart.final, rows);
   const [stored] = await chartsOf(ctx, chart.market, [chart.weekendStart]);
   if (stored?.digest === fingerprint) return false;
-  if (stored) await keepAsPrevious(ctx, stored);
+  const before = stored ? await keepAsPrevious(ctx, stored) : [];
   await queries.replaceChart(ctx.db, { ...chart, digest: fingerprint, publishedAt: ctx.now() }, rows);
+  await refreshTitles(ctx, filmsOn([...before, ...rows]));
   return true;
 }
 
-async function keepAsPrevious(ctx: Context, { market, weekendStart, final, publishedAt }: Chart): Promise<void> {
+const filmsOn = (rows: StoredRow[]): number[] => unique(rows.map((row) => row.titleId));
+
+async function keepAsPrevious(ctx: Context, { market, weekendStart, final, publishedAt }: Chart): Promise<StoredRow[]> {
   const rows = await chartRowsOf(ctx, market, weekendStart);
   await queries.savePrevious(ctx.db, { market, weekendStart, final, publishedAt, rows });
+  return rows;
 }
 
 export function previousVersionOf(
@@ -141,8 +151,9 @@ export function previousVersionOf(
 
 export async function deleteChart(ctx: Context, market: Market, weekend: string): Promise<void> {
   const chart = found((await chartsOf(ctx, market, [weekend]))[0], "chart");
-  await keepAsPrevious(ctx, chart);
+  const rows = await keepAsPrevious(ctx, chart);
   await queries.deleteChart(ctx.db, chart);
+  await refreshTitles(ctx, filmsOn(rows));
 }
 
 /** Swaps a chart with its previous version, or brings a deleted one back. */
@@ -153,7 +164,7 @@ export async function revertChart(ctx: Context, market: Market, weekendStart: st
     rows.map((row) => row.titleId),
   );
   const linked = rows.map((row) => ({ ...row, titleId: films.get(row.titleId)?.mergedInto ?? row.titleId }));
-  if (unique(linked.map((row) => row.titleId)).length < rows.length)
+  if (filmsOn(linked).length < rows.length)
     throw new Refusal("invalid", "Two films of the earlier version have since been merged, so it cannot be put back.");
   await saveChart(ctx, { market, weekendStart, final }, linked);
 }

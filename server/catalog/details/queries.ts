@@ -50,6 +50,7 @@ export async function moveLists(db: Database, strayId: number, intoId: number): 
     const lacksOne = table === trending ? sql`true` : sql`not exists (select from ${table} where title_id = ${intoId})`;
     await db.execute(sql`update ${table} set title_id = ${intoId} where title_id = ${strayId} and ${lacksOne}`);
   }
+  await db.update(credits).set({ personId: intoId }).where(eq(credits.personId, strayId));
 }
 
 export function translationsInto(

@@ -2,6 +2,7 @@ import type { TitleRef } from "@/shared/contracts/common";
 import type { TitleDetails } from "@/shared/contracts/details";
 import { daysBetween, utcDate } from "@/shared/rules/calendar";
 import { remembered, type Context } from "@/server/base/context";
+import { refreshTitles } from "../titles/saving";
 import { refsOf, titlesById, toRef, type TitleRow } from "../titles/service";
 import * as queries from "./queries";
 
@@ -16,13 +17,12 @@ export function listsOf<K extends ListKind>(ctx: Context, kind: K, owners: (numb
   return queries.listsOf(ctx.db, kind, owners);
 }
 
-export function replaceLists<K extends ListKind>(
-  ctx: Context,
-  kind: K,
-  owners: (number | string)[],
-  rows: ListRow<K>[],
-): Promise<void> {
-  return queries.replaceLists(ctx.db, kind, owners, rows);
+type Lists = { kind: ListKind; owners: (number | string)[]; rows: ListRow<ListKind>[] };
+
+export async function replaceLists(ctx: Context, { kind, owners, rows }: Lists): Promise<void> {
+  await queries.replaceLists(ctx.db, kind, owners, rows);
+  if (kind === "translations" || kind === "ratings")
+    await refreshTitles(ctx, owners.map(Number), { namesChanged: kind === "translations" });
 }
 
 export function moveLists(ctx: Context, strayId: number, intoId: number): Promise<void> {

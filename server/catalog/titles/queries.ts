@@ -1,15 +1,25 @@
-import { and, between, desc, eq, isNull, like, max, or, sql, type SQL } from "drizzle-orm";
-import { titles } from "@/server/base/db/schema/catalog";
-import { translations } from "@/server/base/db/schema/details";
-import { isAnyOf, writeMany } from "@/server/base/db/sql";
+import { and, between, eq, getTableColumns, isNull, max, or, sql } from "drizzle-orm";
+import { chartRows, seasons, titles } from "@/server/base/db/schema/catalog";
+import { ratings, translations } from "@/server/base/db/schema/details";
+import { intArray, isAnyOf, rowsOf, writeMany } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
-
-/** Matches are ranked among this many, so a common word costs no more in a large catalogue. */
-const SEARCH_POOL = 200;
 
 export type TitleRow = typeof titles.$inferSelect;
 
 export type OutsideId = "imdbId" | "tvdbId" | "tmdbId";
+type Translation = typeof translations.$inferSelect;
+
+/** A stored title as search knows it, and what the other tables say of it. */
+export type TitleFacts = Pick<TitleRow, "id" | "name" | "year" | "standing" | "chartedYear"> & {
+  premiereYear: number | null;
+  bestWeekendUsd: number | null;
+  hasDetails: boolean;
+  otherNames: string[];
+};
+
+export const NO_VALUES = Object.fromEntries(
+  Object.keys(getTableColumns(titles)).map((field) => [field, null]),
+) as Record<keyof TitleRow, null>;
 
 const isCurrent = isNull(titles.mergedInto);
 
@@ -37,26 +47,44 @@ export function filmsReleased(db: Database, from: string, to: string): Promise<T
     .orderBy(sql`${titles.theaters} desc nulls last`, titles.name);
 }
 
-/** The folded text holds only letters and digits, or else has its wildcards escaped. */
-export function search(db: Database, folded: string, anywhere: boolean, limit: number): Promise<TitleRow[]> {
-  const text = folded.replace(/[\\%_]/g, "\\$&");
-  const pool = (pattern: string, order: SQL): SQL =>
-    sql`(select ${titles.id} from ${titles} where ${like(titles.foldedName, pattern)} and ${isCurrent} ${order} limit ${SEARCH_POOL})`;
-  const starts = pool(`${text}%`, sql`order by ${titles.foldedName} using ~<~`);
-  const inOtherLanguages = sql`(select title_id from ${translations} where folded_name like ${`%${text}%`} limit ${SEARCH_POOL})`;
-  return db
-    .select()
-    .from(titles)
-    .where(
-      sql`${titles.id} in (${anywhere ? sql`${starts} union ${pool(`%${text}%`, sql``)} union ${inOtherLanguages}` : starts})`,
-    )
-    .orderBy(
-      desc(eq(titles.foldedName, folded)),
-      desc(like(titles.foldedName, `${text}%`)),
-      sql`coalesce(${titles.year}, ${titles.chartedYear}) desc nulls last`,
-      titles.name,
-    )
-    .limit(limit);
+export function factsOf(db: Database, ids: number[]): Promise<TitleFacts[]> {
+  return rowsOf(
+    db,
+    sql`
+    select t.id, t.name, t.year, t.standing, run.*,
+      (select year from ${seasons} where show_id = t.id and number = 1) as "premiereYear",
+      coalesce(
+        (select true from ${seasons} where show_id = t.id limit 1),
+        (select true from ${ratings} where title_id = t.id), false) as "hasDetails",
+      to_json(array(
+        select name from ${translations} where title_id = t.id and name is not null
+        union all select name from ${titles} where merged_into = t.id)) as "otherNames"
+    from ${titles} t cross join lateral (
+      select max(weekend_gross)::float8 as "bestWeekendUsd",
+        extract(year from min(weekend_start - 7 * (least(coalesce(week_no, 1), 5000) - 1)))::int as "chartedYear"
+      from ${chartRows} where title_id = t.id
+    ) run
+    where t.id = any(${intArray(ids)})`,
+  );
+}
+
+export async function hasUnindexed(db: Database): Promise<boolean> {
+  return (
+    (await db.select({ id: titles.id }).from(titles).where(isNull(titles.standing)).orderBy(titles.id).limit(1))
+      .length > 0
+  );
+}
+
+export function lockUnindexed(db: Database, limit: number): Promise<TitleRow[]> {
+  return db.select().from(titles).where(isNull(titles.standing)).orderBy(titles.id).limit(limit).for("no key update");
+}
+
+export function translationsOf(db: Database, ids: number[]): Promise<Translation[]> {
+  return db.select().from(translations).where(isAnyOf(translations.titleId, ids));
+}
+
+export function saveTranslations(db: Database, rows: Translation[]): Promise<void> {
+  return writeMany(db, translations, rows, ["titleId", "language"]);
 }
 
 export async function highestId(db: Database): Promise<number> {

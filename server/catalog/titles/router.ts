@@ -1,7 +1,7 @@
 import { videoStream } from "../details/videos";
 import { Shared, sharedForToday, type Routes } from "@/server/base/http/route";
 import { titlePage } from "./page";
-import { searchTitles } from "./service";
+import { searchTitles } from "../search/service";
 
 export const titleRoutes = {
   "GET /search": async (ctx, { query }) => new Shared({ results: await searchTitles(ctx, query.q) }),

@@ -1,14 +1,12 @@
-import type { TitleRef } from "@/shared/contracts/common";
+import type { TitleKind, TitleRef } from "@/shared/contracts/common";
 import { unique } from "@/shared/lists";
+import { readName, titleKey } from "@/shared/rules/title-names";
 import { foldName } from "@/shared/rules/names";
 import type { Context } from "@/server/base/context";
 import { found, Refusal } from "@/server/base/errors";
 import { imagePath } from "../images/service";
 import * as queries from "./queries";
-
-const SEARCH_RESULTS = 30;
-/** Shorter text has no trigram to look up, unless its script says a word in two characters. */
-const SEARCH_ANYWHERE = /.{3}|[\p{sc=Han}\p{sc=Hangul}\p{sc=Katakana}\p{sc=Hiragana}]/u;
+import { indexStoredTitles, refreshTitles } from "./saving";
 
 export type TitleRow = queries.TitleRow;
 
@@ -40,45 +38,46 @@ export async function titleOf(ctx: Context, id: number): Promise<TitleRow> {
   return title.mergedInto ? titleOf(ctx, title.mergedInto) : title;
 }
 
-export async function searchTitles(ctx: Context, text: string): Promise<TitleRef[]> {
-  const folded = foldName(text);
-  return folded ? (await queries.search(ctx.db, folded, SEARCH_ANYWHERE.test(folded), SEARCH_RESULTS)).map(toRef) : [];
-}
-
 export function filmsReleased(ctx: Context, from: string, to: string): Promise<TitleRow[]> {
   return queries.filmsReleased(ctx.db, from, to);
 }
 
-export function titlesByKeyOrName(ctx: Context, keys: string[], names: string[]): Promise<TitleRow[]> {
-  return queries.findByKeysOrNames(ctx.db, unique(keys), unique(names.map(foldName)));
+export async function titlesByKeyOrName(ctx: Context, keys: string[], names: string[]): Promise<TitleRow[]> {
+  await indexStoredTitles(ctx);
+  return queries.findByKeysOrNames(ctx.db, unique(keys), unique(names.map(titleKey)));
 }
 
 export function highestTitleId(ctx: Context): Promise<number> {
   return queries.highestId(ctx.db);
 }
 
-export function saveTitles(ctx: Context, rows: TitleRow[]): Promise<void> {
-  return queries.save(ctx.db, rows);
+export async function markMerged(ctx: Context, strayId: number, intoId: number): Promise<void> {
+  await queries.markMerged(ctx.db, strayId, intoId);
+  await refreshTitles(ctx, [strayId, intoId], { namesChanged: true });
 }
 
-export function markMerged(ctx: Context, strayId: number, intoId: number): Promise<void> {
-  return queries.markMerged(ctx.db, strayId, intoId);
-}
-
-/** A film as an operator names it: `#12` is always the id; other text may be an id, a feed key or a name. */
-export async function filmNamed(ctx: Context, text: string): Promise<TitleRow> {
+/** A title as an operator names it: `#12` is always the id; other text may be an id, a feed key or a name. */
+export async function titleNamed(ctx: Context, text: string, kind?: TitleKind): Promise<TitleRow> {
   const id = /^#?(\d{1,9})$/.exec(text)?.[1];
-  const byId = id ? await queries.findByIds(ctx.db, [Number(id)]) : [];
+  const isCandidate = (title: TitleRow): boolean => title.kind === (kind ?? title.kind) && !title.mergedInto;
+  const byId = id ? (await queries.findByIds(ctx.db, [Number(id)])).filter(isCandidate) : [];
   const byText = id && text.startsWith("#") ? [] : await titlesByKeyOrName(ctx, [text], [text]);
-  const films = [...byId, ...byText.filter((title) => title.id !== byId[0]?.id)].filter(
-    (title) => title.kind === "movie" && !title.mergedInto,
-  );
-  if (films.length > 1) {
-    const choices = films.map((film) => `#${film.id} ${film.name} (${film.year ?? film.chartedYear ?? "no year"})`);
+  const loose = byText.filter((title) => title.id !== byId[0]?.id && isCandidate(title));
+  // Duplicates are often two spellings of one name, which must be told apart here.
+  const spelled = loose.filter((title) => title.feedKey === text || foldName(title.name) === foldName(text));
+  const { year } = readName(text);
+  const titles = [...byId, ...(spelled.length ? spelled : loose.filter((title) => !year || title.year === year))];
+  const noun = kind === "movie" ? "film" : "title";
+  if (titles.length > 1) {
+    const choices = titles.map((title) => `#${title.id} ${title.name} (${title.year ?? "no year"})`);
     throw new Refusal(
       "invalid",
-      `"${text}" fits several films. Give one of these ids, with its #: ${choices.join(", ")}.`,
+      `"${text}" fits several ${noun}s. Give one of these ids, with its #: ${choices.join(", ")}.`,
     );
   }
-  return found(films[0], `film: "${text}"`);
+  return found(titles[0], `${noun}: "${text}"`);
+}
+
+export function filmNamed(ctx: Context, text: string): Promise<TitleRow> {
+  return titleNamed(ctx, text, "movie");
 }

@@ -14,6 +14,8 @@ type ImportFlags = Output & {
   encoding?: string;
   dryRun?: boolean;
   replace?: boolean;
+  merge?: boolean;
+  imageBase?: string;
 };
 
 const collect = (value: string, earlier: string[] = []): string[] => [...earlier, value];
@@ -36,6 +38,8 @@ function describeImport(report: ImportReport): string[] {
     ...section("Matched no title, so one was created", report.newTitles),
     ...section("Skipped", report.skipped),
     ...section("Warnings", report.warnings),
+    ...(report.unlisted ? [`${report.unlisted} more notes are not listed.`] : []),
+    ...(report.unusedColumns.length ? [`Columns not used: ${report.unusedColumns.join(", ")}`] : []),
     ...settlementLines(report),
   ];
 }
@@ -43,7 +47,7 @@ function describeImport(report: ImportReport): string[] {
 export function addImportCommands(program: Command): void {
   program
     .command("import")
-    .description("import CSV, JSON or JSON Lines files, all or nothing")
+    .description("import CSV, text, HTML, XLSX or JSON files, all or nothing")
     .addArgument(new Argument("<kind>").choices(feedKind.options))
     .argument("<path...>", "files or folders")
     .option("--map <field=column>", "read a field from a column or dotted path; repeat it for fallbacks", collect)
@@ -51,7 +55,9 @@ export function addImportCommands(program: Command): void {
     .option("--rows <path>", "where the rows lie in nested JSON, such as seasons.episodes")
     .addOption(new Option("--date-order <order>", "for dates such as 03/04/2026").choices(["dmy", "mdy"]))
     .option("--encoding <name>", "for files that are not UTF-8, UTF-16 or Windows-1252, such as shift_jis")
-    .option("--replace", "episodes: remove those that the files' shows no longer list")
+    .option("--image-base <url>", "the address that image paths such as /poster.jpg are under")
+    .option("--merge", "charts: change only the rows given")
+    .option("--replace", "charts and episodes: remove whatever the files' charts or shows no longer list")
     .option("--dry-run", "report without storing anything")
     .addOption(asJson())
     .action(async (kind: FeedKind, paths: string[], { json, ...query }: ImportFlags) => {
@@ -64,9 +70,9 @@ export function addImportCommands(program: Command): void {
 
   program
     .command("link")
-    .description("merge a chart's stray film into the right one")
-    .argument("<stray>", "the film that a chart created, by #id, feed key or name")
-    .argument("<film>", "the film that it should have been")
+    .description("merge a stray film, show or person into the right one")
+    .argument("<stray>", "the duplicate, by #id, feed key or name")
+    .argument("<title>", "the title that it should have been")
     .addOption(asJson())
     .action(async (stray: string, into: string, flags: Output) => {
       print(

@@ -1,148 +1,181 @@
-import type { ImportOptions, ImportReport } from "@/shared/contracts/imports";
+import type { TitleKind } from "@/shared/contracts/common";
+import type { ImportReport } from "@/shared/contracts/imports";
 import { groupBy } from "@/shared/lists";
 import { utcDate } from "@/shared/rules/calendar";
 import { foldName } from "@/shared/rules/names";
 import { openingWeekend, WIDE_THEATERS } from "@/shared/rules/slate";
-import type { Context } from "@/server/base/context";
-import { ImageSources } from "@/server/catalog/images/service";
-import { noteReleaseMoves, type ReleaseMove } from "@/server/game/predictions/changes";
+import { readName } from "@/shared/rules/title-names";
+import { isSpelledAlike } from "@/server/catalog/titles/finding";
+import { asStated } from "@/server/catalog/titles/saving";
 import type { TitleRow } from "@/server/catalog/titles/service";
-import type { Fields } from "../formats/columns";
-import { date } from "../formats/dates";
+import type { ReleaseMove } from "@/server/game/predictions/changes";
+import { groupsByKeys, inBatches } from "../batches";
 import { describePlace, Problems } from "../formats/problems";
-import { openList, overlay, readRecords, type FeedRecord } from "../records";
+import { Input } from "../input";
+import { candidatesFor, keysOf, NAMESAKE_LIMIT, statedYear, TitleIndex } from "../matching/title-index";
+import { imageKey } from "../storing/changes";
+import { overlayFeed } from "../storing/overlay";
+import type { Import, Importer } from "./importer";
 import { withoutRepeats } from "./repeats";
-import type { FeedFile } from "../formats/rows";
-import { candidatesFor, roughYear, TitleIndex } from "../matching/title-index";
-import * as read from "../formats/values";
+import { openTitles, type TitleRecord } from "./title-file";
 
-const FIELDS = {
-  name: { read: read.text, required: true, aliases: "title movie film movietitle moviename filmtitle show showname" },
-  id: { read: read.key, aliases: "key titleid movieid filmid showid movieurl" },
-  kind: { read: read.titleKind, inherits: true, aliases: "mediatype" },
-  year: { read: read.year, aliases: "releaseyear" },
-  releaseDate: {
-    read: date,
-    inherits: true,
-    aliases: "usreleasedate usrelease release released opens openingdate premiered firstairdate date",
-  },
-  theaters: { read: read.nonZero(read.count), aliases: "theatres thtrs theatercount theatrecount screens locations" },
-  wide: { read: read.isWide, inherits: true, aliases: "widerelease iswide" },
-  status: { read: read.text },
-  network: { read: read.text, aliases: "networkname channel" },
-  timeZone: { read: read.timeZone, aliases: "tz zone countrytimezone" },
-  overview: { read: read.prose, aliases: "summary description synopsis plot extract" },
-  runtime: { read: read.minutes, aliases: "minutes length duration" },
-  genres: { read: read.list, aliases: "genre genresname" },
-  cast: { read: read.list, aliases: "actors stars starring castname castpersonname" },
-  poster: { read: read.image, aliases: "posterurl image imageurl imageoriginal thumbnail" },
-  backdrop: { read: read.image, aliases: "backdropurl" },
-  language: { read: read.text, aliases: "originallanguage" },
-  budget: { read: read.nonZero(read.money) },
-  certificate: { read: read.text },
-  series: { read: read.text },
-} satisfies Fields;
+const ID_FIELDS = ["id", "imdbId", "tvdbId", "tmdbId"] as const;
+const IDENTITY = new Set(["name", ...ID_FIELDS] as const);
 
-type TitleRecord = FeedRecord<typeof FIELDS>;
+const kindOf = (record: TitleRecord): TitleKind => record.kind ?? "movie";
 
-function valuesOf(
-  { place: _place, id: _id, kind: _kind, ...record }: TitleRecord,
-  images: ImageSources,
-): Partial<TitleRow> {
-  return {
-    ...record,
-    foldedName: foldName(record.name),
-    poster: images.keyFor(record.poster),
-    backdrop: images.keyFor(record.backdrop),
-  };
+function idOf(record: TitleRecord): string | null {
+  const field = ID_FIELDS.find((one) => record[one]);
+  return field ? `${kindOf(record)} ${field} "${record[field]}"` : null;
 }
 
-/** Pairs rows with stored titles, each title at most once: keys first, then exact matches, then the same year, then the rest. */
+/** Whether the row has the title's own key, and not just that of a title merged into it. */
+function isKeyedTo(title: TitleRow, record: TitleRecord): boolean {
+  const field = ID_FIELDS.find((one) => record[one]);
+  return field !== undefined && record[field] === title[field === "id" ? "feedKey" : field];
+}
+
+/** The title with the row's values, or null if it has them already. */
+function updated(title: TitleRow, record: TitleRecord): TitleRow | null {
+  const { name, rerelease } = readName(record.name);
+  const { releaseDate, theaters, wide, status, network, timeZone, overview, runtime, genres, cast, language } = record;
+  const { budget, certificate, series, votes } = record;
+  const mayRename = !rerelease && (isKeyedTo(title, record) || isSpelledAlike(name, title.name));
+  return overlayFeed(asStated(title), {
+    ...{ releaseDate, theaters, wide, status, network, timeZone, overview, runtime, genres, cast, language },
+    ...{ budget, certificate, series, votes },
+    name: mayRename ? name : undefined,
+    // A film that is shown again keeps the year that it had.
+    year: rerelease && !readName(title.name).rerelease ? title.year : (statedYear(record) ?? record.year),
+    poster: imageKey(record.poster),
+    backdrop: imageKey(record.backdrop),
+  });
+}
+
+/** Pairs one file's rows with stored titles, each title at most once. `taken` are those of earlier batches. */
 function matchTitles(
+  job: Import,
   index: TitleIndex,
-  values: Map<TitleRecord, Partial<TitleRow>>,
-  today: string,
-  report: ImportReport,
+  records: TitleRecord[],
+  taken: Uint8Array,
 ): Map<TitleRecord, TitleRow> {
+  const today = utcDate(job.ctx.now());
   const matches = new Map<TitleRecord, TitleRow>();
   const claimed = new Set<number>();
   const problems = new Problems();
   const free = (record: TitleRecord): TitleRow[] =>
-    candidatesFor(index, record.kind ?? "movie", record, today).filter(({ id }) => !claimed.has(id));
-  const passes: ((record: TitleRecord) => TitleRow | undefined)[] = [
-    (record) => index.withKey(record.kind ?? "movie", record.id),
-    (record) => free(record).find((title) => !overlay(title, values.get(record) ?? {})),
-    (record) => {
-      const [title, rival] = free(record);
-      return title && !rival && record.year === roughYear(title) ? title : undefined;
-    },
-    (record) => {
-      const titles = free(record);
-      const doubt = `"${record.name}" could be ${titles.map(({ id }) => `#${id}`).join(" or ")}`;
-      if (titles.length > 1 && (record.id || record.year))
-        report.warnings.push(`${describePlace(record.place)}: ${doubt}, so it is kept as a title of its own`);
-      else if (titles.length > 1) problems.add(record.place, null, `${doubt}. Give its id or year.`);
-      return titles.length === 1 ? titles[0] : undefined;
-    },
-  ];
-  for (const pass of passes) {
-    for (const record of values.keys()) {
-      const title = matches.has(record) ? undefined : pass(record);
-      if (!title) continue;
+    candidatesFor(index, kindOf(record), record, today).filter(({ id }) => !claimed.has(id) && !taken[id]);
+  const spelled = (record: TitleRecord): TitleRow[] =>
+    free(record).filter(({ name }) => isSpelledAlike(name, record.name));
+  const pair = (rows: TitleRecord[], find: (record: TitleRecord) => TitleRow | null | undefined): void => {
+    for (const record of rows) {
+      const title = matches.has(record) ? undefined : find(record);
+      if (!title || claimed.has(title.id)) continue;
       matches.set(record, title);
       claimed.add(title.id);
     }
-  }
+  };
+  const identified = (record: TitleRecord): TitleRow | undefined => index.identified(kindOf(record), record);
+
+  pair(records, (record) => index.chosenFor(record));
+  pair(records, (record) => [identified(record)].find((title) => title && isKeyedTo(title, record)));
+  pair(records, identified);
+  const byName = records.filter(
+    (record) => !matches.has(record) && index.chosenFor(record) !== null && free(record).length,
+  );
+  pair(byName, (record) => spelled(record).find((title) => !updated(title, record)));
+  pair(byName, (record) => {
+    const [title, rival] = spelled(record);
+    return title && !rival && statedYear(record) === title.year ? title : undefined;
+  });
+  pair(byName, (record) => (free(record).length === 1 ? spelled(record)[0] : undefined));
+  pair(byName, (record) => {
+    const titles = free(record);
+    const [title, rival] = titles;
+    if (title && !rival) index.reportLooseMatch(title, record, record.place);
+    if (!rival) return title;
+    const doubt = `"${record.name}" could be ${titles
+      .slice(0, 5)
+      .map(({ id }) => `#${id}`)
+      .join(" or ")}`;
+    if (idOf(record) || statedYear(record))
+      job.report.warnings.push(`${describePlace(record.place)}: ${doubt}, so it is kept as a title of its own`);
+    else problems.add(record.place, null, `${doubt}. Give its id or year.`);
+    return undefined;
+  });
   problems.refuseIfAny();
   return matches;
 }
 
-function warnOfOddities(records: TitleRecord[], report: ImportReport): void {
-  const keyless = records.filter((record) => !record.id);
+function warnOfTwins(records: TitleRecord[], report: ImportReport): void {
+  const keyless = records.filter((record) => !idOf(record));
   for (const twins of groupBy(keyless, (one) => `${one.kind} ${foldName(one.name)} ${one.year}`).values()) {
+    if (twins.length < 2) continue;
     const places = twins.map(({ place }) => describePlace(place)).join(" and ");
-    if (twins.length > 1)
-      report.warnings.push(`${places}: different rows named "${twins[0].name}" were kept as separate titles`);
-  }
-  const unsure = records.filter(
-    (one) => (one.kind ?? "movie") === "movie" && one.releaseDate && !one.theaters && (one.wide ?? null) === null,
-  );
-  if (unsure.length) {
-    report.warnings.push(
-      `${unsure.length} dated films give neither wide nor theaters. A film is an opener only with wide=yes or ${WIDE_THEATERS}+ theaters`,
-    );
+    report.warnings.push(`${places}: different rows named "${twins[0].name}" were kept as separate titles`);
   }
 }
 
-export async function importTitles(
-  ctx: Context,
-  files: FeedFile[],
-  options: ImportOptions,
-  report: ImportReport,
-): Promise<void> {
-  for (const file of files) {
-    const all = await readRecords(ctx, await openList(file, FIELDS, options, report));
-    const records = withoutRepeats(all, ({ id, kind }) => (id ? `${kind ?? "movie"} id "${id}"` : null), report);
-
-    warnOfOddities(records, report);
-
-    const images = new ImageSources();
-    const values = new Map(records.map((record) => [record, valuesOf(record, images)]));
-    const index = await TitleIndex.load(ctx, records);
-    const matches = matchTitles(index, values, utcDate(ctx.now()), report);
-    const moves: ReleaseMove[] = [];
-    for (const [record, given] of values) {
+async function planBatch(job: Import, files: TitleRecord[][], taken: Uint8Array, rowsPerStep: number): Promise<void> {
+  const { report, plan } = job;
+  const index = await new TitleIndex(job).loadFor(files.flat());
+  const images = new Set<string>();
+  const before = new Map<number, TitleRow>();
+  for (const all of files) {
+    const records = withoutRepeats(all, idOf, report);
+    warnOfTwins(records, report);
+    const matches = matchTitles(job, index, records, taken);
+    for (const record of records) {
       const stored = matches.get(record);
-      const base = stored ? index.adopt(stored, record.id) : index.create(record.kind ?? "movie", record);
-      const changed = overlay(base, given);
-      report[!stored ? "created" : changed ? "changed" : "unchanged"] += 1;
+      const linked = !stored && index.identified(kindOf(record), record.id ? { id: record.id } : record);
+      if (linked) {
+        report.skipped.push(
+          `${describePlace(record.place)}: "${record.name}" is #${linked.id} ${linked.name}, which has a row of its own`,
+        );
+        continue;
+      }
+      const base = stored ? index.adopt(stored, record) : index.create(kindOf(record), record, record.place);
+      const changed = updated(base, record);
+      report[!stored ? "created" : changed || base !== stored ? "changed" : "unchanged"] += 1;
+      if (stored && !plan.isNewTitle(stored.id) && !before.has(stored.id)) before.set(stored.id, stored);
       if (!changed) continue;
       index.put(changed);
-      const [from, to] = [openingWeekend(base), openingWeekend(changed)];
-      if (stored?.kind === "movie" && from !== to) moves.push({ film: changed, from, to });
+      for (const source of [record.poster, record.backdrop]) if (source) images.add(source);
     }
-    await images.save(ctx);
-    await index.save(ctx);
-    await noteReleaseMoves(ctx, moves);
   }
+
+  const releaseMoves = [...before.values()]
+    .map((old): ReleaseMove => ({
+      film: index.get(old.id),
+      from: openingWeekend(old),
+      to: openingWeekend(index.get(old.id)),
+    }))
+    .filter(({ film, from, to }) => film.kind === "movie" && from !== to);
+  for (const id of before.keys()) taken[id] = 1;
+  for (const move of releaseMoves)
+    plan.noteForRounds([move.from, move.to], { titles: [move.film], releaseMoves: [move] });
+  const titles = index.takeChanged();
+  await plan.add({ images: [...images], titles, releaseMoves }, titles.length, rowsPerStep);
 }
+
+function lacksBreadth(record: TitleRecord): boolean {
+  return (
+    kindOf(record) === "movie" && Boolean(record.releaseDate) && !record.theaters && (record.wide ?? null) === null
+  );
+}
+
+export const importTitles: Importer = async (job, files) => {
+  const input = await Input.open(job, files, openTitles);
+  const groups = await groupsByKeys(job, input.length, (row) => keysOf(input.peek(row, IDENTITY).record));
+  const taken = new Uint8Array(job.plan.lastStoredId + 1);
+  let unsure = 0;
+  for await (const rows of inBatches(job, groups, input.rowsPerStep, NAMESAKE_LIMIT)) {
+    const records = input.read(rows);
+    unsure += records.flat().filter(lacksBreadth).length;
+    await planBatch(job, records, taken, input.rowsPerStep);
+  }
+  if (unsure)
+    job.report.warnings.push(
+      `${unsure} dated films give neither wide nor theaters. A film is an opener only with wide=yes or ${WIDE_THEATERS}+ theaters`,
+    );
+};

@@ -1,165 +1,167 @@
 import type { TitleKind } from "@/shared/contracts/common";
 import { addDays, yearOf } from "@/shared/rules/calendar";
-import { foldName } from "@/shared/rules/names";
-import type { Context } from "@/server/base/context";
+import { readName, titleKey } from "@/shared/rules/title-names";
+import { found } from "@/server/base/errors";
 import {
-  highestTitleId,
-  saveTitles,
-  titlesById,
-  titlesByKeyOrName,
-  type TitleRow,
-} from "@/server/catalog/titles/service";
+  closestSpelled,
+  firstFitting,
+  isSpelledAlike,
+  OUTSIDE_IDS,
+  TitleLookup,
+  type Wanted,
+} from "@/server/catalog/titles/finding";
+import { blankTitle, yearOfTitle } from "@/server/catalog/titles/saving";
+import { titlesById, toRef, type TitleRow } from "@/server/catalog/titles/service";
+import type { GroupLimit } from "../batches";
+import { describePlace, type Place } from "../formats/problems";
+import type { Import } from "../importers/importer";
 
-import { storeInSteps } from "../progress";
+/** A film due this recently may still be postponed, to any year. */
+const POSTPONABLE_DAYS = 14;
+const MOST_UNMATCHED = 200;
 
-const BLANK_TITLE = {
-  year: null,
-  chartedYear: null,
-  releaseDate: null,
-  theaters: null,
-  wide: null,
-  status: null,
-  network: null,
-  timeZone: null,
-  overview: null,
-  runtime: null,
-  genres: null,
-  cast: null,
-  poster: null,
-  backdrop: null,
-  language: null,
-  budget: null,
-  certificate: null,
-  series: null,
-  votes: null,
-  imdbId: null,
-  tvdbId: null,
-  tmdbId: null,
-  standing: null,
-  feedValues: null,
-  yearIsDerived: false,
-  mergedInto: null,
-};
+export const NAMESAKE_LIMIT: GroupLimit = { rows: 10_000, what: "with one name or id" };
 
-export type Wanted = {
-  id?: string | null | undefined;
-  name: string;
-  year?: number | null;
-  releaseDate?: string | null;
-};
-
-/** The best guess at a title's year, for telling namesakes apart. */
-export function roughYear(title: TitleRow): number | null {
-  return title.year ?? (title.releaseDate ? yearOf(title.releaseDate) : title.chartedYear);
+/** Rows that share none of these cannot mean the same new title. */
+export function keysOf(wanted: Wanted): string[] {
+  const ids = [
+    wanted.id,
+    wanted.imdbId,
+    wanted.tvdbId && `tvdb ${wanted.tvdbId}`,
+    wanted.tmdbId && `tmdb ${wanted.tmdbId}`,
+  ];
+  return [wanted.name && `name ${titleKey(wanted.name)}`, ...ids].filter((key) => typeof key === "string");
 }
 
-/** The stored titles that a file's rows could mean, and the changes that the import makes to them. */
-export class TitleIndex {
-  private readonly byId = new Map<number, TitleRow>();
-  private readonly idByKey = new Map<string, number>();
-  private readonly idsByName = new Map<string, Set<number>>();
-  private readonly unsaved = new Set<number>();
+export function statedYear({ year, name }: Wanted): number | null {
+  return year ?? (name ? readName(name).year : null);
+}
 
-  private constructor(private lastId: number) {}
+/** The stored titles that some of an import's rows could mean, and the changes that those rows make to them. */
+export class TitleIndex extends TitleLookup {
+  private readonly changed = new Map<number, TitleRow>();
 
-  static async load(ctx: Context, wanted: Wanted[]): Promise<TitleIndex> {
-    const index = new TitleIndex(await highestTitleId(ctx));
-    const titles = await titlesByKeyOrName(
+  constructor(private readonly job: Import) {
+    super();
+  }
+
+  async loadFor(wanted: Wanted[]): Promise<this> {
+    const { ctx, options } = this.job;
+    const chosenIds = options.matches?.flatMap(({ titleId }) => titleId ?? []) ?? [];
+    const chosen = await titlesById(ctx, chosenIds);
+    await this.include(
       ctx,
-      wanted.flatMap(({ id }) => id ?? []),
-      wanted.map(({ name }) => name),
+      chosenIds.map((id) => found(chosen.get(id), "title").id),
     );
-    for (const title of titles) index.note(title);
-    await index.include(
-      ctx,
-      titles.flatMap((title) => title.mergedInto ?? []),
-    );
-    return index;
+    await this.load(ctx, wanted);
+    return this;
   }
 
-  async include(ctx: Context, ids: number[]): Promise<void> {
-    for (const title of (
-      await titlesById(
-        ctx,
-        ids.filter((id) => !this.byId.has(id)),
-      )
-    ).values())
-      this.note(title);
-  }
-
-  get(id: number): TitleRow {
-    const title = this.byId.get(id) as TitleRow;
-    return title.mergedInto ? this.get(title.mergedInto) : title;
-  }
-
-  withKey(kind: TitleKind, key: string | null | undefined): TitleRow | undefined {
-    const id = key ? this.idByKey.get(`${kind} ${key}`) : undefined;
-    return id === undefined ? undefined : this.get(id);
-  }
-
-  /** Titles of that name. A row that has a key of its own can only mean one that has none yet. */
-  namesakes(kind: TitleKind, { id, name }: Wanted): TitleRow[] {
-    const titles = [...(this.idsByName.get(`${kind} ${foldName(name)}`) ?? [])].map((one) => this.get(one));
-    return [...new Set(titles)].filter((title) => !id || !title.feedKey);
-  }
-
-  create(kind: TitleKind, { id, name, year = null }: Wanted): TitleRow {
-    this.lastId += 1;
-    return this.put({
-      ...BLANK_TITLE,
-      id: this.lastId,
-      kind,
-      feedKey: id ?? null,
-      name,
-      year,
-      foldedName: foldName(name),
-    });
+  /** What the organiser said that a name means: a title, or null for a new one. */
+  chosenFor({ name }: Wanted): TitleRow | null | undefined {
+    const id = this.job.options.matches?.find((match) => match.name === name)?.titleId;
+    return typeof id === "number" ? this.get(id) : id;
   }
 
   put(title: TitleRow): TitleRow {
-    this.unsaved.add(title.id);
+    this.changed.set(title.id, title);
     this.note(title);
     return title;
   }
 
-  /** A title that was matched by name takes the row's key, so that the key finds it from then on. */
-  adopt(title: TitleRow, key: string | null | undefined): TitleRow {
-    return key && !title.feedKey && !this.withKey(title.kind, key) ? this.put({ ...title, feedKey: key }) : title;
+  create(kind: TitleKind, wanted: Wanted & { name: string }, place: Place, likely?: TitleRow): TitleRow {
+    const { name, rerelease } = readName(wanted.name);
+    const blank = blankTitle(this.job.plan.newTitleId(), kind, rerelease ? wanted.name : name);
+    const { unmatched } = this.job.report;
+    if (kind !== "person" && unmatched.length < MOST_UNMATCHED)
+      unmatched.push({ line: place.line, name: wanted.name, kind, likely: likely ? toRef(likely) : null });
+    return this.put({ ...blank, year: statedYear(wanted), ...this.freeIds(kind, wanted) });
   }
 
-  async save(ctx: Context): Promise<void> {
-    await storeInSteps(ctx, [...this.unsaved], (ids) =>
-      saveTitles(
-        ctx,
-        ids.map((id) => this.get(id)),
-      ),
-    );
-    this.unsaved.clear();
+  /** A matched title takes the row's key and ids, so that they find it from then on. */
+  adopt(title: TitleRow, wanted: Wanted): TitleRow {
+    const free = this.freeIds(title.kind, wanted);
+    // A title has one key of its own. Another source's key leads to it as a merged title's does.
+    if (free.feedKey && title.feedKey)
+      this.put({
+        ...blankTitle(this.job.plan.newTitleId(), title.kind, title.name),
+        feedKey: free.feedKey,
+        mergedInto: title.id,
+      });
+    const lacked = Object.entries(free).filter(([field]) => !title[field as keyof TitleRow]);
+    return lacked.length ? this.put({ ...title, ...Object.fromEntries(lacked) }) : title;
   }
 
-  private note(title: TitleRow): void {
-    this.byId.set(title.id, title);
-    if (title.feedKey) this.idByKey.set(`${title.kind} ${title.feedKey}`, title.id);
-    const name = `${title.kind} ${title.foldedName}`;
-    this.idsByName.set(name, (this.idsByName.get(name) ?? new Set<number>()).add(title.id));
+  /** Says so where a name was matched to one that is spelled otherwise, in case they are different titles. */
+  reportLooseMatch(title: TitleRow, wanted: Wanted, place: Place): void {
+    const { name } = wanted;
+    if (
+      name &&
+      this.chosenFor(wanted) === undefined &&
+      !isSpelledAlike(name, title.name) &&
+      titleKey(name) === title.foldedName
+    )
+      this.job.report.warnings.push(`${describePlace(place)}: "${name}" was taken for #${title.id} ${title.name}`);
+  }
+
+  /** The titles that were created or changed since this was last called. */
+  takeChanged(): TitleRow[] {
+    const titles = [...this.changed.values()];
+    this.changed.clear();
+    return titles;
+  }
+
+  /** Those of a row's key and ids that no title has yet. */
+  private freeIds(kind: TitleKind, wanted: Wanted): Partial<TitleRow> {
+    const free: Partial<TitleRow> = {};
+    if (wanted.id && !this.identified(kind, { id: wanted.id })) free.feedKey = wanted.id;
+    for (const source of OUTSIDE_IDS)
+      if (wanted[source] && !this.identified(kind, { [source]: wanted[source] })?.[source])
+        free[source] = wanted[source];
+    return free;
   }
 }
 
-/** A film due this recently may still be postponed, to any year. */
-const POSTPONABLE_DAYS = 14;
+/** The films that a name such as "Jaws (50th Anniversary)" shows again in that year. */
+export function originalsOf(namesakes: TitleRow[], name: string, year: number): TitleRow[] {
+  const { rerelease } = readName(name);
+  if (!rerelease) return [];
+  const age = (title: TitleRow): number => year - (yearOfTitle(title) ?? 0);
+  return firstFitting(namesakes, [
+    (title) => rerelease.anniversary !== null && Math.abs(age(title) - rerelease.anniversary) <= 1,
+    (title) => title.name === name,
+    (title) => age(title) >= 0 && (rerelease.anniversary === null || title.yearIsDerived || title.year === null),
+  ]);
+}
 
-/** The stored titles that a row with no matching key most likely means. */
-export function candidatesFor(index: TitleIndex, kind: TitleKind, record: Wanted, today: string): TitleRow[] {
-  const namesakes = index.namesakes(kind, record);
+/** A title as it stands and, if it was edited by hand, as its feed knows it. */
+function versionsOf(title: TitleRow): TitleRow[] {
+  const fed = Object.entries(title.feedValues ?? {}).filter(([, value]) => value !== null);
+  return fed.length ? [title, { ...title, ...Object.fromEntries(fed) }] : [title];
+}
+
+/** The stored titles that a row with no known key or id most likely means. */
+export function candidatesFor(index: TitleIndex, kind: TitleKind, wanted: Wanted, today: string): TitleRow[] {
+  const namesakes = index.namesakes(kind, wanted);
+  if (!wanted.name || !namesakes.length) return [];
+  const stated = statedYear(wanted);
+  const year = stated ?? (wanted.releaseDate ? yearOf(wanted.releaseDate) : null);
+  const originals = originalsOf(namesakes, wanted.name, yearOf(wanted.releaseDate ?? today));
+  const ownYear = (title: TitleRow): number | null => yearOfTitle(title) ?? title.year;
   const isComing = (day: string | null | undefined): boolean =>
     Boolean(day && day >= addDays(today, -POSTPONABLE_DAYS));
-  const year = record.year ?? (record.releaseDate ? yearOf(record.releaseDate) : null);
-  const gap = (title: TitleRow): number => Math.abs((roughYear(title) ?? year ?? 0) - (year ?? 0));
   const tiers: ((title: TitleRow) => boolean)[] = [
-    (title) => year !== null && roughYear(title) === year,
-    (title) => isComing(title.releaseDate) && (year === null || isComing(record.releaseDate)),
+    (title) => originals.includes(title) && stated === null,
+    (title) => year !== null && ownYear(title) === year,
+    (title) =>
+      originals.includes(title) ||
+      (stated === null && Boolean(title.releaseDate) && title.releaseDate === wanted.releaseDate),
+    (title) => isComing(title.releaseDate) && (year === null || isComing(wanted.releaseDate)),
     // Two stated years must agree. One that comes from a date or a chart may be a year out.
-    (title) => year === null || (!(record.year && title.year) && gap(title) <= 1),
+    (title) =>
+      year === null ||
+      (!(stated && title.year && !title.yearIsDerived) && Math.abs((ownYear(title) ?? year) - year) <= 1),
   ];
-  return tiers.map((fits) => namesakes.filter(fits)).find((titles) => titles.length) ?? [];
+  const inAnyVersion = tiers.map((fits) => (title: TitleRow) => versionsOf(title).some(fits));
+  return closestSpelled(firstFitting(namesakes, inAnyVersion), wanted.name);
 }

@@ -2,7 +2,8 @@ import type { ImportReport } from "@/shared/contracts/imports";
 import type { Context } from "@/server/base/context";
 import { loggable } from "@/server/base/errors";
 import { announceArrivals } from "@/server/catalog/requests/service";
-import { importFeed } from "@/server/feeds/service";
+import { indexStoredTitles } from "@/server/catalog/titles/saving";
+import { importFeed, resumeImport } from "@/server/feeds/service";
 
 /** Work that waits for titles or episodes. Each finds what is due by itself, so the next change makes up for a failure. */
 const WAITING_WORK: ((ctx: Context) => Promise<unknown>)[] = [announceArrivals];
@@ -19,4 +20,10 @@ export async function runImport(...request: Parameters<typeof importFeed>): Prom
   const report = await importFeed(...request);
   if (!report.dryRun) await afterCatalogueChange(ctx);
   return report;
+}
+
+/** Does what a killed import, an upgrade or a restore has left undone. */
+export async function catchUpCatalogue(ctx: Context): Promise<void> {
+  if (await resumeImport(ctx)) await afterCatalogueChange(ctx);
+  await indexStoredTitles(ctx);
 }
