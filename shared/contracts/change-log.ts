@@ -1,8 +1,39 @@
 import { z } from "zod";
 import { id, idParam, instant, type EndpointTable } from "./common";
 
-const action = z.enum(["other"]);
-const details = z.record(z.string(), z.union([z.string(), z.number()]));
+const action = z.enum([
+  "other",
+  "imported",
+  "polled",
+  "settled",
+  "linked",
+  "voided",
+  "confirmed",
+  "chartMarked",
+  "chartDeleted",
+  "chartMoved",
+  "chartReverted",
+  "rowSaved",
+  "rowRemoved",
+  "titleAdded",
+  "titleEdited",
+  "poster",
+  "episodesSaved",
+  "episodesRemoved",
+  "requestClosed",
+  "settings",
+  "invite",
+  "organiserAdded",
+  "organiserRemoved",
+  "premium",
+  "renamed",
+  "banned",
+  "unbanned",
+  "leagueRenamed",
+  "nameCleared",
+  "leagueCleared",
+]);
+const details = z.record(z.string(), z.unknown());
 const change = z.object({
   id,
   madeAt: instant,
@@ -10,7 +41,7 @@ const change = z.object({
   organiser: z.string().nullable().describe("Null for a command, and for a deleted account"),
   player: z.string().nullable().describe("Whom the change concerns"),
   action,
-  details,
+  details: details.describe("What was changed. `values` holds the new values, by field"),
 });
 
 export type ChangeAction = z.infer<typeof action>;

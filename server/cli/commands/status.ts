@@ -1,7 +1,8 @@
 import { type Command } from "commander";
 import { callAdmin } from "../admin-client";
 
-import type { PolledFeed, Status } from "@/shared/contracts/admin";
+import type { PolledFeed, Status, Week } from "@/shared/contracts/admin";
+import { STEPS } from "@/shared/rules/checklist";
 import { asJson, print, type Output } from "../output";
 import { describeHold } from "./settlement";
 
@@ -12,7 +13,18 @@ function describePoll({ name, checkedAt, importedAt, nextAt, failures, error }: 
     : `${name}: ${times}`;
 }
 
-function describeStatus({ feeds, polled, latestChart, unsettled }: Status): string[] {
+function describeWeek({ weekendStart, steps, openers, holdovers, players }: Week): string[] {
+  const states = STEPS.map((step) => `${step} ${steps[step] === "overdue" ? "OVERDUE" : steps[step]}`);
+  const lackPosters = steps.final === "done" ? [] : openers.filter(({ posterPath }) => !posterPath);
+  return [
+    `Weekend of ${weekendStart}: ${states.join(", ")}`,
+    `  Openers: ${openers.length}. Holdovers: ${holdovers}. Players: ${players}.`,
+    ...(steps.slate === "due" || steps.slate === "overdue" ? ["  The slate is not in yet."] : []),
+    ...lackPosters.map(({ name }) => `  ${name} has no poster.`),
+  ];
+}
+
+function describeStatus({ feeds, polled, latestChart, unsettled, weeks, ...counts }: Status): string[] {
   const reasons = {
     open: "open for predictions",
     no_chart: "waiting for its chart",
@@ -24,17 +36,19 @@ function describeStatus({ feeds, polled, latestChart, unsettled }: Status): stri
     ...polled.map(describePoll),
     `Latest US chart: ${latestChart ? `${latestChart.weekendStart} (${latestChart.final ? "final" : "estimates"})` : "none"}`,
     ...unsettled.map(
-      ({ weekendStart, reason, missing, overdue }) =>
-        `${weekendStart}: ${overdue ? "OVERDUE, " : ""}${reason === "held" ? `held: ${describeHold(missing)}` : reasons[reason]}`,
+      ({ weekendStart, reason, overdue, ...hold }) =>
+        `${weekendStart}: ${overdue ? "OVERDUE, " : ""}${reason === "held" ? `held: ${describeHold(hold)}` : reasons[reason]}`,
     ),
     ...(unsettled.length ? [] : ["No weekend is waiting for settlement."]),
+    ...weeks.flatMap(describeWeek),
+    `Reported names: ${counts.reportedNames}. Titles asked for: ${counts.requestedTitles}.`,
   ];
 }
 
 export function addStatusCommands(program: Command): void {
   program
     .command("status")
-    .description("show feed freshness and unsettled weekends; exits with 1 if a feed fails or a weekend is overdue")
+    .description("show feed freshness and the week's checklist; exits with 1 if a feed fails or a step is overdue")
     .addOption(asJson())
     .action(async (flags: Output) => {
       const status = await callAdmin("GET /admin/status", {});

@@ -1,4 +1,4 @@
-import { desc, eq, lt } from "drizzle-orm";
+import { desc, eq, lt, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Change } from "@/shared/contracts/change-log";
 import { users } from "@/server/base/db/schema/accounts";
@@ -8,8 +8,13 @@ import type { Database } from "@/server/base/db/store";
 const organisers = alias(users, "organisers");
 const players = alias(users, "players");
 
-export async function insert(db: Database, change: typeof officeChanges.$inferInsert): Promise<void> {
-  await db.insert(officeChanges).values(change);
+export async function insert(
+  db: Database,
+  change: typeof officeChanges.$inferInsert,
+  playerPublicId?: string,
+): Promise<void> {
+  const playerId = playerPublicId ? sql`(select id from ${users} where public_id = ${playerPublicId})` : null;
+  await db.insert(officeChanges).values({ ...change, playerId });
 }
 
 export async function latest(db: Database, before: number | undefined, limit: number): Promise<Change[]> {

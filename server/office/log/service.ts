@@ -10,7 +10,10 @@ type MadeCall = { by: { id: number } | null; call: Call; input: unknown; answer:
 
 export async function recordChange(ctx: Context, { by, call, input, answer }: MadeCall): Promise<void> {
   const entry = await entryFor(ctx, call, input, answer);
-  if (entry) await queries.insert(ctx.db, { ...entry, madeAt: ctx.now(), byCommand: !by, organiserId: by?.id });
+  if (!entry) return;
+  const { action, details, values, player } = entry;
+  const made = { madeAt: ctx.now(), byCommand: !by, organiserId: by?.id };
+  await queries.insert(ctx.db, { ...made, action, details: { ...details, values } }, player);
 }
 
 export async function changeLog(ctx: Context, before?: number): Promise<Answer<"GET /admin/log">> {
