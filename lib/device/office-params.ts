@@ -6,9 +6,17 @@ export type ChartStage = "estimates" | "final";
 
 export type OfficeParams = {
   Office: { tab?: OfficeTab } | undefined;
-  OfficePaste: { kind: FeedKind; weekend?: string; stage?: ChartStage; showId?: number };
+  OfficePaste: {
+    kind: FeedKind;
+    market?: Market;
+    weekend?: string;
+    stage?: ChartStage;
+    show?: string;
+    showId?: number;
+  };
   OfficeCharts: undefined;
-  OfficeChart: { market: Market; weekend: string };
+  /** `edit` is a film whose row opens at once. */
+  OfficeChart: { market: Market; weekend: string; edit?: number };
   /** `request` is the key of the players' request that the new title answers. */
   OfficeNewTitle: { kind: "movie" | "tv"; name?: string; year?: number; releaseDate?: string; request?: string };
   OfficeTitle: { id: number };

@@ -10,6 +10,7 @@ export function SearchScreen(): ReactElement {
     <Screen>
       <Header back title={t("search.title")} />
       <TitleSearch
+        canAsk
         hint={t("search.hint")}
         idle={<EmptyState icon="search" title={t("search.start")} text={t("search.startText")} />}
       />
