@@ -17,6 +17,8 @@ export type Format = {
   plain(value: number): string;
   usd(value: number): string;
   usdShort(value: number): string;
+  /** To two digits: $19M, $2.6M. */
+  usdRough(value: number): string;
   price(value: number): string;
   /** 0.275 is 27.5%. */
   percent(share: number, decimals?: number): string;
@@ -66,6 +68,7 @@ function createFormat(locale: string, hourCycle: HourCycle): Format {
     usd: (value) => money(value, whole),
     price: (value) => money(value, {}),
     usdShort: (value) => money(value, { notation: "compact", ...(value < 1e6 ? whole : tenths) }),
+    usdRough: (value) => money(value, { notation: "compact", maximumSignificantDigits: 2 }),
     percent: (share, decimals = 0) => numbers({ style: "percent", maximumFractionDigits: decimals }).format(share),
     date: (date, style) => ownDigits(dates({ ...DATE_STYLES[style], timeZone: "UTC" }).format(new Date(date))),
     weekend(friday, withYear) {
