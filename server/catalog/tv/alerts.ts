@@ -63,12 +63,3 @@ export async function announceChanges(
     }
   }
 }
-
-export type Move = { before: queries.EpisodeRow; after: queries.EpisodeRow };
-
-export async function announceMoves(ctx: Context, show: TitleRow, moves: Move[]): Promise<void> {
-  if (moves.length === 0) return;
-  const earlier = new Map(moves.map(({ before }) => [before.id, before]));
-  const before = (await queries.episodesOfShows(ctx.db, [show.id])).map((row) => earlier.get(row.id) ?? row);
-  await announceChanges(ctx, [show], new Map([[show.id, before]]));
-}
