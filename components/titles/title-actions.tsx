@@ -14,7 +14,7 @@ function MainAction({ label, icon, onPress }: { label: string; icon?: IconName; 
   return (
     <Press
       {...useOneTap(onPress)}
-      className="flex-1 flex-row items-center justify-center gap-1.5 rounded-full bg-accent px-3 py-0.5"
+      className="flex-1 flex-row items-center justify-center gap-1.5 rounded-sheet bg-accent px-3 py-0.5"
     >
       {icon && <Icon name={icon} tone="on-accent" size={16} />}
       <Text variant="strong" tone="on-accent" align="center" className="shrink font-bold">

@@ -45,7 +45,7 @@ export const EpisodeRow = memo(function EpisodeRow(props: Props): ReactElement {
               {name}
             </Text>
             {isUpNext && (
-              <Text variant="label" tone="accent" maxFontSizeMultiplier={1.2} className="shrink-0" testID="up-next">
+              <Text variant="label" tone="accent" maxFontSizeMultiplier={1.6} className="shrink-0" testID="up-next">
                 {t("shows.next")}
               </Text>
             )}

@@ -5,7 +5,7 @@ import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
 import { useIsWatched } from "@/hooks/use-marks";
 import { useSeason } from "@/hooks/use-shows";
-import { useLiveSync } from "@/hooks/use-synced";
+import { useLiveSync, useWatchLater } from "@/hooks/use-synced";
 import { useViewer } from "@/hooks/use-time";
 import { ApiError } from "@/lib/api/http";
 import { placeInShow } from "@/lib/i18n/episode-phrases";
@@ -49,9 +49,10 @@ export function ShowPage({ title, guide, details, chosenSeason }: Props): ReactE
   const { furthestId, leftIds } = progressOf(guide, airedIds, useIsWatched());
   const upNextId = furthestId === null ? undefined : leftIds[0];
   const upNextSeason = upNextId === undefined ? undefined : seasonHolding(guide, upNextId);
+  const isToBegin = Boolean(useWatchLater(title).item) && furthestId === null;
 
   // The season that matters now is settled once, so that marking episodes never moves the page.
-  const [opening] = useState(upNextSeason?.number ?? (outlook.next ?? outlook.last)?.season);
+  const [opening] = useState(upNextSeason?.number ?? (outlook.next ?? (isToBegin ? null : outlook.last))?.season);
   const seasons = new Map(guide.seasons.map((one) => [one.number as number | undefined, one]));
   const season = seasons.get(chosenSeason) ?? seasons.get(opening) ?? specialsLast(guide.seasons)[0];
   const { episodes, query } = useSeason(title.id, guide, season);
