@@ -19,6 +19,9 @@ test("the demo has history, open rounds, results and shows in every state, and k
   expect((await player.get("/predictions/history")).rounds.map((round) => round.prediction.state)).toEqual(
     Array(10).fill("scored"),
   );
+  for (const collection of ["diary", "watchlists", "tierlists", "watched-episodes"])
+    expect((await player.get(`/${collection}`)).records.length, collection).toBeGreaterThan(0);
+  expect((await world.guest.get("/practice")).openers.length).toBeGreaterThan(1);
   const statuses = await Promise.all(
     ["Maple Court", "Dust Marshal", "The Understudy", "Low Orbit"].map(
       async (name) => (await player.get(`/tv/${await world.idOf(name)}/seasons`)).status,
