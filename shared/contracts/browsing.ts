@@ -5,6 +5,7 @@ import { line, region, titleRef, type EndpointTable } from "./common";
 const titles = z.array(titleRef);
 const inRegion = z.object({ region: region.default("US") });
 const point = z.object({ lat: z.number(), lng: z.number() });
+const place = z.object({ name: z.string(), state: z.string().nullable(), country: z.string().nullable() });
 const theater = point.extend({
   id: z.string(),
   name: z.string(),
@@ -14,6 +15,7 @@ const theater = point.extend({
 const degrees = (most: number): z.ZodType<number | undefined> =>
   z.string().min(1).transform(Number).pipe(z.number().min(-most).max(most)).optional();
 
+export type Place = z.infer<typeof place>;
 export type Point = z.infer<typeof point>;
 export type Theater = z.infer<typeof theater>;
 
@@ -41,7 +43,7 @@ export const browsingEndpoints = {
     response: z.object({ services: z.array(z.string()) }),
   },
   "GET /tonight": {
-    summary: "Up to ten picks for a mood, on the given services if there are any",
+    summary: "Up to ten picks for a mood, on the given services, or on any if none is given",
     access: "public",
     query: inRegion.extend({
       mood: z.enum(MOODS).default("funny"),
@@ -58,7 +60,8 @@ export const browsingEndpoints = {
     query: z.object({ lat: degrees(90), lng: degrees(180), city: line(100).optional() }),
     response: z.object({
       centre: point,
-      city: z.object({ name: z.string(), country: z.string().nullable() }).nullable(),
+      city: place.nullable(),
+      namesakes: z.array(place).describe("Other places of that name. Ask for one as `name, state, country`"),
       theaters: z.array(theater),
     }),
   },

@@ -2,7 +2,9 @@ import { useState, type ReactElement } from "react";
 import { TheaterMap } from "@/components/theaters/theater-map";
 import { IconButton } from "@/components/ui/button";
 import { CardList } from "@/components/ui/card";
+import { Chip } from "@/components/ui/chip";
 import { Field } from "@/components/ui/field";
+import { Rail } from "@/components/ui/rail";
 import { Row } from "@/components/ui/row";
 import { Header, Screen } from "@/components/ui/screen";
 import { SectionHeader } from "@/components/ui/section-header";
@@ -15,8 +17,11 @@ import { useLocale } from "@/hooks/use-locale";
 import { useLocation } from "@/hooks/use-location";
 import { openDirections } from "@/lib/device/outside-links";
 import { dotted } from "@/lib/i18n/phrases";
+import type { Place } from "@/shared/contracts/browsing";
 
 const DEBOUNCE_MS = 500;
+
+const spelledOut = ({ name, state, country }: Place): string => [name, state, country].filter(Boolean).join(", ");
 
 export function TheatersScreen(): ReactElement {
   const { t, format } = useLocale();
@@ -27,6 +32,8 @@ export function TheatersScreen(): ReactElement {
   const where = city ? { city } : point;
   const query = useRead("GET /theaters", { query: where }, { enabled: where !== undefined, saved: false });
   const directions = useAction(openDirections);
+  const labelOf = ({ name, state, country }: Place): string =>
+    dotted(name, state !== name && state, country && nameOf(country));
   return (
     <Screen>
       <Header back title={t("theaters.title")} />
@@ -44,11 +51,14 @@ export function TheatersScreen(): ReactElement {
           query={query}
           missing={<EmptyState icon="pin" title={t("theaters.noCity")} text={t("theaters.noCityText")} />}
         >
-          {({ centre, city: place, theaters }) => (
+          {({ centre, city: place, namesakes, theaters }) => (
             <>
-              <SectionHeader
-                title={place ? dotted(place.name, place.country && nameOf(place.country)) : t("theaters.nearYou")}
-              />
+              <SectionHeader title={place ? labelOf(place) : t("theaters.nearYou")} />
+              {namesakes.length > 0 && (
+                <Rail items={namesakes} keyOf={labelOf} label={t("theaters.namesakes")}>
+                  {(other) => <Chip icon="pin" label={labelOf(other)} onPress={() => setTyped(spelledOut(other))} />}
+                </Rail>
+              )}
               {theaters.length === 0 && (
                 <EmptyState icon="pin" title={t("theaters.none")} text={t("theaters.noneText")} />
               )}

@@ -4,6 +4,7 @@ import { offers, ratings } from "@/server/base/db/schema/details";
 import { isAnyOf, rowsOf, sharesWord } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
 import type { TitleRow } from "../titles/service";
+import { yearOf } from "@/shared/rules/calendar";
 
 type Wish = { genres: string[]; minutes: number | undefined; region: string; services: string[]; today: string };
 
@@ -80,9 +81,9 @@ export async function bestFitting(db: Database, wish: Wish, limit: number): Prom
   const fits = and(
     isNull(titles.mergedInto),
     sharesWord(genres, wish.genres),
-    sql`(${titles.releaseDate} <= ${wish.today} or ${titles.releaseDate} is null)`,
+    sql`coalesce(${titles.releaseDate} <= ${wish.today}, ${year} <= ${yearOf(wish.today)}, true)`,
     wish.minutes ? lte(runtime, wish.minutes) : undefined,
-    wish.services.length ? sql`${id} in (select ${offers.titleId} from ${offers} where ${streamsAs(wish)})` : undefined,
+    sql`${id} in (select ${offers.titleId} from ${offers} where ${streamsAs(wish)})`,
   );
   const isRated = and(eq(ratings.titleId, id), isNotNull(ratings.audience));
   const rated = await db
