@@ -10,6 +10,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useState, type ComponentType, type ReactElement } from "react";
 import { AppState } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { DemoLabel } from "@/components/profile/demo-label";
 import { Icon } from "@/components/ui/icon";
 import { useLocale } from "@/hooks/use-locale";
 import { usePalette } from "@/hooks/use-palette";
@@ -39,6 +40,7 @@ function TabStack({ first }: { first: keyof typeof FIRST_SCREENS }): ReactElemen
         ))}
       </Stack.Navigator>
       {showsAd && <localAds.Banner />}
+      <DemoLabel />
     </>
   );
 }

@@ -15,24 +15,28 @@ import { SectionHeader } from "../ui/section-header";
 import { Loaded, Notice } from "../ui/states";
 import { TitleRail } from "./title-rail";
 
-function Trending(): ReactElement {
+function Trending(): ReactElement | null {
   const { t } = useLocale();
   const go = useGo();
   const { premium, gate } = usePremium();
   const home = usePreferences().region;
   const picked = useTrendingRegion().region;
   const region = (premium && picked) || home;
+  const query = useRead("GET /trending", { query: { region } });
+  const { nameOf } = useCountries();
+  // Premium keeps the chip, since another country may have something.
+  if (query.data?.titles.length === 0 && !premium) return null;
   return (
     <>
       <View className="-my-1 flex-row items-center justify-between gap-3">
         <SectionHeader title={t("home.trending")} />
         <Chip
           icon="globe"
-          label={useCountries().nameOf(region)}
+          label={nameOf(region)}
           onPress={() => gate(() => go.push("Country", { choosing: "trending" }))}
         />
       </View>
-      <Loaded query={useRead("GET /trending", { query: { region } })} rows={2}>
+      <Loaded query={query} rows={2}>
         {({ titles }) =>
           titles.length ? <TitleRail titles={titles} /> : <Notice icon="globe" text={t("home.nothingTrending")} />
         }

@@ -13,7 +13,7 @@ export function PosterTile({ title, caption, detail }: Props): ReactElement {
   return (
     <Press onPress={() => go.push("Title", { id: title.id })} className={useLargeText() ? "w-44" : "me-1 w-[104px]"}>
       <Poster title={title} width={104} />
-      <Text variant="label" numberOfLines={1} className="mt-1.5">
+      <Text variant="label" numberOfLines={3} className="mt-1.5">
         {title.name}
       </Text>
       {caption && (

@@ -10,6 +10,12 @@ import { Text } from "./text";
 
 const MIN_LETTERED_WIDTH = 70;
 
+/** The size at which a name's longest word fits on one line. A heavy capital is under 0.8 of its size wide. */
+function fittingSize(name: string, posterWidth: number): number {
+  const longest = Math.max(...name.split(/[\s\u2e80-\uffff-]/).map((word) => word.length));
+  return Math.max(5, Math.min(13, Math.floor((posterWidth - 12) / (0.78 * longest))));
+}
+
 export function placeholderColor(id: number): string {
   return PLACEHOLDER_COLORS[id % PLACEHOLDER_COLORS.length] as string;
 }
@@ -41,7 +47,7 @@ export function Poster({
   return (
     <View
       aria-hidden
-      className={cn("overflow-hidden", lettered ? "justify-end rounded-xl p-2" : "justify-center rounded-thumb")}
+      className={cn("overflow-hidden", lettered ? "justify-end rounded-xl p-1.5" : "justify-center rounded-thumb")}
       style={{ width, height: width * 1.5, backgroundColor: placeholderColor(title.id) }}
     >
       <View className="absolute -end-1/4 top-[12%] aspect-square w-3/4 rounded-full bg-white/15" />
@@ -51,6 +57,7 @@ export function Poster({
         numberOfLines={4}
         maxFontSizeMultiplier={1}
         className="font-extrabold uppercase text-white"
+        size={lettered ? fittingSize(title.name, width) : undefined}
       >
         {lettered ? title.name : [...title.name.replace(/^the /i, "")][0]}
       </Text>

@@ -29,7 +29,14 @@ const TONES = {
 
 export type Tone = keyof typeof TONES;
 export type Align = "start" | "center" | "end";
-type Props = TextProps & { variant?: keyof typeof VARIANTS; tone?: Tone; align?: Align; figures?: boolean };
+type Props = TextProps & {
+  variant?: keyof typeof VARIANTS;
+  tone?: Tone;
+  align?: Align;
+  figures?: boolean;
+  /** For lettering that is part of a picture, and so ignores the reader's text size. */
+  size?: number;
+};
 
 /** Phones swap left and right for text themselves. A browser would align each text by its own script, not the layout's. */
 export function textAlign(align: Align, swaps: boolean): TextStyle["textAlign"] {
@@ -47,6 +54,7 @@ export function Text({
   tone = "text",
   align = "start",
   figures,
+  size,
   className,
   ...props
 }: Props): ReactElement {
@@ -56,6 +64,7 @@ export function Text({
   const style: TextStyle = {
     textAlign: textAlign(align, mirrored && Platform.OS === "web"),
     ...(Platform.OS === "web" && growth && cappedInBrowser(sizes, growth)),
+    ...(size && { fontSize: size, lineHeight: size * 1.2 }),
     ...(figures && { fontVariant: ["tabular-nums"] }),
   };
   return (
