@@ -10,10 +10,13 @@ import type { Job } from "./scheduler";
 import { freezeHouse } from "@/server/game/forecast/house";
 import { currentWeekend } from "@/shared/rules/weekends";
 import { sendEmails } from "./member-jobs";
+import { sendOverdueMessages } from "@/server/office/admin/overdue";
+import { catchUpCatalogue } from "@/server/office/imports/service";
 
 const EVERY_MINUTE = "* * * * *";
 
 export const JOBS: Job[] = [
+  { name: "imports", pattern: EVERY_MINUTE, atStart: true, run: catchUpCatalogue },
   {
     name: "house",
     pattern: EVERY_MINUTE,
@@ -35,6 +38,7 @@ export const JOBS: Job[] = [
         await sendLockReminders(ctx);
         await sendAiringAlerts(ctx);
         await sendReleaseAlerts(ctx);
+        await sendOverdueMessages(ctx);
       }),
   },
   {
