@@ -1,5 +1,5 @@
-import NetInfo from "@react-native-community/netinfo";
 import { focusManager } from "@tanstack/react-query";
+import { shallow } from "zustand/shallow";
 import { areaOf, type Area } from "@/shared/areas";
 import type { Call } from "@/shared/contracts";
 import { followChanges, type Position } from "./change-loop";
@@ -48,7 +48,6 @@ function investigate(failure: FailureCode): void {
 export function watchChanges(token: string | null): Stop {
   const position: Position = {};
   let following: AbortController | undefined;
-  let network: string | undefined;
 
   function pause(): void {
     following?.abort();
@@ -65,11 +64,9 @@ export function watchChanges(token: string | null): Stop {
 
   const stops = [
     focusManager.subscribe(review),
-    useConnection.subscribe(review),
-    NetInfo.addEventListener(({ type }) => {
-      // A request made over Wi-Fi is never answered once the phone has moved to mobile data.
-      if (network && network !== type) pause();
-      network = type;
+    // A request made over Wi-Fi is never answered once the phone has moved to mobile data.
+    useConnection.subscribe((now, before) => {
+      if (!shallow(now, before)) pause();
       review();
     }),
     pause,
