@@ -25,7 +25,7 @@ function serveFiles(notFound: RequestListener): RequestListener {
     onNoMatch: notFound,
     setHeaders(response, pathname) {
       for (const [name, value] of SECURITY_HEADERS) response.setHeader(name, value);
-      const hashed = /^\/(_expo|assets)\//.test(pathname);
+      const hashed = pathname.startsWith("/assets/");
       response.setHeader("cache-control", hashed ? "public, max-age=31536000, immutable" : "no-cache");
     },
   });

@@ -2,6 +2,7 @@ import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
 import type { Readable, Writable } from "node:stream";
+import { Refusal } from "@/server/base/errors";
 import { newSecret } from "@/server/base/secrets";
 
 /** Takes a whole stream onto disk first, so that a slow client never holds a transaction open. */
@@ -15,7 +16,8 @@ export async function spooled(fill: (file: Writable) => Promise<void>): Promise<
   await fill(file).catch((error: unknown) => {
     file.destroy();
     body.destroy();
-    throw error;
+    if ((error as NodeJS.ErrnoException).code !== "ENOSPC") throw error;
+    throw new Refusal("unavailable", `${os.tmpdir()} has no room for the backup. Make some, or set TMPDIR.`);
   });
   return { body, bytes: fs.fstatSync(reading).size };
 }

@@ -8,6 +8,15 @@ import { SNAPSHOT, type Database, type LockName, type Store, type StoreUser } fr
 import { openEngine, type Engine } from "./engine";
 import { FolderCopy } from "./folder-copy";
 
+/** Recovery leaves each sequence up to 32 ahead of where it was. */
+async function copySequences(from: Engine, to: Engine): Promise<void> {
+  const { rows } = await from.pool.query<{ statement: string }>(
+    `select format('select setval(%L, %s);', format('%I.%I', schemaname, sequencename), last_value) as statement
+     from pg_sequences where last_value is not null`,
+  );
+  await to.pool.query(rows.map(({ statement }) => statement).join(""));
+}
+
 /**
  * A long read on the one connection would hold up every request, so it gets an engine of its own on a copy of the
  * files. The store pauses only for the last update, which leaves the copy as a crash at that moment would.
@@ -23,6 +32,7 @@ async function readCopy<T>(
     await copy.update();
     const pause = await live.pool.connect();
     await copy.update().finally(() => pause.release());
+    await copySequences(live, reader);
     return await reader.db.transaction(work, SNAPSHOT);
   } finally {
     await reader.close();
