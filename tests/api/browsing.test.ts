@@ -58,6 +58,7 @@ describe("a title's page", () => {
     credits:
       "title,person,character,job\nIron Tide,A. Lead,The Captain,\nIron Tide,B. Helm,,Director\nPaper Moons,A. Lead,Herself,",
     ratings:
+      "film,criticA,criticAName,criticB,criticBName,criticC,audience\nIron Tide (2027),7.8/10,Index,74%,Fresh,N/A,86%",
     videos: `title,name,type,url\nIron Tide,On set,Behind the Scenes,"data:video/mp4;base64,${btoa("0123456789")}"`,
     awards: "title,award,category,year,result\nIron Tide,Lantern,Score,2028,Won",
     releases: "title,country,date\nIron Tide,Germany,2027-03-04",
