@@ -15,6 +15,7 @@ import { Icon } from "@/components/ui/icon";
 import { useLocale } from "@/hooks/use-locale";
 import { usePalette } from "@/hooks/use-palette";
 import { usePremium } from "@/hooks/use-premium";
+import { useLayout } from "@/lib/device/layout";
 import { navigationRef, onOpenPath, type RootParams, type StackParams, type TabParams } from "@/lib/device/navigation";
 import { refresh } from "@/lib/api/queries";
 import { notifier } from "@/services/notifier";
@@ -31,7 +32,8 @@ const Tab = createBottomTabNavigator<TabParams>();
 const Stack = createNativeStackNavigator<StackParams>();
 
 function TabStack({ first }: { first: keyof typeof FIRST_SCREENS }): ReactElement {
-  const showsAd = !usePremium().premium && first !== "Play";
+  const inBackOffice = useLayout(({ wide }) => wide);
+  const showsAd = !usePremium().premium && first !== "Play" && !inBackOffice;
   return (
     <>
       <Stack.Navigator screenLayout={screenFrame} initialRouteName={first} screenOptions={{ headerShown: false }}>
