@@ -5,7 +5,6 @@ import { useCallback, useEffect, useState, type ReactElement } from "react";
 import { I18nextProvider } from "react-i18next";
 import { View } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
-import { DemoLabel } from "@/components/profile/demo-label";
 import { Guarded } from "@/components/ui/error-boundary";
 import { ThemeScope } from "@/components/ui/theme-scope";
 import { ToastHost } from "@/components/ui/toast";
@@ -43,7 +42,6 @@ export function App(): ReactElement {
               <View className={`w-full flex-1 self-center ${wide ? "max-w-6xl" : "max-w-xl"}`}>
                 <Guarded onRetry={startOver}>
                   <Navigation key={screens.key} position={screens.position} />
-                  <DemoLabel />
                   <ToastHost />
                 </Guarded>
               </View>

@@ -13,7 +13,6 @@ import { openAccount, retryRefused, syncNow, useSynced } from "@/lib/sync/engine
 import { adoptGuestPlays } from "@/lib/sync/guest-plays";
 import { localPush } from "@/services/local-push";
 import { notifier } from "@/services/notifier";
-import { tabInView } from "./navigation/position";
 
 export type Stop = () => void;
 
@@ -40,9 +39,9 @@ function announceExpiry(): void {
   showToast({ text: i18n.t("signIn.expired"), action: signIn });
 }
 
-/** The Diary tab shows what was set aside or refused, so only someone elsewhere needs telling. */
+/** The Diary screen shows what was set aside or refused, and its form closes onto it. Anyone elsewhere needs telling. */
 function pointToDiary(): void {
-  if (!navigationRef.isReady() || tabInView() === "DiaryTab") return;
+  if (!navigationRef.isReady() || String(navigationRef.getCurrentRoute()?.name).startsWith("Diary")) return;
   showToast({
     text: i18n.t("sync.attention"),
     action: { label: i18n.t("common.open"), run: () => openPath("/diary") },

@@ -26,7 +26,7 @@ export async function restoredPosition(): Promise<InitialState | undefined> {
   return getStateFromPath(path, linking.config);
 }
 
-export function tabInView(): string {
+function tabInView(): string {
   const tabs = navigationRef.isReady() ? navigationRef.getRootState()?.routes[0]?.state : undefined;
   return tabs?.routes[tabs.index ?? 0]?.name ?? "HomeTab";
 }

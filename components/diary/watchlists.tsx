@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
-import { createList, inOrder, itemsOf } from "@/lib/sync/lists";
+import { createList, inOrder } from "@/lib/sync/lists";
 import { changeRecord, useSynced } from "@/lib/sync/engine";
+import { groupBy } from "@/shared/lists";
 import { WATCH_LATER } from "@/shared/rules/merge";
 import { Button } from "../ui/button";
 import { CardList } from "../ui/card";
@@ -15,10 +16,12 @@ export function Watchlists(): ReactElement {
   const go = useGo();
   const lists = inOrder(useSynced((synced) => synced.watchlists).values());
   const items = useSynced((synced) => synced["watchlist-items"]);
+  const byList = useMemo(() => groupBy(items.values(), ({ listId }) => listId), [items]);
+  const isPulled = useSynced(({ unloaded }) => !unloaded.includes("watchlist-items"));
   const [mode, setMode] = useState<"creating" | "reordering" | null>(null);
   const reordering = mode === "reordering";
-  const about = (id: string): { detail: string; onPress(): void } => ({
-    detail: t("lists.titles", { count: itemsOf(id, items).length }),
+  const about = (id: string): { detail: string | null; onPress(): void } => ({
+    detail: isPulled ? t("lists.titles", { count: byList.get(id)?.length ?? 0 }) : null,
     onPress: () => go.push("Watchlist", { id }),
   });
   return (

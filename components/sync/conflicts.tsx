@@ -6,7 +6,7 @@ import { dotted } from "@/lib/i18n/phrases";
 import { discardConflicts, keepCopies } from "@/lib/sync/conflicts";
 import { useSynced } from "@/lib/sync/engine";
 import { nameOfRecord } from "@/lib/sync/lists";
-import type { Conflict } from "@/shared/contracts/sync";
+import type { Collection, Conflict } from "@/shared/contracts/sync";
 import { groupBy } from "@/shared/lists";
 import { TIERS } from "@/shared/rules/tiers";
 import { Button } from "../ui/button";
@@ -75,8 +75,12 @@ function ConflictCard({ conflicts }: { conflicts: [Conflict, ...Conflict[]] }): 
 }
 
 /** A few at a time: answering one brings up the next. */
-export function Conflicts(): ReactElement[] {
-  const questions = groupBy(useSynced((synced) => synced.conflicts).values(), questionOf);
+export function Conflicts({ about }: { about: Collection[] }): ReactElement[] {
+  const all = [...useSynced((synced) => synced.conflicts).values()];
+  const questions = groupBy(
+    all.filter(({ lost }) => about.includes(lost.collection)),
+    questionOf,
+  );
   return [...questions]
     .sort(([a], [b]) => a.localeCompare(b))
     .slice(0, SHOWN)

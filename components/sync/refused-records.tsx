@@ -2,9 +2,12 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
+import { usePremium } from "@/hooks/use-premium";
 import { discardRefused, retryRefused, useSynced, type Refused } from "@/lib/sync/engine";
 import { nameOfRecord } from "@/lib/sync/lists";
+import type { Collection } from "@/shared/contracts/sync";
 import { groupBy } from "@/shared/lists";
+import { EARLIEST_WATCH_DATE, listNameOf } from "@/shared/rules/diary";
 import { Button } from "../ui/button";
 import { Card } from "../ui/card";
 import { ConfirmSheet } from "../ui/sheet";
@@ -18,15 +21,23 @@ const questionOf = ({ collection, record, code }: Refused): string => (code === 
 function RefusedCard({ refused }: { refused: [Refused, ...Refused[]] }): ReactElement {
   const { t } = useLocale();
   const go = useGo();
+  const { premium } = usePremium();
   const [discarding, setDiscarding] = useState(false);
   const [{ collection, record, code }] = refused;
   const heading = refused.length > 1 ? t("sync.notSynced") : t("sync.refused", { name: nameOfRecord(record) });
+
+  function reason(): string {
+    if ("name" in record && !listNameOf(record.name)) return t("lists.blankName");
+    if ("watchedOn" in record && record.watchedOn < EARLIEST_WATCH_DATE) return t("diary.badYear");
+    return t(`errors.${code}`);
+  }
 
   function mending(): { label: string; onPress(): void } {
     const { id } = record;
     const label = t("common.edit");
     const retry = { label: t("common.retry"), onPress: () => retryRefused(collection) };
-    if (code === "premium_required") return { label: t("premium.see"), onPress: () => go.navigate("Paywall") };
+    if (code === "premium_required" && !premium)
+      return { label: t("premium.see"), onPress: () => go.navigate("Paywall") };
     if (code !== "invalid") return retry;
     if ("watchedOn" in record)
       return { label, onPress: () => go.push("DiaryEntry", { titleId: record.title.id, entryId: id }) };
@@ -40,7 +51,7 @@ function RefusedCard({ refused }: { refused: [Refused, ...Refused[]] }): ReactEl
         {heading}
       </Text>
       <Text variant="caption" tone="quiet">
-        {t(`errors.${code}`)}
+        {reason()}
       </Text>
       <View className="flex-row flex-wrap gap-2">
         <Button kind="secondary" className="shrink grow" {...mending()} />
@@ -59,9 +70,10 @@ function RefusedCard({ refused }: { refused: [Refused, ...Refused[]] }): ReactEl
   );
 }
 
-export function RefusedRecords(): ReactElement[] {
+export function RefusedRecords({ about }: { about: Collection[] }): ReactElement[] {
+  const all = useSynced((synced) => synced.refused);
   const questions = groupBy(
-    useSynced((synced) => synced.refused),
+    all.filter(({ collection }) => about.includes(collection)),
     questionOf,
   );
   return [...questions].slice(0, SHOWN).map(([key, refused]) => <RefusedCard key={key} refused={refused} />);

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useOnline } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
 import { ApiError } from "@/lib/api/http";
+import { COLLECTIONS } from "@/lib/sync/account-records";
 import { syncNow, useSynced } from "@/lib/sync/engine";
 import type { Collection } from "@/shared/contracts/sync";
 import { Icon } from "../ui/icon";
@@ -55,7 +56,7 @@ export function OncePulled({ of, children }: { of: Collection; children: ReactEl
 }
 
 /** Only what needs attention. An edit that is merely on its way shows nothing, so the page does not jump. */
-export function SyncProblems(): ReactElement {
+export function SyncProblems({ about = COLLECTIONS }: { about?: Collection[] }): ReactElement {
   const { t } = useLocale();
   const { unsent, refused, failed } = useSynced();
   const waiting = useOnline() ? 0 : unsent - refused.length;
@@ -70,8 +71,8 @@ export function SyncProblems(): ReactElement {
         />
       )}
       {waiting > 0 && <Notice icon="syncWaiting" tone="accent" text={t("sync.waiting", { count: waiting })} />}
-      <RefusedRecords />
-      <Conflicts />
+      <RefusedRecords about={about} />
+      <Conflicts about={about} />
     </>
   );
 }

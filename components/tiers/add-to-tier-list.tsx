@@ -8,7 +8,6 @@ import { ListNameForm } from "../diary/list-name-sheet";
 import { Button } from "../ui/button";
 import { CardList } from "../ui/card";
 import { Row } from "../ui/row";
-import { Sheet } from "../ui/sheet";
 
 /** A sheet's content. Naming a new list swaps it, since iOS can freeze when two sheets close together. */
 export function AddToTierList({ title, onDone }: { title: TitleRef; onDone(): void }): ReactElement {
@@ -39,13 +38,5 @@ export function AddToTierList({ title, onDone }: { title: TitleRef; onDone(): vo
       </CardList>
       <Button kind="secondary" label={t("tiers.new")} onPress={() => setNaming(true)} />
     </>
-  );
-}
-
-export function AddToTierListSheet({ title, onClose }: { title: TitleRef; onClose(): void }): ReactElement {
-  return (
-    <Sheet title={useLocale().t("tiers.addTo")} onClose={onClose}>
-      <AddToTierList title={title} onDone={onClose} />
-    </Sheet>
   );
 }

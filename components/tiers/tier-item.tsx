@@ -58,6 +58,7 @@ export function TierItem({ item, editable, register, onLift, onDrop, onTap }: Pr
     });
   // A face, or a placeholder's initial, does not say who or what it is.
   const needsName = item.kind === "person" || !item.posterPath;
+  const hasLongWord = /\S{10}/.test(item.name);
   return (
     <GestureDetector gesture={drag}>
       <View ref={register} collapsable={false}>
@@ -68,7 +69,12 @@ export function TierItem({ item, editable, register, onLift, onDrop, onTap }: Pr
             <View pointerEvents="none" className="items-center">
               <Poster title={item} width={WIDTH} />
               {needsName && (
-                <Text variant="label" align="center" numberOfLines={3} className="w-[4.5rem] font-normal">
+                <Text
+                  variant="label"
+                  align="center"
+                  numberOfLines={3}
+                  className={`font-normal ${hasLongWord ? "max-w-[7rem]" : "w-[4.5rem]"}`}
+                >
                   {item.name}
                 </Text>
               )}

@@ -16,8 +16,8 @@ function probe(): void {
 export function watchNetwork(): () => void {
   // Our own requests tell us what is reachable, so NetInfo makes none of its own.
   NetInfo.configure({ reachabilityUrl: `${SERVER_URL}/api/health`, reachabilityShouldRun: () => false });
-  const stopNetInfo = NetInfo.addEventListener(({ isConnected }) =>
-    useConnection.setState({ connected: isConnected !== false }),
+  const stopNetInfo = NetInfo.addEventListener(({ isConnected, type }) =>
+    useConnection.setState({ connected: isConnected !== false, network: type }),
   );
   const stopWatching = useConnection.subscribe((now, before) => {
     if (now.connected && !before.connected) probe();

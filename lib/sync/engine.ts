@@ -202,6 +202,7 @@ export function adoptRecords<C extends Collection>(collection: C, adopted: Recor
 }
 
 export function retryRefused(collection: Collection): void {
+  if (!useSynced.getState().refused.some((refused) => refused.collection === collection)) return;
   void write(collection, (records) => records.of(collection).retryRefused());
 }
 

@@ -14,13 +14,13 @@ export function refOf({ id, kind, name, posterPath, year }: TitleRef): TitleRef 
 
 /** What to call a record in a message about it. */
 export function nameOfRecord(record: Records[Collection]): string {
-  if ("name" in record) return record.name;
+  if ("name" in record) return record.name || "…";
   if ("title" in record) return record.title.name;
   return i18n.t("showId" in record ? "sync.marks" : "sync.games");
 }
 
 export function inOrder<T extends { id: string; position: number }>(records: Iterable<T>): T[] {
-  return [...records].sort((a, b) => a.position - b.position || a.id.localeCompare(b.id));
+  return [...records].sort((a, b) => a.position - b.position || (a.id < b.id ? -1 : 1));
 }
 
 export function itemsOf(listId: string, all = useSynced.getState()["watchlist-items"]): WatchlistItem[] {

@@ -6,14 +6,14 @@ import { MAX_PER_TIER, TIERS } from "../rules/tiers";
 import { date, id, instant, line, titleKind, titleRef, type EndpointTable } from "./common";
 import { puzzleResult } from "./puzzle";
 
+// Stamps count towards no quota, so a fraction of a second must not go on for ever.
+const stamp = instant.max(40);
+
 const synced = z.object({
   id: z.string().max(80),
-  updatedAt: instant,
+  updatedAt: stamp,
   deleted: z.boolean().default(false),
-  editedAt: z
-    .record(z.string(), instant)
-    .optional()
-    .describe("When each field last changed. Stored only with `basedOn`"),
+  editedAt: z.record(z.string(), stamp).optional().describe("When each field last changed. Stored only with `basedOn`"),
 });
 
 // Stored in lower case, so that one record cannot exist under two spellings of its id.

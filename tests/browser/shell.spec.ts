@@ -41,7 +41,7 @@ test("an empty server, a missing title and a wrong code each say what to do", as
   const page = await device("/title/404");
   await expect(text(page, "This page is not here")).toBeVisible();
   await tab(page, "Play").click();
-  await expect(text(page, "No films yet")).toBeVisible();
+  await expect(text(page, "The slate is not in yet")).toBeVisible();
   await expect(page.getByText("Sample data")).toHaveCount(0);
   await page.goto("/sign-in");
   await page.getByRole("textbox").fill("fan@example.com");
@@ -82,8 +82,20 @@ test("a language chosen offline keeps saved content in view, and reaches the acc
   await page.route("**/api/**", (route) => route.abort());
   await page.goto("/profile/language");
   await button(page, "Deutsch").click();
-  await tab(page, de.tabs.home).click();
+  await tab(page, de.home.title).click();
   await expect(button(page, /Nightjar/)).toBeVisible();
   await page.unrouteAll();
   await expect.poll(async () => (await ann.get("/me")).language).toBe("de");
+});
+
+test("a language that the browser has not fetched yet arrives with the network", async ({ device, world }) => {
+  const page = await signedIn({ device, world }, "Ann", { serviceWorkers: "block" });
+  await button(page, /^Language/).click();
+  await expect(button(page, "Deutsch")).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, "Deutsch").click();
+  await expect(text(page, /will change when you are back online/)).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(tab(page, de.diary.title)).toBeVisible();
+  await expect.poll(async () => (await world.query("select language from users"))[0].language).toBe("de");
 });

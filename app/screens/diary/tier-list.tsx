@@ -52,7 +52,7 @@ export function TierListScreen({ route: { params }, navigation }: ScreenProps<"T
           action={{ label: t("premium.see"), onPress: () => navigation.navigate("Paywall") }}
         />
       )}
-      <SyncProblems />
+      <SyncProblems about={["tierlists"]} />
       <Loaded query={gestures} rows={6}>
         {({ TierBoard }) => (
           <TierBoard

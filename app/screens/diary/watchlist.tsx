@@ -66,7 +66,7 @@ export function WatchlistScreen({
             subtitle={t("lists.titles", { count: items.length })}
             actions={<IconButton icon="add" {...add} />}
           />
-          <SyncProblems />
+          <SyncProblems about={["watchlists", "watchlist-items"]} />
           {items.length ? (
             <Button
               kind="plain"

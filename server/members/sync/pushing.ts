@@ -5,6 +5,8 @@ import { digest } from "@/server/base/secrets";
 import * as queries from "./queries";
 import { checkQuota, growthOf, sizeOf } from "./quotas";
 
+const MAX_CLAMPED_EDITS = 20_000;
+
 /** A client that does not know a field leaves it as it is. */
 function withLaterFields(collection: Collection, edit: Synced, stored: Synced | undefined): Synced {
   const defaults = LATER_FIELDS[collection] ?? {};
@@ -58,7 +60,7 @@ export function push<T extends Synced>(
       const usage = await queries.addUsage(db, userId, collection, growth);
       if (forUser) checkQuota(collection, usage, growth);
       await queries.saveRecords(db, [...written.values()]);
-      await queries.saveClampedEdits(db, clamped);
+      if (clamped.length) await queries.saveClampedEdits(db, userId, clamped, MAX_CLAMPED_EDITS);
     }
     const stale = edits.filter(({ id }) => !written.has(id)).map(({ id }) => id);
     return { records: [...records.values()] as T[], ...(stale.length > 0 && { stale }) };

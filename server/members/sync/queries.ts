@@ -101,8 +101,17 @@ export async function knownEdits(db: Database, userId: number, digests: string[]
   return new Set(rows.map((row) => row.digest));
 }
 
-export function saveClampedEdits(db: Database, edits: ClampedEdit[]): Promise<void> {
-  return writeMany(db, clampedEdits, edits);
+/** Keeps only an account's newest. */
+export async function saveClampedEdits(
+  db: Database,
+  userId: number,
+  edits: ClampedEdit[],
+  kept: number,
+): Promise<void> {
+  await writeMany(db, clampedEdits, edits);
+  await db.execute(sql`
+    delete from ${clampedEdits} where user_id = ${userId} and digest = any(array(
+      select digest from ${clampedEdits} where user_id = ${userId} order by created_at desc offset ${kept}))`);
 }
 
 export async function forgetClampedEdits(db: Database, before: Date): Promise<void> {
