@@ -6,7 +6,7 @@ import { api } from "@/lib/api/client";
 import { showToast } from "@/lib/device/toast";
 import type { Leaderboard, League } from "@/shared/contracts/leaderboards";
 import { withHouse } from "@/shared/rules/tables";
-import { IconButton } from "../ui/button";
+import { Button } from "../ui/button";
 import { periodName } from "./period-name";
 
 const LARGEST_PAGE = 200;
@@ -44,5 +44,7 @@ export function CopyTable({ league, shown }: { league: League; shown: Leaderboar
     const copied = await setStringAsync(tableAsText(league, await wholeTable(league, shown), locale));
     showToast({ text: locale.t(copied ? "leaderboard.copied" : "errors.internal") });
   });
-  return <IconButton icon="copy" label={locale.t("leaderboard.copy")} onPress={() => copying.mutate()} />;
+  return (
+    <Button kind="plain" className="-my-3" label={locale.t("leaderboard.copy")} onPress={() => copying.mutate()} />
+  );
 }

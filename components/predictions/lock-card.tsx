@@ -36,11 +36,7 @@ export function LockCard({ round, onPress, end }: Props): ReactElement {
   const timeLeft = days ? t("play.daysLeft", { days, hours: Math.floor(seconds / 3600) % 24 }) : countdown(t, seconds);
   const awaitsSlate = onPress && open && !round.slateIn;
   return (
-    <Card
-      highlighted={open}
-      onPress={onPress}
-      className="min-h-14 flex-row flex-wrap items-center justify-end gap-x-3 py-1.5"
-    >
+    <Card highlighted={open} onPress={onPress} className="flex-row flex-wrap items-center justify-end gap-x-3 py-1.5">
       {!largeText && <Icon name={open ? "clock" : "lock"} tone={open ? "accent" : "quiet"} size={22} />}
       <View className={largeText ? "w-full" : "flex-1"}>
         <View className="flex-row flex-wrap gap-x-1">

@@ -36,7 +36,7 @@ function Verdict({ lead, final }: { lead: number; final: boolean }): ReactElemen
   const { t } = useLocale();
   const stage = final ? "final" : "provisional";
   return (
-    <Text variant="strong" tone={lead > 0 ? "up" : "text"} align="center" className="pt-2">
+    <Text variant="strong" tone={lead > 0 ? "up" : "text"} align="center" className="pt-1">
       {t(lead === 0 ? "result.level" : lead > 0 ? `result.ahead.${stage}` : `result.behind.${stage}`, {
         points: Math.abs(lead),
       })}
@@ -90,10 +90,10 @@ export function ScoreSummary({ sheet: { entry, house, result, voids } }: { sheet
           {housePoints !== null && <Text tone="quiet">{t("result.versus")}</Text>}
           {housePoints !== null && <Total whose="house" points={housePoints} />}
         </View>
-        {housePoints !== null && <Verdict lead={entry.points - housePoints} final={final} />}
         <Text variant="caption" tone="quiet" align="center">
           {t(final ? "result.ofPoints" : "result.ofProvisionalPoints", { most: possiblePoints(counted.length) })}
         </Text>
+        {housePoints !== null && <Verdict lead={entry.points - housePoints} final={final} />}
       </Card>
       {week && hasRivals && <Standings week={week} season={season} />}
     </>

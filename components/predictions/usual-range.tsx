@@ -17,7 +17,7 @@ export function UsualRange({ range, guessUsd }: { range: Range; guessUsd: number
   return (
     <View className="flex-row flex-wrap items-center gap-x-3">
       <Text variant="caption" tone="quiet" figures className="shrink">
-        {t("play.usual", { low: format.usdShort(range.lowUsd), high: format.usdShort(range.highUsd) })}
+        {t("play.usual", { low: format.usdRough(range.lowUsd), high: format.usdRough(range.highUsd) })}
       </Text>
       <View aria-hidden className="me-1 h-4 min-w-20 flex-1 items-center justify-center">
         <View className="absolute h-1.5 w-full rounded-full bg-raised" />

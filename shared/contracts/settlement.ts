@@ -4,8 +4,6 @@ import { date, flag, id, titleName, usd, weekend, type EndpointTable } from "./c
 const named = z.object({ id, name: z.string() });
 const doubtful = named.extend({ grossUsd: usd, reason: z.string() });
 export const heldWeekend = z.object({ weekendStart: date, missing: z.array(named), doubtful: z.array(doubtful) });
-/** @deprecated Use `heldWeekend`. */
-export const held = heldWeekend.omit({ doubtful: true });
 export const settlementReport = z.object({
   dryRun: z.boolean(),
   settled: z.array(

@@ -16,7 +16,7 @@ describe("the slate", () => {
       { name: "Expanding", releaseDate: WEEKEND, theaters: 600 },
     ]);
     const twelve = Object.fromEntries([..."ABCDEFGHIJK", "Expanding"].map((name, at) => [name, 1000 + at]));
-    await world.import("charts", chart(twelve, { weekend: "2027-01-01" }));
+    await world.import("charts", chart(twelve, { weekend: "2027-01-01" }), "replace=true");
     const round = await guest.get("/predictions/current?tz=Asia/Kolkata");
     expect(round).toMatchObject({ weekendStart: WEEKEND, lockAt: "2027-01-07T18:30:00.000Z", prediction: null });
     expect(round.openers.map(({ name, midweek }) => [name, midweek])).toEqual([

@@ -32,6 +32,8 @@ test("an old round gives its charts' figures only to Premium, and a player their
     holdovers: [{ name: "Nightjar", lastGrossUsd: null }],
     prediction: { openings: [{ actualUsd: 52_222_222 }] },
   });
+  const { id } = await ann.post("/leagues", { name: "Club" });
+  expect(JSON.stringify(await ann.get(`/leagues/${id}/picks/${WEEKEND}`))).not.toMatch(/52222222/);
   expect((await (await world.premium()).get(ROUND)).holdovers).toMatchObject([{ lastGrossUsd: 31e6 }]);
 });
 
@@ -63,6 +65,15 @@ describe("a film that can no longer play", () => {
     await ann.put(NEXT, picks(tide));
     await change({ releaseDate: "2027-01-15" });
     expect([(await ann.get(NEXT)).voids, await inbox(ann)]).toEqual([[], []]);
+  });
+
+  test("is void only as a guess if it comes out a week early", async () => {
+    const bob = await world.signIn("Bob");
+    await change({ releaseDate: "2027-01-15" });
+    await ann.put(NEXT, picks(tide));
+    await bob.put(NEXT, picks(tide, { [tide]: 4e7 }));
+    await change({ releaseDate: WEEKEND });
+    expect([(await inbox(ann)).length, (await inbox(bob)).length]).toEqual([0, 1]);
   });
 
   test("is one message for each change, with its true reason", async () => {

@@ -66,8 +66,11 @@ test("saved guesses survive a poster tapped while signed out, and an expired sig
   await expect(guessField(page, "Iron Tide")).toHaveValue("40m");
 
   await guessField(page, "Paper Moons").fill("9m");
-  await world.query("delete from sessions");
-  await button(page, /submit/i).click();
+  // The sign-in runs out while the prediction is on its way.
+  await page.route(`**/api${ROUND}`, (route) => world.query("delete from sessions").then(() => route.continue()), {
+    times: 1,
+  });
+  await button(page, "Submit").click();
   await expect(page.getByRole("alert")).toContainText(/sign-in/i);
   await expect(guessField(page, "Paper Moons")).toHaveValue("9m");
   await expect(guessField(page, "Iron Tide")).toHaveValue("40m");
@@ -167,7 +170,7 @@ test("estimates show as provisional points everywhere, a hold gives its reason, 
 
   world.at(MONDAY_AFTER);
   await world.import("charts", chart({ "Iron Tide": 5e7, "Paper Moons": 2e6 }));
-  await page.goto("/");
+  await tab(page, "Home").click();
   await button(page, /Being checked/).click();
   await expect(text(page, "The result is being checked. The gross of Paper Moons looks wrong.")).toBeVisible();
 

@@ -102,14 +102,11 @@ export function LeaderboardScreen({ route, navigation }: ScreenProps<"Leaderboar
             )}
             actions={
               league ? (
-                <>
-                  {ownLeague && first && entries.length > 0 && <CopyTable league={ownLeague} shown={first} />}
-                  <IconButton
-                    icon="league"
-                    label={t("leagues.open")}
-                    onPress={() => navigation.push("League", { id: league })}
-                  />
-                </>
+                <IconButton
+                  icon="league"
+                  label={t("leagues.open")}
+                  onPress={() => navigation.push("League", { id: league })}
+                />
               ) : (
                 <IconButton icon="invite" label={t("leagues.title")} onPress={() => navigation.push("Leagues")} />
               )
@@ -128,6 +125,7 @@ export function LeaderboardScreen({ route, navigation }: ScreenProps<"Leaderboar
             />
           )}
           {online && !first && <Waiting query={period ? table : periods} rows={5} />}
+          {ownLeague && first && entries.length > 0 && <CopyTable league={ownLeague} shown={first} />}
           {first?.provisional && <Notice icon="clock" tone="accent" text={t("result.provisionalNote")} />}
           <Champions champions={first?.champions ?? []} />
           {first?.house && isHouseFarOff && (

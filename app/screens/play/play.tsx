@@ -23,9 +23,14 @@ import { addWeeks, isWeekend, lastLock } from "@/shared/rules/weekends";
 type Weekends = { current: string; weekend: string; show(weekend: string): void };
 
 /** From this weekend to the next, and from any other back to this one. */
-function OtherWeekend({ current, weekend, show }: Weekends): ReactElement {
+function otherThan({ current, weekend }: Weekends): string {
+  return weekend === current ? addWeeks(current, 1) : current;
+}
+
+function OtherWeekend(weekends: Weekends): ReactElement {
   const { t, format } = useLocale();
-  const other = weekend === current ? addWeeks(current, 1) : current;
+  const { current, weekend, show } = weekends;
+  const other = otherThan(weekends);
   return (
     <Press
       aria-label={t(other === current ? "play.thisWeekend" : "play.nextWeekend")}
@@ -48,9 +53,14 @@ function Predictions({ header, ...weekends }: Weekends & { header: ReactNode }):
   const round = query.data;
   const locked = useHasPassed(round?.lockAt ?? lastLock(weekend).toISOString()) || round?.open === false;
   const isPlayable = round && (round.prediction || round.openers.length + round.holdovers.length > 0);
-  const footer = locked
-    ? weekend === current && <Button label={t("play.predictNext")} onPress={() => show(addWeeks(current, 1))} />
-    : isPlayable && <RoundSubmit key={weekend} round={round} />;
+  const footer = locked ? (
+    <Button
+      label={t(weekend === current ? "play.predictNext" : "practice.predict")}
+      onPress={() => show(otherThan(weekends))}
+    />
+  ) : (
+    isPlayable && <RoundSubmit key={weekend} round={round} />
+  );
   return (
     <Screen footer={footer}>
       <View className="gap-1.5">
@@ -79,13 +89,14 @@ export function PlayScreen({ route: { params }, navigation }: ScreenProps<"Play"
   const weekend = asked && isWeekend(asked) && asked <= addWeeks(current, 1) ? asked : current;
   const game = params?.game === "poster" ? "poster" : "predictions";
 
-  // The current round goes unnamed, so that the screen moves on with the week.
-  useEffect(() => {
-    if (asked === current) navigation.setParams({ weekend: undefined });
-  }, [asked, current, navigation]);
+  // The current round is left unnamed, so that the screen moves on with the week.
+  useEffect(
+    () => navigation.addListener("blur", () => asked === current && navigation.setParams({ weekend: undefined })),
+    [asked, current, navigation],
+  );
 
   const header = (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-4 gap-y-1 pt-3">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-4 gap-y-1 pt-2">
       <Text role="heading" variant="display">
         {t("play.title")}
       </Text>
@@ -115,7 +126,7 @@ export function PlayScreen({ route: { params }, navigation }: ScreenProps<"Play"
       header={header}
       current={current}
       weekend={weekend}
-      show={(chosen) => navigation.setParams({ weekend: chosen })}
+      show={(chosen) => navigation.setParams({ weekend: chosen === current ? undefined : chosen })}
     />
   );
 }

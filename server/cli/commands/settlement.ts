@@ -12,8 +12,7 @@ const RELEASES = [
 
 const names = (titles: NamedTitle[]): string => titles.map(({ id, name }) => `#${id} ${name}`).join(", ");
 
-export function describeHold(hold: Hold | NamedTitle[]): string {
-  const { missing, doubtful } = Array.isArray(hold) ? { missing: hold, doubtful: [] } : hold;
+export function describeHold({ missing, doubtful }: Hold): string {
   const lacks = `the final chart lacks ${names(missing)}. Import a corrected chart, or use link or void`;
   const doubts = doubtful.map(
     (film) =>

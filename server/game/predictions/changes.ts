@@ -18,6 +18,10 @@ async function isCharted(ctx: Context, weekend: string, film: TitleRow): Promise
   return (await chartRowsOf(ctx, "US", weekend)).some((row) => row.titleId === film.id);
 }
 
+async function isHoldover(ctx: Context, weekend: string, film: TitleRow): Promise<boolean> {
+  return (await liveSlate(ctx, weekend)).holdovers.some(({ id }) => id === film.id);
+}
+
 /** Each change is an event of its own, since a film can leave a weekend, return and leave again. */
 async function tellPlayers(
   ctx: Context,
@@ -25,9 +29,11 @@ async function tellPlayers(
   film: TitleRow,
   reason: VoidReason | "returned",
 ): Promise<void> {
-  if (await isCharted(ctx, weekend, film)) return;
+  if (!(await queries.isPlayed(ctx.db, weekend)) || (await isCharted(ctx, weekend, film))) return;
+  // An opener that comes out a week early is a holdover, and still a good pick.
+  const guessesOnly = reason !== "returned" && (await isHoldover(ctx, weekend, film));
   const notice = { kind: "void", details: { weekend, film: film.name, titleId: film.id, reason } } as const;
-  await notify(ctx, `void ${randomUUID()}`, notice, queries.playersNaming(weekend, film.id));
+  await notify(ctx, `void ${randomUUID()}`, notice, queries.playersNaming(weekend, film.id, { guessesOnly }));
 }
 
 /** Stores why a film is void in a weekend, and tells its players if that is news. */
@@ -46,8 +52,7 @@ function isOrganisers({ reason, asHoldover }: queries.Withdrawal): boolean {
 /** A film that does not open cannot be the next weekend's holdover either, unless a chart shows it playing. */
 async function withdrawAsHoldover(ctx: Context, film: TitleRow, opening: string, reason: VoidReason): Promise<void> {
   const weekendStart = addWeeks(opening, 1);
-  const { holdovers } = await liveSlate(ctx, weekendStart);
-  if (holdovers.some(({ id }) => id === film.id) || (await isCharted(ctx, opening, film))) return;
+  if ((await isHoldover(ctx, weekendStart, film)) || (await isCharted(ctx, opening, film))) return;
   await withdraw(ctx, film, { weekendStart, reason, asHoldover: true });
 }
 

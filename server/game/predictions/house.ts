@@ -1,7 +1,7 @@
 import type { Entry } from "@/shared/contracts/predictions";
 import { isLocked, lastLock } from "@/shared/rules/weekends";
 import { remembered, type Context } from "@/server/base/context";
-import { houseEntryOf } from "../forecast/house";
+import { freezeHouse, houseEntryOf } from "../forecast/house";
 import * as queries from "./queries";
 import { takesHoldoverGuesses } from "./slate";
 import { entryView } from "./views";
@@ -10,8 +10,10 @@ import { entryView } from "./views";
 export async function houseIn(ctx: Context, weekend: string): Promise<Entry | null> {
   if (!isLocked(lastLock(weekend), ctx.now())) return null;
   return remembered(ctx, `house in ${weekend}`, async () => {
-    const picks = await houseEntryOf(ctx, weekend, { holdoverGuesses: await takesHoldoverGuesses(ctx, weekend) });
     const [closed] = await queries.findClosedRounds(ctx.db, [weekend]);
+    // A round that 0.1.0 closed has no frozen forecast, and would be fitted again after every import.
+    if (closed) await freezeHouse(ctx, weekend);
+    const picks = await houseEntryOf(ctx, weekend, { holdoverGuesses: await takesHoldoverGuesses(ctx, weekend) });
     return picks && entryView(picks, closed?.outcome);
   });
 }

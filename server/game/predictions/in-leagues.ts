@@ -1,9 +1,11 @@
 import type { Answer } from "@/shared/contracts";
+import type { Prediction } from "@/shared/contracts/predictions";
 import { unique } from "@/shared/lists";
 import { isLocked, lastLock } from "@/shared/rules/weekends";
 import type { Context } from "@/server/base/context";
 import { found } from "@/server/base/errors";
 import { refsOf } from "@/server/catalog/titles/service";
+import { hasPremium } from "@/server/members/accounts/premium";
 import type { Account } from "@/server/members/accounts/service";
 import { hiddenIdsOf } from "@/server/members/hiding/service";
 import { membersSeenBy } from "../leagues/service";
@@ -33,6 +35,15 @@ export async function leagueEntries(
   return { entered: (await membersPredictions(ctx, player, leagueId, weekend)).map(({ publicId }) => publicId) };
 }
 
+function withoutGrosses({ openings, provisional, ...prediction }: Prediction): Prediction {
+  const blank = <T>(guesses: T[]): T[] => guesses.map((guess) => ({ ...guess, actualUsd: null }));
+  return {
+    ...prediction,
+    openings: blank(openings),
+    provisional: provisional && { ...provisional, openings: blank(provisional.openings) },
+  };
+}
+
 export async function leaguePicks(
   ctx: Context,
   player: Account,
@@ -42,17 +53,21 @@ export async function leaguePicks(
   const stored = await membersPredictions(ctx, player, leagueId, weekend);
   const revealAt = lastLock(weekend).toISOString();
   if (!isLocked(lastLock(weekend), ctx.now())) return { revealAt, titles: [], players: null };
-  const { closed } = await roundFacts(ctx, weekend);
+  const { closed, archived } = await roundFacts(ctx, weekend);
+  const showsGrosses = !archived.result || (await hasPremium(ctx, player));
   const hidden = await hiddenIdsOf(ctx, player);
   const shown = stored.filter(({ userId }) => !hidden.includes(userId));
   return {
     revealAt,
     titles: await refsOf(ctx, shown.flatMap(titlesNamed)),
-    players: shown.map((one) => ({
-      userId: one.publicId,
-      displayName: one.displayName,
-      prediction: predictionView(one, closed, ctx.now()),
-    })),
+    players: shown.map((one) => {
+      const prediction = predictionView(one, closed, ctx.now());
+      return {
+        userId: one.publicId,
+        displayName: one.displayName,
+        prediction: showsGrosses ? prediction : withoutGrosses(prediction),
+      };
+    }),
   };
 }
 

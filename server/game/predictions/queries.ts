@@ -20,8 +20,8 @@ type Save = { row: StoredPrediction; now: Date; evenIfClosed: boolean };
 
 const notBanned = sql`${predictions.userId} not in (select id from ${users} where banned_at is not null)`;
 const given = sql.placeholder;
-const names = (titleId: number): SQL =>
-  sql`(${predictions.pickNo1} = ${titleId} or ${predictions.openings} @> ${JSON.stringify([{ titleId }])}::text::jsonb)`;
+const guesses = (titleId: number): SQL => sql`${predictions.openings} @> ${JSON.stringify([{ titleId }])}::text::jsonb`;
+const names = (titleId: number): SQL => sql`(${predictions.pickNo1} = ${titleId} or ${guesses(titleId)})`;
 
 const byPlayer = preparedOnce((db) =>
   db
@@ -93,16 +93,18 @@ export function countEntrants(db: Database, weekend: string): Promise<number> {
   return db.$count(predictions, and(eq(predictions.weekendStart, weekend), notBanned));
 }
 
-/** Whether a round takes holdover guesses, or null while it has no prediction to fix that. */
-export async function fixedHoldoverGuesses(db: Database, weekend: string): Promise<boolean | null> {
-  const [row] = await rowsOf<{ fixed: boolean | null }>(
-    db,
-    sql`select case
-      when exists (select from ${holdoverRounds} where weekend_start = ${weekend}) then true
-      when (select min(user_id) from ${predictions} where weekend_start = ${weekend}) is not null then false
-    end as fixed`,
-  );
-  return row?.fixed ?? null;
+export async function isPlayed(db: Database, weekend: string): Promise<boolean> {
+  const first = await db
+    .select({ userId: predictions.userId })
+    .from(predictions)
+    .where(eq(predictions.weekendStart, weekend))
+    .orderBy(predictions.userId)
+    .limit(1);
+  return first.length > 0;
+}
+
+export async function hasHoldoverGuessesFixed(db: Database, weekend: string): Promise<boolean> {
+  return (await db.$count(holdoverRounds, eq(holdoverRounds.weekendStart, weekend))) > 0;
 }
 
 export async function fixHoldoverGuesses(db: Database, weekendStart: string): Promise<void> {
@@ -218,8 +220,9 @@ export async function replaceTitle(db: Database, strayId: number, intoId: number
   return rows.map((row) => row.weekend);
 }
 
-export function playersNaming(weekend: string, titleId: number): Audience {
-  return { users: sql`select user_id from ${predictions} where weekend_start = ${weekend} and ${names(titleId)}` };
+export function playersNaming(weekend: string, titleId: number, { guessesOnly = false }): Audience {
+  const concerned = guessesOnly ? guesses(titleId) : names(titleId);
+  return { users: sql`select user_id from ${predictions} where weekend_start = ${weekend} and ${concerned}` };
 }
 
 export function recentPlayersYetToPlay(weekend: string, since: string, timeZone: string): Audience {

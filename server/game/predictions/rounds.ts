@@ -89,7 +89,7 @@ export async function roundView(
   stored?: queries.StoredPrediction,
 ): Promise<Round> {
   const { closed, holdoverGuesses: _rule, archived: _gate, ...shared } = facts;
-  const house = await houseIn(ctx, facts.weekendStart);
+  const house = closed || stored ? await houseIn(ctx, facts.weekendStart) : null;
   const now = ctx.now();
   const lockAt = stored?.lockAt ?? lockTime(facts.weekendStart, timeZone);
   const named = [

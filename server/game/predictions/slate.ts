@@ -48,7 +48,8 @@ export function isSlateIn(ctx: Context, weekend: string): Promise<boolean> {
 
 /** The organiser's setting, as it stood at the round's first prediction. */
 export async function takesHoldoverGuesses(ctx: Context, weekend: string): Promise<boolean> {
-  return (await queries.fixedHoldoverGuesses(ctx.db, weekend)) ?? (await gameSettings(ctx)).holdoverGuesses;
+  if (await queries.isPlayed(ctx.db, weekend)) return queries.hasHoldoverGuessesFixed(ctx.db, weekend);
+  return (await gameSettings(ctx)).holdoverGuesses;
 }
 
 /** A film that the weekend's chart lists is never void. */

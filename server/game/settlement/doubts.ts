@@ -12,7 +12,8 @@ export async function openDoubts<Row extends GrossRow & { titleId: number }>(
   weekend: string,
   rows: Row[],
 ): Promise<Doubt<Row>[]> {
-  const estimates = (await closedByWeekend(ctx, [weekend])).get(weekend)?.estimates;
+  const closed = (await closedByWeekend(ctx, [weekend])).get(weekend);
+  const estimates = closed?.final ? closed.estimates : closed?.outcome?.grosses;
   const confirmed = await queries.confirmedIn(ctx.db, weekend);
   return doubtsIn(rows.map((row) => ({ estimate: estimates?.[row.titleId], ...row }))).filter(
     ({ row }) => !confirmed.some(({ titleId, grossUsd }) => titleId === row.titleId && grossUsd === row.weekendGross),
