@@ -1,3 +1,5 @@
+import { knownZone } from "./known-zone";
+
 /** Calendar dates are `YYYY-MM-DD` text, so they sort as text and no time zone can shift them. */
 
 export const MINUTE_MS = 60_000;
@@ -35,7 +37,12 @@ function dayFormat(timeZone: string): Intl.DateTimeFormat {
   const key = timeZone.toLowerCase();
   const format =
     dayFormats.get(key) ??
-    new Intl.DateTimeFormat("en-US", { timeZone, year: "numeric", month: "2-digit", day: "2-digit" });
+    new Intl.DateTimeFormat("en-US", {
+      timeZone: knownZone(timeZone),
+      year: "numeric",
+      month: "2-digit",
+      day: "2-digit",
+    });
   dayFormats.set(key, format);
   return format;
 }
