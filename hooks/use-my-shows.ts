@@ -1,6 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native";
-import type { UseQueryResult } from "@tanstack/react-query";
-import { useCallback, useMemo, useState } from "react";
+import { replaceEqualDeep, type UseQueryResult } from "@tanstack/react-query";
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { useGuides } from "@/lib/device/guides";
 import { useSynced } from "@/lib/sync/engine";
 import { unpackGuide } from "@/shared/rules/guide";
@@ -43,5 +43,13 @@ export function useUpNext(shows: MyShow[], view?: string): { upNext: MyShow[]; h
   // eslint-disable-next-line react-hooks/exhaustive-deps -- a change of view must run the clean-up
   useFocusEffect(useCallback(() => () => setHeldIds(undefined), [view]));
   const upNext = useMemo(() => upNextOrder(shows, heldIds), [shows, heldIds]);
-  return { upNext, hold: () => setHeldIds(upNext.map(({ show }) => show.id)) };
+  const shown = useRef(upNext);
+  useLayoutEffect(() => {
+    shown.current = upNext;
+  });
+  const hold = useCallback(() => {
+    const ids = shown.current.map(({ show }) => show.id);
+    setHeldIds((before) => replaceEqualDeep(before, ids));
+  }, []);
+  return { upNext, hold };
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { useGo } from "@/hooks/use-go";
 import { useLargeText } from "@/hooks/use-large-text";
@@ -15,8 +15,10 @@ import { Press } from "../ui/press";
 import { Text } from "../ui/text";
 import { TickButton } from "./tick";
 
+type Props = { entry: MyShow; onTick(): void };
+
 /** A show's next unwatched episode. Its tick moves on to the one after, in place. */
-export function UpNextRow({ entry, onTick }: { entry: MyShow; onTick(): void }): ReactElement {
+export const UpNextRow = memo(function UpNextRow({ entry, onTick }: Props): ReactElement {
   const { show, guide, airedIds, leftIds, minutesLeft } = entry;
   const locale = useLocale();
   const { t } = locale;
@@ -73,4 +75,4 @@ export function UpNextRow({ entry, onTick }: { entry: MyShow; onTick(): void }):
       />
     </View>
   );
-}
+});

@@ -6,7 +6,7 @@ import { airedAmong, followState, progressOf, type FollowState, type Progress } 
 import { nextToAir } from "./schedule";
 
 type Follow = Omit<ScheduledShow, "nearby"> & { guide: Guide; stopped: boolean };
-type ShowToday = Follow & ScheduledShow & { airedIds: ReadonlySet<number> };
+type ShowToday = Follow & ScheduledShow & { airedIds: ReadonlySet<number>; markIds: string[] };
 
 /** `activeAt` is when the furthest episode was watched, or when the next one came out, whichever is later. */
 export type MyShow = ShowToday & Progress & { state: FollowState; activeAt: number };
@@ -30,16 +30,28 @@ export function showToday(follow: Follow, viewer: Viewer): ShowToday {
     ...follow,
     nearby: nearbyIn(guide, viewer.now),
     airedIds: new Set(airedAmong(guide, guide.regularIds, viewer)),
+    markIds: guide.regularIds.map(String),
   };
 }
 
-export function withProgress(show: ShowToday, marks: ReadonlyMap<string, WatchedEpisode>): MyShow {
-  const progress = progressOf(show.guide, show.airedIds, (id) => marks.has(String(id)));
-  const mark = marks.get(String(progress.furthestId));
+function progressFrom(show: ShowToday, mark: WatchedEpisode | undefined): MyShow {
+  const progress = progressOf(show.guide, show.airedIds, (id) => id === Number(mark?.id));
   const next = show.guide.episodes.get(progress.leftIds[0] ?? 0);
   const moments = [mark?.watchedAt ?? mark?.updatedAt, next?.airsAt ?? next?.airDate];
   const activeAt = Math.max(...moments.map((moment) => (moment ? Date.parse(moment) : 0)));
   return { ...show, ...progress, state: followState(progress, show.stopped), activeAt };
+}
+
+const lastWorkedOut = new WeakMap<ShowToday, { furthest: WatchedEpisode | undefined; result: MyShow }>();
+
+/** It gives the same object until the furthest mark changes, so that a tick redraws only its own show. */
+export function withProgress(show: ShowToday, marks: ReadonlyMap<string, WatchedEpisode>): MyShow {
+  const furthest = marks.get(show.markIds.findLast((id) => marks.has(id)) ?? "");
+  const last = lastWorkedOut.get(show);
+  if (last && last.furthest === furthest) return last.result;
+  const result = progressFrom(show, furthest);
+  lastWorkedOut.set(show, { furthest, result });
+  return result;
 }
 
 /** The shows being watched, the most recently active first. Those of `heldIds` lead in that order, caught up or not. */

@@ -27,7 +27,7 @@ function packed(showId, dates, over = false) {
 
 function myShow(id, dates, seen, { over, stopped = false, watchedAt = "2024-12-01T00:00Z" } = {}) {
   const guide = unpackGuide(packed(id, dates, over));
-  const marks = new Map(seen.map((number) => [String(id * 100 + number), { watchedAt }]));
+  const marks = new Map(seen.map((number) => String(id * 100 + number)).map((id) => [id, { id, watchedAt }]));
   return withProgress(showToday({ show: { id }, status: null, guide, stopped }, VIEWER), marks);
 }
 
