@@ -17,6 +17,8 @@ export type Reading<F extends Fields> = RowReading<F> & { warn(place: Place, fau
 /** A file's rows, each read when it is asked for. */
 export type Feed<F extends Fields> = {
   length: number;
+  /** The size of its text, once unpacked. */
+  bytes: number;
   /** With `only`, the record holds just those fields. */
   at(index: number, only?: Set<keyof F>): Reading<F>;
   childless: OnDemand<Reading<F>>;
@@ -55,7 +57,9 @@ export async function openFeed<F extends Fields>(
   options: ImportOptions,
   report: ImportReport,
 ): Promise<Feed<F>> {
+  let unpacked = 0;
   const source = await openSource(file, shape as Shape, options, (bytes) => {
+    unpacked += bytes;
     const held = (heldBytes.get(report) ?? 0) + bytes;
     heldBytes.set(report, held);
     limit("unpackedBytes", "This import", held);
@@ -77,6 +81,7 @@ export async function openFeed<F extends Fields>(
   const withWarner = ({ row, record, faults }: RowReading<F>): Reading<F> => ({ row, record, faults, warn });
   return {
     length: survey.rows.length,
+    bytes: unpacked || file.bytes.length,
     at: (index, only) => withWarner(readRow(survey.rows.at(index), only)),
     childless: mapOnDemand(table.childless, (row) => withWarner(readRow(row))),
     columnsOf: source.chosen,

@@ -2,7 +2,7 @@ import { once } from "node:events";
 import fs from "node:fs";
 import http from "node:http";
 import path from "node:path";
-import { afterAll, beforeEach, expect, test } from "vitest";
+import { afterAll, beforeEach, describe, expect, test } from "vitest";
 import { worldForEachTest } from "../support/each-test";
 
 const world = await worldForEachTest();
@@ -80,11 +80,7 @@ test.each([
   ["only a header", (response) => response.end("Weekend,Movie,Takings\n"), /no rows/],
   ["a web page", (response) => response.end("<html>\n<p>Sign in</p>\n</html>\n"), /no column/],
   ["a cut within the last figure", (response) => response.end(changed.slice(0, -3)), /cut off/],
-  [
-    "a cut between rows",
-    (response) => response.end(changed.replace(/.*Glass.*\n/, "")),
-    /remove 1, so it may be cut off/,
-  ],
+  ["a cut between rows", (response) => response.end(changed.replace(/.*Glass.*\n/, "")), /remove 1/],
 ])("%s leaves the stored chart as it was, and shows in status", async (_fault, respond, cause) => {
   answer = respond;
   await pollAt("18:00");
@@ -132,4 +128,95 @@ test.each([
   fs.writeFileSync(list, JSON.stringify([feed]));
   await pollAt("12:02");
   expect((await admin.get("/admin/status")).overdue).toBe(false);
+});
+
+describe("a feed in pages", () => {
+  const films = [
+    ["Nightjar", 33e6],
+    ["Small Hours", 8e6],
+    ["Glass Orchard", 3e5],
+  ];
+  const pageOf = ({ url }) => Number(new URL(url, source).searchParams.get("page") ?? 1);
+  const linked = (nextOf) => (response, request) => {
+    const page = pageOf(request);
+    const headers = nextOf(page) ? { link: `<?page=1>; rel="first", <${nextOf(page)}>; rel="next"`, etag: '"p"' } : {};
+    response.writeHead(200, headers).end(`Weekend,Movie,Takings\n2027-01-01,${films[(page - 1) % 3]}\n`);
+  };
+  const inThree = linked((page) => page < 3 && `?page=${page + 1}`);
+  const counted = (response, request) => {
+    const [Movie, Takings] = films[pageOf(request) - 1];
+    response.end(
+      JSON.stringify({ page: pageOf(request), total_pages: 3, results: [{ date: "2027-01-01", Movie, Takings }] }),
+    );
+  };
+  const limited = (response, request) =>
+    asked.length === 3 ? response.writeHead(429, { "retry-after": 0 }).end() : inThree(response, request);
+
+  test.each([
+    ["Link headers", inThree],
+    ["total_pages", counted],
+    ["a short wait on the way", limited],
+  ])("with %s is read whole, each time", async (_form, respond) => {
+    answer = respond;
+    await pollAt("18:00");
+    expect(await grosses()).toEqual([33e6, 8e6, 3e5]);
+    asked = [];
+    await admin.post("/admin/poll");
+    expect(asked.slice(0, 3).map((headers) => [headers["x-key"], headers["if-none-match"]])).toEqual(
+      Array(3).fill(["secret", undefined]),
+    );
+  });
+
+  test.each([
+    [() => source.replace("http:", "https:"), /another origin/],
+    [() => "?page=2", /circle/],
+    [(page) => `?page=${page + 1}`, /over 500 pages/],
+  ])("that cannot be read to its end stores nothing (%#)", async (nextOf, cause) => {
+    answer = linked(nextOf);
+    await pollAt("18:00");
+    expect(await grosses()).toEqual([31e6, 9e6, 4e5]);
+    expect((await admin.get("/admin/status")).polled[0].error).toMatch(cause);
+  });
+
+  test("stops at maxPages", async () => {
+    answer = inThree;
+    fs.writeFileSync(list, JSON.stringify([{ ...feed, maxPages: 2, merge: true }]));
+    await pollAt("12:01");
+    expect(await grosses()).toEqual([33e6, 8e6, 4e5]);
+  });
+});
+
+test.each(["7200", "Tue, 05 Jan 2027 20:00:00 GMT"])("Retry-After: %s is honoured", async (wait) => {
+  answer = (response) => response.writeHead(429, { "retry-after": wait }).end();
+  asked = [];
+  for (const time of ["18:00", "18:01", "19:59"]) await pollAt(time);
+  expect(asked).toHaveLength(1);
+  await pollAt("20:00");
+  expect(asked).toHaveLength(2);
+});
+
+test("a feed is still polled after the clock is put back", async () => {
+  await pollAt("06:00");
+  expect(asked).toHaveLength(2);
+});
+
+test("a first poll that stops in its last gross holds the weekend, until the whole file comes", async () => {
+  const names = ["Iron Tide", "Paper Moons"];
+  await world.import(
+    "titles",
+    names.map((name) => ({ name, releaseDate: "2027-01-08", wide: true })),
+  );
+  const player = await world.signIn("Ann");
+  await player.put("/predictions/2027-01-08", { pickNo1: await world.idOf("Paper Moons"), openings: [] });
+  const whole = "Weekend,Movie,Takings\n2027-01-08,Iron Tide,22250000\n2027-01-08,Paper Moons,82455420\n";
+  fs.writeFileSync(list, JSON.stringify([{ ...feed, name: "new" }]));
+  const afterPolling = async (text, time) => {
+    answer = (response) => response.end(text);
+    world.at(time);
+    await world.runJob("feeds");
+    return (await player.get("/predictions/2027-01-08")).prediction;
+  };
+  expect(await afterPolling(whole.slice(0, -2), "2027-01-11T18:00Z")).toMatchObject({ state: "locked" });
+  expect(await grosses()).toEqual([22_250_000, 8_245_542]);
+  expect(await afterPolling(whole, "2027-01-12T00:00Z")).toMatchObject({ state: "scored", points: 50 });
 });

@@ -1,6 +1,5 @@
 import { promisify } from "node:util";
 import zlib from "node:zlib";
-import yauzl from "yauzl";
 import { Refusal } from "@/server/base/errors";
 import { limit, MAX_FEED_BYTES } from "./limits";
 import { fileProblem } from "./problems";
@@ -19,6 +18,7 @@ function damaged(file: string | null, error: unknown): Refusal {
 
 /** The files in a zip, none of them unpacked yet. One that is larger than it declares fails as it is read. */
 export async function zipEntries(file: string | null, bytes: Buffer): Promise<ZipEntry[]> {
+  const { default: yauzl } = await import("yauzl");
   const entries: ZipEntry[] = [];
   try {
     const zip = await yauzl.fromBufferPromise(bytes);

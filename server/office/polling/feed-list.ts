@@ -15,6 +15,8 @@ export type ListedFeed = {
   source: string;
   headers: Record<string, string>;
   timeoutSeconds: number;
+  /** Where to stop, if the operator wants only the first pages. */
+  maxPages: number | undefined;
   schedule: Cron;
   options: ImportOptions;
   /** Changes with the entry, so that an edited one is fetched and imported afresh. */
@@ -41,7 +43,7 @@ const assignments = z
   );
 
 const entry = z.strictObject({
-  ...importOptions.pick({ rows: true, dateOrder: true, encoding: true }).shape,
+  ...importOptions.pick({ rows: true, dateOrder: true, encoding: true, imageBase: true }).shape,
   name: z.string().min(1).optional(),
   kind: feedKind,
   source: z.string().min(1),
@@ -51,6 +53,9 @@ const entry = z.strictObject({
   map: assignments,
   set: assignments,
   replace: z.boolean().default(false),
+  // These have no default, which would change every fingerprint and so import each feed again.
+  merge: z.boolean().optional(),
+  maxPages: z.int().positive().optional(),
 });
 
 /** Without its password and query, which may be secrets and would show in `status` and the log. */
@@ -71,6 +76,7 @@ function parse(file: string): ListedFeed[] {
     source: isWebLink(source) ? source : path.resolve(path.dirname(file), source),
     headers,
     timeoutSeconds,
+    maxPages: options.maxPages,
     schedule: cron,
     options: { ...options, dryRun: false },
     fingerprint: digest(JSON.stringify([kind, source, cron.getPattern(), headers, timeoutSeconds, options])),
