@@ -4,7 +4,9 @@ import { digest } from "@/server/base/secrets";
 import type { Fields, Shape } from "./formats/fields";
 import { visitEach } from "./formats/pace";
 import { each, type Column, type FeedFile } from "./formats/rows";
-import { CHARTS } from "./importers/chart-fields";
+import { hasSummaryLabel } from "./formats/sifting";
+import { CHARTS, type ChartReading } from "./importers/chart-fields";
+import { mayBeSummary } from "./importers/chart-file";
 import { EPISODES } from "./importers/episode-file";
 import { listShape } from "./importers/list-file";
 import { THEATERS } from "./importers/theater-file";
@@ -58,9 +60,15 @@ export async function previewFeed(kind: FeedKind, file: FeedFile, options: Impor
 
   const readRow = rowReader(source, survey);
   const rows: PreviewRow[] = [];
+  let rowCount = survey.rows.length;
   await visitEach(each(survey.rows), (row, at) => {
     if (rows.length >= FIRST_ROWS + LATER_BAD_ROWS) return;
     const reading = readRow(row);
+    // The dry run says whether a row that looks like a total is one.
+    if (kind === "charts" ? mayBeSummary(reading as ChartReading) : hasSummaryLabel(row)) {
+      rowCount -= 1;
+      return;
+    }
     const faults = reading.faults.filter(({ field }) => !field || !survey.missing.includes(field));
     if (at < FIRST_ROWS || faults.some(({ blocking }) => blocking))
       rows.push(shownRow({ ...reading, faults }, columns));
@@ -74,7 +82,8 @@ export async function previewFeed(kind: FeedKind, file: FeedFile, options: Impor
       required: Boolean(field.required ?? field.requiredWithout),
     })),
     missing: survey.missing,
-    rowCount: survey.rows.length,
+    unclear: source.unclear,
+    rowCount,
     rows,
   };
 }

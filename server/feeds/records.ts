@@ -27,6 +27,7 @@ export type Feed<F extends Fields> = {
   isSet(field: string): boolean;
 };
 
+const NO_ROWS = "it has no rows.";
 const WARNINGS_PER_COLUMN = 10;
 
 /** The bytes that each running import holds, since many small zips could each unpack to the limit. */
@@ -65,12 +66,12 @@ export async function openFeed<F extends Fields>(
     limit("unpackedBytes", "This import", held);
   });
   const { table, doubts, unused } = source;
+  if (table.rows.length + table.childless.length === 0) throw fileProblem(file.name, NO_ROWS);
   if (doubts[0]) throw fileProblem(file.name, doubts[0]);
   const survey = await surveyRows(source);
   const [missing] = survey.missing;
   if (missing && table.rows.length) throw fileProblem(file.name, describeMissing(missing, source));
-  if (survey.rows.length + table.childless.length + survey.foreignCount === 0)
-    throw fileProblem(file.name, "it has no rows.");
+  if (survey.rows.length + table.childless.length + survey.foreignCount === 0) throw fileProblem(file.name, NO_ROWS);
 
   const unread = table.unread.map((name) => `${file.name ?? "The file"}, ${name}: it has other headings`);
   report.skipped.push(...survey.skipped, ...unread);

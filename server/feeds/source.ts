@@ -55,7 +55,7 @@ export async function openSource(
     if (!choices.set.has(field) && !choices.map.has(field)) choices.set.set(field, value);
 
   const sample = sampleOf(table);
-  const { chosen, doubts, passedOver } = chooseColumns(
+  const { chosen, doubts, unclear, passedOver } = chooseColumns(
     { columns, sample },
     shape.fields,
     choices,
@@ -65,5 +65,17 @@ export async function openSource(
   const isPadding = (column: Column): boolean =>
     column.name === "$key" || (column.shortName === "" && !valuesIn(column, sample).length);
   const unused = columns.filter((column) => !column.inherited && !used.has(column) && !isPadding(column));
-  return { shape, options, table, layout, chosen, doubts, passedOver, unused, set: choices.set, edits: choices.edits };
+  return {
+    shape,
+    options,
+    table,
+    layout,
+    chosen,
+    doubts,
+    unclear,
+    passedOver,
+    unused,
+    set: choices.set,
+    edits: choices.edits,
+  };
 }

@@ -74,7 +74,7 @@ class Surveyor {
 
   private textOf(field: string, row: Row): string {
     const value = firstValue(this.source.chosen.get(field) ?? [], row) ?? "";
-    return typeof value === "object" ? "" : String(value).trim();
+    return typeof value === "object" ? "" : String(value).replaceAll("\u00a0", " ").trim();
   }
 
   /** Why a row of a known layout is none of ours, as a video game is. */
@@ -91,10 +91,19 @@ class Surveyor {
 
   private completeness(row: Row): "none" | "some" | "all" {
     const { record, faults } = this.readAlone(row);
-    if (!faults.some(({ blocking }) => blocking)) return "all";
+    if (!faults.length) return "all";
     const isGiven = ([name, { required }]: [string, { required?: true }]): boolean =>
       Boolean(required && this.source.chosen.has(name) && record[name]);
     return Object.entries(this.source.shape.fields).some(isGiven) ? "some" : "none";
+  }
+
+  /** A row's only cell, or its date where no other column that we read has a value. */
+  private loneCell(row: GridRow, filled: string[]): string | undefined {
+    const { table, chosen, shape } = this.source;
+    if (filled.length === 1) return table.columns.length > 1 ? filled[0] : undefined;
+    const dated = shape.headedBy?.field ?? "";
+    for (const field of chosen.keys()) if (field !== dated && this.textOf(field, row)) return undefined;
+    return this.textOf(dated, row);
   }
 
   private isData(row: GridRow): boolean {
@@ -112,9 +121,9 @@ class Surveyor {
       return false;
     }
     const [first = ""] = filled;
-    const isAlone = filled.length === 1 && this.source.table.columns.length > 1;
-    if (isAlone && this.calendar?.readHeading(first)) {
-      if (this.completeness(row) === "all") this.skip(row, `${quoted(first)} is a heading`);
+    const heading = this.loneCell(row, filled);
+    if (heading && this.calendar?.readHeading(heading.replace(/\s+/g, " "))) {
+      if (this.completeness(row) === "all") this.skip(row, `${quoted(heading)} is a heading`);
       this.isApart = false;
       return false;
     }

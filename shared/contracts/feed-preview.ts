@@ -19,6 +19,7 @@ export const feedPreview = z.object({
   columns: z.array(z.object({ heading: z.string(), field: z.string().nullable() })),
   fields: z.array(z.object({ name: z.string(), required: z.boolean() })),
   missing: z.array(z.string()).describe("Required fields that the file does not give"),
+  unclear: z.array(z.string()).describe("Optional fields that a column may or may not hold. `map` must say which"),
   rowCount: z.int(),
   rows: z.array(row).describe("The first rows, and the first later ones that would refuse the file"),
 });

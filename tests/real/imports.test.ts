@@ -50,6 +50,17 @@ test("importing everything again changes nothing", async () => {
     expect([created, changed, removed, newTitles], args[2]).toEqual([0, 0, 0, []]);
 });
 
+test("spelling out a known layout with options gives the same result", async () => {
+  const shows = "set=kind=tv&map=network=network.name&map=network=webChannel.name";
+  const day = `schedule/${jsonFiles("schedule").at(-1)}`;
+  for (const [kind, file, options] of [
+    ["titles", "shows/tvshows.json", shows],
+    ["episodes", "shows/tvshows.json", "rows=seasons.episodes"],
+    ["titles", day, `rows=_embedded.show&${shows}`],
+  ])
+    expect(await importFile(world, kind, file, options), file).toMatchObject({ created: 0, changed: 0 });
+});
+
 test("the JSON charts", async () => {
   expect(reportOf("charts-json")).toMatchObject({
     rows: 17_364,

@@ -78,6 +78,7 @@ test("a heading that its values do not settle is named, and --map settles it", a
   expect(await column("changePct", file, { ...SET, map: "changePct=Change" })).toEqual([-40, 5]);
   expect((await read(file, { ...SET, map: "changePct=" })).unusedColumns).toEqual(["Change"]);
   await expect(read("Film,Gross,%LW\nA,9000,-0.4\nB,8000,-0.55", SET)).rejects.toThrow(/fractions/);
+  await expect(read("Film,Gross,%LW\nA,9000,(0.4)\nB,8000,-55%", SET)).rejects.toThrow(/fractions/);
 });
 
 test.each([

@@ -10,6 +10,7 @@ describe("a release calendar", () => {
 
   test.each([
     ["pasted", pasted],
+    ["with no-break spaces and a filled column more", pasted.replaceAll(" ", "\u00a0").replaceAll("\n", "\tSeen\n")],
     ["pasted without its last empty cells", pasted.trim()],
     [
       "saved as a page",

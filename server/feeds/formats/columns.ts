@@ -11,6 +11,8 @@ export type Meanings = {
   chosen: Map<string, Column[]>;
   /** What refuses the file. */
   doubts: string[];
+  /** The fields whose doubt is whether a column holds them. */
+  unclear: string[];
   /** For a field, why a column that has one of its names was not taken. */
   passedOver: Map<string, string>;
 };
@@ -44,6 +46,7 @@ const holdsForMost = (values: string[], test: (value: string) => boolean): boole
 class ColumnChooser {
   readonly chosen = new Map<string, Column[]>();
   readonly doubts: string[] = [];
+  readonly unclear: string[] = [];
   readonly passedOver = new Map<string, string>();
   private readonly owners = new Map<Column, string>();
   private readonly spellings: Map<Column, string[]>;
@@ -107,6 +110,7 @@ class ColumnChooser {
     const has = (other: string): boolean => this.chosen.has(other);
     const verdict = field.fits?.({ heading: column.name, isVague, values, follows, has }) ?? true;
     if (typeof verdict === "boolean") return verdict;
+    this.unclear.push(name);
     this.doubts.push(
       `the column ${quoted(column.name)} ${verdict}. Use it with --map "${name}=${column.name}", or leave it out with --map ${name}=`,
     );

@@ -28,7 +28,7 @@ function dialectOf(utf8: Buffer, { isKnown, isUnquoted }: CsvHints): Dialect {
   return {
     delimiter: headings.length > 1 ? delimiter : ",",
     newline: /\r[^\n]/.test(opening) && !/^[^\r]*\r?\n/.test(opening) ? "\r" : "\n",
-    fastMode: (delimiter === "\t" && isUnquoted?.(headings)) || undefined,
+    fastMode: (delimiter === "\t" && !text.startsWith(`"${headings[0]}"`) && isUnquoted?.(headings)) || undefined,
   };
 }
 
@@ -80,12 +80,16 @@ async function indexRows(file: string | null, utf8: Buffer, dialect: Dialect): P
 }
 
 /** Text whose cells are parted by commas, semicolons, tabs or bars. */
-export async function csvGrid(file: string | null, utf8: Buffer, hints: CsvHints): Promise<Grid> {
-  const dialect = dialectOf(utf8, hints);
+export async function csvGrid(
+  file: string | null,
+  utf8: Buffer,
+  hints: CsvHints,
+  dialect = dialectOf(utf8, hints),
+): Promise<Grid> {
   const { delimiter, newline } = dialect;
   const { ends, lines, misquoted } = await indexRows(file, utf8, dialect);
   // A spreadsheet's quoting is sound. Text copied from a page has none, so its marks belong to the names.
-  if (delimiter === "\t" && misquoted.size) return csvGrid(file, utf8, { ...hints, isUnquoted: () => true });
+  if (delimiter === "\t" && misquoted.size) return csvGrid(file, utf8, hints, { ...dialect, fastMode: true });
 
   const parser = new Papa.Parser({ ...dialect, newline: "\n" });
   const spacedQuote = new RegExp(`(^|[${delimiter}]) *("(?:[^"]|"")*")(?= *(?:[${delimiter}]|$))`, "gm");

@@ -6,6 +6,9 @@ import { BadValue, figureText, UnclearValue } from "./values";
 
 export type DateOrder = "dmy" | "mdy";
 
+/** A date such as 03/04/2026. */
+export class UnorderedDate extends UnclearValue {}
+
 const TIME_AFTER = String.raw`(?:[T ,]+\d{1,2}:\d\d.*)?$`;
 const YEAR_FIRST = new RegExp(String.raw`^(\d{4})(?:[-/.](\d{1,2})[-/.](\d{1,2})|(\d\d)(\d\d))${TIME_AFTER}`);
 const YEAR_LAST = new RegExp(String.raw`^(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?(\d{4}|\d\d)${TIME_AFTER}`);
@@ -40,7 +43,7 @@ function partsOf(written: string, order: DateOrder | null): (string | number | n
   const [, first, second, year] = YEAR_LAST.exec(written) ?? [];
   if (year) {
     if (!order && Number(first) !== Number(second)) {
-      throw new UnclearValue(
+      throw new UnorderedDate(
         "could be day first or month first, and no date in the column settles it. Add --date-order dmy or --date-order mdy",
       );
     }
@@ -101,4 +104,11 @@ export function stamp(value: unknown, order: DateOrder | null): Stamp | null {
   });
   if (!time.isValid) throw new BadValue("is not a time");
   return { time, hasOffset: Boolean(offset) };
+}
+
+/** A time with no offset is in UTC. A date alone stands for its noon, which is that date almost everywhere. */
+export function utcInstant(value: unknown, order: DateOrder | null): string | null {
+  const stamped = stamp(value, order);
+  if (!stamped) return null;
+  return ("time" in stamped ? stamped.time.toJSDate() : new Date(`${stamped.dateAlone}T12:00Z`)).toISOString();
 }

@@ -19,7 +19,7 @@ function stepsOf(path: string): string[] {
     .filter(Boolean);
 }
 
-function itemsOf(value: unknown): OnDemand<unknown> {
+export function itemsOf(value: unknown): OnDemand<unknown> {
   if (value instanceof LongList) return value;
   return listed(Array.isArray(value) ? value : value === null || value === undefined ? [] : [value]);
 }

@@ -1,15 +1,26 @@
 import type { ColumnSample } from "./fields";
+import { BadValue, percent } from "./values";
 
-const numberIn = (value: string): number => Number(value.replace("−", "-").replace(/[$,+\s]/g, ""));
+function changesIn(values: string[]): number[] {
+  return values.flatMap((value) => {
+    try {
+      return percent(value) || [];
+    } catch (error) {
+      if (error instanceof BadValue) return [];
+      throw error;
+    }
+  });
+}
 
 /** "Change" heads the change in gross on one site, in theaters on another, and in rank on a third. */
 export function isChangeInGross({ isVague, values, follows, has }: ColumnSample): boolean | string {
-  if (values.some((value) => value.includes("%"))) return true;
-  const numbers = values.map(numberIn).filter((number) => Number.isFinite(number) && number !== 0);
+  const bare = values.filter((value) => !value.includes("%"));
+  const saysPercent = bare.length < values.length;
+  const numbers = changesIn(bare);
   const falls = numbers.filter((number) => number < 0);
-  if (falls.length > 1 && falls.every((fall) => fall > -1) && numbers.filter((one) => one > 1).length < falls.length)
-    return "has falls of under 1 only, so it may hold fractions (-0.4) and not percentages (-40%)";
-  if (!isVague) return true;
+  const mostlySmall = 2 * numbers.filter((number) => Math.abs(number) < 1).length > numbers.length;
+  if (mostlySmall && falls.every((fall) => fall > -1)) return "may hold fractions (-0.4) and not percentages (-40%)";
+  if (saysPercent || !isVague) return true;
   if (numbers.some((number) => !Number.isInteger(number))) return true;
   if (follows === "theaters" || falls.some((fall) => fall < -100)) return false;
   if (!numbers.length || follows === "weekendGross") return true;

@@ -13,7 +13,7 @@ const LIMITS = {
   rows: { most: 2_000_000, said: "2,000,000 rows" },
   /** As many as a spreadsheet has. */
   columns: { most: 16_384, said: "16,384 columns" },
-  cells: { most: 5_000_000, said: "5,000,000 cells in a workbook or page" },
+  cells: { most: 2_000_000, said: "2,000,000 cells in a workbook or page" },
   parts: { most: 10_000, said: "10,000 tables or zipped files" },
   openTags: { most: 2000, said: "2,000 nested tags" },
 };

@@ -40,7 +40,9 @@ export function isNote(row: GridRow, filled: string[], { isApart, completeness }
   if (width < 2 || filled.length > Math.max(1, width / 2)) return false;
   if (filled.length > 1 && filled.some(isFigure)) return false;
   const text = filled.join(", ").slice(0, 1000);
-  if (!isApart && !SENTENCE.test(text)) return filled.length === 1 && !AMOUNT.test(text) && completeness() === "none";
+  // Its commas may have cut a sentence into several cells.
+  const isSentence = (filled.length === 1 || row.cells.length < width) && SENTENCE.test(text);
+  if (!isApart && !isSentence) return filled.length === 1 && !AMOUNT.test(text) && completeness() === "none";
   return completeness() !== "all" || (filled.length === 1 && (isApart || row.cells.length === 1));
 }
 

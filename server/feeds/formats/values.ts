@@ -170,8 +170,13 @@ export function percent(value: unknown): number | null {
   const size = /^\d+\.\d+$|^0,\d+$/.test(digits) ? Number(digits.replace(",", ".")) : readNumber(digits);
   if (size === null || !Number.isFinite(size)) throw new BadValue("is not a percentage");
   const isFall = /[-−–(▼]/.test(before + after) && !before.includes("+");
-  if (isFall && size > 100) throw new BadValue("is a fall of more than 100%");
   return isFall ? 0 - size : size;
+}
+
+export function change(value: unknown): number | null {
+  const size = percent(value);
+  if (size !== null && size < -100) throw new BadValue("is a fall of more than 100%");
+  return size;
 }
 
 export function oneOf<T>(expected: string, spellings: [T, string][]): (value: unknown) => T | null {

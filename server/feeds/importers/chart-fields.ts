@@ -51,7 +51,7 @@ const FIELDS = {
   },
   days: { ...count, aliases: "daysinrelease" },
   changePct: {
-    read: read.percent,
+    read: read.change,
     describes: true,
     fits: isChangeInGross,
     aliases:

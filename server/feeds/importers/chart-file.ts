@@ -1,8 +1,8 @@
 import type { Market } from "@/shared/contracts/catalog";
 import type { ImportReport } from "@/shared/contracts/imports";
 import { addDays } from "@/shared/rules/calendar";
+import { canBeFinal } from "@/shared/rules/checklist";
 import { isLocked, isWeekend, lastLock, weekendOf } from "@/shared/rules/weekends";
-import { instantOfWallTime } from "@/shared/rules/zones";
 import type { Context } from "@/server/base/context";
 import { describePlace, Problems, quoted } from "../formats/problems";
 import type { Section } from "../formats/rows";
@@ -30,7 +30,7 @@ const SUMMARY_TOLERANCE = 0.98;
 const chartKey = ({ market, weekendStart }: ChartRecord): string => `${market ?? "US"} ${weekendStart}`;
 const isFinal = ({ final, estimate }: ChartRecord): boolean => final ?? estimate === false;
 
-function mayBeSummary({ row, record }: ChartReading): boolean {
+export function mayBeSummary({ row, record }: Pick<ChartReading, "row" | "record">): boolean {
   if (record.id && !SUMMARY_LABEL.test(record.id)) return false;
   // A spreadsheet's sum often has no label at all.
   if (record.name === null && record.weekendGross && !record.rank) return true;
@@ -38,12 +38,12 @@ function mayBeSummary({ row, record }: ChartReading): boolean {
 }
 
 /** Why a chart of this weekend cannot be taken at this moment, if it cannot. */
-export function untimelyCause(weekendStart: string, final: boolean, now: Date): string | null {
+function untimelyCause(weekendStart: string, final: boolean, now: Date): string | null {
   if (!isWeekend(weekendStart))
     return `${weekendStart} is not a Friday. That week's Friday is ${weekendOf(weekendStart)}.`;
   if (!isLocked(lastLock(weekendStart), now))
     return `the weekend of ${weekendStart} is open for predictions until ${lastLock(weekendStart).toISOString()}.`;
-  if (final && +now < instantOfWallTime(Date.parse(addDays(weekendStart, 3)), "America/New_York"))
+  if (final && !canBeFinal(weekendStart, now))
     return `the chart of ${weekendStart} cannot be final until Sunday has ended in New York. Send it as estimates.`;
   return null;
 }

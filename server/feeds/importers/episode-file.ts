@@ -10,7 +10,7 @@ import * as read from "../formats/values";
 
 function showName(value: unknown): string | null {
   const name = read.text(value);
-  if (name && /^((season|series) \d+|specials)$/i.test(name))
+  if (name && /^(season \d+|specials)$/i.test(name))
     throw new read.BadValue('names a season, not a show. Add --set "show=NAME"');
   return name;
 }

@@ -33,7 +33,7 @@ export const TMDB: Layout[] = [
   {
     kind: "episodes",
     rows: ["episodes", ""],
-    has: ["season_number", "episode_number", "still_path"],
+    has: ["season_number", "air_date", "episode_number", "still_path|../season_number"],
     map: { show: [], showId: [], showTmdbId: "show_id", airDate: "air_date", still: "still_path" },
     rewrite: { id: [/^/, "tmdb:"] },
   },

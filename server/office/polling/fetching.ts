@@ -1,5 +1,7 @@
+import type { Readable } from "node:stream";
 import { setTimeout } from "node:timers/promises";
 import { isWebLink } from "@/shared/rules/links";
+import { ByteStore } from "@/server/feeds/formats/byte-store";
 import { readFeedFiles } from "@/server/feeds/formats/files";
 import { MAX_FEED_BYTES } from "@/server/feeds/formats/limits";
 import type { FeedFile } from "@/server/feeds/formats/rows";
@@ -25,23 +27,23 @@ export class AskedToWait extends Error {
   }
 }
 
-async function download(feed: ListedFeed, url: URL, mostBytes: number, known?: Validators): Promise<Page> {
+async function download(feed: ListedFeed, url: URL, store: ByteStore, known?: Validators): Promise<Page> {
   const { default: axios } = await import("axios");
   const signal = AbortSignal.timeout(feed.timeoutSeconds * 1000);
-  const response = await axios
-    .get<Buffer>(url.href, {
+  try {
+    const { status, headers, data } = await axios.get<Readable>(url.href, {
       headers: { ...feed.headers, "if-none-match": known?.etag, "if-modified-since": known?.lastModified },
-      responseType: "arraybuffer",
-      maxContentLength: mostBytes,
+      responseType: "stream",
       sensitiveHeaders: Object.keys(feed.headers),
       validateStatus: null,
       signal,
-    })
-    .catch((error: Error) => {
-      if (signal.aborted) throw new Error(`No whole answer came within ${feed.timeoutSeconds} s.`);
-      throw new Error(`The download failed: ${error.message}`);
     });
-  return { status: response.status, headers: response.headers as Page["headers"], bytes: response.data };
+    const bytes = await store.take(data).finally(() => data.destroy());
+    return { status, headers: headers as Page["headers"], bytes };
+  } catch (error) {
+    if (signal.aborted) throw new Error(`No whole answer came within ${feed.timeoutSeconds} s.`);
+    throw new Error(`The download failed: ${(error as Error).message}`);
+  }
 }
 
 function failureOf({ status, headers }: Page, now: Date): Error {
@@ -61,11 +63,11 @@ async function fetchPages(feed: ListedFeed, now: () => Date, known?: Validators)
   const { nextPage } = await import("./paging");
   const source = new URL(feed.source);
   const pages = new Map<string, Page>();
-  let room = MAX_FEED_BYTES;
+  const store = new ByteStore(MAX_FEED_BYTES, () => new Error(`it is over ${MAX_FEED_BYTES / 2 ** 20} MB.`));
   let patienceMs = PATIENCE_MS;
   let url = source;
   for (;;) {
-    const page = await download(feed, url, room, pages.size ? undefined : known);
+    const page = await download(feed, url, store, pages.size ? undefined : known);
     if (page.status === 304 && !pages.size) return [];
     if (page.status !== 200) {
       const failure = failureOf(page, now());
@@ -75,7 +77,6 @@ async function fetchPages(feed: ListedFeed, now: () => Date, known?: Validators)
       continue;
     }
     pages.set(url.href, page);
-    room -= page.bytes.length;
     const next = pages.size === feed.maxPages ? null : await nextPage(url, page.headers.link, page.bytes);
     if (!next) return [...pages.values()];
     if (pages.size === MAX_PAGES)
