@@ -1,3 +1,4 @@
+import { gzipSync } from "node:zlib";
 import { describe, expect, test } from "vitest";
 import { worldForEachTest } from "../support/each-test";
 import { chart, MONDAY_AFTER, picks, seedSlate, tableOf, WEEKEND } from "../support/fixtures";
@@ -174,4 +175,35 @@ test("a hidden player leaves only the tables of the one who hid them", async () 
   expect(await ann.refusal("PUT", `/me/hidden/${ann.user.id}`)).toBe("422 invalid");
   await ann.delete(`/me/hidden/${bob.user.id}`);
   expect(await seenBy(ann)).toBe("1 Ann 50,1 Bob 50");
+});
+
+test("accounts from 0.1.0 keep the names that they share, and their shared mailboxes are found", async () => {
+  const rows = [
+    ["Player 4821", "a.b@gmail.com"],
+    ["Player 4821", "ab+2@googlemail.com"],
+    ["لاعب ٤٨٢١", "c.d+2@example.com"],
+    ["Runner 2049", null],
+  ].map(([display_name, email], at) => ({
+    ...{ id: at + 1, public_id: crypto.randomUUID(), display_name, email, created_at: "2026-01-01T00:00Z" },
+    ...{ time_zone: "UTC", language: "en", region: "US", services: [], muted_notifications: [], hide_spoilers: false },
+    ...{ icon_id: "amber", accent: "#FFB648", text_color: "#F1F0F7" },
+  }));
+  const heading = {
+    format: "boxoffice-backup",
+    createdAt: "2026-01-01T00:00:00Z",
+    migrations: 6,
+    sequences: { users_id_seq: 4 },
+  };
+  await admin.post(
+    "/admin/restore",
+    gzipSync(`${JSON.stringify(heading)}\n${JSON.stringify({ table: "users", rows })}\n`),
+  );
+  expect(await world.query("select display_name, name_chosen from users order by id")).toEqual(
+    rows.map(({ display_name }) => ({ display_name, name_chosen: display_name === "Runner 2049" })),
+  );
+  expect(await rename(await world.enter("c.d@example.com"), "player4821")).toBe("nameTaken");
+  expect((await admin.get("/admin/mailboxes")).mailboxes.map(({ mailbox }) => mailbox)).toEqual([
+    "ab@gmail.com",
+    "c.d@example.com",
+  ]);
 });
