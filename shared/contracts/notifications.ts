@@ -26,6 +26,7 @@ const unsubscribeLink = z.object({ key: line(100) });
 const unread = z.object({ unread: z.int() });
 const message = z.object({
   id: messageId,
+  event: z.string().describe("The same for a message and its scheduled copy"),
   kind,
   title: z.string(),
   body: z.string(),

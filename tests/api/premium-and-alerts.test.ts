@@ -63,6 +63,8 @@ test("a title's arrival on a saved service in the home region is announced once"
   ];
   const offers =
     "title,region,service,type,url\nIron Tide,US,Owl,stream,https://example.com/1\nIron Tide,US,Shop,rent,https://example.com/2";
+  // A region's first availability alerts no one.
+  await world.import("availability", "title,region,service,type,url\nNightjar,US,Owl,stream,https://example.com/0");
   await world.import("availability", offers);
   world.at("2027-01-07T00:00Z");
   await world.import("availability", offers.replace("/1", "/moved"));

@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useEffect, type ReactElement } from "react";
+import { OpenInApp } from "@/components/profile/open-in-app";
 import { Header, Screen } from "@/components/ui/screen";
 import { EmptyState } from "@/components/ui/states";
 import { useUser } from "@/hooks/use-api";
@@ -30,6 +31,7 @@ export function InviteScreen({ route }: StaticScreenProps<{ code: string }>): Re
         text={t("joining.invitedText")}
         action={useUser() ? { label: t("joining.play"), onPress: play } : signIn}
       />
+      <OpenInApp path={`/invite/${code}`} />
     </Screen>
   );
 }

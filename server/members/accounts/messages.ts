@@ -1,8 +1,6 @@
 import type { Context } from "@/server/base/context";
 import { addToOutbox } from "./outbox";
 
-export { outboxFile } from "./outbox";
-
 /** Less than the app waits for an answer, so that the user hears the true cause. */
 const TIMEOUT_MS = 8000;
 

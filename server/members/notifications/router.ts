@@ -10,6 +10,8 @@ export const notificationRoutes = {
   "GET /notifications/preferences": async (_ctx, { caller }) => preferencesOf(caller),
   "PATCH /notifications/preferences": async (ctx, { caller, body }) => {
     if (body.pushToken) await registerDevice(ctx, caller, body.pushToken);
+    // A device registers at every launch, which is no news to the account's other devices.
+    if (!Object.keys(body.enabled).length) return preferencesOf(caller);
     return preferencesOf(await updateAccount(ctx, caller, { mutedNotifications: mutedAfter(caller, body.enabled) }));
   },
   "GET /notifications/email": (ctx, { caller }) => emailChoiceOf(ctx, caller),

@@ -32,7 +32,7 @@ export function notifyOnce(
 }
 
 /** What titles are called in the reader's language, which only the catalogue knows. */
-type OwnNames = (titleIds: number[]) => Promise<Map<number, { name: string | null }>>;
+export type OwnNames = (titleIds: number[]) => Promise<Map<number, { name: string | null }>>;
 
 export async function inboxOf(
   ctx: Context,
@@ -45,6 +45,7 @@ export async function inboxOf(
   const names = await ownNames(page.flatMap((notice) => titleIdOf(notice) ?? []));
   const messages = page.map(({ id, read, createdAt, ...notice }): Message => ({
     id,
+    event: notice.event,
     kind: notice.kind,
     ...wordingOf(notice, { ...reader, hourCycle }, names.get(titleIdOf(notice) ?? 0)?.name),
     read,
