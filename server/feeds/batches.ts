@@ -10,17 +10,18 @@ const BUCKETS = 64;
 /** A hash, less its bucket, and a row number fit in one double. */
 const ROW_RANGE = 2 ** 26;
 
-/** For each row, the number of its group. Rows that share a key are in one group, and so, rarely, are others. */
-export async function groupsByKeys(job: Import, count: number, keysOf: (row: number) => string[]): Promise<Int32Array> {
-  const buckets = Array.from({ length: BUCKETS }, (): number[] => []);
-  for (let row = 0; row < count; row += 1) {
-    if (row % ROWS_PER_STEP === 0) await advance(job, "reading", row / count);
-    for (const key of keysOf(row)) {
-      const hash = crc32(key);
-      buckets[hash % BUCKETS]?.push(Math.floor(hash / BUCKETS) * ROW_RANGE + row);
-    }
-  }
+/** Rows' keys, as hashes. */
+export class RowKeys {
+  readonly buckets = Array.from({ length: BUCKETS }, (): number[] => []);
 
+  add(row: number, key: string): void {
+    const hash = crc32(key);
+    this.buckets[hash % BUCKETS]?.push(Math.floor(hash / BUCKETS) * ROW_RANGE + row);
+  }
+}
+
+/** For each row, the number of its group. Rows that share a key are in one group, and so, rarely, are others. */
+export async function groupsByKeys(count: number, keys: RowKeys[]): Promise<Int32Array> {
   const leaders = new Int32Array(count).map((_, row) => row);
   const leaderOf = (row: number): number => {
     let at = row;
@@ -30,7 +31,7 @@ export async function groupsByKeys(job: Import, count: number, keysOf: (row: num
     }
     return at;
   };
-  for (const bucket of buckets) {
+  for (const bucket of keys.flatMap(({ buckets }) => buckets)) {
     if (bucket.length > ROWS_PER_STEP) await letOthersRun();
     let previous = -1;
     for (const entry of Float64Array.from(bucket.splice(0)).sort()) {

@@ -27,7 +27,7 @@ export class Input<F extends Fields> {
       limitRows("The import", input.length);
       await advance(job, "reading", 0);
     }
-    const bytes = files.reduce((sum, file) => sum + file.bytes.length, 1);
+    const bytes = input.files.reduce((sum, { feed }) => sum + feed.bytes, 1);
     input.rowsPerStep = Math.min(ROWS_PER_STEP, 1 + Math.floor((input.length * BYTES_PER_STEP) / bytes));
     return input;
   }

@@ -32,3 +32,15 @@ export async function eachRow(ctx: Context, total: number, visit: (at: number) =
     if (progress?.stage === "reading" && progress.done < progress.total) progress.done += 1;
   }
 }
+
+/** The first pass over all of an import's rows. */
+export async function scanRows(
+  job: { ctx: Context; report: ImportReport },
+  count: number,
+  visit: (row: number) => void,
+): Promise<void> {
+  for (let row = 0; row < count; row += 1) {
+    if (row % ROWS_PER_STEP === 0) await advance(job, "reading", row / count);
+    visit(row);
+  }
+}

@@ -48,7 +48,7 @@ test("picks are answered between an import's steps, and no show is seen half sto
 test.each([
   ["episodes", `${EPISODES}\nLast Show,many,1`],
   ["titles", `id,name\n${lines(3500, (at) => `${at},Film ${at}`)}\nx,One\nx,Other`],
-  ["credits", `title,person\n${lines(2500, (at) => `Film ${at},Person ${at}`)}\n,Nobody\nLast,Someone`],
+  ["credits", `title,person,role\n${lines(2500, (at) => `Film ${at},Person ${at},Lead`)}\nLast,,Lead`],
   ["ratings", `title,audience,criticB\n${lines(2500, (at) => `Film ${at},7,`)}\nLast,7,90`],
   ["theaters", `id,name,lat,lng\n${lines(3500, (at) => `${at},Screen,1,1`)}\nx,One,1,1\nx,Other,2,2`],
 ])("%s that are refused near their end leave nothing in any table", async (kind, content) => {
@@ -124,4 +124,15 @@ test("progress counts the rows of all files, and never goes back within a stage"
     expect(new Set(steps.map(({ total }) => total))).toEqual(new Set([2400]));
     expect(steps).toEqual(steps.toSorted((a, b) => a.done - b.done));
   }
+});
+
+test.each([
+  ["titles", (ids) => `id,name\n${ids.map((id) => `${id},Home`).join("\n")}`],
+  ["ratings", (ids) => `titleId,title,audience\n${ids.map((id) => `${id},Home,7`).join("\n")}`],
+])("of namesakes with keys in %s, only one takes a stored title that has none", async (kind, fileOf) => {
+  await world.import("titles", "name\nHome");
+  await world.import(kind, fileOf(Array.from({ length: 1200 }, (_, at) => `k${at}`)));
+  expect(await world.query("select count(*)::int as titles, count(feed_key)::int as keys from titles")).toEqual([
+    { titles: 1200, keys: 1200 },
+  ]);
 });

@@ -1,3 +1,4 @@
+import fs from "node:fs";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { worldForEachTest } from "../support/each-test";
@@ -93,4 +94,18 @@ test("gives what reading every title would give", async () => {
     },
   );
   await fc.assert(property, { numRuns: 40 });
+});
+
+test("titles that 0.1.0 stored get their years, and are found and matched by today's folding", async () => {
+  await world.admin.post("/admin/restore", fs.readFileSync("tests/released/0.1.0/names.backup"));
+  expect((await world.import("episodes", "show,season,number\nNight Ward,3,2")).newTitles).toEqual([]);
+  const best = await Promise.all(["soeurs", "harbor 2", "かもめの歌", "ward", "kirmizi"].map(results));
+  expect(best.map(([{ name, year }]) => `${name}, ${year}`)).toEqual([
+    "Sœurs de la côte, 1984",
+    "Glass Harbor II, null",
+    "The Lantern, 2024",
+    "The Night Ward (2024), 2024",
+    "Kırmızı Işık, 2019",
+  ]);
+  expect((await world.guest.get("/theaters?city=male%20laczki")).theaters).toMatchObject([{ name: "Rex" }]);
 });

@@ -75,3 +75,20 @@ test("the runbook's samples take a weekend from estimates to a correction", asyn
   expect(await take("charts", "correction", "--set", "final=true")).toContain("(corrected)");
   expect(await take("titles", "postponement")).toContain("0 created, 1 changed");
 });
+
+test("a feed's escape codes reach the terminal only as text, in a report and in a refusal", async () => {
+  const codes = "\x1b]0;owned\x07\x9b2J";
+  const folder = folderOf("codes", {
+    "good.csv": `name,runtime,no${codes}te\nAsh${codes},x${codes},1`,
+    "bad.csv": `na${codes}me,x\nAsh,1`,
+  });
+  const [good, bad] = [
+    await run("import", "titles", `${folder}/good.csv`),
+    await run("import", "titles", `${folder}/bad.csv`),
+  ];
+  expect([good.code, bad.code]).toEqual([0, 1]);
+  for (const printed of [good.stdout, bad.stderr]) {
+    expect(printed).toContain("owned");
+    expect(printed).not.toMatch(/[^\P{Cc}\n]/u);
+  }
+});

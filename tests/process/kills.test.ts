@@ -66,6 +66,8 @@ const importer = () =>
         })),
       ),
     async (server) => {
+      // The server finishes a killed import by itself, and a dry run waits its turn behind that.
+      await server.import("titles", "name\nAny", "dryRun=true");
       const versions = new Set();
       for (const show of [0, 1, 2]) {
         const path = `/tv/${await server.idOf(`Show ${show}`)}/seasons`;
@@ -146,3 +148,27 @@ test(
     console.log(`${KILLS} kills, with these under way:`, interrupted);
   },
 );
+
+test.each([
+  ["storing", 40],
+  ["checking", 0],
+])("after a kill while an import is %s, the next server leaves %i of its 40 shows", async (stage, shows) => {
+  const env = await scratch();
+  const killed = await serveForTest(env);
+  const rows = Array.from({ length: 20_000 }, (_, at) => ({ show: `Show ${at % 40}`, season: 1, number: at }));
+  const importing = killed.import("episodes", rows).catch((error) => error);
+  const hasBegun = ({ progress }) => progress?.stage === stage && progress.done >= 3000;
+  while (!hasBegun(await killed.admin.get("/admin/progress")));
+  await killed.stop("SIGKILL");
+  expect(await importing).toBeInstanceOf(TypeError);
+
+  const server = await serveForTest({ ...env, LOG_LEVEL: "warn" });
+  await expect.poll(server.log, { timeout: 60_000 }).toContain("an interrupted import");
+  await server.stop();
+  const counts = ["titles", "episodes", "import_steps"].map(
+    (table) => `(select count(*)::int from ${table}) as ${table}`,
+  );
+  expect(await query(env, `select ${counts.join()}`)).toEqual([
+    { titles: shows, episodes: shows * 500, import_steps: 0 },
+  ]);
+});

@@ -1,8 +1,7 @@
 import { and, between, desc, eq, getTableColumns, lt, sql, type SQL } from "drizzle-orm";
 import type { Market } from "@/shared/contracts/catalog";
-import { WIDE_THEATERS } from "@/shared/rules/slate";
 import { chartRows, charts, previousCharts, titles, type ChartRowValues } from "@/server/base/db/schema/catalog";
-import { isAnyOf, rowsOf, writeMany } from "@/server/base/db/sql";
+import { isAnyOf, writeMany } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
 
 export type Chart = typeof charts.$inferSelect;
@@ -16,13 +15,6 @@ export type RowInRun = StoredRow & {
   previous: Appearance | null;
   numbered: Appearance | null;
   first: Appearance;
-};
-export type WideOpening = {
-  titleId: number;
-  weekendStart: string;
-  grossUsd: number;
-  theaters: number | null;
-  genres: string[];
 };
 
 const rowsOfChart = (chart: Pick<Chart, "market" | "weekendStart">): SQL | undefined =>
@@ -85,27 +77,6 @@ export function runOf(db: Database, titleId: number): Promise<(StoredRow & { fin
     .innerJoin(charts, and(eq(charts.market, chartRows.market), eq(charts.weekendStart, chartRows.weekendStart)))
     .where(eq(chartRows.titleId, titleId))
     .orderBy(chartRows.weekendStart);
-}
-
-/** Each film's first wide weekend, leaving out those that were already playing wide when the charts begin. */
-export function wideOpenings(db: Database): Promise<WideOpening[]> {
-  return rowsOf(
-    db,
-    sql`
-    select title_id as "titleId", weekend_start::text as "weekendStart", weekend_gross::float8 as "grossUsd", theaters, genres
-    from (
-      select distinct on (r.title_id) r.title_id, r.weekend_start, r.weekend_gross, r.week_no, r.change_pct, t.release_date,
-        coalesce(r.theaters, t.theaters) as theaters, coalesce(to_json(t.genres), '[]') as genres
-      from ${chartRows} r join ${charts} c using (market, weekend_start) join ${titles} t on t.id = r.title_id
-      where r.market = 'US' and c.final and coalesce(r.theaters >= ${WIDE_THEATERS},
-        (t.wide or t.theaters >= ${WIDE_THEATERS}) and t.release_date <= r.weekend_start + 2)
-      order by r.title_id, r.weekend_start
-    ) opening
-    where coalesce(week_no = 1, change_pct is null and release_date is null)
-      or release_date between weekend_start - 4 and weekend_start + 2
-      or exists (select from ${chartRows} limited where limited.title_id = opening.title_id and limited.market = 'US'
-        and limited.weekend_start = opening.weekend_start - 7)`,
-  );
 }
 
 export async function replaceChart(db: Database, chart: Chart, rows: StoredRow[]): Promise<void> {

@@ -2,7 +2,7 @@ import type { ChartRow, ChartWeek, Market } from "@/shared/contracts/catalog";
 import type { Revenue } from "@/shared/contracts/details";
 import { openingWeekend, type Release } from "@/shared/rules/slate";
 import { weekendOf, weeksBetween } from "@/shared/rules/weekends";
-import { remembered, type Context } from "@/server/base/context";
+import type { Context } from "@/server/base/context";
 import { found, Refusal } from "@/server/base/errors";
 import { imagePath } from "../images/service";
 import { digest } from "@/server/base/secrets";
@@ -94,10 +94,6 @@ export async function grossesOf(
     internationalUsd: all.map(abroad).findLast(Boolean) ?? null,
     lastCharted: home.at(-1)?.weekendStart ?? null,
   };
-}
-
-export function wideOpenings(ctx: Context): Promise<queries.WideOpening[]> {
-  return remembered(ctx, "wide openings", () => queries.wideOpenings(ctx.db));
 }
 
 export function chartDigest(final: boolean, rows: StoredRow[]): string {

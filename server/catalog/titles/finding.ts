@@ -1,18 +1,29 @@
 import type { TitleKind } from "@/shared/contracts/common";
-import { chunks, unique } from "@/shared/lists";
+import { chunks, groupBy, unique } from "@/shared/lists";
 import { foldName } from "@/shared/rules/names";
 import { readName, titleKey } from "@/shared/rules/title-names";
 import type { Context } from "@/server/base/context";
 import * as queries from "./queries";
-import { titlesById, titlesByKeyOrName, type TitleRow } from "./service";
+import { indexStoredTitles } from "./saving";
+import { titlesById, type TitleRow } from "./service";
 
 export const OUTSIDE_IDS = ["imdbId", "tvdbId", "tmdbId"] as const;
+export const ID_FIELDS = ["id", ...OUTSIDE_IDS] as const;
 const FOUND_PER_STEP = 1000;
 
 /** What a row says of the title that it means. `id` is the feed's own key. */
-export type Wanted = { [Field in queries.OutsideId | "id" | "name" | "releaseDate"]?: string | null } & {
+export type Wanted = { [Field in IdField | "name" | "releaseDate"]?: string | null } & {
   year?: number | null;
 };
+
+type IdField = (typeof ID_FIELDS)[number];
+
+export const columnOf = (field: IdField): queries.Identifier => (field === "id" ? "feedKey" : field);
+
+/** The surest of the ways in which a row identifies its title, if it has any. */
+export function firstIdField(wanted: Wanted): IdField | undefined {
+  return ID_FIELDS.find((field) => wanted[field]);
+}
 
 /** Whether both have an id from one source, and the two differ. */
 function idsClash(title: TitleRow, wanted: Wanted): boolean {
@@ -47,16 +58,22 @@ export class TitleLookup {
     return this.byId.size;
   }
 
-  async load(ctx: Context, wanted: Wanted[]): Promise<void> {
-    const given = (field: "id" | "name" | queries.OutsideId): string[] => wanted.flatMap((one) => one[field] ?? []);
+  async load(ctx: Context, sought: { kinds: TitleKind[]; wanted: Wanted }[]): Promise<void> {
+    await indexStoredTitles(ctx);
+    const given = (field: IdField): string[] => sought.flatMap(({ wanted }) => wanted[field] ?? []);
     // A feed may use IMDb's id as its own key.
-    const imdbIds = [...given("imdbId"), ...given("id").filter((id) => /^(tt|nm)\d+$/.test(id))];
-    const found = [await titlesByKeyOrName(ctx, [...given("id"), ...imdbIds], given("name"))];
-    for (const source of OUTSIDE_IDS) {
-      const ids = source === "imdbId" ? imdbIds : given(source);
-      if (ids.length) found.push(await queries.findByOutsideIds(ctx.db, source, ids));
+    const imdbId = [...given("imdbId"), ...given("id").filter((id) => /^(tt|nm)\d+$/.test(id))];
+    const ids = { id: [...given("id"), ...imdbId], imdbId, tvdbId: given("tvdbId"), tmdbId: given("tmdbId") };
+    for (const field of ID_FIELDS.filter((one) => ids[one].length))
+      await this.add(ctx, await queries.findByIdentifier(ctx.db, columnOf(field), ids[field]));
+
+    const unknown = sought.filter(
+      ({ kinds, wanted }) => wanted.name && !kinds.some((kind) => this.identified(kind, wanted)),
+    );
+    for (const [field, some] of groupBy(unknown, ({ wanted }) => firstIdField(wanted))) {
+      const keys = unique(some.map(({ wanted }) => titleKey(wanted.name ?? "")));
+      await this.add(ctx, await queries.findNamesakes(ctx.db, keys, field && columnOf(field)));
     }
-    await this.add(ctx, found.flat());
   }
 
   async include(ctx: Context, ids: number[]): Promise<void> {
@@ -129,7 +146,10 @@ export async function findTitles(ctx: Context, sought: Sought[]): Promise<TitleR
   const found: TitleRow[][] = [];
   for (const step of chunks(sought, FOUND_PER_STEP)) {
     const lookup = new TitleLookup();
-    await lookup.load(ctx, step);
+    await lookup.load(
+      ctx,
+      step.map((wanted) => ({ kinds: [wanted.kind], wanted })),
+    );
     found.push(...step.map((one) => titlesMeant(lookup, one)));
   }
   return found;

@@ -1,4 +1,4 @@
-import { and, between, eq, getTableColumns, isNull, max, or, sql } from "drizzle-orm";
+import { and, between, eq, getTableColumns, isNull, max, not, or, sql } from "drizzle-orm";
 import { chartRows, seasons, titles } from "@/server/base/db/schema/catalog";
 import { ratings, translations } from "@/server/base/db/schema/details";
 import { intArray, isAnyOf, rowsOf, writeMany } from "@/server/base/db/sql";
@@ -6,7 +6,7 @@ import type { Database } from "@/server/base/db/store";
 
 export type TitleRow = typeof titles.$inferSelect;
 
-export type OutsideId = "imdbId" | "tvdbId" | "tmdbId";
+export type Identifier = "feedKey" | "imdbId" | "tvdbId" | "tmdbId";
 type Translation = typeof translations.$inferSelect;
 
 /** A stored title as search knows it, and what the other tables say of it. */
@@ -35,8 +35,18 @@ export function findByKeysOrNames(db: Database, keys: string[], foldedNames: str
     .orderBy(titles.id);
 }
 
-export function findByOutsideIds(db: Database, source: OutsideId, ids: string[]): Promise<TitleRow[]> {
+export function findByIdentifier(db: Database, source: Identifier, ids: string[]): Promise<TitleRow[]> {
   return db.select().from(titles).where(isAnyOf(titles[source], ids)).orderBy(titles.id);
+}
+
+/** With `lacking`, leaves out the titles that have such an identifier, of which a common name may have thousands. */
+export function findNamesakes(db: Database, foldedNames: string[], lacking?: Identifier): Promise<TitleRow[]> {
+  const mayLack = lacking && or(isNull(titles[lacking]), not(isCurrent));
+  return db
+    .select()
+    .from(titles)
+    .where(and(isAnyOf(titles.foldedName, foldedNames), mayLack))
+    .orderBy(titles.id);
 }
 
 export function filmsReleased(db: Database, from: string, to: string): Promise<TitleRow[]> {

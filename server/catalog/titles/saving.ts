@@ -1,6 +1,6 @@
 import { yearOf } from "@/shared/rules/calendar";
 import { openingWeekend } from "@/shared/rules/slate";
-import { titleKey } from "@/shared/rules/title-names";
+import { readName, titleKey } from "@/shared/rules/title-names";
 import { inTransaction, remembered, type Context } from "@/server/base/context";
 import { indexTitles, standingOf } from "../search/indexing";
 import * as queries from "./queries";
@@ -18,10 +18,11 @@ export function asStated(title: TitleRow): TitleRow {
   return title.yearIsDerived ? { ...title, year: null, yearIsDerived: false } : title;
 }
 
-/** The stated year, or else that of its release or first chart. A re-release comes later, so the earlier counts. */
-export function yearOfTitle({ year, yearIsDerived, releaseDate, chartedYear }: TitleRow): number | null {
+/** The stated year, or one in its name, or else the earlier of its release and its first chart. */
+export function yearOfTitle({ name, year, yearIsDerived, releaseDate, chartedYear }: TitleRow): number | null {
   if (year !== null && !yearIsDerived) return year;
-  return releaseDate ? Math.min(yearOf(releaseDate), chartedYear ?? Infinity) : chartedYear;
+  const dated = releaseDate ? Math.min(yearOf(releaseDate), chartedYear ?? Infinity) : chartedYear;
+  return readName(name).year ?? dated;
 }
 
 /** The title with every value that is derived from its name, its charts, its episodes and its scores. */

@@ -105,7 +105,9 @@ async function planChart(work: Work, version: Version): Promise<void> {
     return;
   }
 
-  await index.loadFor(records.filter((record) => !index.identified("movie", record)));
+  await index.loadFor(
+    records.filter((record) => !index.identified("movie", record)).map((wanted) => ({ kinds: ["movie"], wanted })),
+  );
   await index.include(ctx, stored?.rows.map((row) => row.titleId) ?? []);
   const films = await matchFilms(work, index, version, window.allRows());
   const givenIds = new Set(films.values());

@@ -1,9 +1,10 @@
 import { foldName } from "@/shared/rules/names";
 import { digest } from "@/server/base/secrets";
 import { storedTheaters, type TheaterRow } from "@/server/catalog/theaters/service";
-import { groupsByKeys, inBatches } from "../batches";
+import { groupsByKeys, inBatches, RowKeys } from "../batches";
 import { Input } from "../input";
 import { NAMESAKE_LIMIT } from "../matching/title-index";
+import { scanRows } from "../progress";
 import { overlay } from "../storing/overlay";
 import type { Importer } from "./importer";
 import { withoutRepeats } from "./repeats";
@@ -16,7 +17,9 @@ function idOf({ id, name, lat, lng }: TheaterRecord): string {
 
 export const importTheaters: Importer = async (job, files) => {
   const input = await Input.open(job, files, openTheaters);
-  const groups = await groupsByKeys(job, input.length, (row) => [idOf(input.readSome(row))]);
+  const keys = new RowKeys();
+  await scanRows(job, input.length, (row) => keys.add(row, idOf(input.readSome(row))));
+  const groups = await groupsByKeys(input.length, [keys]);
   for await (const rows of inBatches(job, groups, input.rowsPerStep, NAMESAKE_LIMIT)) {
     const records = input
       .read(rows)

@@ -5,34 +5,34 @@ import { utcDate } from "@/shared/rules/calendar";
 import { foldName } from "@/shared/rules/names";
 import { openingWeekend, WIDE_THEATERS } from "@/shared/rules/slate";
 import { readName } from "@/shared/rules/title-names";
-import { isSpelledAlike } from "@/server/catalog/titles/finding";
+import { columnOf, firstIdField, ID_FIELDS, isSpelledAlike } from "@/server/catalog/titles/finding";
 import { asStated } from "@/server/catalog/titles/saving";
 import type { TitleRow } from "@/server/catalog/titles/service";
 import type { ReleaseMove } from "@/server/game/predictions/changes";
-import { groupsByKeys, inBatches } from "../batches";
+import { inBatches } from "../batches";
+import { visitEach } from "../formats/pace";
 import { describePlace, Problems } from "../formats/problems";
 import { Input } from "../input";
-import { candidatesFor, keysOf, NAMESAKE_LIMIT, statedYear, TitleIndex } from "../matching/title-index";
+import { candidatesFor, groupsByTitle, NAMESAKE_LIMIT, statedYear, TitleIndex } from "../matching/title-index";
 import { imageKey } from "../storing/changes";
 import { overlayFeed } from "../storing/overlay";
 import type { Import, Importer } from "./importer";
 import { withoutRepeats } from "./repeats";
 import { openTitles, type TitleRecord } from "./title-file";
 
-const ID_FIELDS = ["id", "imdbId", "tvdbId", "tmdbId"] as const;
 const IDENTITY = new Set(["name", ...ID_FIELDS] as const);
 
 const kindOf = (record: TitleRecord): TitleKind => record.kind ?? "movie";
 
 function idOf(record: TitleRecord): string | null {
-  const field = ID_FIELDS.find((one) => record[one]);
+  const field = firstIdField(record);
   return field ? `${kindOf(record)} ${field} "${record[field]}"` : null;
 }
 
 /** Whether the row has the title's own key, and not just that of a title merged into it. */
 function isKeyedTo(title: TitleRow, record: TitleRecord): boolean {
-  const field = ID_FIELDS.find((one) => record[one]);
-  return field !== undefined && record[field] === title[field === "id" ? "feedKey" : field];
+  const field = firstIdField(record);
+  return field !== undefined && record[field] === title[columnOf(field)];
 }
 
 /** The title with the row's values, or null if it has them already. */
@@ -53,12 +53,12 @@ function updated(title: TitleRow, record: TitleRecord): TitleRow | null {
 }
 
 /** Pairs one file's rows with stored titles, each title at most once. `taken` are those of earlier batches. */
-function matchTitles(
+async function matchTitles(
   job: Import,
   index: TitleIndex,
   records: TitleRecord[],
   taken: Uint8Array,
-): Map<TitleRecord, TitleRow> {
+): Promise<Map<TitleRecord, TitleRow>> {
   const today = utcDate(job.ctx.now());
   const matches = new Map<TitleRecord, TitleRow>();
   const claimed = new Set<number>();
@@ -67,29 +67,29 @@ function matchTitles(
     candidatesFor(index, kindOf(record), record, today).filter(({ id }) => !claimed.has(id) && !taken[id]);
   const spelled = (record: TitleRecord): TitleRow[] =>
     free(record).filter(({ name }) => isSpelledAlike(name, record.name));
-  const pair = (rows: TitleRecord[], find: (record: TitleRecord) => TitleRow | null | undefined): void => {
-    for (const record of rows) {
+  const pair = (rows: TitleRecord[], find: (record: TitleRecord) => TitleRow | null | undefined): Promise<void> =>
+    visitEach(rows, (record) => {
       const title = matches.has(record) ? undefined : find(record);
-      if (!title || claimed.has(title.id)) continue;
+      if (!title || claimed.has(title.id)) return;
       matches.set(record, title);
       claimed.add(title.id);
-    }
-  };
+    });
   const identified = (record: TitleRecord): TitleRow | undefined => index.identified(kindOf(record), record);
 
-  pair(records, (record) => index.chosenFor(record));
-  pair(records, (record) => [identified(record)].find((title) => title && isKeyedTo(title, record)));
-  pair(records, identified);
-  const byName = records.filter(
-    (record) => !matches.has(record) && index.chosenFor(record) !== null && free(record).length,
-  );
-  pair(byName, (record) => spelled(record).find((title) => !updated(title, record)));
-  pair(byName, (record) => {
+  await pair(records, (record) => index.chosenFor(record));
+  await pair(records, (record) => [identified(record)].find((title) => title && isKeyedTo(title, record)));
+  await pair(records, (record) => [identified(record)].find((title) => title && !taken[title.id]));
+  const byName: TitleRecord[] = [];
+  await visitEach(records, (record) => {
+    if (!matches.has(record) && index.chosenFor(record) !== null && free(record).length) byName.push(record);
+  });
+  await pair(byName, (record) => spelled(record).find((title) => !updated(title, record)));
+  await pair(byName, (record) => {
     const [title, rival] = spelled(record);
     return title && !rival && statedYear(record) === title.year ? title : undefined;
   });
-  pair(byName, (record) => (free(record).length === 1 ? spelled(record)[0] : undefined));
-  pair(byName, (record) => {
+  await pair(byName, (record) => (free(record).length === 1 ? spelled(record)[0] : undefined));
+  await pair(byName, (record) => {
     const titles = free(record);
     const [title, rival] = titles;
     if (title && !rival) index.reportLooseMatch(title, record, record.place);
@@ -118,13 +118,13 @@ function warnOfTwins(records: TitleRecord[], report: ImportReport): void {
 
 async function planBatch(job: Import, files: TitleRecord[][], taken: Uint8Array, rowsPerStep: number): Promise<void> {
   const { report, plan } = job;
-  const index = await new TitleIndex(job).loadFor(files.flat());
+  const index = await new TitleIndex(job).loadFor(files.flat().map((wanted) => ({ kinds: [kindOf(wanted)], wanted })));
   const images = new Set<string>();
   const before = new Map<number, TitleRow>();
   for (const all of files) {
     const records = withoutRepeats(all, idOf, report);
     warnOfTwins(records, report);
-    const matches = matchTitles(job, index, records, taken);
+    const matches = await matchTitles(job, index, records, taken);
     for (const record of records) {
       const stored = matches.get(record);
       const linked = !stored && index.identified(kindOf(record), record.id ? { id: record.id } : record);
@@ -166,7 +166,7 @@ function lacksBreadth(record: TitleRecord): boolean {
 
 export const importTitles: Importer = async (job, files) => {
   const input = await Input.open(job, files, openTitles);
-  const groups = await groupsByKeys(job, input.length, (row) => keysOf(input.peek(row, IDENTITY).record));
+  const groups = await groupsByTitle(job, input.length, (row) => input.peek(row, IDENTITY).record);
   const taken = new Uint8Array(job.plan.lastStoredId + 1);
   let unsure = 0;
   for await (const rows of inBatches(job, groups, input.rowsPerStep, NAMESAKE_LIMIT)) {

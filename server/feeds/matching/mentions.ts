@@ -1,13 +1,14 @@
 import type { TitleKind } from "@/shared/contracts/common";
 import { utcDate } from "@/shared/rules/calendar";
-import { isSpelledAlike, type Wanted } from "@/server/catalog/titles/finding";
+import { firstIdField, isSpelledAlike, type Wanted } from "@/server/catalog/titles/finding";
 import type { TitleRow } from "@/server/catalog/titles/service";
-import { groupsByKeys, inBatches } from "../batches";
+import { inBatches } from "../batches";
+import { visitEach } from "../formats/pace";
 import { describePlace, Problems, type Place } from "../formats/problems";
 import type { Import } from "../importers/importer";
 import { ROWS_PER_STEP } from "../progress";
 import { imageKey } from "../storing/changes";
-import { candidatesFor, keysOf, NAMESAKE_LIMIT, TitleIndex } from "./title-index";
+import { candidatesFor, groupsByTitle, NAMESAKE_LIMIT, TitleIndex } from "./title-index";
 
 const MOST_REMEMBERED = 50_000;
 
@@ -26,13 +27,17 @@ export type Mention = {
   mayBeUnknown?: true;
 };
 
-/** Finds or creates the titles of one batch. `advice` says how the feed can tell namesakes apart. */
-async function matchBatch(job: Import, mentions: Mention[], advice: string): Promise<number[]> {
-  const index = await new TitleIndex(job).loadFor(mentions.map(({ wanted }) => wanted));
+/**
+ * Finds or creates the titles of one batch. `advice` says how the feed can tell namesakes apart, and `claimed` marks
+ * the stored titles that took an id in an earlier batch.
+ */
+async function matchBatch(job: Import, mentions: Mention[], advice: string, claimed: Uint8Array): Promise<number[]> {
+  const index = await new TitleIndex(job).loadFor(mentions);
   const today = utcDate(job.ctx.now());
   const problems = new Problems();
   const createdIn = new Map<number, Place["file"]>();
   const images: string[] = [];
+  const adopters: number[] = [];
 
   function titleOf({ kinds, wanted, place, mayBeUnknown }: Mention): TitleRow | undefined {
     const { name } = wanted;
@@ -42,11 +47,14 @@ async function matchBatch(job: Import, mentions: Mention[], advice: string): Pro
     const isOwnOther = (title: TitleRow): boolean =>
       createdIn.get(title.id) === place.file && !isSpelledAlike(title.name, name ?? "");
     const named = (): TitleRow[] =>
-      kinds.flatMap((kind) => candidatesFor(index, kind, wanted, today)).filter((title) => !isOwnOther(title));
+      kinds
+        .flatMap((kind) => candidatesFor(index, kind, wanted, today))
+        .filter((title) => !isOwnOther(title) && !(claimed[title.id] && firstIdField(wanted)));
     const [match, rival] = identified.length || chosen === null ? identified : named();
     const label = name ?? wanted.id ?? wanted.imdbId ?? wanted.tvdbId ?? wanted.tmdbId;
     if (rival) problems.add(place, null, `"${label}" could be #${match?.id} or #${rival.id}. ${advice}`);
     if (match && !identified.length) index.reportLooseMatch(match, wanted, place);
+    if (match && firstIdField(wanted)) adopters.push(match.id);
     if (match) return index.adopt(match, wanted);
     if (!name) {
       const cause = `its ${NOUNS[kinds[0]]} has no name, and the id ${label} is unknown`;
@@ -60,15 +68,17 @@ async function matchBatch(job: Import, mentions: Mention[], advice: string): Pro
     return title;
   }
 
-  const ids = mentions.map((mention) => {
+  const ids: number[] = [];
+  await visitEach(mentions, (mention) => {
     const title = titleOf(mention);
     if (title && !title.poster && mention.picture) {
       index.put({ ...title, poster: imageKey(mention.picture) ?? null });
       images.push(mention.picture);
     }
-    return title?.id ?? UNKNOWN;
+    ids.push(title?.id ?? UNKNOWN);
   });
   problems.refuseIfAny();
+  for (const id of adopters) claimed[id] = 1;
   const titles = index.takeChanged();
   await job.plan.add({ images, titles }, titles.length);
   return ids;
@@ -84,21 +94,22 @@ export async function matchMentions(
   // Most mentions repeat an earlier one, and need neither matching nor a second reading.
   const originalOf = new Int32Array(count);
   const seen = new Map<string, number>();
-  const related = await groupsByKeys(job, count, (at) => {
+  const related = await groupsByTitle(job, count, (at) => {
     const { kinds, wanted } = mentionAt(at);
     const signature = JSON.stringify([kinds, wanted]);
     originalOf[at] = seen.get(signature) ?? at;
-    if (originalOf[at] !== at) return [];
+    if (originalOf[at] !== at) return null;
     if (seen.size >= MOST_REMEMBERED) seen.clear();
     seen.set(signature, at);
-    return keysOf(wanted);
+    return wanted;
   });
 
   const ids = new Int32Array(count);
+  const claimed = new Uint8Array(job.plan.lastStoredId + 1);
   const groups = related.map((group, at) => (originalOf[at] === at ? group : -1));
   for await (const batch of inBatches(job, groups, ROWS_PER_STEP, NAMESAKE_LIMIT, { isLastPass: false })) {
     batch.sort((a, b) => a - b);
-    const matched = await matchBatch(job, batch.map(mentionAt), advice);
+    const matched = await matchBatch(job, batch.map(mentionAt), advice, claimed);
     for (const [position, at] of batch.entries()) ids[at] = matched[position] as number;
   }
   return originalOf.map((original) => ids[original] as number);

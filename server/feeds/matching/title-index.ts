@@ -6,31 +6,50 @@ import {
   closestSpelled,
   firstFitting,
   isSpelledAlike,
+  ID_FIELDS,
   OUTSIDE_IDS,
   TitleLookup,
   type Wanted,
 } from "@/server/catalog/titles/finding";
 import { blankTitle, yearOfTitle } from "@/server/catalog/titles/saving";
 import { titlesById, toRef, type TitleRow } from "@/server/catalog/titles/service";
-import type { GroupLimit } from "../batches";
+import { groupsByKeys, RowKeys, type GroupLimit } from "../batches";
 import { describePlace, type Place } from "../formats/problems";
 import type { Import } from "../importers/importer";
+import { scanRows } from "../progress";
 
 /** A film due this recently may still be postponed, to any year. */
 const POSTPONABLE_DAYS = 14;
 const MOST_UNMATCHED = 200;
 
-export const NAMESAKE_LIMIT: GroupLimit = { rows: 10_000, what: "with one name or id" };
+export const NAMESAKE_LIMIT: GroupLimit = {
+  rows: 10_000,
+  what: "with one id, or with one name unless every row has an id",
+};
 
-/** Rows that share none of these cannot mean the same new title. */
-export function keysOf(wanted: Wanted): string[] {
-  const ids = [
-    wanted.id,
-    wanted.imdbId,
-    wanted.tvdbId && `tvdb ${wanted.tvdbId}`,
-    wanted.tmdbId && `tmdb ${wanted.tmdbId}`,
-  ];
-  return [wanted.name && `name ${titleKey(wanted.name)}`, ...ids].filter((key) => typeof key === "string");
+function idKeysOf({ id, imdbId, tvdbId, tmdbId }: Wanted): string[] {
+  return [id, imdbId, tvdbId && `tvdb ${tvdbId}`, tmdbId && `tmdb ${tmdbId}`].filter((key) => typeof key === "string");
+}
+
+/**
+ * Groups the rows that could mean the same new title. Where all have an id from one source, that alone decides, and
+ * any number may share a name. `wantedAt` gives null for a row that needs no matching.
+ */
+export async function groupsByTitle(
+  job: Import,
+  count: number,
+  wantedAt: (row: number) => Wanted | null,
+): Promise<Int32Array> {
+  const [byId, byName] = [new RowKeys(), new RowKeys()];
+  const givenByAll = new Set(ID_FIELDS);
+  await scanRows(job, count, (row) => {
+    const wanted = wantedAt(row);
+    if (!wanted) return;
+    for (const field of givenByAll) if (!wanted[field]) givenByAll.delete(field);
+    for (const key of idKeysOf(wanted)) byId.add(row, key);
+    if (wanted.name) byName.add(row, titleKey(wanted.name));
+  });
+  return groupsByKeys(count, givenByAll.size ? [byId] : [byId, byName]);
 }
 
 export function statedYear({ year, name }: Wanted): number | null {
@@ -45,7 +64,7 @@ export class TitleIndex extends TitleLookup {
     super();
   }
 
-  async loadFor(wanted: Wanted[]): Promise<this> {
+  async loadFor(sought: { kinds: TitleKind[]; wanted: Wanted }[]): Promise<this> {
     const { ctx, options } = this.job;
     const chosenIds = options.matches?.flatMap(({ titleId }) => titleId ?? []) ?? [];
     const chosen = await titlesById(ctx, chosenIds);
@@ -53,7 +72,7 @@ export class TitleIndex extends TitleLookup {
       ctx,
       chosenIds.map((id) => found(chosen.get(id), "title").id),
     );
-    await this.load(ctx, wanted);
+    await this.load(ctx, sought);
     return this;
   }
 
