@@ -5,6 +5,7 @@ import { useLocale } from "@/hooks/use-locale";
 import { api } from "@/lib/api/client";
 import { failureCode } from "@/lib/api/http";
 import type { League } from "@/shared/contracts/leaderboards";
+import { OpenInApp } from "../profile/open-in-app";
 import { Button } from "../ui/button";
 import { Card } from "../ui/card";
 import { ErrorText, Failure } from "../ui/field";
@@ -36,6 +37,7 @@ export function Invitation({ code, onJoined }: { code: string; onJoined(league: 
             busy={joining.isPending}
             onPress={() => (user ? joining.mutate() : go.navigate("SignIn"))}
           />
+          <OpenInApp path={`/play/join/${code}`} />
         </Card>
       )}
     </Loaded>

@@ -1,8 +1,9 @@
 import { selectionAsync } from "expo-haptics";
 import { useState, type ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { useLocale } from "@/hooks/use-locale";
 import type { PredictionForm } from "@/hooks/use-prediction-form";
+import { useShortScreen } from "@/hooks/use-short-screen";
 import { cn } from "@/components/ui/cn";
 import type { TitleRef } from "@/shared/contracts/common";
 import type { Holdover, Opener, Round } from "@/shared/contracts/predictions";
@@ -13,9 +14,6 @@ import { Rail } from "../ui/rail";
 import { Text } from "../ui/text";
 
 type Contender = Opener | Holdover | TitleRef;
-
-/** Below this height, smaller posters leave room for two guesses. */
-const TALL_SCREEN = 800;
 
 function Caption({ title }: { title: Contender }): ReactElement {
   const { t, format } = useLocale();
@@ -35,7 +33,7 @@ type Props = { films: Contender[]; crowd: Round["crowd"]; form: PredictionForm }
 
 export function PickRail({ films, crowd, form }: Props): ReactElement {
   const { t, format } = useLocale();
-  const posterWidth = useWindowDimensions().height < TALL_SCREEN ? 72 : 94;
+  const posterWidth = useShortScreen() ? 72 : 94;
   const picked = form.draft.pickNo1;
   // The pick starts in view, and posters then stay put under the thumb.
   const [first] = useState(picked);

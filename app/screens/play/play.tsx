@@ -16,6 +16,7 @@ import { Text } from "@/components/ui/text";
 import { useLargeText } from "@/hooks/use-large-text";
 import { useLocale } from "@/hooks/use-locale";
 import { useCurrentWeekend, useRound } from "@/hooks/use-rounds";
+import { useShortScreen } from "@/hooks/use-short-screen";
 import { useHasPassed } from "@/hooks/use-time";
 import type { ScreenProps } from "@/lib/device/navigation";
 import { addWeeks, isWeekend, lastLock } from "@/shared/rules/weekends";
@@ -49,6 +50,7 @@ function OtherWeekend(weekends: Weekends): ReactElement {
 function Predictions({ header, ...weekends }: Weekends & { header: ReactNode }): ReactElement {
   const { t } = useLocale();
   const { current, weekend, show } = weekends;
+  const isShort = useShortScreen();
   const query = useRound(weekend);
   const round = query.data;
   const locked = useHasPassed(round?.lockAt ?? lastLock(weekend).toISOString()) || round?.open === false;
@@ -63,7 +65,7 @@ function Predictions({ header, ...weekends }: Weekends & { header: ReactNode }):
   );
   return (
     <Screen footer={footer}>
-      <View className="gap-1.5">
+      <View className={isShort ? "gap-1" : "gap-2"}>
         {header}
         <PlayLinks />
         {weekend === current && <LatestResult />}

@@ -7,10 +7,10 @@ import { notifyOnce } from "@/server/members/notifications/service";
 import * as queries from "./queries";
 import { roundFacts } from "./rounds";
 
-const NOTICE_MS = 3 * HOUR_MS;
+export const NOTICE_MS = 3 * HOUR_MS;
 /** From the first zone's lock to the last. */
 const LOCKS_SPAN_MS = 26 * HOUR_MS;
-const RECENT_WEEKS = 4;
+export const RECENT_WEEKS = 4;
 
 export async function sendLockReminders(ctx: Context): Promise<void> {
   const now = ctx.now();
