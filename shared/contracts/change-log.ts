@@ -4,6 +4,8 @@ import { id, idParam, instant, type EndpointTable } from "./common";
 const action = z.enum([
   "other",
   "imported",
+  "finalPublished",
+  "estimatesPublished",
   "polled",
   "settled",
   "linked",

@@ -8,7 +8,9 @@ const assignments = importOptions.shape.set;
 
 const choices = importOptions.omit({ dryRun: true }).extend({
   assume: assignments.describe("field=value, for a field that the file says nothing about"),
-  match: assignments.describe("id=name to take rows of that name as that title, or new=name"),
+  match: assignments
+    .pipe(z.array(z.string().regex(/^(\d{1,9}|new)=/, "must be id=name or new=name")))
+    .describe("id=name to take rows of that name as that title, or new=name"),
 });
 
 const check = z.object({

@@ -96,6 +96,14 @@ test("what a file says of its weekend and stage outweighs the button that was pr
   expect((await send("check", text, { set: "final=true" })).report.charts).toMatchObject([{ final: true }]);
 });
 
+test("a chart that runs to Monday is refused, whichever weekend's button was pressed", async () => {
+  const inColumn = pasted(["Weekend", "Film", "Gross"], ["Jan 8-11, 2027", "Iron Tide", 61e6]);
+  for (const text of [inColumn, `Weekend box office, January 8-11, 2027\n${table(FINAL)}`]) {
+    expect((await send("check", text)).report).toBeNull();
+    await expect(send("publish", text)).rejects.toThrow("422");
+  }
+});
+
 test("a bad cell and an early final are explained beside the preview", async () => {
   const bad = table({ ...FINAL, "Paper Moons": "lots" });
   expect(await send("check", bad)).toMatchObject({ report: null, refusal: { rows: [{ line: 3, column: "Gross" }] } });

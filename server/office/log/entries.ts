@@ -14,9 +14,12 @@ async function nameOf(ctx: Context, title: number | string): Promise<string> {
   return (id && (await titlesById(ctx, [id])).get(id)?.name) || String(title);
 }
 
-function imported(_input: unknown, { dryRun, kind, created, changed, removed, settled }: ImportReport): Entry | null {
-  const scored = settled.length > 0 && { scored: settled.map(({ weekendStart }) => weekendStart).join(", ") };
-  return dryRun ? null : { action: "imported", details: { kind, created, changed, removed }, values: { ...scored } };
+function imported(_input: unknown, { dryRun, kind, created, changed, removed, charts }: ImportReport): Entry | null {
+  if (dryRun) return null;
+  const [chart, another] = charts;
+  if (!chart || another) return { action: "imported", details: { kind, created, changed, removed } };
+  const details = { market: chart.market, weekend: chart.weekendStart };
+  return { action: chart.final ? "finalPublished" : "estimatesPublished", details };
 }
 
 function playerChanged({ params: { id: player }, body }: Received<"PATCH /admin/players/{id}">): Entry {

@@ -18,9 +18,13 @@ type Understood = { options: ImportOptions; preview: Check["preview"]; layout: s
 /** A file that calls itself an estimate has said whether it is final. */
 const OPPOSITES: Record<string, string> = { final: "estimate" };
 
+/** A value that is refused counts too: a chart for Friday to Monday must not pass as the assumed weekend's. */
 function isStated({ rows }: Check["preview"], assumption: string): boolean {
   const [field] = splitAssignment(assumption);
-  return rows.some(({ values }) => (values[field] ?? values[OPPOSITES[field] ?? field] ?? null) !== null);
+  const fields = [field, OPPOSITES[field] ?? field];
+  return rows.some(({ values, faults }) =>
+    fields.some((one) => (values[one] ?? null) !== null || faults.some((fault) => fault.field === one)),
+  );
 }
 
 /** The same file and choices always give the same options, so what is published is what was checked. */
@@ -79,11 +83,13 @@ async function confirmRows(ctx: Context, planned: ImportReport["charts"], confir
 
 export async function publishFeed(ctx: Context, pasted: Pasted, confirmed: string[]): Promise<ImportReport> {
   const { kind, files } = pasted;
-  const { options, layout } = await understand(ctx, pasted);
-  const plan = confirmed.length ? await runImport(ctx, kind, files, { ...options, dryRun: true }) : null;
-  const report = await runImport(ctx, kind, files, options);
+  const { options, layout, preview } = await understand(ctx, pasted);
+  // Only a dry run lists the charts, which confirmations need, and by which the log names their weekends.
+  const needsPlan = kind === "charts" && (confirmed.length > 0 || preview.rowCount === preview.rows.length);
+  const charts = needsPlan ? (await runImport(ctx, kind, files, { ...options, dryRun: true })).charts : [];
+  const report = { ...(await runImport(ctx, kind, files, options)), charts };
   if (options.map.length) await queries.saveMap(ctx.db, kind, layout, options.map);
-  if (!plan) return report;
-  const { settled, held } = await changeThenSettle(ctx, (inner) => confirmRows(inner, plan.charts, confirmed));
+  if (!confirmed.length) return report;
+  const { settled, held } = await changeThenSettle(ctx, (inner) => confirmRows(inner, charts, confirmed));
   return { ...report, settled: [...report.settled, ...settled], held };
 }
