@@ -1,7 +1,7 @@
 import { officeFormat as format, officeText as t } from "@/hooks/use-office-text";
-import { isCalendarDate } from "@/shared/rules/calendar";
+import { isCalendarDate, MINUTE_MS } from "@/shared/rules/calendar";
 
-const MONEY = ["weekendGross", "totalGross", "domesticTotal", "intlTotal", "budget"];
+export const MONEY_FIELDS = ["weekendGross", "totalGross", "domesticTotal", "intlTotal", "budget"];
 
 /** What organisers call a feed's field. One with no wording of its own is spelled out: `airDate` is "Air date". */
 export function fieldName(field: string): string {
@@ -15,7 +15,8 @@ export function shownValue(field: string, value: unknown): string {
   if (typeof value === "boolean") return t(value ? "form.yes" : "form.no");
   if (typeof value === "string" && isCalendarDate(value)) return format.date(value, "medium");
   if (typeof value !== "number") return Array.isArray(value) ? value.join(", ") : String(value);
+  if (field === "airTime") return format.time(new Date(value * MINUTE_MS).toISOString(), "UTC");
   if (field === "changePct") return `${value > 0 ? "+" : ""}${format.percent(value / 100, 1)}`;
-  if (MONEY.includes(field)) return format.usd(value);
+  if (MONEY_FIELDS.includes(field)) return format.usd(value);
   return field === "theaters" ? format.number(value) : String(value);
 }

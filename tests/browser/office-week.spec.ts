@@ -128,7 +128,7 @@ test("an organiser takes an empty server through a whole week, with only the pri
     await button(olive, "It is Small Hours").click();
     await expect(text(olive, "1 thing to look at")).toBeVisible();
     await button(olive, "Edit").click();
-    await field(olive, "Weekend").fill("$20,000,000");
+    await field(olive, "Weekend gross").fill("20m");
     await button(olive, "Apply").click();
     await expect(text(olive, "Scores 2 players")).toBeVisible();
     await button(olive, "Publish").click();

@@ -1,5 +1,5 @@
 import fs from "node:fs";
-import { button, enterCode, expect, part, tab, test, text } from "../support/browser";
+import { button, enterCode, expect, part, test, text } from "../support/browser";
 import { chart, MONDAY_AFTER, picks, seedSlate, tableOf, WEEKEND } from "../support/fixtures";
 import { pasted } from "../support/office";
 import { chooseFile, field, organiserDevice, paste } from "../support/office-browser";
@@ -84,6 +84,30 @@ test("unknown headings are given a meaning once, and pasted markup stays text", 
   await expect(page.locator("img[src=x]")).toHaveCount(0);
   await button(page, "Back").click();
   await expect(text(page, "Leave without saving?")).toBeVisible();
+});
+
+test("a list with no headings, years or release types becomes a slate in one attempt", async ({ device, world }) => {
+  const page = await organiserDevice({ device, world });
+  await button(page, /^Back office/).click();
+  await button(page, "Paste a release calendar").click();
+  await paste(page, pasted(["Jan 8", "Iron Tide"], ["Jan 15", "Glass Orchard"]));
+  await button(page, "It has no headings").click();
+  await button(page, "Not used: Column 1, Column 2").click();
+  await button(page, /^Column 1/).click();
+  await button(page, "Release date").click();
+  await button(page, "Not used: Column 2").waitFor();
+  await button(page, "Choose its column").click();
+  await button(page, /^Column 2/).click();
+  await button(page, "They are in 2027").click();
+  await button(page, "They all open wide").click();
+  await expect(text(page, /^Openers of Jan 8/)).toBeVisible();
+
+  await page.route("**/admin/publish/**", (route) => route.abort(), { times: 1 });
+  await button(page, "Publish").click();
+  await expect(page.getByRole("alert")).toBeVisible();
+  await button(page, "Publish").click();
+  await expect(text(page, "Iron Tide has no poster")).toBeVisible();
+  expect((await world.guest.get("/predictions/current")).openers).toMatchObject([{ name: "Iron Tide" }]);
 });
 
 test("a spreadsheet is chosen as a file, and a file that is no table is explained", async ({ device, world }) => {

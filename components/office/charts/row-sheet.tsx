@@ -12,7 +12,7 @@ import { Sheet } from "../../ui/sheet";
 import { SheetForm } from "../form";
 
 const FIELDS: FormField<keyof RowChanges>[] = [
-  { name: "weekendGross", type: "money", required: true, label: t("charts.weekendGross") },
+  { name: "weekendGross", type: "money", required: true },
   { name: "totalGross", type: "money" },
   { name: "changePct", type: "percent", hint: t("charts.changeHint") },
   { name: "theaters", type: "whole" },

@@ -14,15 +14,15 @@ import { SectionHeader } from "../../ui/section-header";
 import { Segmented } from "../../ui/segmented";
 import { Waiting } from "../../ui/states";
 import { Text } from "../../ui/text";
-import { ConcernCard } from "../concern-card";
+import { ConcernList } from "../concern-list";
 import { LeaveGuard } from "../leave-guard";
 import { causeOf, Refused } from "../refused";
 import { SideBySide } from "../side-by-side";
 import { CheckSheet } from "./check-sheet";
-import { concernsOf, openDoubts, type Review } from "./concerns";
+import { concernsOf, openDoubts } from "./concerns";
 import { outcomeOf, Summary } from "./outcome";
 import { PreviewTable } from "./preview-table";
-import type { OpenSheet } from "./sheets";
+import type { OpenSheet, Review } from "./review";
 
 const MOST_CONCERNS = 20;
 const STAGES = (["estimates", "final"] as const).map((value) => ({ value, label: t(`paste.stage.${value}`) }));
@@ -57,13 +57,16 @@ function Findings(review: Review): ReactElement {
     <SideBySide firstIsWider>
       <>
         {review.draft.kind === "charts" && <Stage {...review} />}
-        <PreviewTable preview={review.check.preview} doubtfulLines={doubtfulLines} open={review.open} />
+        <PreviewTable
+          preview={review.check.preview}
+          doubtfulLines={doubtfulLines}
+          matches={review.draft.matches}
+          open={review.open}
+        />
       </>
       <>
         <SectionHeader title={concerns.length ? t("concerns.title", { count: concerns.length }) : t("concerns.none")} />
-        {concerns.slice(0, MOST_CONCERNS).map((concern) => (
-          <ConcernCard key={concern.key} concern={concern} />
-        ))}
+        <ConcernList concerns={concerns.slice(0, MOST_CONCERNS)} />
         {!concerns.some(({ blocks }) => blocks) && <Summary {...review} />}
       </>
     </SideBySide>
@@ -114,8 +117,8 @@ export function CheckScreen({ kind, source, choices, onRestart }: Props): ReactE
       {review ? (
         <Findings {...review} />
       ) : unreadable ? (
-        <ConcernCard
-          concern={{ key: "file", title: t("concerns.unreadable"), text: unreadable, answers: [restart, options] }}
+        <ConcernList
+          concerns={[{ key: "file", title: t("concerns.unreadable"), text: unreadable, answers: [restart, options] }]}
         />
       ) : (
         <Waiting query={draft.query} />

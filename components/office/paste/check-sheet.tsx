@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
 import { officeText as t } from "@/hooks/use-office-text";
+import type { TitleRef } from "@/shared/contracts/common";
 import { TitleSearch } from "../../titles/title-search";
 import { CardList } from "../../ui/card";
 import { Row } from "../../ui/row";
 import { Sheet } from "../../ui/sheet";
 import { fieldName } from "../field-names";
 import { ColumnList, MeaningOfColumn, SourceOfField } from "./column-choices";
-import { match, type Review } from "./concerns";
 import { OptionsForm } from "./options-form";
 import { RowForm } from "./row-form";
-import type { OpenSheet } from "./sheets";
+import type { OpenSheet, Review } from "./review";
 
 type Props = Parameters<typeof OptionsForm>[0] & { shown: OpenSheet };
 
@@ -44,8 +44,8 @@ function contentOf({ shown, check, ...rest }: Props): [title: string, content: R
             <MeaningOfColumn key="one" {...props} heading={shown.heading} />,
           ];
     case "match": {
-      const choose = ({ id }: { id: number }): void => {
-        match(draft, shown.name, id);
+      const choose = (title: TitleRef): void => {
+        draft.match(shown.name, title);
         onClose();
       };
       const search = <TitleSearch key="match" hint={t("titles.find")} kinds={[shown.kind]} onChoose={choose} />;

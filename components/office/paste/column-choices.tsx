@@ -7,7 +7,7 @@ import { Row } from "../../ui/row";
 import { Text } from "../../ui/text";
 import { fieldName } from "../field-names";
 import { SheetForm } from "../form";
-import type { Review } from "./concerns";
+import type { Review } from "./review";
 
 type Props = Review & { onClose(): void };
 

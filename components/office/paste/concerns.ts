@@ -1,12 +1,10 @@
-import type { FeedDraft } from "@/hooks/use-feed-check";
 import { officeFormat as format, officeText as t } from "@/hooks/use-office-text";
 import type { Check } from "@/shared/contracts/publishing";
-import { assignedValue, splitAssignment } from "@/shared/rules/assignments";
-import type { Concern } from "../concern-card";
-import { fieldName } from "../field-names";
-import type { OpenSheet } from "./sheets";
+import { assignedValue } from "@/shared/rules/assignments";
+import type { Concern } from "../concern-list";
+import { refusalsOf } from "./refusals";
+import type { Review } from "./review";
 
-export type Review = { check: Check; draft: FeedDraft; open(sheet: OpenSheet): void };
 type Report = NonNullable<Check["report"]>;
 /** Publishing waits until every concern that `blocks` is answered. */
 type Found = Concern & { blocks: boolean };
@@ -18,15 +16,6 @@ export function listed(names: string[]): string {
   return names.length > MOST_NAMES ? t("concerns.andMore", { first, count: names.length - MOST_NAMES }) : first;
 }
 
-export function match({ choices, choose }: FeedDraft, name: string, titleId: number | "new"): void {
-  const others = choices.match.filter((one) => splitAssignment(one)[1] !== name);
-  choose({ match: [...others, `${titleId}=${name}`] });
-}
-
-export function leaveOut({ choices, choose }: FeedDraft, line: number): void {
-  choose({ omit: [...choices.omit, line] });
-}
-
 export function openDoubts({ check, draft }: Review): (Report["charts"][number]["rows"][number] & { line: number })[] {
   const rows = check.report?.charts.flatMap((chart) => chart.rows) ?? [];
   return rows.flatMap(({ line, ...row }) =>
@@ -34,49 +23,18 @@ export function openDoubts({ check, draft }: Review): (Report["charts"][number][
   );
 }
 
-function missingFields({ check, open }: Review): Found[] {
-  return check.preview.missing.map((field) => ({
-    key: `missing ${field}`,
-    blocks: true,
-    title: t("concerns.noColumn", { field: fieldName(field) }),
-    text: t("concerns.noColumnText"),
-    answers: [{ label: t("concerns.chooseColumn"), onPress: () => open({ sheet: "field", field }) }],
-  }));
-}
-
-function refusals({ check: { refusal, preview }, draft, open }: Review): Found[] {
-  if (!refusal) return [];
-  const problems = refusal.rows.length ? refusal.rows : [{ line: null, column: null, message: refusal.message }];
-  return problems.map(({ line, column, message }, at) => {
-    const field = preview.columns.find(({ heading }) => heading === column)?.field ?? undefined;
-    const options = { label: t("options.title"), onPress: () => open({ sheet: "options" }) };
-    const ofRow = line && [
-      { label: t("concerns.edit"), onPress: () => open({ sheet: "row", line, field }) },
-      { label: t("table.leaveOut"), onPress: () => leaveOut(draft, line) },
-    ];
-    return {
-      key: `refused ${at}`,
-      blocks: true,
-      title: line ? t("concerns.badRow", { line }) : t("concerns.refused"),
-      text: message,
-      answers: !ofRow ? [options] : field && !message.includes("--") ? ofRow : [options, ...ofRow],
-    };
-  });
-}
-
 function otherWeekend({ check, draft }: Review): Found[] {
   const expected = assignedValue(draft.choices.assume, "weekendStart");
   const [chart, another] = check.report?.charts ?? [];
   const isChosen = assignedValue(draft.choices.set, "weekendStart");
   if (!expected || !chart || another || isChosen || chart.weekendStart === expected) return [];
-  const file = (): void => draft.assign("set", { weekendStart: expected });
   return [
     {
       key: "weekend",
       blocks: false,
       title: t("concerns.otherWeekend", { weekend: format.weekend(chart.weekendStart, true) }),
       text: t("concerns.otherWeekendText"),
-      answers: [{ label: t("concerns.fileUnder", { weekend: expected }), onPress: file }],
+      answers: [],
     },
   ];
 }
@@ -95,17 +53,16 @@ function doubts(review: Review): Found[] {
 }
 
 function likelyMatches({ check, draft, open }: Review): Found[] {
-  const answered = draft.choices.match.map((one) => splitAssignment(one)[1]);
   return (check.report?.unmatched ?? []).flatMap(({ line, name, kind, likely }) => {
-    if (!likely || answered.includes(name)) return [];
+    if (!likely || draft.matches.has(name)) return [];
     const known = likely.name === name && likely.year ? `${name} (${likely.year})` : likely.name;
     return {
       key: `unmatched ${line} ${name}`,
       blocks: true,
       title: t(kind === "tv" ? "concerns.noShow" : "concerns.noFilm", { name }),
       answers: [
-        { label: t("concerns.itIs", { name: known }), onPress: () => match(draft, name, likely.id) },
-        { label: t("concerns.addAsNew"), onPress: () => match(draft, name, "new") },
+        { label: t("concerns.itIs", { name: known }), onPress: () => draft.match(name, likely) },
+        { label: t("concerns.addAsNew"), onPress: () => draft.match(name, null) },
         { label: t("concerns.search"), onPress: () => open({ sheet: "match", name, kind }) },
       ],
     };
@@ -161,6 +118,7 @@ function noOpeners({ check: { preview }, draft }: Review): Found[] {
 }
 
 export function concernsOf(review: Review): Found[] {
-  const finders = [missingFields, refusals, removals, doubts, likelyMatches, otherWeekend, missingOpeners, noOpeners];
-  return finders.flatMap((find) => find(review));
+  const refusals = refusalsOf(review).map((concern) => ({ ...concern, blocks: true }));
+  const finders = [removals, doubts, likelyMatches, otherWeekend, missingOpeners, noOpeners];
+  return [...refusals, ...finders.flatMap((find) => find(review))];
 }

@@ -8,7 +8,7 @@ import { ChipGroup } from "../../ui/chip-group";
 import { SectionHeader } from "../../ui/section-header";
 import { fieldName } from "../field-names";
 import { SheetForm } from "../form";
-import type { Review } from "./concerns";
+import type { Review } from "./review";
 
 type Options = Choices & { weekendStart: string | null; market: string };
 type Fields = FormField<keyof Options>[];
@@ -38,13 +38,13 @@ export function OptionsForm({ check, draft, open, onClose, onRestart }: Props): 
     draft.choose({ ...changes, ...(changes.merge && { replace: false }) });
   }
   function undoEdits(): void {
-    draft.choose({ edit: [], omit: [], match: [] });
+    draft.undoEdits();
     onClose();
   }
   return (
     <>
       <Button kind="secondary" label={t("options.restart")} onPress={onRestart} />
-      {choices.edit.length + choices.omit.length + choices.match.length > 0 && (
+      {choices.edit.length + choices.omit.length + draft.matches.size + draft.confirmed.length > 0 && (
         <Button kind="secondary" label={t("options.undo")} onPress={undoEdits} />
       )}
       <SheetForm<Options>

@@ -1,8 +1,11 @@
 import { useState, type ReactElement } from "react";
-import { officeText as t } from "@/hooks/use-office-text";
+import { officeFormat as format, officeText as t } from "@/hooks/use-office-text";
+import { groupBy } from "@/shared/lists";
+import { openingWeekend, type Release } from "@/shared/rules/slate";
 import { CardList } from "../../ui/card";
 import { Row } from "../../ui/row";
-import { listed, type Review } from "./concerns";
+import { listed } from "./concerns";
+import type { Review } from "./review";
 
 const MOST_NOTES = 50;
 
@@ -24,7 +27,16 @@ export function outcomeOf({ check: { report, players }, draft }: Review): string
   return t(report.charts.some(({ final }) => final) ? "preview.scores" : "preview.provisional", { count: players });
 }
 
-export function Summary({ check: { report, needsReplace }, open }: Review): ReactElement | null {
+/** The openers among a calendar's rows, by weekend. */
+function slatesOf({ rows, rowCount }: Review["check"]["preview"]): [weekend: string, names: string[]][] {
+  const films =
+    rows.length < rowCount ? [] : rows.map((row) => row.values).filter(({ kind }) => !kind || kind === "movie");
+  return [...groupBy(films, (film) => openingWeekend(film as Release) ?? "")]
+    .filter(([weekend]) => weekend)
+    .map(([weekend, openers]) => [weekend, openers.map(({ name }) => String(name))]);
+}
+
+export function Summary({ check: { preview, report, needsReplace }, open }: Review): ReactElement | null {
   const [showsNotes, setShowsNotes] = useState(false);
   if (!report) return null;
   const { created, changed, unchanged, removed, unmatched } = report;
@@ -57,6 +69,13 @@ export function Summary({ check: { report, needsReplace }, open }: Review): Reac
           onPress={notesAreOpen || notes.length === 1 ? undefined : () => setShowsNotes(true)}
         />
       )}
+      {slatesOf(preview).map(([weekend, names]) => (
+        <Row
+          key={weekend}
+          title={t("preview.slate", { weekend: format.weekend(weekend, true) })}
+          detail={listed(names)}
+        />
+      ))}
     </CardList>
   );
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { ScrollView, View, type ViewStyle } from "react-native";
+import type { FeedDraft } from "@/hooks/use-feed-check";
 import { useLargeText } from "@/hooks/use-large-text";
 import { useRoomy } from "@/hooks/use-office";
 import { officeText as t } from "@/hooks/use-office-text";
@@ -11,12 +12,12 @@ import { Icon } from "../../ui/icon";
 import { Press } from "../../ui/press";
 import { Text } from "../../ui/text";
 import { fieldName, shownValue } from "../field-names";
-import type { OpenSheet } from "./sheets";
+import type { OpenSheet } from "./review";
 
 type Preview = Check["preview"];
 type PreviewRow = Preview["rows"][number];
 type Column = { field: string; heading?: string; at: number; style: ViewStyle; isFigure: boolean };
-type Props = { preview: Preview; doubtfulLines: number[]; open(sheet: OpenSheet): void };
+type Props = { preview: Preview; doubtfulLines: number[]; matches: FeedDraft["matches"]; open(sheet: OpenSheet): void };
 
 const FIRST_ROWS = { phone: 4, roomy: 12 };
 const NAMES = ["name", "title", "show"];
@@ -71,7 +72,7 @@ function Heading({ column, open }: { column: Column } & Pick<Props, "open">): Re
       </Text>
       <View className="max-w-full flex-row items-center">
         <Text variant="label" tone="note" numberOfLines={1} className="shrink">
-          {field === "rank" ? "#" : fieldName(field)}
+          {t(`table.short.${field}`, { defaultValue: fieldName(field) })}
         </Text>
         <Icon name="expand" tone="note" size={13} />
       </View>
@@ -79,9 +80,12 @@ function Heading({ column, open }: { column: Column } & Pick<Props, "open">): Re
   );
 }
 
-function Cell({ row, column, doubtful }: { row: PreviewRow; column: Column; doubtful: boolean }): ReactElement {
+type CellProps = Pick<Props, "matches"> & { row: PreviewRow; column: Column; doubtful: boolean };
+
+function Cell({ row, column, doubtful, matches }: CellProps): ReactElement {
   const { field, at, style, isFigure } = column;
-  const value = row.values[field] ?? null;
+  const matched = NAMES.includes(field) ? matches.get(String(row.values[field])) : null;
+  const value = matched?.name ?? row.values[field] ?? null;
   const faulty = row.faults.some((fault) => fault.field === field || fault.field === null);
   const isNew = field === "changePct" && value === null && row.values.weekNo === 1;
   const marked = faulty || (doubtful && field === "weekendGross");
@@ -111,7 +115,7 @@ function FootLink({ text, onPress }: { text: string; onPress?(): void }): ReactE
 }
 
 /** The rows as they were understood, under each column's heading and meaning. */
-export function PreviewTable({ preview, doubtfulLines, open }: Props): ReactElement {
+export function PreviewTable({ preview, doubtfulLines, matches, open }: Props): ReactElement {
   const [showsAll, setShowsAll] = useState(false);
   const firstRows = useRoomy() ? FIRST_ROWS.roomy : FIRST_ROWS.phone;
   const columns = columnsOf(preview, useLargeText() ? 2 : 1);
@@ -137,7 +141,13 @@ export function PreviewTable({ preview, doubtfulLines, open }: Props): ReactElem
               className="flex-row items-center border-t border-line"
             >
               {columns.map((column) => (
-                <Cell key={column.field} row={row} column={column} doubtful={doubtfulLines.includes(row.line)} />
+                <Cell
+                  key={column.field}
+                  row={row}
+                  column={column}
+                  matches={matches}
+                  doubtful={doubtfulLines.includes(row.line)}
+                />
               ))}
               {!columns.length && <Text variant="caption">{row.cells.join(" · ")}</Text>}
             </Press>

@@ -2,9 +2,10 @@ import type { ReactElement } from "react";
 import { officeText as t } from "@/hooks/use-office-text";
 import { assignedValue } from "@/shared/rules/assignments";
 import { Button } from "../../ui/button";
+import { MONEY_FIELDS } from "../field-names";
 import { SheetForm } from "../form";
-import { leaveOut, type Review } from "./concerns";
 import { shownFields } from "./preview-table";
+import type { Review } from "./review";
 
 type Props = Review & { line: number; field?: string; onClose(): void };
 
@@ -22,12 +23,15 @@ export function RowForm({ check: { preview }, draft, line, field, onClose }: Pro
     draft.assign("edit", Object.fromEntries(cells));
   }
   function omit(): void {
-    leaveOut(draft, line);
+    draft.leaveOut(line);
     onClose();
   }
   return (
     <SheetForm<Record<string, string | null>>
-      fields={names.map((name) => ({ name, type: name === "wide" ? "switch" : "text" }))}
+      fields={names.map((name) => ({
+        name,
+        type: name === "wide" ? "switch" : MONEY_FIELDS.includes(name) ? "money" : "text",
+      }))}
       initial={Object.fromEntries(names.map((name) => [name, name === "wide" ? row?.values.wide : textOf(name)]))}
       focus={field}
       confirm={t("options.apply")}

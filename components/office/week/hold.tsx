@@ -11,7 +11,7 @@ import { CardList } from "../../ui/card";
 import { Row } from "../../ui/row";
 import { Sheet } from "../../ui/sheet";
 import { Loaded } from "../../ui/states";
-import { ConcernCard, type Concern } from "../concern-card";
+import { ConcernList, type Concern } from "../concern-list";
 import { SheetForm } from "../form";
 import { Refused } from "../refused";
 
@@ -106,9 +106,7 @@ export function Hold({ week }: { week: Week }): ReactElement {
   ];
   return (
     <>
-      {concerns.map((concern) => (
-        <ConcernCard key={concern.key} concern={concern} />
-      ))}
+      <ConcernList concerns={concerns} />
       <Refused error={confirming.error} />
       {open && <open.Shown week={week} film={open.film} onClose={() => setOpen(null)} />}
     </>

@@ -64,8 +64,11 @@ function Links({ reportedNames, requestedTitles }: Status): ReactElement {
 }
 
 function Checklist({ status }: { status: Status }): ReactElement {
-  // While the guide leads, a weekend with nothing in it would only repeat the guide's steps.
-  const weeks = status.weeks.filter(({ openers, chart }) => status.everPlayed || openers.length > 0 || chart);
+  // Until the guide has brought in a slate, an empty weekend would only repeat the guide's first step.
+  const hasFilms = status.weeks.some(({ openers }) => openers.length > 0);
+  const weeks = status.weeks.filter(
+    ({ steps, chart }) => status.everPlayed || chart || (hasFilms && steps.final === "waiting"),
+  );
   return (
     <>
       <FailingFeeds polled={status.polled} />
