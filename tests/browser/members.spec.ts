@@ -7,7 +7,7 @@ import { startMailServer } from "../support/mail-server";
 const field = (page) => page.locator("input").filter({ visible: true }).last();
 
 async function save(page, typed) {
-  await field(page).fill(typed);
+  await page.getByRole("dialog").getByRole("textbox").fill(typed);
   await button(page, "Save").click();
 }
 
@@ -121,6 +121,7 @@ test("the inbox pages, is read once seen, and is where Back from a message leads
   const page = await signedIn({ device, world }, "Ann");
   await page.goto("/inbox");
   await button(page, "Earlier messages").click();
+  await expect(button(page, "Retry")).toBeHidden();
   for (const [message, path] of [
     [/^Film 1 /, /title\/\d+/],
     [/You scored 50/, /result\/2027-01-08/],

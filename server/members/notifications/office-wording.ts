@@ -2,7 +2,7 @@ import { translatorFor } from "@/server/base/i18n";
 import type { Account } from "../accounts/service";
 import type { Wording } from "./wording-types";
 
-type Step = { weekend: string; step: "slate" | "estimates" | "final" | "held" };
+type Step = { weekend: string; step: "slate" | "final" | "held" };
 
 export type OfficeNotice = { kind: "overdue"; details: Step | { feed: string } };
 
