@@ -1,13 +1,27 @@
 import type { TFunction } from "i18next";
-import { useTranslation } from "react-i18next";
+import { useSyncExternalStore } from "react";
 import { deviceHourCycle } from "@/lib/device/hour-cycle";
+import { isMirrored } from "@/lib/i18n/direction";
+import { i18n } from "@/lib/i18n/translator";
 import { formatFor, type Format } from "@/shared/format";
-import { isRightToLeft } from "@/shared/rules/languages";
 
 export type Locale = { t: TFunction; format: Format; language: string; mirrored: boolean };
 
-export function useLocale(): Locale {
-  const { t, i18n } = useTranslation();
+let last: Locale | undefined;
+
+function currentLocale(): Locale {
   const { language } = i18n;
-  return { t, format: formatFor(language, deviceHourCycle()), language, mirrored: isRightToLeft(language) };
+  const format = formatFor(language, deviceHourCycle());
+  if (last?.format !== format) last = { t: i18n.getFixedT(language), format, language, mirrored: isMirrored(language) };
+  return last;
+}
+
+function onLanguageChange(listener: () => void): () => void {
+  i18n.on("languageChanged", listener);
+  return () => i18n.off("languageChanged", listener);
+}
+
+/** Every text on a screen calls this, so all share one object. */
+export function useLocale(): Locale {
+  return useSyncExternalStore(onLanguageChange, currentLocale);
 }

@@ -1,4 +1,5 @@
 import { addDays, HOUR_MS } from "./rules/calendar";
+import { knownZone } from "./rules/known-zone";
 import { formatLocale } from "./rules/languages";
 
 const DATE_STYLES = {
@@ -78,7 +79,8 @@ function createFormat(locale: string, hourCycle: HourCycle): Format {
       const range = format.formatRange?.(from, to) ?? `${format.format(from)} – ${format.format(to)}`;
       return ownDigits(range).replace(/(\d)\s–\s(\d)/, "$1–$2");
     },
-    time: (instant, timeZone) => ownDigits(dates({ ...clock, timeZone }).format(new Date(instant))),
+    time: (instant, timeZone) =>
+      ownDigits(dates({ ...clock, timeZone: knownZone(timeZone) }).format(new Date(instant))),
   };
 }
 
