@@ -36,8 +36,8 @@ function cached<T>(store: Map<string, T>, key: string, make: () => T): T {
 
 const hourCycles = new Map<string, HourCycle>();
 
-/** The usual clock of a locale. It reads the formatted text, since Hermes does not always say which it chose. */
-export function hourCycleOf(locale: string | undefined): HourCycle {
+/** The usual clock of a locale, or of the device's. It reads the formatted text, since Hermes does not always say which it chose. */
+export function hourCycleOf(locale?: string): HourCycle {
   return cached(hourCycles, locale ?? "", () => {
     const hours = new Intl.DateTimeFormat(locale, { hour: "numeric", numberingSystem: "latn", timeZone: "UTC" });
     return hours.format(13 * HOUR_MS).includes("13") ? "h23" : "h12";

@@ -10,7 +10,7 @@ AppState.addEventListener("change", () => (known = undefined));
 function readSetting(): HourCycle {
   const uses24Hours = getCalendars()[0]?.uses24hourClock ?? null;
   // A browser shows the setting only through its locale.
-  if (uses24Hours === null) return hourCycleOf(globalThis.navigator?.language);
+  if (uses24Hours === null) return hourCycleOf();
   return uses24Hours ? "h23" : "h12";
 }
 

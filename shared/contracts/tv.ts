@@ -47,7 +47,6 @@ const calendar = z.object({ path: z.string().nullable() });
 
 export type Episode = z.infer<typeof episode>;
 export type EpisodePage = z.infer<typeof episodePage>;
-export type Season = z.infer<typeof season>;
 export type GuideUpdate = z.infer<typeof guideUpdate>;
 export type Show = z.infer<typeof show>;
 export type ScheduledShow = z.infer<typeof scheduledShow>;

@@ -14,7 +14,7 @@ export type AiredNews = Named & { timed: boolean; follows?: { count: number; air
 export type DateNews = Named & Airing & { premiere?: boolean };
 
 /** Episodes that share one message, due `at` that time. `event` names it on the server and on every device. */
-export type Sitting = { event: string; at: number; episodes: [Listed, ...Listed[]] };
+type Sitting = { event: string; at: number; episodes: [Listed, ...Listed[]] };
 
 function named({ id, season, number }: Listed, count: number): Named {
   return { episodeId: id, season, number, count };

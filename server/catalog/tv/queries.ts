@@ -5,7 +5,7 @@ import { intArray, isAnyOf, rowsOf, writeMany } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
 
 export type EpisodeRow = typeof episodes.$inferSelect;
-export type NewEpisode = typeof episodes.$inferInsert;
+type NewEpisode = typeof episodes.$inferInsert;
 export type ListedEpisode = Omit<EpisodeRow, "overview" | "feedKey">;
 export type GuideRow = Omit<Episode, "stillPath"> & { showId: number };
 export type SeasonRow = typeof seasons.$inferSelect;
