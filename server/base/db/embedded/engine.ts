@@ -1,3 +1,5 @@
+import { once } from "node:events";
+import fs from "node:fs";
 import { Duplex } from "node:stream";
 import { Worker } from "node:worker_threads";
 import type { QueryConfig } from "pg";
@@ -59,6 +61,7 @@ class EngineSocket extends Duplex {
  * arrive, and an engine that fails can be replaced.
  */
 export function openEngine(folder: string, log: Logger): Engine {
+  const newThread = (): Worker => new Worker(ENGINE_THREAD, { workerData: folder, execArgv: [] });
   let lastExit: Promise<unknown> = Promise.resolve();
   let failedAt: number | null = null;
 
@@ -74,7 +77,9 @@ export function openEngine(folder: string, log: Logger): Engine {
     await lastExit;
     if (!(await mayStart()))
       throw new Error(`The store in ${folder} stopped after a fault. It opens again once its disk can be written to.`);
-    const thread = new Worker(ENGINE_THREAD, { workerData: folder, execArgv: [] });
+    // A thread that finds no store makes one, and ends.
+    if (!fs.existsSync(folder)) await once(newThread(), "exit");
+    const thread = newThread();
     thread.once("exit", (code) => {
       failedAt = code === 0 ? null : performance.now();
     });
