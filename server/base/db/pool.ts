@@ -1,8 +1,17 @@
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
-import { Pool, type PoolConfig } from "pg";
+import { Pool, type PoolClient, type PoolConfig, type QueryConfig } from "pg";
 import type { Logger } from "pino";
+import { createTurns } from "../turns";
 
 export type Connections = { pool: Pool; db: NodePgDatabase; isReachable(): Promise<boolean> };
+
+/** Services read in parallel, also inside a transaction, where the driver warns that it will stop queueing for us. */
+function oneAtATime(client: PoolClient): PoolClient {
+  const takeTurn = createTurns<PoolClient>();
+  const query = (statement: QueryConfig, values?: unknown[]): Promise<unknown> =>
+    takeTurn(client, () => client.query(statement, values));
+  return { query } as PoolClient;
+}
 
 /** Both engines speak PostgreSQL's protocol, so one driver serves them. A lost connection is replaced when next needed. */
 export function openPool(config: PoolConfig, log: Logger): Connections {
@@ -13,7 +22,7 @@ export function openPool(config: PoolConfig, log: Logger): Connections {
   // Drizzle's own never gives a connection back if `begin` fails, so each restart of the database would shrink the pool.
   db.transaction = async (work, options) => {
     const client = await pool.connect();
-    return drizzle(client, { casing: "snake_case" })
+    return drizzle({ client: oneAtATime(client), casing: "snake_case" })
       .transaction(work, options)
       .finally(() => client.release());
   };
