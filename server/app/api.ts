@@ -44,7 +44,7 @@ function handlerFor(ctx: Context, call: Call, callers: Callers, rateLimit: RateL
       query: endpoint.query && validated(endpoint.query, request.query),
       body: endpoint.body && validated(endpoint.body, await readJson(request, response)),
       upload: request,
-      files: endpoint.accepts && (await readFiles(request, response)),
+      files: endpoint.accepts && (await readFiles(request, response, endpoint.access)),
       arrivedAt: arrivalOf(ctx, request),
     };
     const output = await rateLimit.guardCodes(request, call, () => runCall(ctx, call, input));
