@@ -2,7 +2,6 @@ import { once } from "node:events";
 import http from "node:http";
 import { expect, onTestFinished, test } from "vitest";
 import { endpoints } from "@/shared/contracts";
-import { requestLine } from "@/shared/request-line";
 import { worldForEachTest } from "../support/each-test";
 import { chart, seedSlate } from "../support/fixtures";
 import { serverWith } from "../support/second-server";
@@ -15,7 +14,7 @@ const guestWith = async (settings) => (await serverWith(world, settings)).guest;
 test("every private call refuses a guest, and every admin call a player", async () => {
   const player = await world.signIn("Ann");
   for (const [call, { access }] of Object.entries(endpoints)) {
-    const { method, url } = requestLine(call, { id: 1, weekend: "2027-01-08", kind: "titles", userId: player.user.id });
+    const [method, url] = call.replace(/\{\w+\}/g, "1").split(" ");
     if (access !== "public" && access !== "optional")
       expect(await guest.refusal(method, url), call).toBe("401 unauthenticated");
     if (url.startsWith("/admin/")) expect(await player.refusal(method, url), call).toBe("403 forbidden");

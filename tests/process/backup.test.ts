@@ -36,15 +36,16 @@ const idFor = (call) =>
   /leagues/.test(call) ? 1 : /episodes/.test(call) ? nextEpisode.id : /tv/.test(call) ? show : openers[0].id;
 const { code } = await player.get("/leagues/1");
 const PARAMS = { weekend: "2026-12-18", number: 1, date: "2027-01-05", userId: user.id, code };
-const NOT_COMPARED = /\/(admin|changes|unsubscribe)/;
+const NOT_ASKED_ALIKE = /\/(admin|changes|openings|unsubscribe)/;
 /** These tell a device that the store was restored. */
 const SIGNS_OF_A_RESTORE = { cursor: null, reset: null, restoredAt: null };
 const READS = [
   ...Object.keys(endpoints)
-    .filter((call) => call.startsWith("GET") && endpoints[call].response && !NOT_COMPARED.test(call))
+    .filter((call) => call.startsWith("GET") && endpoints[call].response && !NOT_ASKED_ALIKE.test(call))
     .map((call) => `${requestLine(call, { ...PARAMS, id: idFor(call) }).url}?q=the&mood=funny&city=Berlin`),
   "/predictions/2027-01-08",
   "/leaderboard?period=2026-Q4&around=me",
+  "/openings?q=the&before=2026-12-18",
   calendar,
   openers[0].posterPath.slice(4),
 ];
@@ -52,7 +53,8 @@ const READS = [
 async function answersOf({ url, admin }) {
   const answers = { status: await admin.get("/admin/status") };
   for (const read of READS) {
-    const answer = await clientFor(url, token).get(read);
+    const { status, body: answer } = await clientFor(url, token).request("GET", read);
+    expect(status, read).toBeLessThan(500);
     answers[read] = answer.records ? { ...answer, ...SIGNS_OF_A_RESTORE } : answer;
   }
   return answers;

@@ -31,7 +31,7 @@ describe.runIf(onPostgres)("two servers on one PostgreSQL", () => {
     await Promise.all([a, b].flatMap((one) => [one.import("charts", final), one.admin.post("/admin/settle")]));
     expect(await query(env, "select period from boards order by id")).toEqual([
       { period: PLAYED },
-      { period: "2025-Q1" },
+      { period: `2025-Q1/${PLAYED}` },
     ]);
     expect(await query(env, "select count(*)::int from notifications")).toEqual([{ count: 20_000 }]);
     for (const one of [a, b]) await expect.poll(async () => (await one.guest.get("/leaderboard")).total).toBe(20_000);
