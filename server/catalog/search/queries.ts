@@ -1,8 +1,9 @@
-import { and, desc, eq, gte, like, lt, or, sql, type SQL } from "drizzle-orm";
+import { and, desc, gte, like, lt, or, sql, type SQL } from "drizzle-orm";
 import { searchWords, titles } from "@/server/base/db/schema/catalog";
 import { translations } from "@/server/base/db/schema/details";
-import { intArray, rowsOf, writeMany } from "@/server/base/db/sql";
+import { intArray, isAnyOf, rowsOf, writeMany } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
+import { standingsOfYear } from "./standing";
 import type { Term } from "./words";
 
 const LAST_CHARACTER = "\u{10ffff}";
@@ -24,7 +25,7 @@ function meets({ terms, year }: Narrowing): SQL | undefined {
       ...words.map((word) => like(searchWords.words, `% ${word} %`)),
       start ? like(searchWords.words, `% ${start}%`) : undefined,
     );
-  return and(...terms.map(has), year ? eq(searchWords.year, year) : undefined);
+  return and(...terms.map(has), year ? isAnyOf(searchWords.standing, standingsOfYear(year)) : undefined);
 }
 
 /** The best titles that have one of the words. Each word's titles are read best first, and no further than needed. */
@@ -87,7 +88,7 @@ export async function knownWords(db: Database, words: string[]): Promise<string[
 
 /** The best titles that have exactly this name, in any language or as the name of a title merged into them. */
 export function bestNamed(db: Database, key: string, year: number | null, limit: number): Promise<Hit[]> {
-  const ofYear = year ? eq(titles.year, year) : sql`true`;
+  const ofYear = year ? isAnyOf(titles.standing, standingsOfYear(year)) : sql`true`;
   return rowsOf(
     db,
     sql`

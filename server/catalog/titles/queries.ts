@@ -10,7 +10,7 @@ export type Identifier = "feedKey" | "imdbId" | "tvdbId" | "tmdbId";
 type Translation = typeof translations.$inferSelect;
 
 /** A stored title as search knows it, and what the other tables say of it. */
-export type TitleFacts = Pick<TitleRow, "id" | "name" | "year" | "standing" | "chartedYear"> & {
+export type TitleFacts = Pick<TitleRow, "id" | "name" | "standing" | "chartedYear"> & {
   premiereYear: number | null;
   bestWeekendUsd: number | null;
   hasDetails: boolean;
@@ -61,7 +61,7 @@ export function factsOf(db: Database, ids: number[]): Promise<TitleFacts[]> {
   return rowsOf(
     db,
     sql`
-    select t.id, t.name, t.year, t.standing, run.*,
+    select t.id, t.name, t.standing, run.*,
       (select year from ${seasons} where show_id = t.id and number = 1) as "premiereYear",
       coalesce(
         (select true from ${seasons} where show_id = t.id limit 1),

@@ -2,7 +2,8 @@ import { yearOf } from "@/shared/rules/calendar";
 import { openingWeekend } from "@/shared/rules/slate";
 import { readName, titleKey } from "@/shared/rules/title-names";
 import { inTransaction, remembered, type Context } from "@/server/base/context";
-import { indexTitles, standingOf } from "../search/indexing";
+import { indexTitles } from "../search/indexing";
+import { standingOf } from "../search/standing";
 import * as queries from "./queries";
 
 const INDEXED_PER_STEP = 1000;
@@ -63,8 +64,7 @@ async function save(ctx: Context, rows: TitleRow[], { onlyIfDerivedDiffer, names
   const all = rows.map((row) => {
     const facts = factsById.get(row.id);
     const title = completed(row, facts);
-    const needsIndexing =
-      namesChanged || title.standing !== facts?.standing || title.year !== facts.year || title.name !== facts.name;
+    const needsIndexing = namesChanged || title.standing !== facts?.standing || title.name !== facts.name;
     return {
       title,
       facts,
@@ -84,7 +84,7 @@ async function save(ctx: Context, rows: TitleRow[], { onlyIfDerivedDiffer, names
         titleId: title.id,
         standing: title.standing,
         standingBefore: facts?.standing ?? null,
-        year: title.year,
+
         names: title.mergedInto ? [] : [title.name, ...(facts?.otherNames ?? [])],
       })),
   );

@@ -4,9 +4,10 @@ import { loggable } from "@/server/base/errors";
 import { announceArrivals } from "@/server/catalog/requests/service";
 import { indexStoredTitles } from "@/server/catalog/titles/saving";
 import { importFeed, resumeImport } from "@/server/feeds/service";
+import { applyWaitingHistories } from "../histories/service";
 
 /** Work that waits for titles or episodes. Each finds what is due by itself, so the next change makes up for a failure. */
-const WAITING_WORK: ((ctx: Context) => Promise<unknown>)[] = [announceArrivals];
+const WAITING_WORK: ((ctx: Context) => Promise<unknown>)[] = [announceArrivals, applyWaitingHistories];
 
 /** The change is stored by now, so a failure here must not be reported as its own. */
 export async function afterCatalogueChange(ctx: Context): Promise<void> {

@@ -224,8 +224,7 @@ export const searchWords = pgTable(
     word: bytewiseText().notNull(),
     standing: integer().notNull(),
     titleId: integer().notNull(),
-    year: integer(),
-    /** All of the title's words, each between spaces, to check the rest of a query against. */
+    /** All the words of that name, each between spaces, to check the rest of a query against. */
     words: text().notNull(),
   },
   (table) => [
