@@ -7,7 +7,7 @@ import { fetchMedia } from "@/server/base/remote-media";
 import { listsOf } from "./service";
 
 const CONNECT_TIMEOUT_MS = 10_000;
-const PASSED_HEADERS = ["content-type", "content-length", "content-range", "accept-ranges"];
+const PASSED_HEADERS = ["content-length", "content-range", "accept-ranges"];
 
 function inline(source: string, range: string | undefined): Stream {
   const [, type = "", base64 = ""] = /^data:([^;]+);base64,(.*)$/s.exec(source) ?? [];
@@ -23,6 +23,12 @@ function inline(source: string, range: string | undefined): Stream {
   };
 }
 
+/** Anything else, such as a web page, must not be served from our own origin. File hosts often give an MP4 no type. */
+function videoType(sent: string): string | undefined {
+  if (/^(application|binary)\/octet-stream\b/.test(sent)) return "video/mp4";
+  return /^video\/[\w.+-]+(;[^,]*)?$/.test(sent) ? sent : undefined;
+}
+
 /** Videos pass through the server, so that the app calls no one else. */
 export async function videoStream(
   ctx: Context,
@@ -35,15 +41,19 @@ export async function videoStream(
     "video",
   );
   if (source.startsWith("data:")) return inline(source, range);
+  // Not axios's `timeout`, which goes on during the body, and would cut off a paused video.
+  const patience = new AbortController();
+  const timer = setTimeout(() => patience.abort(), CONNECT_TIMEOUT_MS);
   const request = {
     responseType: "stream",
-    timeout: CONNECT_TIMEOUT_MS,
+    signal: patience.signal,
     decompress: false,
     headers: { range, "accept-encoding": "identity" },
   } as const;
   const response = await fetchMedia<Readable>(ctx, source, request).catch(() => null);
-  // Anything else, such as a web page, must not be served from our own origin.
-  if (!response || !/^video\/[\w.+-]+(;[^,]*)?$/.test(String(response.headers["content-type"]))) {
+  clearTimeout(timer);
+  const type = videoType(String(response?.headers["content-type"]));
+  if (!response || !type) {
     response?.data.destroy();
     throw new Refusal("not_found", "That video is unavailable.");
   }
@@ -51,5 +61,9 @@ export async function videoStream(
     name,
     String(response.headers[name]),
   ]);
-  return { status: response.status, headers: Object.fromEntries(headers) as Stream["headers"], body: response.data };
+  return {
+    status: response.status,
+    headers: { ...Object.fromEntries(headers), "content-type": type },
+    body: response.data,
+  };
 }
