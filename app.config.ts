@@ -31,10 +31,24 @@ function withRoomyStorage(config: ExpoConfig): ExpoConfig {
   });
 }
 
+/** Lets the server's invite links open the app. The systems check them only over HTTPS. */
+function withInviteLinks(config: ExpoConfig): ExpoConfig {
+  const server = process.env.EXPO_PUBLIC_SERVER_URL;
+  if (!server?.startsWith("https://")) return config;
+  const host = new URL(server).hostname;
+  const data = ["/play/join/", "/join/", "/invite/"].map((pathPrefix) => ({ scheme: "https", host, pathPrefix }));
+  const invites = { action: "VIEW", autoVerify: true, category: ["DEFAULT", "BROWSABLE"], data };
+  return {
+    ...config,
+    ios: { ...config.ios, associatedDomains: [`applinks:${host}`] },
+    android: { ...config.android, intentFilters: [...(config.android?.intentFilters ?? []), invites] },
+  };
+}
+
 export default function appConfig({ config }: ConfigContext): ExpoConfig {
   const mapsKey = process.env.ANDROID_MAPS_KEY;
   return withRoomyStorage({
-    ...(config as ExpoConfig),
+    ...withInviteLinks(config as ExpoConfig),
     locales: systemTexts(),
     plugins: [...(config.plugins ?? []), ["react-native-maps", { androidGoogleMapsApiKey: mapsKey }]],
     // A phone drops the answers that another build saved.

@@ -14,7 +14,13 @@ for (const source of ["app.json", "app.config.ts", "package.json", "assets", "lo
 fs.symlinkSync(path.resolve("node_modules"), path.join(project, "node_modules"));
 execFileSync(process.execPath, ["node_modules/expo/bin/cli", "prebuild", "--no-install"], {
   cwd: project,
-  env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CI: "1" },
+  env: {
+    ...process.env,
+    EXPO_OFFLINE: "1",
+    EXPO_NO_TELEMETRY: "1",
+    CI: "1",
+    EXPO_PUBLIC_SERVER_URL: "https://game.example.com",
+  },
   stdio: "pipe",
 });
 
@@ -36,6 +42,13 @@ test("the iOS project asks only for location, in the user's language, and has it
       "Sky.appiconset",
       "SplashScreenLogo.imageset",
     ]),
+  );
+});
+
+test("the server's invite links open the app", () => {
+  expect(read("ios/BoxOfficeTracker/BoxOfficeTracker.entitlements")).toContain("applinks:game.example.com");
+  expect(read("android/app/src/main/AndroidManifest.xml")).toMatch(
+    /autoVerify="true"[^]*?host="game.example.com" android:pathPrefix="\/play\/join\/"/,
   );
 });
 
