@@ -1,11 +1,14 @@
+import { requireOptionalNativeModule } from "expo";
 import { AppState, Platform } from "react-native";
 import { storedState } from "@/lib/device/stored";
 import type { IconId } from "@/shared/rules/theming";
 
 const usePendingIcon = storedState<{ id: IconId | null }>("pending-icon", { id: null });
 
-/** The names are those of the plugin in app.json. Expo Go lacks the module, so it loads only when an icon is chosen. */
+/** The names are those of the plugin in app.json. */
 async function changeIcon(id: IconId): Promise<void> {
+  // Expo Go lacks the module, and a throw inside `import()` ends the app, however it is caught.
+  if (!requireOptionalNativeModule("ExpoAlternateAppIcons")) return;
   const { getAppIconName, setAlternateAppIcon } = await import("expo-alternate-app-icons");
   const name = id === "amber" ? null : id.charAt(0).toUpperCase() + id.slice(1);
   if (name !== getAppIconName()) await setAlternateAppIcon(name);
