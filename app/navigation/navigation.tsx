@@ -12,6 +12,7 @@ import { AppState } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DemoLabel } from "@/components/profile/demo-label";
 import { Icon } from "@/components/ui/icon";
+import { useGameSettings } from "@/hooks/use-game-settings";
 import { useLocale } from "@/hooks/use-locale";
 import { usePalette } from "@/hooks/use-palette";
 import { usePremium } from "@/hooks/use-premium";
@@ -33,7 +34,9 @@ const Stack = createNativeStackNavigator<StackParams>();
 
 function TabStack({ first }: { first: keyof typeof FIRST_SCREENS }): ReactElement {
   const inBackOffice = useLayout(({ wide }) => wide);
-  const showsAd = !usePremium().premium && first !== "Play" && !inBackOffice;
+  // The settings may give everyone Premium.
+  const knowsSettings = useGameSettings() !== undefined;
+  const showsAd = !usePremium().premium && first !== "Play" && !inBackOffice && knowsSettings;
   return (
     <>
       <Stack.Navigator screenLayout={screenFrame} initialRouteName={first} screenOptions={{ headerShown: false }}>
