@@ -5,7 +5,7 @@ import { openPath } from "@/lib/device/navigation";
 import type { Notifier } from "./notifier-types";
 import type { Permission } from "./push";
 
-const CHANNEL = "updates";
+export const CHANNEL = "updates";
 
 function permissionOf({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): Permission {
   return granted ? "granted" : canAskAgain ? "undetermined" : "denied";

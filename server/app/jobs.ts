@@ -12,6 +12,7 @@ import { currentWeekend } from "@/shared/rules/weekends";
 import { sendEmails } from "./member-jobs";
 import { sendOverdueMessages } from "@/server/office/admin/overdue";
 import { catchUpCatalogue } from "@/server/office/imports/service";
+import { continueHistories } from "@/server/office/histories/service";
 
 const EVERY_MINUTE = "* * * * *";
 
@@ -52,6 +53,7 @@ export const JOBS: Job[] = [
         await forgetIdlePolls(ctx);
       }),
   },
+  { name: "histories", pattern: EVERY_MINUTE, atStart: true, run: (ctx) => continueHistories(ctx) },
   { name: "email", pattern: EVERY_MINUTE, run: sendEmails },
   { name: "maintain", pattern: "*/10 * * * *", run: (ctx) => ctx.store.maintain() },
 ];

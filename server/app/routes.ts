@@ -23,6 +23,8 @@ import { playerRoutes } from "@/server/office/players/router";
 import { memberRoutes } from "./member-routes";
 import { forecastRoutes } from "@/server/game/forecast/router";
 import { practiceRoutes } from "@/server/game/practice/router";
+import { upcomingRoutes } from "./upcoming-routes";
+import { historyRoutes } from "@/server/office/histories/router";
 
 export const routes: Routes = {
   async "GET /health"(ctx) {
@@ -53,4 +55,6 @@ export const routes: Routes = {
   ...tvRoutes,
   ...forecastRoutes,
   ...practiceRoutes,
+  ...upcomingRoutes,
+  ...historyRoutes,
 };

@@ -19,6 +19,8 @@ import { runEndpoints } from "./runs";
 import { forecastEndpoints } from "./forecast";
 import { practiceEndpoints } from "./practice";
 import { changeEndpoints } from "./changes";
+import { upcomingEndpoints } from "./upcoming";
+import { historyEndpoints } from "./histories";
 
 /** Every call under /api. The server's validation, the OpenAPI document and the app's types all come from here. */
 export const endpoints = {
@@ -46,6 +48,8 @@ export const endpoints = {
   ...forecastEndpoints,
   ...practiceEndpoints,
   ...changeEndpoints,
+  ...upcomingEndpoints,
+  ...historyEndpoints,
 } as const satisfies EndpointTable;
 
 export type Endpoints = typeof endpoints;
