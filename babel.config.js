@@ -1,4 +1,1 @@
-module.exports = (api) => ({
-  presets: [["babel-preset-expo", { jsxImportSource: "nativewind" }], "nativewind/babel"],
-  plugins: api.env("test") ? ["dynamic-import-node"] : [],
-});
+module.exports = { presets: [["babel-preset-expo", { jsxImportSource: "nativewind" }], "nativewind/babel"] };

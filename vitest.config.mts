@@ -15,6 +15,7 @@ export default defineConfig({
       project("rules", ["rules", "client"]),
       project("embedded", ["api", "process"]),
       ...(process.env.DATABASE_URL ? [project("postgres", ["api", "process"], { TEST_ENGINE: "postgres" })] : []),
+      project("phone", ["phone"]),
       project("slow", ["slow"]),
       ...(process.env.DATABASE_URL ? [project("slow-postgres", ["slow"], { TEST_ENGINE: "postgres" })] : []),
       project("real", ["real"]),

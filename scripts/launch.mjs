@@ -45,7 +45,6 @@ const tasks = {
   async test() {
     await buildServer();
     run(tool("vitest"), ["run", "tests/rules/", "tests/client/", "tests/api/", "tests/process/"]);
-    run(tool("jest"), []);
     await browserTests("app");
   },
   async "test-real"() {
@@ -54,6 +53,11 @@ const tasks = {
     await buildServer();
     run(tool("vitest"), ["run", "--project=real"], env);
     await browserTests("real", env);
+  },
+  "test-phone"() {
+    const platforms = ["--platform", "ios", "--platform", "android"];
+    run(tool("expo"), ["export", ...platforms, "--no-bytecode", "--output-dir", "dist/phones"], { EXPO_OFFLINE: "1" });
+    run(tool("vitest"), ["run", "--project=phone"]);
   },
   async "test-slow"() {
     await buildServer();
