@@ -22,7 +22,8 @@ function watchMessages(): Stop {
     .then((pushToken) => api("PATCH /notifications/preferences", { body: { pushToken } }))
     .catch(() => undefined);
   return localPush.onMessage((message) => {
-    notifier.show(message);
+    // At launch a message may arrive before the language does.
+    void showAppLanguage().then(() => notifier.show(message));
     // Whatever the message is about has changed.
     void refresh();
   });
@@ -77,7 +78,7 @@ export async function followAccount(): Promise<Stop> {
     onOwnerChange(clearAway),
     useSession.subscribe((now, before) => {
       if (now.token !== before.token) opened = switchAccount();
-      if (now.expired && !before.expired) announceExpiry();
+      if (now.expired && !before.expired) void showAppLanguage().then(announceExpiry);
       if (before.expired && !now.expired) showToast(null);
       if (now.user?.premiumUntil !== before.user?.premiumUntil) retryRefused("tierlists");
       followLanguage();

@@ -18,7 +18,7 @@ export function queryKey<C extends Call>(call: C, sent: Sent<C>, account = accou
 export function setAnswer<C extends Call>(call: C, sent: Sent<C>, answer: Answer<C>): void {
   const key = queryKey(call, sent);
   // A read that began earlier must not overwrite this.
-  void queryClient.cancelQueries({ queryKey: key }, { revert: false });
+  void queryClient.cancelQueries({ queryKey: key, exact: true }, { revert: false });
   queryClient.setQueryData<unknown>(key, answer);
 }
 

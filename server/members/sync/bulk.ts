@@ -6,7 +6,7 @@ import { push } from "./pushing";
 import * as queries from "./queries";
 
 /** Names one version of a record. */
-export type Written = Pick<Synced, "id" | "updatedAt">;
+type Written = Pick<Synced, "id" | "updatedAt">;
 export type NewRecord<C extends Collection> = Omit<Records[C], "updatedAt" | "deleted"> & { id: string };
 /** `change` gives the fields to set, all of them where nothing is stored, or null to leave the record alone. */
 export type Revision<T> = { id: string; change(stored: T | undefined): object | null };
