@@ -14,7 +14,7 @@ const FINAL_LATE_MS = 5 * DAY_MS;
 export const STEPS = ["slate", "estimates", "final", "settled"] as const;
 export const STEP_STATES = ["waiting", "due", "overdue", "done", "skipped"] as const;
 
-export type Step = (typeof STEPS)[number];
+type Step = (typeof STEPS)[number];
 export type StepState = (typeof STEP_STATES)[number];
 
 type WeekFacts = {

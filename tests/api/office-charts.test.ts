@@ -104,6 +104,16 @@ test("a chart that runs to Monday is refused, whichever weekend's button was pre
   }
 });
 
+test("an ambiguous column is left unused until it is given a meaning", async () => {
+  const text = pasted(
+    ["Film", "Gross", "Theaters", "Change"],
+    ["Iron Tide", 50e6, 3900, "-12"],
+    ["Paper Moons", 20e6, 2400, "-40"],
+  );
+  expect((await send("check", text)).report.unusedColumns).toEqual(["Change"]);
+  expect((await send("check", text, { map: "changePct=Change" })).preview.rows[0].values.changePct).toBe(-12);
+});
+
 test("a bad cell and an early final are explained beside the preview", async () => {
   const bad = table({ ...FINAL, "Paper Moons": "lots" });
   expect(await send("check", bad)).toMatchObject({ report: null, refusal: { rows: [{ line: 3, column: "Gross" }] } });

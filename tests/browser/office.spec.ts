@@ -110,6 +110,24 @@ test("a list with no headings, years or release types becomes a slate in one att
   expect((await world.guest.get("/predictions/current")).openers).toMatchObject([{ name: "Iron Tide" }]);
 });
 
+test("a film is postponed, and its duplicate is merged into it", async ({ device, world }) => {
+  const { tide } = await seedSlate(world);
+  await world.import("titles", [{ name: "Untitled Ship Project", releaseDate: WEEKEND, wide: true }]);
+  const page = await organiserDevice({ device, world });
+  await page.goto("/profile/office?tab=titles");
+  await button(page, /^Iron Tide/).click();
+  await button(page, "Merge a duplicate").click();
+  await field(page, "Find the duplicate").fill("untitled");
+  await button(page.getByRole("dialog"), /^Untitled Ship Project/).click();
+  await button(page, "Merge").click();
+  await button(page, "Postpone a week").click();
+  await expect(text(page, /It leaves the slate of Jan 8.*opener of Jan 15/)).toBeVisible();
+  await button(page, "Save").dblclick();
+  await expect(text(page, "Saved.")).toBeVisible();
+  const { weeks } = await world.admin.get("/admin/status");
+  expect(weeks.slice(1)).toMatchObject([{ openers: [{ name: "Paper Moons" }] }, { openers: [{ id: tide }] }]);
+});
+
 test("a spreadsheet is chosen as a file, and a file that is no table is explained", async ({ device, world }) => {
   const page = await organiserDevice({ device, world }, { viewport: { width: 1280, height: 800 } });
   await page.goto("/profile/office/paste/charts");

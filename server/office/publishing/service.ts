@@ -39,7 +39,9 @@ async function understand(ctx: Context, { kind, files, choices }: Pasted): Promi
   const map = given.map.length ? given.map : await queries.findMap(ctx.db, kind, unmapped.layout);
   const mapped = map.length ? await previewFeed(kind, file, { ...plain, map }) : unmapped;
   const assumed = assume.filter((assumption) => !isStated(mapped, assumption));
-  const options = { ...plain, map, set: [...assumed, ...given.set] };
+  // An ambiguous column shows as not used, until the organiser gives it a meaning.
+  const unused = mapped.unclear.filter((field) => !mapped.missing.includes(field)).map((field) => `${field}=`);
+  const options = { ...plain, map: [...map, ...unused], set: [...assumed, ...given.set] };
   const preview = assumed.length ? await previewFeed(kind, file, options) : mapped;
   return { options, preview, layout: unmapped.layout };
 }
