@@ -38,6 +38,7 @@ const status = z.object({
   ),
   weeks: z.array(week).describe("The last, this and next weekend, after any earlier one that is not settled"),
   everPlayed: z.boolean(),
+  sendsMail: z.boolean().describe("False while sign-in codes only reach the server's terminal"),
   accounts: z.int(),
   reportedNames: z.int(),
   requestedTitles: z.int(),

@@ -62,6 +62,7 @@ test("an organiser takes an empty server through a whole week, with only the pri
     await enterCode(olive, world, "Olive");
     await button(olive, "Open the back office").click();
     await expect(text(olive, "Set up your game")).toBeVisible();
+    await expect(text(olive, /sends no email yet/)).toBeVisible();
     const guest = await device("/play");
     await expect(text(guest, /The slate is not in yet/)).toBeVisible();
     await guest.close();

@@ -65,7 +65,7 @@ function Heading({ column, open }: { column: Column } & Pick<Props, "open">): Re
       aria-label={t("table.means", { heading: heading ?? t("table.noColumn"), field: fieldName(field) })}
       onPress={() => open(heading === undefined ? { sheet: "field", field } : { sheet: "columns", heading })}
       style={style}
-      className={cn("justify-center px-1 py-1", isFigure ? "items-end" : "items-start")}
+      className={cn("justify-end px-1 py-1", isFigure ? "items-end" : "items-start")}
     >
       <Text variant="caption" tone="quiet" numberOfLines={1} className="max-w-full">
         {heading ?? " "}

@@ -39,7 +39,7 @@ export function SetUpGuide({ status }: { status: Status }): ReactElement {
         <StepRow
           state={status.accounts > 1 ? "done" : hasSlate ? "due" : "waiting"}
           title={t("setUp.invite")}
-          detail={t("setUp.inviteText")}
+          detail={t(status.sendsMail ? "setUp.inviteText" : "setUp.noMail")}
         >
           {hasSlate && <InviteButton kind="primary" />}
         </StepRow>

@@ -58,6 +58,7 @@ export async function statusOf(ctx: Context): Promise<Status> {
     latestChart: chart ? { weekendStart: chart.weekendStart, final: chart.final } : null,
     ...checklist,
     weeks,
+    sendsMail: Boolean(ctx.settings.SMTP_URL),
     accounts: await playerCount(ctx),
     reportedNames: await openReportCount(ctx),
     requestedTitles: await requestCount(ctx),
