@@ -26,11 +26,17 @@ const [, ...batches] = gunzipSync(released("whole.backup"))
 /** Columns that a migration works out afresh from others. */
 const RECOMPUTED = ["titles.year", "titles.charted_year", "boards.period"];
 
+/** A JSON object may have gained fields. */
+function keeps(now, before) {
+  const isObject = before?.constructor === Object;
+  return isDeepStrictEqual(now, isObject ? { ...now, ...before } : before);
+}
+
 /** The columns in which a row differs from the stored row that is most like it. */
 function changedColumns(before, stored) {
   const columns = Object.keys(before);
   return stored
-    .map(({ row }) => columns.filter((column) => !isDeepStrictEqual(row[column], before[column])))
+    .map(({ row }) => columns.filter((column) => !keeps(row[column], before[column])))
     .reduce((fewest, differing) => (differing.length < fewest.length ? differing : fewest), columns);
 }
 
