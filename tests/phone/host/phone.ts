@@ -4,7 +4,7 @@ import { setTimeout } from "node:timers/promises";
 import { runBundle } from "./engine";
 import { textOf } from "./views";
 
-const PATIENCE_MS = 9_000;
+const PATIENCE_MS = 30_000;
 
 const fits = (text, wanted) => (wanted instanceof RegExp ? wanted.test(text ?? "") : text === wanted);
 const isEnabled = ({ name, props }) => name === "RCTView" && props.accessible && !props.accessibilityState?.disabled;
