@@ -11,6 +11,7 @@ import { showAppLanguage } from "@/lib/i18n/language";
 import { syncNow } from "@/lib/sync/engine";
 import { watchAppIcon } from "@/services/app-icon";
 import { followAccount, type Stop } from "./follow-account";
+import { startFirstRead } from "./first-read";
 
 function catchUp(): void {
   void rereadProfile();
@@ -32,5 +33,6 @@ export async function startUp(): Promise<Stop> {
     focusManager.subscribe((focused) => focused && catchUp()),
     useConnection.subscribe((now, before) => isOnline(now) && !isOnline(before) && catchUp()),
   ];
+  void startFirstRead();
   return () => stops.forEach((stop) => stop());
 }

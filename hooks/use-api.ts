@@ -2,6 +2,7 @@ import {
   keepPreviousData,
   useMutation,
   useQuery,
+  type QueryKey,
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
@@ -27,17 +28,23 @@ export function useOnline(): boolean {
   return useConnection(isOnline);
 }
 
+/** Key and token come from one identity, so an answer is never filed under another account. */
+export function readOptions<C extends Call>(
+  call: C,
+  sent: Sent<C>,
+  { user, token } = useSession.getState(),
+): { queryKey: QueryKey; queryFn(): Promise<unknown> } {
+  return { queryKey: queryKey(call, sent, accountKey(user)), queryFn: () => api(call, sent, token) };
+}
+
 /** Reads a call, showing the saved answer meanwhile and offline, unless `saved` is false. */
 export function useRead<C extends Call>(
   call: C,
   sent: Sent<C>,
   { saved, keepPrevious, ...options }: ReadOptions = {},
 ): UseQueryResult<Answer<C>> {
-  const { user, token } = useSession();
   return useQuery<unknown>({
-    // Key and token come from one identity, so an answer is never filed under another account.
-    queryKey: queryKey(call, sent, accountKey(user)),
-    queryFn: () => api(call, sent, token),
+    ...readOptions(call, sent, useSession()),
     meta: { saved },
     ...(saved === false && { gcTime: PASSING_MS }),
     ...(keepPrevious && { placeholderData: keepPreviousData }),

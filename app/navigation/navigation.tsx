@@ -41,7 +41,7 @@ function TabStack({ first }: { first: keyof typeof FIRST_SCREENS }): ReactElemen
     <>
       <Stack.Navigator screenLayout={screenFrame} initialRouteName={first} screenOptions={{ headerShown: false }}>
         {Object.entries({ [first]: FIRST_SCREENS[first], ...INNER_SCREENS }).map(([name, screen]) => (
-          <Stack.Screen key={name} name={name as keyof StackParams} component={screen as ComponentType} />
+          <Stack.Screen key={name} name={name as keyof StackParams} getComponent={screen as () => ComponentType} />
         ))}
       </Stack.Navigator>
       {showsAd && <localAds.Banner />}
@@ -49,6 +49,9 @@ function TabStack({ first }: { first: keyof typeof FIRST_SCREENS }): ReactElemen
     </>
   );
 }
+
+/** Made once, so that a switch of tabs does not draw every stack again. */
+const STACKS = new Map(TABS.map(({ first }) => [first, <TabStack key={first} first={first} />]));
 
 function Tabs(): ReactElement {
   const { t } = useLocale();
@@ -75,7 +78,7 @@ function Tabs(): ReactElement {
             tabBarIcon: ({ focused }) => <Icon name={icon} size={22} tone={focused ? "accent" : "quiet"} />,
           }}
         >
-          {() => <TabStack first={first} />}
+          {() => STACKS.get(first)}
         </Tab.Screen>
       ))}
     </Tab.Navigator>
@@ -116,7 +119,7 @@ export function Navigation({ position }: { position: InitialState | undefined })
       <Root.Navigator screenLayout={screenFrame} screenOptions={{ headerShown: false }}>
         <Root.Screen name="Tabs" component={Tabs} />
         {Object.entries(COVERING_SCREENS).map(([name, screen]) => (
-          <Root.Screen key={name} name={name as keyof RootParams} component={screen as ComponentType} />
+          <Root.Screen key={name} name={name as keyof RootParams} getComponent={screen as () => ComponentType} />
         ))}
       </Root.Navigator>
     </NavigationContainer>

@@ -1,5 +1,5 @@
-import { getCalendars } from "expo-localization";
 import { create } from "zustand";
+import { systemSettings } from "@/lib/device/system-settings";
 
 let offsetMs = 0;
 
@@ -21,5 +21,5 @@ export function startClock(): () => void {
 }
 
 export function deviceTimeZone(): string {
-  return getCalendars()[0]?.timeZone ?? "UTC";
+  return systemSettings().calendar.timeZone ?? "UTC";
 }

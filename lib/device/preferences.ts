@@ -1,6 +1,6 @@
-import { getLocales } from "expo-localization";
 import type { Profile } from "@/shared/contracts/accounts";
 import { storedState } from "./stored";
+import { systemSettings } from "./system-settings";
 
 export type Preferences = Pick<Profile, "region" | "services">;
 
@@ -8,7 +8,7 @@ export type Preferences = Pick<Profile, "region" | "services">;
 export const useGuestPreferences = storedState<Partial<Preferences>>("preferences", {});
 
 export function deviceRegion(): string {
-  const region = getLocales()[0].regionCode;
+  const region = systemSettings().locales[0]?.regionCode;
   return region && /^[A-Z]{2}$/.test(region) ? region : "US";
 }
 

@@ -1,4 +1,4 @@
-import { getLocales } from "expo-localization";
+import { systemSettings } from "@/lib/device/system-settings";
 import en from "@/locales/en.json";
 
 import type { Language } from "@/shared/rules/languages";
@@ -86,7 +86,7 @@ function isLanguage(code: string | null): code is Language {
 
 export function appLanguage(): Language {
   const { user, expired } = useSession.getState();
-  const ofDevice = getLocales().map((locale) => locale.languageCode);
+  const ofDevice = systemSettings().locales.map((locale) => locale.languageCode);
   return (
     user?.language ?? useLanguageChoice.getState().chosen ?? expired?.language ?? ofDevice.find(isLanguage) ?? "en"
   );
