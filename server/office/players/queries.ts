@@ -2,7 +2,7 @@ import { and, desc, inArray, isNotNull, isNull, lt, or, sql, type SQL } from "dr
 import { users, type Account } from "@/server/base/db/schema/accounts";
 import type { Database } from "@/server/base/db/store";
 
-export type Search = { address: string; nameKey: string; banned: boolean };
+type Search = { address: string; nameKey: string; banned: boolean };
 
 function matches({ address, nameKey, banned }: Search): SQL | undefined {
   const holdsText = or(
