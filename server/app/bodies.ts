@@ -53,7 +53,7 @@ export async function readJson(request: Request, response: Response): Promise<un
 }
 
 /** One file as the whole body, or several as a multipart form. */
-export function readFiles(request: Request, response: Response, access: Access = "admin"): Promise<FeedFile[]> {
+export function readFiles(request: Request, response: Response, access: Access): Promise<FeedFile[]> {
   const limit = access === "admin" ? MAX_FEED_BYTES : MAX_PLAYER_UPLOAD_BYTES;
   return withinLimit(request, limit, async () => {
     const store = new ByteStore(Number(request.headers["content-length"] ?? limit), () => tooLarge(limit));

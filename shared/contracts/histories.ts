@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { id, instant, titleRef, type EndpointTable } from "./common";
+import { id, idParam, instant, titleRef, type EndpointTable } from "./common";
 
 const source = z.enum(["letterboxd", "imdb", "trakt", "tvtime", "own"]);
 
@@ -61,4 +61,40 @@ export type HistoryQuestion = z.infer<typeof question>;
 export type HistorySummary = z.infer<typeof summary>;
 export type HistoryImport = z.infer<typeof historyImport>;
 
-export const historyEndpoints = {} as const satisfies EndpointTable;
+const params = z.object({ id: idParam });
+
+export const historyEndpoints = {
+  "GET /imports": {
+    summary: "The caller's imported histories, newest first",
+    access: "user",
+    response: z.object({ imports: z.array(summary) }),
+  },
+  "POST /imports": {
+    summary: "Preview an exported history. Nothing is added yet",
+    access: "user",
+    query: z.object({ dateOrder: z.enum(["dmy", "mdy"]).optional() }),
+    accepts: ["multipart/form-data", "application/zip", "text/csv", "application/json"],
+    response: historyImport,
+  },
+  "GET /imports/{id}": { summary: "One imported history", access: "user", params, response: historyImport },
+  "POST /imports/{id}/add": {
+    summary: "Add for about a second. Call again while the state is `adding`, or leave the rest to the server",
+    access: "user",
+    params,
+    response: historyImport,
+  },
+  "POST /imports/{id}/answer": {
+    summary: "Say which namesake is meant, or with null that none is",
+    access: "user",
+    params,
+    body: z.object({ key: z.string().regex(/^\w{1,40}$/), titleId: id.nullable() }),
+    response: historyImport,
+  },
+  "POST /imports/{id}/undo": {
+    summary: "Remove what it added and nobody has edited since. Call again until `finished`",
+    access: "user",
+    params,
+    response: z.object({ finished: z.boolean() }),
+  },
+  "GET /export": { summary: "All of the caller's data, as a zip", access: "user", produces: "application/zip" },
+} as const satisfies EndpointTable;

@@ -22,7 +22,7 @@ async function runDocumentedImports({ again = false } = {}) {
     // The releases and the films spell a few names differently, and each first puts its own back.
     if (again && /releases|movies-2020s/.test(args[2])) await boxoffice(world.env, ...args);
     const { code, stdout, stderr } = await boxoffice(world.env, ...args, "--json");
-    expect([code, stderr.replace(/^(Reading|Storing): .*\n/gm, "")]).toEqual([0, ""]);
+    expect([code, stderr.replace(/^(Reading|Checking|Storing): .*\n/gm, "")]).toEqual([0, ""]);
     reports.push({ args, ...JSON.parse(stdout) });
   }
   return reports;

@@ -110,5 +110,7 @@ export function stamp(value: unknown, order: DateOrder | null): Stamp | null {
 export function utcInstant(value: unknown, order: DateOrder | null): string | null {
   const stamped = stamp(value, order);
   if (!stamped) return null;
-  return ("time" in stamped ? stamped.time.toJSDate() : new Date(`${stamped.dateAlone}T12:00Z`)).toISOString();
+  if ("dateAlone" in stamped) return `${stamped.dateAlone}T12:00:00.000Z`;
+  const seconds = Number(/\d:\d\d:(\d\d)/.exec(String(value))?.[1] ?? 0);
+  return stamped.time.plus({ seconds }).toJSDate().toISOString();
 }

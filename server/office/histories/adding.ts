@@ -20,6 +20,15 @@ export function askForLacking(ctx: Context, userId: number, rows: queries.Awaite
   );
 }
 
+/** A title may arrive under another name than the one that was asked for. */
+export function withdrawAnswered(ctx: Context, userId: number, rows: queries.AwaitedTitle[]): Promise<void> {
+  return withdrawRequests(
+    ctx,
+    userId,
+    rows.filter((row) => !lacksTitle(row)).map(({ sought }) => sought),
+  );
+}
+
 async function addExtras(ctx: Context, { id, userId, counts }: queries.StoredImport, extras: Extras): Promise<void> {
   const added: Added = {
     watchlists: await addRecords(ctx, userId, "watchlists", extras.watchlists),

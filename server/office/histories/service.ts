@@ -1,8 +1,8 @@
 import { DAY_MS } from "@/shared/rules/calendar";
-import { inTransaction, type Context } from "@/server/base/context";
+import { inTransaction, signal, type Context } from "@/server/base/context";
 import { letOthersRun } from "@/server/base/db/sql";
 import { found, loggable, Refusal } from "@/server/base/errors";
-import { addStep, askForLacking, undoStep } from "./adding";
+import { addStep, askForLacking, undoStep, withdrawAnswered } from "./adding";
 import { currentTitles, matchTitles } from "./matching";
 import { DEEDS_PER_STEP, NO_COUNTS, Planner } from "./planning";
 import * as queries from "./queries";
@@ -51,7 +51,7 @@ async function workUntil(ctx: Context, owned: Owned, deadline = performance.now(
 /** Looks again for a page of the rows that wait. Returns the last one's position, if there may be more. */
 async function lookAgain(
   ctx: Context,
-  { id, state }: queries.StoredImport,
+  { id, userId, state }: queries.StoredImport,
   after: number,
 ): Promise<number | undefined> {
   if (state !== "adding" && state !== "done") return undefined;
@@ -61,6 +61,7 @@ async function lookAgain(
   );
   const rows = changed.length ? await matchTitles(ctx, changed) : [];
   await queries.saveTitles(ctx.db, rows);
+  await withdrawAnswered(ctx, userId, rows);
   if (rows.some((row) => row.state === "ready")) await queries.updateImport(ctx.db, id, { state: "adding" });
   return page[DEEDS_PER_STEP - 1]?.position;
 }
@@ -124,6 +125,7 @@ export async function continueHistories(ctx: Context, forMs = JOB_MS): Promise<v
     } catch (error) {
       ctx.log.error(loggable(error), "a history could not be continued");
     }
+    signal(ctx, [owned.userId], "imports");
     if (performance.now() > deadline) return;
   }
 }
