@@ -2,6 +2,11 @@ import { button, enterCode, expect, guessField, part, predict, signedIn, tab, te
 import { chart, MONDAY_AFTER, picks, seedSlate, WEEKEND } from "../support/fixtures";
 
 const ROUND = `/predictions/${WEEKEND}`;
+const PAST_CHARTS = `weekend,name,gross,theaters,week,final
+2026-07-03,Nightjar,30000000,3000,1,yes
+2026-07-10,Iron Tide,50000000,3900,1,yes
+2026-07-10,Paper Moons,20000000,2400,1,yes
+2026-07-10,Nightjar,15000000,3000,2,yes`;
 const poster = (page, name) => page.getByRole("radio", { name, exact: true });
 const postpone = (world, name) => world.import("titles", [{ name, releaseDate: "2027-03-05" }]);
 
@@ -124,14 +129,7 @@ test("a guest practises a past weekend against the house, and only then can open
   device,
   world,
 }) => {
-  await world.import(
-    "charts",
-    `weekend,name,gross,theaters,week,final
-2026-07-03,Nightjar,30000000,3000,1,yes
-2026-07-10,Iron Tide,50000000,3900,1,yes
-2026-07-10,Paper Moons,20000000,2400,1,yes
-2026-07-10,Nightjar,15000000,3000,2,yes`,
-  );
+  await world.import("charts", PAST_CHARTS);
   const page = await device("/play");
   await button(page, "Practice").click();
   await poster(page, "Iron Tide").click();
@@ -147,6 +145,23 @@ test("a guest practises a past weekend against the house, and only then can open
   await button(page, "Back").click();
   await button(page, "Predict this weekend").click();
   await expect(text(page, "Jan 8–10")).toBeVisible();
+});
+
+test("Premium chooses a weekend to practise, and a guest who tries gets the Paywall", async ({ device, world }) => {
+  await world.import("charts", `${PAST_CHARTS}\n2026-07-17,Glass Orchard,30000000,3000,1,yes`);
+  const { weekendStart: todays } = await world.guest.get("/practice");
+  const [dates, film] = todays === "2026-07-10" ? ["Jul 17", "Glass Orchard"] : ["Jul 10", "Iron Tide"];
+  const guest = await device("/play/practice");
+  await button(guest, "Practise another weekend").click();
+  await expect(guest).toHaveURL(/premium/);
+
+  await world.premium("Ann");
+  const page = await signedIn({ device, world }, "Ann");
+  await page.goto("/play/practice");
+  await button(page, "Practise another weekend").click();
+  await page.getByLabel("Month or year").fill("jul 2026");
+  await button(page, new RegExp(`^${dates}`)).click();
+  await expect(guessField(page, film)).toBeVisible();
 });
 
 test("estimates show as provisional points everywhere, a hold gives its reason, and a lone player faces the house", async ({

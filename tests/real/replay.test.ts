@@ -41,7 +41,7 @@ test(
     await importFile(world, "titles", "releases/wide-2023.csv");
     await importFile(world, "charts", "charts-json/2022-12-30.json");
     const players = [];
-    for (let at = 0; at < PLAYERS; at += 1) players.push(await world.signIn(`P${at}`, ZONES[at % ZONES.length]));
+    for (let at = 0; at < PLAYERS; at += 1) players.push(await world.signIn(`Player${at}`, ZONES[at % ZONES.length]));
     const weekends = jsonFiles("charts-json")
       .filter((file) => file.startsWith("2023"))
       .map((file) => file.slice(0, 10));
