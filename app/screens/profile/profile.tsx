@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react";
+import { HistoryRows } from "@/components/histories/history-rows";
 import { Appearance } from "@/components/premium/appearance";
 import { AboutGame } from "@/components/profile/about-game";
 import { DeleteAccountSheet } from "@/components/profile/delete-account";
@@ -96,6 +97,7 @@ function Account({ user }: { user: User }): ReactElement {
           onChange={spoilers.mutate}
         />
       </CardList>
+      <HistoryRows />
       <Preferences />
       <SectionHeader title={t("inbox.title")} />
       <EmailSwitch />
