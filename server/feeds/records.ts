@@ -45,9 +45,10 @@ function warner(report: ImportReport): Reading<Fields>["warn"] {
   };
 }
 
-function describeMissing(field: string, { passedOver, table }: Source): string {
+function describeMissing(field: string, { chosen, passedOver, table }: Source): string {
   const mend = `Name one with --map ${field}=COLUMN, give a value with --set, or say where the rows lie with --rows.`;
-  const sentences = [`it has no column for ${field}.`, passedOver.get(field), mend, listColumns(table.columns)];
+  const cause = passedOver.get(field) ?? (chosen.size ? "" : "Is its row of headings missing?");
+  const sentences = [`it has no column for ${field}.`, cause, mend, listColumns(table.columns)];
   return sentences.filter(Boolean).join(" ");
 }
 
@@ -66,11 +67,12 @@ export async function openFeed<F extends Fields>(
     limit("unpackedBytes", "This import", held);
   });
   const { table, doubts, unused } = source;
-  if (table.rows.length + table.childless.length === 0) throw fileProblem(file.name, NO_ROWS);
+  const hasHeader = source.chosen.size > 0 || table.columns.length === 0;
+  if (hasHeader && table.rows.length + table.childless.length === 0) throw fileProblem(file.name, NO_ROWS);
   if (doubts[0]) throw fileProblem(file.name, doubts[0]);
   const survey = await surveyRows(source);
   const [missing] = survey.missing;
-  if (missing && table.rows.length) throw fileProblem(file.name, describeMissing(missing, source));
+  if (missing) throw fileProblem(file.name, describeMissing(missing, source));
   if (survey.rows.length + table.childless.length + survey.foreignCount === 0) throw fileProblem(file.name, NO_ROWS);
 
   const unread = table.unread.map((name) => `${file.name ?? "The file"}, ${name}: it has other headings`);

@@ -39,6 +39,7 @@ class Surveyor {
   private section: Section | undefined;
   private keptInSection = 0;
   private isApart = false;
+  private expectsLoneCells = true;
   private hasGaps = false;
   private hasShortRows = false;
 
@@ -118,24 +119,32 @@ class Surveyor {
     if (isFiller(row, filled)) {
       // In a table that has blank rows throughout, one more parts nothing from it.
       this.isApart ||= !filled.length && this.keptInSection > 0 && !this.hasGaps;
+      this.expectsLoneCells &&= !this.isApart;
       return false;
     }
     const [first = ""] = filled;
     const heading = this.loneCell(row, filled);
     if (heading && this.calendar?.readHeading(heading.replace(/\s+/g, " "))) {
       if (this.completeness(row) === "all") this.skip(row, `${quoted(heading)} is a heading`);
-      this.isApart = false;
+      this.expectsLoneCells = true;
       return false;
     }
     // What is left of a row that was cut off is no note.
     if (row.isUnended && !this.isApart && isFigure(first)) return true;
-    if (!isNote(row, filled, { isApart: this.isApart, completeness: () => this.completeness(row) })) return true;
+    const { isApart, expectsLoneCells } = this;
+    if (!isNote(row, filled, { isApart, expectsLoneCells, completeness: () => this.completeness(row) })) {
+      this.expectsLoneCells = filled.length === 1;
+      return true;
+    }
     this.skip(row, `${quoted(filled.join(", "))} is a note`);
     return false;
   }
 
-  private noteDate(row: Row): void {
-    const date = this.calendar?.complete(this.textOf(this.source.shape.headedBy?.field ?? "", row));
+  private noteDate(row: GridRow): void {
+    const { field = "", calendarMark } = this.source.shape.headedBy ?? {};
+    const date = this.calendar?.complete(this.textOf(field, row), () =>
+      row.cells.some((cell) => calendarMark?.test(cell)),
+    );
     if (date) this.surroundings.dates.set(row.place.line, date);
   }
 

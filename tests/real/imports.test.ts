@@ -205,7 +205,7 @@ test("the films, their scores and the cinemas", async () => {
     openingUsd: expect.any(Number),
   });
   expect(reportOf("scores.csv")).toMatchObject({ rows: 146, created: 146 });
-  expect((await guest.get(`/titles/${await world.idOf("Avengers: Age of Ultron")}`)).ratings).toMatchObject({
+  expect((await guest.get(`/titles/${await world.idOf("The Avengers: Age of Ultron")}`)).ratings).toMatchObject({
     criticA: "7.8",
     criticB: 74,
     criticBName: "Rotten Tomatoes",

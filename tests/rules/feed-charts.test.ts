@@ -96,6 +96,17 @@ test.each([
   expect(await column("weekendStart", `${title}\n${TABLE}`)).toEqual([friday, friday]);
 });
 
+test.each(["Weekend\n3/14-3/16/2025", "Weekend Ending\n16/03/2025", "Date\n14 Mar 2025[2]"])(
+  "so does the column %j",
+  async (cells) => {
+    expect(await column("weekendStart", `${cells.replace("\n", ",Film,Gross\n")},A,9000`)).toEqual([FRIDAY]);
+  },
+);
+
+test("next week's openers, under the chart, are notes", async () => {
+  expect(await column("name", `${TABLE}\nOpeners next week - 21 March 2025\nGlass Orchard\n`, SET)).toHaveLength(2);
+});
+
 test("each of several charts takes the weekend above it", async () => {
   const rows = [
     ["Film", "Gross"],
@@ -115,6 +126,11 @@ test.each([
   [`May 23-26, 2025\n${TABLE}`, {}, /Friday to Sunday/],
   [`March 14-17, 2025\n${TABLE}`, SET, /Friday to Sunday/],
   [`March 12-16, 2025\n${TABLE}`, SET, /Friday to Sunday/],
+  [`Holiday weekend, March 14-17\n${TABLE}`, SET, /Friday to Sunday/],
+  ['weekend,title,gross\n"March 14-30, 2025",A,9000', {}, /Friday to Sunday/],
+  ["weekend,title,gross\n3/14-3/17/2025,A,9000", {}, /Friday to Sunday/],
+  ["March 14-16, 2025\ntitle,gross,date\nA,9000,2025-03-07", {}, /names the weekend of 2025-03-14/],
+  [TABLE.replace(/.*\n/, ""), SET, /row of headings missing/],
   [`4-day holiday weekend\n${TABLE}`, SET, /Friday to Sunday/],
   [`Weekly Chart for March 14, 2025\n${TABLE}`, {}, /Friday to Sunday/],
   [{ date_from: FRIDAY, date_to: "2025-03-17", chart: [{ title: "A", gross: 9000 }] }, {}, /Friday to Sunday/],

@@ -10,6 +10,12 @@ describe("a release calendar", () => {
 
   test.each([
     ["pasted", pasted],
+    ["with days alone", pasted.replace("March 14", "14").replace("March 21", "Fri 21st")],
+    ["with whole dates and no heading", pasted.replace(/March 2025.*\n/, "").replace(/March \d\d/g, "$&, 2025")],
+    [
+      "with headings that have no year",
+      pasted.replace("March 2025", "February 2025\nMarch").replace(/March \d\d(?=\t)/g, "$&\n"),
+    ],
     ["with no-break spaces and a filled column more", pasted.replaceAll(" ", "\u00a0").replaceAll("\n", "\tSeen\n")],
     ["pasted without its last empty cells", pasted.trim()],
     [
@@ -70,6 +76,16 @@ test("notes under a list of titles make no titles, and a title with nothing but 
     skipped: [expect.stringContaining("line 6"), expect.stringContaining("line 7")],
   });
 });
+
+test.each(["Dates subject to change,", "*estimated,", "Any of these may still move.,", "Source: studios"])(
+  "nor does %j, right under it",
+  async (note) => {
+    expect(await readFeed("titles", `name,year\nNightjar,2025\n${note}\n`)).toMatchObject({
+      records: [{}],
+      skipped: [expect.stringContaining("line 3")],
+    });
+  },
+);
 
 test("episode codes give the season and number, under any heading", async () => {
   const file = savedFile("episodes-codes.csv").toString();

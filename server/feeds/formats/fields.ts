@@ -47,7 +47,12 @@ export type Shape<F extends Fields = Fields> = {
   kind: FeedKind;
   fields: F;
   /** The date that a title row or a heading may give to the rows under it. */
-  headedBy?: { field: string; dayIn(lines: string[]): string | undefined };
+  headedBy?: {
+    field: string;
+    dayIn(lines: string[]): string | undefined;
+    /** A cell like this shows that the table is a calendar, where a blank date repeats the one above. */
+    calendarMark?: RegExp;
+  };
   /** Moves what one cell says about another field. */
   finish?(record: FeedRecord<F>): void;
 };

@@ -4,7 +4,7 @@ import type { KnownHeading } from "./header";
 import type { Column } from "./rows";
 import { foldWord } from "./words";
 
-const UNIT = /\((us\$|usd|\$|%|min\w*|est\w*\.?|3[- ]day|fri-sun)\)|\[\w{1,2}\]/gi;
+const UNIT = /\((us\$|usd|\$|%|min\w*|est\w*\.?|3[- ]day|fri-sun|click to view)\)|\[\w{1,2}\]/gi;
 const LONGEST_HEADING = 200;
 
 /** How a heading is looked up. "%± LW" is not "LW", and "Gross (£)" is no name of ours. */

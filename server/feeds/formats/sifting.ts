@@ -7,6 +7,7 @@ import { isFigure, isFilled } from "./words";
 export const SUMMARY_LABEL =
   /^((grand|weekend|overall) )?(totals?|sum|reporting|all films|all movies)( gross)?\W*((of |top )?\d+( films| movies| titles)?\W*|of all movies)?$/i;
 const NOTE_LABEL = /^([*†‡#] |©|(notes?|sources?|comments?|(last )?(updated|exported|generated)( \w+)?) ?:)/i;
+const NOTE_WORDS = /^\*\w+$|subject to change|all rights reserved/i;
 const UNIT = /^[([]?(us\$|usd|\$|%|mins?|minutes|yyyy-mm-dd)[)\]]?$/i;
 const SENTENCE = /^(\S+\s+){3,}\S+[.:]$/;
 const AMOUNT = /\d[\d,. ]{5}/;
@@ -25,25 +26,28 @@ export function hasSummaryLabel(row: Row): boolean {
   return Boolean(label && label.length < 60 && SUMMARY_LABEL.test(label));
 }
 
-export type Standing = {
+type Standing = {
   /** A blank row or a total parts it from the table, or it follows a note. */
   isApart: boolean;
+  /** It is the first under a heading, or the row above it had only one cell too. */
+  expectsLoneCells: boolean;
   /** How much it has of what a row requires. */
   completeness(): "none" | "some" | "all";
 };
 
 /** Whether a row is a remark about the table. In doubt it is not, so that a damaged row is refused and never lost. */
-export function isNote(row: GridRow, filled: string[], { isApart, completeness }: Standing): boolean {
+export function isNote(row: GridRow, filled: string[], { isApart, expectsLoneCells, completeness }: Standing): boolean {
   const width = row.section?.headings.length ?? 0;
   const [first = ""] = filled;
   if (NOTE_LABEL.test(first) && (filled.length < width || !filled.some(isFigure))) return true;
   if (width < 2 || filled.length > Math.max(1, width / 2)) return false;
   if (filled.length > 1 && filled.some(isFigure)) return false;
   const text = filled.join(", ").slice(0, 1000);
+  if (filled.length === 1 && NOTE_WORDS.test(text)) return true;
   // Its commas may have cut a sentence into several cells.
   const isSentence = (filled.length === 1 || row.cells.length < width) && SENTENCE.test(text);
   if (!isApart && !isSentence) return filled.length === 1 && !AMOUNT.test(text) && completeness() === "none";
-  return completeness() !== "all" || (filled.length === 1 && (isApart || row.cells.length === 1));
+  return completeness() !== "all" || (filled.length === 1 && !expectsLoneCells);
 }
 
 type WidthProblem = { cause: string; isStray: boolean; mayBeShifted: boolean };

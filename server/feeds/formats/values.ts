@@ -21,6 +21,7 @@ const MAX_COUNT = 99_999;
 const MAX_TEXT = 500;
 const TOO_LONG = `is longer than ${MAX_TEXT} characters`;
 const NO_TEXT = /^(|tba|tbd|unaired|\\N|[-–—−]+)$/i;
+const FOOTNOTES = /(?<=\w)( ?\[\w{1,3}\])+$/;
 const NO_FIGURE = /^\(?(n\/?[ac]|nan|new|null|none|unknown|[-–—])\)?$|^\$\s*-$/i;
 
 /** A cell as trimmed text, or null where it says that there is no value. */
@@ -40,7 +41,9 @@ export function figureText(value: unknown): string | null {
   if (content.length > MAX_TEXT) throw new BadValue(TOO_LONG);
   // 3.900E+03 has all its digits. 2.57E+07 may have lost some, so it stays unreadable.
   const [, decimals = "", exponent] = /^-?\d(?:\.(\d+))?e\+?(\d+)$/i.exec(content) ?? [];
-  return decimals.length >= Number(exponent) ? String(Number(content)) : plainDigits(content).replace(/\s+/g, " ");
+  return decimals.length >= Number(exponent)
+    ? String(Number(content))
+    : plainDigits(content).replace(/\s+/g, " ").replace(FOOTNOTES, "");
 }
 
 const htmlToText = compile({

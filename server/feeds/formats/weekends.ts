@@ -1,14 +1,17 @@
 import { unique } from "@/shared/lists";
-import { addDays, daysBetween } from "@/shared/rules/calendar";
+import { addDays, daysBetween, yearOf } from "@/shared/rules/calendar";
 import { isWeekend, weekendOf } from "@/shared/rules/weekends";
 import { spansIn, type Span } from "./date-spans";
-import { date, lacksYear, type DateOrder } from "./dates";
+import { date, lacksYear, MONTH_NAME, type DateOrder } from "./dates";
 import { figureText, UnclearValue } from "./values";
 
 const LONGEST_HOLIDAY = 7;
 /** The date that follows is when the file was made, and not what it covers. */
 const WHEN_MADE = /\b(export|generat|updat|print|creat|download|retriev|publish|posted|saved|as of|report date).*/i;
 const OTHER_DAYS = /\b([24-7]|two|four|five|six|seven)[- ]day\b|\bfri(day)? ?(-|–|to|through) ?mon(day)?\b/i;
+const ENDING = /^(weekend )?ending (?=.*\d)/i;
+const YEAR_ONLY_AT_END = /^(\d\d?\/\d\d?) ?[-–] ?(\d\d?\/\d\d?)\/(\d{2,4})$/;
+const LAST_DATE_PART = new RegExp(String.raw`.*(\d(st|nd|rd|th)?|${MONTH_NAME})`, "i");
 const OTHER_PERIOD = /\b(daily|weekly|monthly|yearly)\b/i;
 
 const daysOf = ({ start, end }: Span): number => (end ? daysBetween(start, end) : 0);
@@ -28,7 +31,10 @@ function shortSpansIn(line: string, order: DateOrder | null): Span[] {
 export function weekend(value: unknown, order: DateOrder | null): string | null {
   const written = figureText(value);
   if (written === null) return null;
-  const [span] = written.length > 10 && !lacksYear(written) ? shortSpansIn(written, order) : [];
+  if (ENDING.test(written)) return addDays(date(written.replace(ENDING, ""), order) ?? "", -2);
+  if (written.length <= "YYYY-MM-DD".length || lacksYear(written)) return date(written, order);
+  const whole = written.replace(YEAR_ONLY_AT_END, "$1/$3 - $2/$3");
+  const [span] = [...shortSpansIn(whole, order), ...spansIn(whole, order)];
   if (!span?.end) return date(written, order);
   if (daysOf(span) !== 2) throw new UnclearValue(coversOtherDays(inWords(span)));
   return span.start;
@@ -54,7 +60,8 @@ export function lineOfOtherDays(lines: string[], friday: string): string | undef
   const saysWeekend = lines.some((line) => /weekend/i.test(line));
   return lines.find((line) => {
     if (OTHER_DAYS.test(line) || (OTHER_PERIOD.test(line) && !saysWeekend)) return true;
-    return weekendsNamedIn(line).some(
+    const dated = lacksYear(line) ? line.slice(0, 300).replace(LAST_DATE_PART, `$&, ${yearOf(friday)}`) : line;
+    return weekendsNamedIn(dated).some(
       (span) => span.end && weekendOf(span.start) === friday && (span.start !== friday || daysOf(span) !== 2),
     );
   });

@@ -59,7 +59,9 @@ function contradiction(feed: ChartFeed, { row, record }: ChartReading): string |
     ? null
     : lineOfOtherDays([...caption, heading], weekendStart);
   if (line) return `${quoted(line)} says that it ${coversOtherDays("other days")}.`;
-  const named = feed.isSet("weekendStart") && weekendInCaption(caption)?.slice(0, weekendStart.length);
+  // A column headed only "Date" may hold the day that each film opened.
+  const isDoubted = feed.isSet("weekendStart") || /^date$/i.test(feed.columnsOf.get("weekendStart")?.[0]?.name ?? "");
+  const named = isDoubted && weekendInCaption(caption)?.slice(0, weekendStart.length);
   return named && named !== weekendStart ? `its title names the weekend of ${named}, not ${weekendStart}.` : null;
 }
 

@@ -14,7 +14,7 @@ export const THEATER_COUNT = {
   read: read.nonZero(read.count),
   describes: true,
   aliases:
-    "theatres thtrs theatercount theatrecount numberoftheaters numberofcinemas cinemas sites screens locations locs",
+    "theatres thtrs theatercount theatrecount theatercountchange numberoftheaters numberofcinemas cinemas sites screens locations locs",
 } as const;
 
 const FIELDS = {
@@ -75,7 +75,7 @@ function takeReleasePattern(record: TitleRecord): void {
 export const TITLES: Shape<typeof FIELDS> = {
   kind: "titles",
   fields: FIELDS,
-  headedBy: { field: "releaseDate", dayIn: dayInCaption },
+  headedBy: { field: "releaseDate", dayIn: dayInCaption, calendarMark: RELEASE_PATTERN },
   finish: takeReleasePattern,
 };
 

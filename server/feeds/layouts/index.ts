@@ -23,7 +23,15 @@ const GEOJSON: Layout = {
   skipWithout: "name",
 };
 
-const LAYOUTS = [...TVMAZE, ...TMDB, ...IMDB, GEOJSON];
+const SUNDAY_HEADINGS = ["Weekend Ending", "weekend_ending", "weekendEnding"];
+const DATED_BY_SUNDAY: Layout = {
+  kind: "charts",
+  has: [SUNDAY_HEADINGS.join("|")],
+  map: { weekendStart: SUNDAY_HEADINGS },
+  rewrite: { weekendStart: [/^/, "ending "] },
+};
+
+const LAYOUTS = [...TVMAZE, ...TMDB, ...IMDB, GEOJSON, DATED_BY_SUNDAY];
 
 const layoutsOf = (kind: FeedKind): Layout[] => LAYOUTS.filter((layout) => layout.kind === kind);
 
