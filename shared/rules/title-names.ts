@@ -18,7 +18,7 @@ const RERELEASE_LABEL =
 /** Keeps a key within what a database index takes. */
 const MAX_KEY_BYTES = 2000;
 
-export type ReadName = {
+type ReadName = {
   /** Without "(2024)" or "(Re-release)". */
   name: string;
   year: number | null;

@@ -71,7 +71,10 @@ export async function reportOnChart(job: Import, index: TitleIndex, reviewed: Re
     rows: rows
       .toSorted((a, b) => a.rank - b.rank)
       .map(({ titleId, rank, weekendGross, totalGross }) => ({
-        ...{ titleId, rank, weekendGross, totalGross },
+        titleId,
+        rank,
+        weekendGross,
+        totalGross,
         line: places.get(titleId)?.line ?? null,
         name: index.get(titleId).name,
         doubt: reasons.get(titleId) ?? null,

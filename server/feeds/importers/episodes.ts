@@ -106,7 +106,11 @@ function valuesOf(
   return {
     feedKey: keyAfter(fed?.feedKey, id),
     season: isNumbered ? season : SPECIALS,
-    ...{ number, name, timeZone, runtime, overview },
+    number,
+    name,
+    timeZone,
+    runtime,
+    overview,
     still: imageKey(record.still),
     ...(airing === "needs a zone" ? {} : airing),
   };

@@ -38,12 +38,10 @@ function isKeyedTo(title: TitleRow, record: TitleRecord): boolean {
 /** The title with the row's values, or null if it has them already. */
 function updated(title: TitleRow, record: TitleRecord): TitleRow | null {
   const { name, rerelease } = readName(record.name);
-  const { releaseDate, theaters, wide, status, network, timeZone, overview, runtime, genres, cast, language } = record;
-  const { budget, certificate, series, votes } = record;
+  const { place: _place, id: _id, kind: _kind, imdbId: _imdb, tvdbId: _tvdb, tmdbId: _tmdb, ...values } = record;
   const mayRename = !rerelease && (isKeyedTo(title, record) || isSpelledAlike(name, title.name));
   return overlayFeed(asStated(title), {
-    ...{ releaseDate, theaters, wide, status, network, timeZone, overview, runtime, genres, cast, language },
-    ...{ budget, certificate, series, votes },
+    ...values,
     name: mayRename ? name : undefined,
     // A film that is shown again keeps the year that it had.
     year: rerelease && !readName(title.name).rerelease ? title.year : (statedYear(record) ?? record.year),
