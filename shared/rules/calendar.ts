@@ -56,7 +56,7 @@ export function localDate(instant: Date, timeZone: string): string {
 /** IANA names only: a bare offset such as -23:00 could lock after every real zone has. */
 export function isTimeZone(name: string): boolean {
   try {
-    return /^[a-z]/i.test(name) && Boolean(dayFormat(name));
+    return /^[a-z]/i.test(name) && Boolean(new Intl.DateTimeFormat("en-US", { timeZone: name }));
   } catch {
     return false;
   }
