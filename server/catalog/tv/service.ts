@@ -115,11 +115,13 @@ async function scheduleOf(
     queries.nearbyEpisodes(ctx.db, showIds, dates, ahead),
   ]);
   const byShow = groupBy(rows, (row) => row.showId);
-  return [...shows.values()].map((show) => ({
-    show: toRef(show),
-    status: showStatus(show.status),
-    nearby: byShow.get(show.id)?.map((row) => toEpisode(row, show)) ?? [],
-  }));
+  return [...shows.values()]
+    .sort((a, b) => a.id - b.id)
+    .map((show) => ({
+      show: toRef(show),
+      status: showStatus(show.status),
+      nearby: byShow.get(show.id)?.map((row) => toEpisode(row, show)) ?? [],
+    }));
 }
 
 export async function followedSchedule(ctx: Context, userId: number): Promise<ScheduledShow[]> {
