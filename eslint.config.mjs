@@ -82,6 +82,6 @@ export default defineConfig([
   },
   { files: ["shared/**"], rules: restrict(IO) },
   { files: ["shared/rules/**"], rules: restrict(IO, ZOD) },
-  { files: ["server/**"], rules: restrict(OTHER_QUERIES, TABLES) },
-  { files: ["server/**/*queries.ts", "server/base/db/**"], rules: restrict(OTHER_QUERIES) },
+  { files: ["server/**/*.ts"], rules: restrict(OTHER_QUERIES, TABLES) },
+  { files: ["server/**/*queries.ts", "server/base/db/**/*.ts"], rules: restrict(OTHER_QUERIES) },
 ]);
