@@ -34,6 +34,8 @@ import { InviteScreen } from "../screens/profile/invite";
 import { UnsubscribeScreen } from "../screens/profile/unsubscribe";
 import { PracticeScreen } from "../screens/play/practice";
 import { PracticeWeekendsScreen } from "../screens/play/practice-weekends";
+import { ImportScreen } from "../screens/histories/import";
+import { ImportsScreen } from "../screens/histories/imports";
 
 // Each is given by a function, so that a phone runs a screen's code only when it is first opened.
 export const FIRST_SCREENS = {
@@ -53,6 +55,8 @@ export const INNER_SCREENS = {
   Invite: () => InviteScreen,
   Practice: () => PracticeScreen,
   PracticeWeekends: () => PracticeWeekendsScreen,
+  Imports: () => ImportsScreen,
+  Import: () => ImportScreen,
   Schedule: () => ScheduleScreen,
   Result: () => ResultScreen,
   History: () => HistoryScreen,
@@ -73,7 +77,7 @@ export const INNER_SCREENS = {
   Unsubscribe: () => UnsubscribeScreen,
   Analytics: () => AnalyticsScreen,
   ...Object.fromEntries(Object.entries(OFFICE_SCREENS).map(([name, screen]) => [name, () => screen])),
-} satisfies Partial<Record<Exclude<keyof StackParams, keyof typeof FIRST_SCREENS>, unknown>>;
+} satisfies Record<Exclude<keyof StackParams, keyof typeof FIRST_SCREENS | keyof typeof OFFICE_SCREENS>, unknown>;
 
 /** These lie over the tabs. */
 export const COVERING_SCREENS = {
