@@ -1,9 +1,10 @@
 import { Calendar } from "./formats/calendar";
 import { orderOfColumn } from "./formats/dates";
 import type { GridRow } from "./formats/grid";
+import { Offsets } from "./formats/offsets";
 import { visitEach } from "./formats/pace";
 import { describePlace, quoted } from "./formats/problems";
-import { each, listed, mapOnDemand, type Column, type OnDemand, type Row, type Section } from "./formats/rows";
+import { each, mapOnDemand, type Column, type OnDemand, type Row, type Section } from "./formats/rows";
 import { filledCells, hasSummaryLabel, isFiller, isGridRow, isNote } from "./formats/sifting";
 import { isFigure } from "./formats/words";
 import { isDateField, rowReader, type Surroundings } from "./row-reader";
@@ -25,7 +26,7 @@ export type Survey = Surroundings & {
 /** Walks a table from top to bottom, and keeps what it has learnt from the rows above. */
 class Surveyor {
   readonly surroundings: Surroundings = { orders: new Map(), dates: new Map() };
-  readonly kept: number[] = [];
+  readonly kept = new Offsets();
   readonly skipped: string[] = [];
   skipCount = 0;
   foreignCount = 0;
@@ -178,7 +179,7 @@ export async function surveyRows(source: Source): Promise<Survey> {
   await visitEach(each(table.rows), (row, at) => surveyor.visit(row, at));
   const { surroundings, kept, skipped, skipCount, foreignCount, cutOffAt } = surveyor;
   if (skipCount > MOST_LISTED) skipped.push(`and ${skipCount - MOST_LISTED} more rows of that file`);
-  const rows = mapOnDemand(listed(kept), (at, index) =>
+  const rows = mapOnDemand(kept, (at, index) =>
     index === cutOffAt ? { ...table.rows.at(at), fault: CUT_OFF } : table.rows.at(at),
   );
   return { ...surroundings, rows, skipped, foreignCount, missing: missingFields(source, surroundings) };

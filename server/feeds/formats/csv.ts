@@ -2,6 +2,7 @@ import Papa from "papaparse";
 import type { Grid, GridRow } from "./grid";
 import { byLikelihood, findHeader, HEADER_SEARCH_ROWS, type KnownHeading } from "./header";
 import { limit, limitRows } from "./limits";
+import { Offsets } from "./offsets";
 import { visitEach } from "./pace";
 
 const DELIMITERS = [",", ";", "\t", "|"];
@@ -11,7 +12,7 @@ const CHUNK_BYTES = 64 * 1024;
 /** With `fastMode`, a quotation mark is a character like any other. */
 type Dialect = { delimiter: string; newline: "\n" | "\r"; fastMode?: true };
 type RawRow = { width: number; misquoted: boolean; lineCount: number; end: number };
-type RowIndex = { ends: number[]; lines: number[]; misquoted: Set<number> };
+type RowIndex = { ends: Offsets; lines: Offsets; misquoted: Set<number> };
 
 export type CsvHints = { isKnown: KnownHeading; isUnquoted?(headings: string[]): boolean };
 
@@ -66,7 +67,7 @@ function* rawRows(file: string | null, utf8: Buffer, dialect: Dialect): Generato
 }
 
 async function indexRows(file: string | null, utf8: Buffer, dialect: Dialect): Promise<RowIndex> {
-  const index: RowIndex = { ends: [], lines: [], misquoted: new Set() };
+  const index: RowIndex = { ends: new Offsets(), lines: new Offsets(), misquoted: new Set() };
   let line = 1;
   await visitEach(rawRows(file, utf8, dialect), (row, at) => {
     limit("columns", file, row.width);
@@ -95,10 +96,10 @@ export async function csvGrid(
   const spacedQuote = new RegExp(`(^|[${delimiter}]) *("(?:[^"]|"")*")(?= *(?:[${delimiter}]|$))`, "gm");
   const endsInLineBreak = utf8.toString("latin1", utf8.length - 1) === newline;
   const rowAt = (at: number): GridRow => {
-    const text = withLineFeeds(utf8.toString("utf8", ends[at - 1] ?? 0, ends[at]));
+    const text = withLineFeeds(utf8.toString("utf8", ends.at(at - 1), ends.at(at)));
     const hasSpacedQuote = !dialect.fastMode && text.length < CHUNK_BYTES && text.includes(`${delimiter} "`);
     return {
-      place: { file, line: lines[at] as number, unit: "line" },
+      place: { file, line: lines.at(at), unit: "line" },
       cells: cellsOf(parser, hasSpacedQuote ? text.replace(spacedQuote, "$1$2") : text),
       parents: [],
       section: undefined,

@@ -1,5 +1,6 @@
 import { JsonOutline, MAX_NESTING } from "@/server/base/json-outline";
 import { limit, limitRows, pastLimit } from "./limits";
+import { Offsets } from "./offsets";
 import { slicesOf, visitEach } from "./pace";
 import { fileProblem } from "./problems";
 import { listed, mapOnDemand, type OnDemand } from "./rows";
@@ -32,8 +33,8 @@ function parse(file: string | null, where: string, utf8: Buffer): unknown {
 }
 
 /** The offsets of the commas between the members of the outermost list or object. */
-async function commasOf(file: string | null, utf8: Buffer): Promise<number[]> {
-  const commas: number[] = [];
+async function commasOf(file: string | null, utf8: Buffer): Promise<Offsets> {
+  const commas = new Offsets();
   const outline = new JsonOutline((comma) => commas.push(comma));
   await visitEach(slicesOf(utf8), (slice) => {
     if (!outline.walk(slice)) throw pastLimit(file, `${MAX_NESTING} levels of nesting`);
@@ -43,14 +44,15 @@ async function commasOf(file: string | null, utf8: Buffer): Promise<number[]> {
 }
 
 async function membersOf(file: string | null, utf8: Buffer, open: string, close: string): Promise<OnDemand<Buffer>> {
-  const marks = [utf8.indexOf(open)].concat(await commasOf(file, utf8));
+  const start = utf8.indexOf(open);
+  const ends = await commasOf(file, utf8);
   const end = utf8.lastIndexOf(close);
-  if (end < (marks.at(-1) ?? 0) || utf8.toString("utf8", end + 1).trim())
+  if (end < Math.max(start, ends.at(ends.length - 1)) || utf8.toString("utf8", end + 1).trim())
     throw fileProblem(file, `it is not valid JSON, or is cut off: no "${close}" closes it at its end.`);
-  marks.push(end);
-  const at = (index: number): Buffer => utf8.subarray((marks[index] as number) + 1, marks[index + 1]);
-  const isEmpty = marks.length === 2 && at(0).length < OPENING_BYTES && !openingOf(at(0));
-  return { length: isEmpty ? 0 : marks.length - 1, at };
+  ends.push(end);
+  const at = (index: number): Buffer => utf8.subarray((index ? ends.at(index - 1) : start) + 1, ends.at(index));
+  const isEmpty = ends.length === 1 && at(0).length < OPENING_BYTES && !openingOf(at(0));
+  return { length: isEmpty ? 0 : ends.length, at };
 }
 
 async function longList(file: string | null, utf8: Buffer): Promise<LongList> {
@@ -86,8 +88,8 @@ function* lineEnds(utf8: Buffer, lineBreak: number): Generator<number> {
 }
 
 async function jsonLines(file: string | null, utf8: Buffer, lineBreak: number): Promise<OnDemand<Document>> {
-  const ends: number[] = [];
-  const lines: number[] = [];
+  const ends = new Offsets();
+  const lines = new Offsets();
   let start = 0;
   await visitEach(lineEnds(utf8, lineBreak), (end, at) => {
     limitRows(file, at + 1);
@@ -98,8 +100,8 @@ async function jsonLines(file: string | null, utf8: Buffer, lineBreak: number): 
     }
     start = end;
   });
-  return mapOnDemand(listed(lines), (line, at) => ({
-    value: parse(file, `line ${line}`, utf8.subarray(ends[at - 1] ?? 0, ends[at])),
+  return mapOnDemand(lines, (line, at) => ({
+    value: parse(file, `line ${line}`, utf8.subarray(ends.at(at - 1), ends.at(at))),
     line,
   }));
 }

@@ -1,5 +1,6 @@
 import type { UploadedFile } from "@/server/base/http/route";
 import { limitRows } from "./limits";
+import { Offsets } from "./offsets";
 import { visitEach } from "./pace";
 import type { Place } from "./problems";
 
@@ -65,7 +66,7 @@ export function mapOnDemand<T, U>(items: OnDemand<T>, convert: (item: T, index: 
 
 /** Lists laid end to end. The one in use is kept, so that reading in order makes each only once. */
 export async function joinOnDemand<T>(file: string | null, lists: OnDemand<OnDemand<T>>): Promise<OnDemand<T>> {
-  const starts: number[] = [];
+  const starts = new Offsets();
   let length = 0;
   await visitEach(each(lists), (list) => {
     starts.push(length);
@@ -77,7 +78,7 @@ export async function joinOnDemand<T>(file: string | null, lists: OnDemand<OnDem
     let [low, high] = [0, starts.length - 1];
     while (low < high) {
       const middle = Math.ceil((low + high) / 2);
-      if ((starts[middle] as number) <= index) low = middle;
+      if (starts.at(middle) <= index) low = middle;
       else high = middle - 1;
     }
     return low;
@@ -89,7 +90,7 @@ export async function joinOnDemand<T>(file: string | null, lists: OnDemand<OnDem
     at(index) {
       if (index < current.start || index >= current.start + current.list.length) {
         const holder = listHolding(index);
-        current = { start: starts[holder] as number, list: lists.at(holder) };
+        current = { start: starts.at(holder), list: lists.at(holder) };
       }
       return current.list.at(index - current.start);
     },

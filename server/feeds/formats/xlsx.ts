@@ -4,7 +4,7 @@ import { CellBudget, type Grid, type GridRow } from "./grid";
 import { limit } from "./limits";
 import { walkMarkup, type Attributes, type TagListener } from "./markup";
 import { quoted } from "./problems";
-import { listed } from "./rows";
+import { listed, mapOnDemand } from "./rows";
 import { plainNumber, writerFor, type NumberWriter } from "./xlsx-cells";
 import type { ZipEntry } from "./zip";
 
@@ -118,6 +118,8 @@ async function readSheet(part: string, book: Workbook): Promise<Map<number, stri
       if (tag === "mergeCell") fillMergedDown(attributes.ref ?? "");
       if (tag !== "row") return;
       book.budget.addRow();
+      // A copy has none of the spare room that a list gains as it grows.
+      if (cells.length) rows.set(rowNumber, cells.slice());
       rowNumber = Math.max(rowNumber + 1, positionOf(`A${attributes.r}`).row);
       cells = [];
       column = -1;
@@ -145,12 +147,19 @@ export async function xlsxGrids(file: string | null, entries: ZipEntry[]): Promi
   let linesBefore = 0;
   for (const [part, name] of sheets) {
     const sheet = sheets.size > 1 && `sheet ${quoted(name)}`;
-    const rows = [...(await readSheet(part, book))].map(([row, cells]): GridRow => {
+    const byNumber = await readSheet(part, book);
+    const numbers = [...byNumber.keys()];
+    const firstLine = linesBefore;
+    const rows = mapOnDemand(listed(numbers), (row): GridRow => {
       const label = sheet ? `${sheet}, row ${row}` : undefined;
-      return { place: { file, line: linesBefore + row, unit: "row", label }, cells, parents: [] };
+      return {
+        place: { file, line: firstLine + row, unit: "row", label },
+        cells: byNumber.get(row) ?? [],
+        parents: [],
+      };
     });
-    linesBefore = rows.at(-1)?.place.line ?? linesBefore;
-    grids.push({ name, caption: [name], rows: listed(rows) });
+    linesBefore += numbers.at(-1) ?? 0;
+    grids.push({ name, caption: [name], rows });
   }
   return grids;
 }
