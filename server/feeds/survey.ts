@@ -13,7 +13,7 @@ import { firstValue, type Source } from "./source";
 const MOST_LISTED = 100;
 const CUT_OFF = "the file ends within this row, so it may be cut off. If it is whole, end it with a line break.";
 
-export type Survey = Surroundings & {
+type Survey = Surroundings & {
   /** The rows that are data. */
   rows: OnDemand<Row>;
   skipped: string[];

@@ -25,7 +25,7 @@ const FOOTNOTES = /(?<=\w)( ?\[\w{1,3}\])+$/;
 const NO_FIGURE = /^\(?(n\/?[ac]|nan|new|null|none|unknown|[-–—])\)?$|^\$\s*-$/i;
 
 /** A cell as trimmed text, or null where it says that there is no value. */
-export function cellText(value: unknown): string | null {
+function cellText(value: unknown): string | null {
   if (typeof value === "object" && value !== null)
     throw new BadValue("is a list or an object, where one value is needed");
   const content = String(value ?? "").trim();

@@ -13,7 +13,7 @@ import { recordOf } from "../records";
 import type { ChartFeed, ChartReading, ChartRecord } from "./chart-fields";
 
 /** `rows` are its films' places in the feed. */
-export type ListedChart = { market: Market; weekendStart: string; final: boolean; rows: number[] };
+type ListedChart = { market: Market; weekendStart: string; final: boolean; rows: number[] };
 
 type Tally = {
   rows: number[];

@@ -60,7 +60,7 @@ const FIELDS = {
 } satisfies Fields;
 
 export type TitleRecord = FeedRecord<typeof FIELDS>;
-export type TitleFeed = Feed<typeof FIELDS>;
+type TitleFeed = Feed<typeof FIELDS>;
 
 /** A calendar writes how a film opens after its name: "Paper Moons (Wide)", or "Nightjar (Limited, re-release)". */
 const RELEASE_PATTERN = /\s\((wide|expands wide|limited|expands|imax|special engagement)(?:, ([^()]+))?\)\s*$/i;
