@@ -1,4 +1,4 @@
-export type Turns<Name> = <T>(name: Name, work: () => Promise<T>) => Promise<T>;
+type Turns<Name> = <T>(name: Name, work: () => Promise<T>) => Promise<T>;
 
 /** Work under one name takes turns, within this process. */
 export function createTurns<Name>(): Turns<Name> {
