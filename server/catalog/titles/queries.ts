@@ -1,5 +1,5 @@
 import { and, between, eq, getTableColumns, isNull, max, not, or, sql } from "drizzle-orm";
-import { chartRows, seasons, titles } from "@/server/base/db/schema/catalog";
+import { chartRows, searchWords, seasons, titles } from "@/server/base/db/schema/catalog";
 import { ratings, translations } from "@/server/base/db/schema/details";
 import { intArray, isAnyOf, rowsOf, writeMany } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
@@ -87,6 +87,11 @@ export async function hasUnindexed(db: Database): Promise<boolean> {
 
 export function lockUnindexed(db: Database, limit: number): Promise<TitleRow[]> {
   return db.select().from(titles).where(isNull(titles.standing)).orderBy(titles.id).limit(limit).for("no key update");
+}
+
+/** Until then the planner takes a newly filled index to be empty. */
+export async function refreshSearchStatistics(db: Database): Promise<void> {
+  for (const table of [titles, searchWords]) await db.execute(sql`analyze ${table}`);
 }
 
 export function translationsOf(db: Database, ids: number[]): Promise<Translation[]> {

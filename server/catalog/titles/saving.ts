@@ -116,6 +116,8 @@ async function indexSome(ctx: Context): Promise<void> {
 /** SQL cannot fold names, so a migration or an older backup leaves that to be done before any name is looked up. */
 export function indexStoredTitles(ctx: Context): Promise<void> {
   return remembered(ctx, "titles are indexed", async () => {
+    if (!(await queries.hasUnindexed(ctx.db))) return;
     while (await queries.hasUnindexed(ctx.db)) await inTransaction(ctx, indexSome);
+    await queries.refreshSearchStatistics(ctx.db);
   });
 }
