@@ -37,20 +37,20 @@ export function TierItem({ item, editable, register, onLift, onDrop, onTap }: Pr
       { scale: offset.get() ? 1.1 : 1 },
     ],
   }));
+  // A read-only item stays where it is, but its drag must not pass for a tap either.
   const drag = Gesture.Pan()
-    .enabled(editable)
     .runOnJS(true)
     .activateAfterLongPress(HOLD_MS)
     .onStart(({ absoluteY }) => {
       wasDragged.set(true);
       pointerY.set(absoluteY);
-      onLift({ pointerY: () => pointerY.get(), onScrolled: (distance) => scrolled.set(distance) });
+      if (editable) onLift({ pointerY: () => pointerY.get(), onScrolled: (distance) => scrolled.set(distance) });
     })
     .onUpdate(({ translationX: x, translationY: y, absoluteY }) => {
-      offset.set({ x, y });
+      if (editable) offset.set({ x, y });
       pointerY.set(absoluteY);
     })
-    .onEnd(({ absoluteX: x, absoluteY: y }, completed) => onDrop(completed ? { x, y } : null))
+    .onEnd(({ absoluteX: x, absoluteY: y }, completed) => onDrop(completed && editable ? { x, y } : null))
     .onFinalize(() => {
       offset.set(null);
       scrolled.set(0);
