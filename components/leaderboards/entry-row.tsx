@@ -46,7 +46,7 @@ export const EntryRow = memo(function EntryRow({
         {format.number(rank)}
       </Text>
       {!largeText && <Avatar name={displayName} mine={mine} />}
-      <Text variant="strong" tone={mine ? "accent" : "text"} numberOfLines={largeText ? 2 : 1} className="flex-1">
+      <Text variant="strong" tone={mine ? "accent" : "text"} numberOfLines={1} className="min-w-0 flex-1">
         {label}
       </Text>
       {!isWeekend(period) && <Change amount={movement} size={format.number(Math.abs(movement ?? 0))} />}

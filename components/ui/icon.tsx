@@ -56,7 +56,6 @@ import Briefcase from "lucide-react-native/icons/briefcase";
 import Mail from "lucide-react-native/icons/mail";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Bookmark from "lucide-react-native/icons/bookmark";
-import Star from "lucide-react-native/icons/star";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
 import type { Token } from "@/constants/theme";
@@ -121,7 +120,6 @@ const ICONS = {
   mail: Mail,
   hide: EyeOff,
   bookmark: Bookmark,
-  star: Star,
   undo: Undo2,
 };
 const MIRRORED: Partial<typeof ICONS> = { back: ChevronRight, forward: ChevronLeft };
