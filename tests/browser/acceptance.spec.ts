@@ -186,15 +186,18 @@ test("check 7: a drag from the tray to the front of S shows on a second device w
 }) => {
   const path = await seedTierList(world);
   const [phone, tablet] = [await signedIn({ device, world }, "Ann"), await signedIn({ device, world }, "Ann")];
-  await button(tablet, /^Language/).click();
-  await button(tablet, "العربية").click();
-  await expect(tab(tablet, "حسابي")).toBeVisible();
   await Promise.all([phone.goto(path), tablet.goto(path)]);
   await drag(phone, button(phone, "Iron Tide"), button(phone, "Paper Moons"), { x: 4, y: 30 });
   await expect.poll(() => rankedIn(tablet, "S"), { timeout: 10_000 }).toEqual(["Iron Tide", "Paper Moons"]);
-  await drag(tablet, button(tablet, "Paper Moons"), button(tablet, "Iron Tide"), { x: 40, y: 30 });
+
+  const ann = await world.signIn("Ann");
+  await ann.patch("/me", { language: "ar" });
+  await expect(tab(tablet, "حسابي")).toBeVisible();
+  await drag(tablet, button(tablet, "Paper Moons"), button(tablet, "Iron Tide"), { x: 66, y: 30 });
   await expect.poll(() => rankedIn(phone, "S"), { timeout: 10_000 }).toEqual(["Paper Moons", "Iron Tide"]);
 
+  await ann.patch("/me", { language: "en" });
+  await expect(tab(phone, "Profile")).toBeVisible();
   await button(phone, "Iron Tide").click();
   await button(phone, "F").click();
   await button(phone, "Close").click();

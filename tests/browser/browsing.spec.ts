@@ -20,7 +20,7 @@ test("the region chip leads free users to the Paywall, and Premium to any of 240
   device,
   world,
 }) => {
-  await world.import("trending", "region,title\nJP,Big in Japan");
+  await world.import("trending", "region,title\nJP,Big in Japan\nUS,Home Run");
   const free = await device("/");
   await button(free, "United States").click();
   await expect(free.getByRole("heading", { name: "Premium" })).toBeVisible();
@@ -36,6 +36,7 @@ test("the region chip leads free users to the Paywall, and Premium to any of 240
 
 test("a title's video plays, its poster zooms, and Tonight says when few fit", async ({ device, world }) => {
   await world.import("titles", [{ name: "Jolly", genres: ["Comedy"], runtime: 85 }]);
+  await world.import("availability", "title,region,service,type,url\nJolly,US,Owl,stream,https://example.com");
   await world.import("videos", [
     {
       title: "Jolly",
