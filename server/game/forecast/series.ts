@@ -3,7 +3,7 @@ import { titleKey } from "@/shared/rules/title-names";
 /** What follows a series' name in a sequel's: a subtitle, a part, or a number. */
 const SEQUEL_MARK = /(:| [-–—] |,? \b(part|chapter|vol|volume)\b).*$| ([1-9]|II|III|IV|V|VI|VII|VIII|IX|X)(:.*)?$/i;
 
-export type Named = { name: string; series: string | null };
+type Named = { name: string; series: string | null };
 
 export function readsAsSequel(name: string): boolean {
   return SEQUEL_MARK.test(name);

@@ -2,7 +2,7 @@ import { eq, sql } from "drizzle-orm";
 import { users } from "@/server/base/db/schema/accounts";
 import { organiserLinks } from "@/server/base/db/schema/community";
 import type { Database } from "@/server/base/db/store";
-import type { Audience } from "../notifications/queries";
+import type { Audience } from "../notifications/service";
 
 export const ORGANISERS: Audience = { users: sql`select id as user_id from ${users} where organiser` };
 
