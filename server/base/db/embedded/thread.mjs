@@ -1,5 +1,6 @@
 // @ts-check
 // The embedded engine's thread. Plain JavaScript, because Node loads it by its path, from a checkout and a package alike.
+import { Buffer } from "node:buffer";
 import fs from "node:fs";
 import path from "node:path";
 import { parentPort, workerData } from "node:worker_threads";
