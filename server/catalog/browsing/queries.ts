@@ -6,7 +6,8 @@ import type { Database } from "@/server/base/db/store";
 import type { TitleRow } from "../titles/service";
 import { yearOf } from "@/shared/rules/calendar";
 
-type Wish = { genres: string[]; minutes: number | undefined; region: string; services: string[]; today: string };
+type Streaming = { region: string; services: string[] };
+type Wish = { genres: string[]; minutes?: number; streaming?: Streaming; today: string };
 
 export type Fitting = Pick<TitleRow, "id" | "kind" | "name" | "poster" | "year" | "runtime" | "genres">;
 
@@ -54,7 +55,7 @@ export async function servicesIn(db: Database, region: string): Promise<string[]
   return rows.map(({ name }) => name);
 }
 
-function streamsAs({ region, services }: Pick<Wish, "region" | "services">): SQL | undefined {
+function streamsAs({ region, services }: Streaming): SQL | undefined {
   return and(
     eq(offers.region, region),
     eq(offers.type, "stream"),
@@ -64,7 +65,7 @@ function streamsAs({ region, services }: Pick<Wish, "region" | "services">): SQL
 
 export function streamingOffers(
   db: Database,
-  wish: Pick<Wish, "region" | "services">,
+  wish: Streaming,
   titleIds: number[],
 ): Promise<{ titleId: number; service: string }[]> {
   return db
@@ -83,7 +84,7 @@ export async function bestFitting(db: Database, wish: Wish, limit: number): Prom
     sharesWord(genres, wish.genres),
     sql`coalesce(${titles.releaseDate} <= ${wish.today}, ${year} <= ${yearOf(wish.today)}, true)`,
     wish.minutes ? lte(runtime, wish.minutes) : undefined,
-    sql`${id} in (select ${offers.titleId} from ${offers} where ${streamsAs(wish)})`,
+    wish.streaming && sql`${id} in (select ${offers.titleId} from ${offers} where ${streamsAs(wish.streaming)})`,
   );
   const isRated = and(eq(ratings.titleId, id), isNotNull(ratings.audience));
   const rated = await db

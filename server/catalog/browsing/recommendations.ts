@@ -42,7 +42,7 @@ export async function recommendationsFor(ctx: Context, userId: number): Promise<
     .sort(([, a], [, b]) => b - a)
     .slice(0, TOP_GENRES)
     .map(([genre]) => genre);
-  const wish = { genres: genres.sort(), minutes: undefined, region: "", services: [], today: utcDate(ctx.now()) };
+  const wish = { genres: genres.sort(), today: utcDate(ctx.now()) };
   const pool = await remembered(ctx, `best of ${JSON.stringify(wish)}`, () => queries.bestFitting(ctx.db, wish, POOL));
   const fit = (title: queries.Fitting): number =>
     (title.genres ?? []).reduce((sum, genre) => sum + (taste.get(genre.toLowerCase()) ?? 0), 0);

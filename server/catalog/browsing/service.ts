@@ -62,7 +62,7 @@ export async function picksForTonight(
 ): Promise<Answer<"GET /tonight">> {
   const rows = await queries.bestFitting(
     ctx.db,
-    { genres: MOOD_GENRES[mood], minutes, region, services, today: utcDate(ctx.now()) },
+    { genres: MOOD_GENRES[mood], minutes, streaming: { region, services }, today: utcDate(ctx.now()) },
     TONIGHT_PICKS,
   );
   const offers = await queries.streamingOffers(
