@@ -177,3 +177,10 @@ describe("titles", () => {
     ]);
   });
 });
+
+test("another script in an old encoding is refused until that is named, and never stored garbled", async () => {
+  const cyrillic = Buffer.concat([Buffer.from("name\n"), Buffer.from("c1f0e0f2", "hex")]);
+  await expect(world.import("titles", cyrillic)).rejects.toThrow("--encoding windows-1251");
+  await world.import("titles", cyrillic, "encoding=windows-1251");
+  expect(await world.query("select name from titles")).toEqual([{ name: "Брат" }]);
+});

@@ -18,5 +18,12 @@ export function utf8Of(file: string | null, bytes: Buffer, encoding?: string): B
   if (encoding && !normalizeEncoding(encoding))
     throw new Refusal("invalid", `--encoding: "${encoding}" is not a known encoding.`);
   limit("recodedBytes", file, bytes.length);
-  return unwrapped(Buffer.from(legacyHookDecode(bytes, encoding ?? "windows-1252")));
+  const text = legacyHookDecode(bytes, encoding ?? "windows-1252");
+  // Another script, read as Windows-1252, is all accented letters. Detectors misjudge files as short as ours.
+  if (!encoding && /[À-ÿ]{4}/.test(text))
+    throw new Refusal(
+      "invalid",
+      `${file ?? "The file"} is not readable text. Save it in UTF-8, or name its encoding, as in --encoding windows-1251.`,
+    );
+  return unwrapped(Buffer.from(text));
 }
