@@ -20,7 +20,7 @@ import type { User } from "@/shared/contracts/accounts";
 import { localDate } from "@/shared/rules/calendar";
 
 const SERVICES = ["letterboxd", "trakt", "tvtime", "imdb"] as const;
-const CAUSES = ["unknown_export", "file_name", "too_many", "too_large", "invalid"] as const;
+const CAUSES = ["unknown_export", "file_name", "backlog", "too_large", "invalid"] as const;
 
 function EarlierImports({ user }: { user: User }): ReactElement {
   const { t, format } = useLocale();

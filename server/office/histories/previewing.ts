@@ -34,7 +34,7 @@ async function makeRoom(ctx: Context, userId: number): Promise<void> {
   ).filter(({ state }) => state !== "done");
   const kept = started.filter(({ id }, at) => at < IMPORTS_KEPT - 1 || open.some(({ importId }) => importId === id));
   if (kept.length >= 2 * IMPORTS_KEPT || open.reduce((sum, { bytes }) => sum + bytes, 0) > MAX_WAITING_BYTES)
-    throw new Refusal("too_large", "Too much is waiting from earlier imports. Undo one first.").because("too_many");
+    throw new Refusal("too_large", "Too much is waiting from earlier imports. Undo one first.").because("backlog");
   await queries.deleteImports(
     ctx.db,
     imports.filter((one) => !kept.includes(one)).map(({ id }) => id),
