@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { findChromium } from "./scripts/chromium.mjs";
 
@@ -6,7 +7,7 @@ export default defineConfig({
   globalSetup: "./tests/support/bundle-world.ts",
   timeout: 180_000,
   expect: { timeout: 10_000 },
-  workers: 2,
+  workers: Math.max(2, availableParallelism() - 1),
   fullyParallel: true,
   forbidOnly: true,
   reporter: "list",
@@ -16,7 +17,8 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   projects: [
-    { name: "app", testDir: "tests/browser" },
+    { name: "core", testDir: "tests/browser", testMatch: "acceptance.spec.ts" },
+    { name: "app", testDir: "tests/browser", testIgnore: "acceptance.spec.ts" },
     { name: "real", testDir: "tests/real", testMatch: "*.spec.ts" },
   ],
 });

@@ -10,6 +10,8 @@ export default defineConfig({
   test: {
     testTimeout: 180_000,
     hookTimeout: 180_000,
+    globalSetup: ["tests/support/empty-store.ts"],
+    maxWorkers: "100%",
     setupFiles: ["tests/support/seed.ts"],
     projects: [
       project("rules", ["rules", "client"]),

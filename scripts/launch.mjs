@@ -44,8 +44,15 @@ const tasks = {
   phone: () => run(tool("expo"), ["start", ...args]),
   async test() {
     await buildServer();
-    run(tool("vitest"), ["run", "tests/rules/", "tests/client/", "tests/api/", "tests/process/"]);
-    await browserTests("app");
+    run(tool("vitest"), [
+      "run",
+      "--project=rules",
+      "--project=embedded",
+      "tests/rules/",
+      "tests/client/",
+      "tests/api/",
+    ]);
+    await browserTests("core");
   },
   async "test-real"() {
     if (!args[0]) throw new Error("Name the data folder: npm run test:real -- FOLDER");
@@ -61,7 +68,9 @@ const tasks = {
   },
   async "test-slow"() {
     await buildServer();
-    run(tool("vitest"), ["run", "tests/slow/"]);
+    run(tool("vitest"), ["run", "tests/process/", "tests/slow/"]);
+    if (process.env.DATABASE_URL) run(tool("vitest"), ["run", "--project=postgres", "tests/api/"]);
+    await browserTests("app");
   },
   async "test-kills"() {
     await buildServer();

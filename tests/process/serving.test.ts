@@ -69,7 +69,10 @@ test("a long import shows its progress, also through a server", async () => {
       ].join("\n"),
     );
     const { code, stderr } = await boxoffice(env, "import", "episodes", file, "--dry-run");
-    expect([code, (shown = stderr)]).toEqual([0, expect.stringMatching(/^((Reading|Storing): [\d,]+ of [\d,]+\n)*$/)]);
+    expect([code, (shown = stderr)]).toEqual([
+      0,
+      expect.stringMatching(/^((Reading|Checking|Storing): [\d,]+ of [\d,]+\n)*$/),
+    ]);
   }
 });
 

@@ -25,7 +25,9 @@ async function loadApp(phone) {
     setItemAsync: async (key, value) => void keychain.set(key, value),
     deleteItemAsync: async (key) => void keychain.delete(key),
   }));
-  vi.doMock("expo-localization", () => ({ getLocales: () => [{ languageCode: "en" }], getCalendars: () => [] }));
+  vi.doMock("@/lib/device/system-settings", () => ({
+    systemSettings: () => ({ locales: [{ languageCode: "en" }], calendar: {} }),
+  }));
   vi.doMock("@/lib/i18n/direction", () => ({ applyDirection: async () => undefined }));
   vi.doMock("expo-crypto", () => ({ getRandomValues }));
   vi.doMock("@/lib/api/server-url", () => ({ SERVER_URL: phone.url }));

@@ -1,5 +1,7 @@
+import fs from "node:fs";
 import { sql } from "drizzle-orm";
 import { openContext } from "@/server/base/context";
+import { storeFolder } from "@/server/base/db/folder-lock";
 import { JOBS } from "@/server/app/jobs";
 import { readSettings } from "@/server/base/settings";
 import { listen } from "@/server/app/start";
@@ -12,8 +14,11 @@ const TUESDAY = "2027-01-05T12:00:00Z";
 export async function startWorld({ env = {}, demo = false, postgres = undefined } = {}) {
   const scratch = await scratchStore(postgres);
   let clock = () => Date.parse(TUESDAY);
+  const settings = readSettings({ ...scratch.env, ...env });
+  if (process.env.EMPTY_STORE && !settings.DATABASE_URL && !env.DATA_DIR)
+    fs.cpSync(process.env.EMPTY_STORE, storeFolder({ settings, demo }), { recursive: true });
   const ctx = await openContext({
-    settings: readSettings({ ...scratch.env, ...env }),
+    settings,
     demo,
     now: () => new Date(clock()),
   });
