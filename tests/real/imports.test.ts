@@ -228,6 +228,9 @@ test("the films, their scores and the cinemas", async () => {
       .slice(0, 10)
       .map(({ id }) => id)
       .sort(),
-  ]).toEqual([{ name: "Paris", country: "FR" }, nearest.map((cinema) => cinema.ndeg_auto).sort()]);
+  ]).toEqual([
+    { name: "Paris", state: "Île-de-France", country: "FR" },
+    nearest.map((cinema) => cinema.ndeg_auto).sort(),
+  ]);
   expect(theaters).toEqual(theaters.toSorted((a, b) => a.distanceKm - b.distanceKm));
 });
