@@ -1,4 +1,4 @@
-// The product's 12 acceptance checks, by number.
+// Twelve journeys through the main features. Each title states what must hold.
 import { randomUUID } from "node:crypto";
 import fs from "node:fs";
 import ar from "@/locales/ar.json";

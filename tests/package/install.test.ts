@@ -28,7 +28,7 @@ async function expectToServe(folder, spec) {
     const server = await serve(settings, command);
     onTestFinished(() => server.stop("SIGKILL"));
     const page = await (await fetch(`${server.url}/play`)).text();
-    const script = await fetch(server.url + /src="(\/_expo[^"]+)"/.exec(page)[1]);
+    const script = await fetch(server.url + /src="(\/assets[^"]+)"/.exec(page)[1]);
     expect([script.status, script.headers.get("content-type")]).toEqual([200, expect.stringContaining("javascript")]);
     const chart = await server.guest.request("GET", "/charts");
     expect(chart.status).toBe(command === "demo" ? 200 : 404);

@@ -34,14 +34,14 @@ test("Derry Girls shows its next episode in Berlin and in Tokyo", async ({ devic
   await importFile(world, "titles", "shows/tvshows.json", "set=kind=tv");
   await importFile(world, "episodes", "shows/tvshows.json", "rows=seasons.episodes");
   for (const [timezoneId, when] of [
-    ["Europe/Berlin", "Tue, Mar 12 · 22:15"],
-    ["Asia/Tokyo", "Wed, Mar 13 · 06:15"],
+    ["Europe/Berlin", "Tue, Mar 12 · 10:15 PM"],
+    ["Asia/Tokyo", "Wed, Mar 13 · 6:15 AM"],
   ]) {
     const page = await device("/search", { timezoneId });
     await page.getByRole("searchbox").fill("derry");
     await text(page, "Derry Girls").click();
     await expect(part(page, "next-episode")).toContainText("S2 E2");
-    await expect(part(page, "next-episode")).toContainText(`${when} your time (Tue 21:15 London)`);
+    await expect(part(page, "next-episode")).toContainText(`${when} your time (Tue 9:15 PM London)`);
   }
 });
 
@@ -55,7 +55,7 @@ test("a film shows its scores and cast, and Paris its cinemas nearest first", as
   await expect(text(page, "John Cho")).toBeVisible();
   await page.goto("/theaters");
   await page.getByRole("searchbox").fill("Paris");
-  await expect(text(page, "Paris · France")).toBeVisible();
+  await expect(text(page, "Paris · Île-de-France · France")).toBeVisible();
   const distances = (await page.getByText(/^[\d.]+ km · .*Paris/).allInnerTexts()).map(parseFloat);
   expect([distances.length, distances]).toEqual([30, distances.toSorted((a, b) => a - b)]);
 });
