@@ -53,10 +53,17 @@ export function localDate(instant: Date, timeZone: string): string {
   return `${year}-${month}-${day}`;
 }
 
+/** Asking Intl is slow, and every request that names a zone asks. Only real zones are kept, so junk cannot fill it. */
+const realZones = new Set<string>();
+
 /** IANA names only: a bare offset such as -23:00 could lock after every real zone has. */
 export function isTimeZone(name: string): boolean {
   try {
-    return /^[a-z]/i.test(name) && Boolean(new Intl.DateTimeFormat("en-US", { timeZone: name }));
+    const key = name.toLowerCase();
+    const isReal =
+      /^[a-z]/i.test(name) && (realZones.has(key) || Boolean(new Intl.DateTimeFormat("en-US", { timeZone: name })));
+    if (isReal) realZones.add(key);
+    return isReal;
   } catch {
     return false;
   }
