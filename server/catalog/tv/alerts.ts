@@ -14,7 +14,7 @@ type Timed = Omit<queries.ListedEpisode, "airsAt"> & { airsAt: string | null };
 /** After an outage, older airings are no longer news. */
 const NEWS_MS = 6 * HOUR_MS;
 
-const timed = (row: queries.ListedEpisode): Timed => ({ ...row, airsAt: row.airsAt?.toISOString() ?? null });
+export const timed = (row: queries.ListedEpisode): Timed => ({ ...row, airsAt: row.airsAt?.toISOString() ?? null });
 
 function isFresh(moment: number, now: Date): boolean {
   return moment <= +now && +now < moment + NEWS_MS;

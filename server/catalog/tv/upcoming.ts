@@ -7,6 +7,7 @@ import { addDays, utcDate } from "@/shared/rules/calendar";
 import { airedNews, sittingsOf } from "@/shared/rules/episode-news";
 import { WATCH_LATER } from "@/shared/rules/merge";
 import { titlesById } from "../titles/service";
+import { timed } from "./alerts";
 import { episodesBetween } from "./upcoming-queries";
 
 const DAYS_AHEAD = 14;
@@ -21,7 +22,7 @@ export async function dueAirings(ctx: Context, { id, timeZone }: Account): Promi
   const byShow = groupBy(rows, ({ showId }) => showId);
   const shows = await titlesById(ctx, [...byShow.keys()]);
   return [...shows.values()].flatMap((show) => {
-    const episodes = byShow.get(show.id)?.map((row) => ({ ...row, airsAt: row.airsAt?.toISOString() ?? null }));
+    const episodes = byShow.get(show.id)?.map(timed);
     return sittingsOf(episodes ?? [], timeZone).map((sitting): Due => {
       const details = { showId: show.id, show: show.name, ...airedNews(sitting, sitting.at) };
       return { event: sitting.event, at: sitting.at, notice: { kind: "episodeAired", details } };
