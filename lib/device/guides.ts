@@ -52,8 +52,10 @@ async function fetchGuides(showIds: number[]): Promise<KeptGuide[]> {
 export function refreshGuides(showIds: number[]): Promise<null> {
   const account = accountKey();
   const refreshed = Promise.all([refreshing, loadGuides()]).then(async () => {
-    const guides = await Promise.all(chunks(showIds, MAX_GUIDES_PER_CALL).map(fetchGuides));
-    if (accountKey() === account) keep(guides.flat());
+    const guides = (await Promise.all(chunks(showIds, MAX_GUIDES_PER_CALL).map(fetchGuides))).flat();
+    // Stored before they are shown, so that whatever was seen opens offline.
+    if (accountKey() === account) await shelf.save(guides);
+    if (accountKey() === account) keep(guides);
     return null;
   });
   refreshing = refreshed.catch(() => undefined);

@@ -4,6 +4,18 @@ import { followRecord, seedShow, STAMP } from "../support/fixtures";
 const rows = (page) => part(page, "up-next-row");
 const cutOff = (page) => page.route("**/api/**", (route) => route.abort());
 
+/** As on a slow disk: each write to that IndexedDB store lasts two seconds, and is lost if the page closes first. */
+const slowDownWrites = (page, storeName) =>
+  page.evaluate((name) => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (...given) {
+      const until = performance.now() + 2000;
+      const keepBusy = () => performance.now() < until && (this.count().onsuccess = keepBusy);
+      if (this.name === name) keepBusy();
+      return put.apply(this, given);
+    };
+  }, storeName);
+
 /** Ann is watching two shows, has caught up with one, has not started one, and has stopped one. */
 async function annsShows(world) {
   await seedShow(world);
@@ -83,7 +95,9 @@ test("a stopped show keeps its marks, and leaves Up next until it is resumed", a
 
 test("offline after a restart, a show never opened has every season and episode", async ({ device, world }) => {
   await annsShows(world);
-  const page = await openAsAnn({ device, world }, "/");
+  const page = await openAsAnn({ device, world }, "/profile");
+  await slowDownWrites(page, "guides");
+  await tab(page, "Home").click();
   await expect(rows(page)).toHaveCount(2);
   await cutOff(page);
   await page.reload();
