@@ -30,6 +30,8 @@ export function failureReason(error: unknown): string | undefined {
 const client = create({
   timeout: TIMEOUT_MS,
   paramsSerializer: { indexes: null },
+  // The API takes no cookies, and looking for one would hold each request until the screen is drawn.
+  withXSRFToken: false,
   transitional: { clarifyTimeoutError: true },
 });
 
