@@ -1,4 +1,4 @@
-import type { LinkingOptions } from "@react-navigation/native";
+import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
 import { createURL } from "expo-linking";
 import type { RootParams } from "@/lib/device/navigation";
 import { SERVER_URL } from "@/lib/api/server-url";
@@ -42,21 +42,35 @@ const INNER_PATHS = {
   ...OFFICE_PATHS,
 };
 
-const tabs = TABS.map(({ name, first, path }) => [
-  name,
-  { path, initialRouteName: first, screens: { [first]: "", ...INNER_PATHS } },
-]);
+type Config = LinkingOptions<RootParams>["config"];
 
-export const linking: LinkingOptions<RootParams> = {
-  prefixes: [createURL("/", { scheme: "boxoffice" }), SERVER_URL],
-  config: {
+function configOf(...tabs: (typeof TABS)[number][]): Config {
+  const screens = tabs.map(({ name, first, path }) => [
+    name,
+    { path, initialRouteName: first, screens: { [first]: "", ...INNER_PATHS } },
+  ]);
+  return {
     initialRouteName: "Tabs",
     screens: {
-      Tabs: { screens: Object.fromEntries(tabs) },
+      Tabs: { screens: Object.fromEntries(screens) },
       SignIn: "sign-in",
       Paywall: "premium",
       Poster: byId("poster"),
       Video: { path: "video/:id/:position", parse: { id: Number, position: Number } },
     },
-  },
+  };
+}
+
+const CONFIGS_BY_TAB = new Map<string, Config>(TABS.map((tab) => [tab.path, configOf(tab)]));
+
+/** The screens that a path opens. Only its own tab's patterns are compiled, since the first screen waits for that. */
+export function stateAt(path: string): ReturnType<typeof getStateFromPath> {
+  const [firstPart = ""] = path.replace(/^\/+/, "").split(/[/?#]/);
+  return getStateFromPath(path, CONFIGS_BY_TAB.get(firstPart) ?? CONFIGS_BY_TAB.get(""));
+}
+
+export const linking: LinkingOptions<RootParams> = {
+  prefixes: [createURL("/", { scheme: "boxoffice" }), SERVER_URL],
+  config: configOf(...TABS),
+  getStateFromPath: stateAt,
 };

@@ -1,11 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import {
-  DefaultTheme,
-  getActionFromState,
-  getStateFromPath,
-  NavigationContainer,
-  type InitialState,
-} from "@react-navigation/native";
+import { DefaultTheme, getActionFromState, NavigationContainer, type InitialState } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useState, type ComponentType, type ReactElement } from "react";
 import { AppState } from "react-native";
@@ -21,7 +15,7 @@ import { navigationRef, onOpenPath, type RootParams, type StackParams, type TabP
 import { refresh } from "@/lib/api/queries";
 import { notifier } from "@/services/notifier";
 import { localAds } from "../local-ads";
-import { linking } from "./links";
+import { linking, stateAt } from "./links";
 import { notePosition } from "./position";
 import { screenFrame } from "./screen-frame";
 import { COVERING_SCREENS, FIRST_SCREENS, INNER_SCREENS } from "./screens";
@@ -86,7 +80,7 @@ function Tabs(): ReactElement {
 }
 
 function open(path: string): void {
-  const state = getStateFromPath(path, linking.config);
+  const state = stateAt(path);
   const action = state && getActionFromState(state, linking.config);
   if (action) navigationRef.dispatch(action);
 }

@@ -1,9 +1,9 @@
-import { getPathFromState, getStateFromPath, type InitialState } from "@react-navigation/native";
+import { getPathFromState, type InitialState } from "@react-navigation/native";
 import { getInitialURL, parse } from "expo-linking";
 import { navigationRef } from "@/lib/device/navigation";
 import { storedState } from "@/lib/device/stored";
 import { DAY_MS } from "@/shared/rules/calendar";
-import { linking } from "./links";
+import { linking, stateAt } from "./links";
 
 const usePosition = storedState<{ path: string | null; leftAt: number }>("position", { path: null, leftAt: 0 });
 
@@ -23,7 +23,7 @@ export async function restoredPosition(): Promise<InitialState | undefined> {
   const link = await getInitialURL();
   if (!path || Date.now() - leftAt >= DAY_MS || (link && (parse(link).path || /^boxoffice:\/\/\w/.test(link))))
     return undefined;
-  return getStateFromPath(path, linking.config);
+  return stateAt(path);
 }
 
 function tabInView(): string {

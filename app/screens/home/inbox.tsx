@@ -1,6 +1,6 @@
-import { findFocusedRoute, getStateFromPath, StackActions, useIsFocused } from "@react-navigation/native";
+import { findFocusedRoute, StackActions, useIsFocused } from "@react-navigation/native";
 import { useEffect, useState, type ReactElement } from "react";
-import { linking } from "@/app/navigation/links";
+import { stateAt } from "@/app/navigation/links";
 import { Button } from "@/components/ui/button";
 import { CardList } from "@/components/ui/card";
 import { Badge } from "@/components/ui/chip";
@@ -41,7 +41,7 @@ function MessageRow({ message: { kind, title, body, link, read, createdAt } }: {
 
   /** Opens the screen over the inbox, so that Back returns here. Only a tab's first screen needs its own tab. */
   function open(): void {
-    const state = getStateFromPath(link, linking.config);
+    const state = stateAt(link);
     const screen = state && findFocusedRoute(state);
     const isInThisStack = go.getState().routeNames.some((name) => name === screen?.name);
     if (screen && isInThisStack) go.dispatch(StackActions.push(screen.name, screen.params));
