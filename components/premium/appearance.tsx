@@ -1,6 +1,5 @@
-import { Image } from "expo-image";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { Image, View } from "react-native";
 import amber from "@/assets/icon.png";
 import mint from "@/assets/icon-mint.png";
 import rose from "@/assets/icon-rose.png";

@@ -1,11 +1,11 @@
-import { Image } from "expo-image";
 import type { ReactElement } from "react";
-import { PixelRatio, StyleSheet, View } from "react-native";
+import { PixelRatio, View } from "react-native";
 import { PLACEHOLDER_COLORS } from "@/constants/theme";
-import { cn } from "./cn";
 import { SERVER_URL } from "@/lib/api/server-url";
 import type { TitleRef } from "@/shared/contracts/common";
 import { imageWidthFor } from "@/shared/rules/images";
+import { cn } from "./cn";
+import { CoverImage } from "./cover-image";
 import { Text } from "./text";
 
 const MIN_LETTERED_WIDTH = 70;
@@ -24,16 +24,7 @@ export function placeholderColor(id: number): string {
 export function Picture({ path, width }: { path: string | null; width: number }): ReactElement | null {
   if (!path) return null;
   const uri = `${SERVER_URL}${path}?w=${imageWidthFor(PixelRatio.getPixelSizeForLayoutSize(width))}`;
-  return (
-    <Image
-      source={{ uri }}
-      recyclingKey={uri}
-      accessibilityLabel=""
-      contentFit="cover"
-      cachePolicy="memory-disk"
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  return <CoverImage uri={uri} />;
 }
 
 export function Poster({
