@@ -13,6 +13,8 @@ const WHOLE_STARS = [1, 2, 3, 4, 5];
 function FilledStar({ star, rating, size }: { star: number; rating: number; size: number }): ReactElement {
   const { accent } = usePalette();
   const filled = Math.max(0, Math.min(1, rating - star + 1));
+  if (Number.isInteger(filled))
+    return <Star size={size} color={accent} fill={filled ? accent : "none"} strokeWidth={1.5} />;
   return (
     <View className="flex-row">
       <Star size={size} color={accent} strokeWidth={1.5} />
