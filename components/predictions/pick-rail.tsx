@@ -45,7 +45,13 @@ export function PickRail({ films, crowd, form }: Props): ReactElement {
   }
 
   return (
-    <Rail<Contender> role="radiogroup" label={t("play.whoWins")} items={contenders} keyOf={({ id }) => id}>
+    <Rail<Contender>
+      role="radiogroup"
+      label={t("play.whoWins")}
+      items={contenders}
+      keyOf={({ id }) => id}
+      firstDrawn={5}
+    >
       {(title) => {
         const share = crowd?.picks.find(({ titleId }) => titleId === title.id)?.share;
         return (

@@ -21,7 +21,8 @@ export function Rail<T>({ items, keyOf, children, role, label, firstDrawn = 20 }
       keyExtractor={(item) => String(keyOf(item))}
       renderItem={({ item }) => children(item)}
       initialNumToRender={firstDrawn}
-      windowSize={5}
+      // A screen reader counts a group's choices, so all of them are drawn in the end.
+      windowSize={role ? undefined : 5}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="-mx-4 grow-0"

@@ -10,6 +10,7 @@ import { NotificationToggles } from "@/components/profile/notification-toggles";
 import { SampleEntry } from "@/components/profile/sample-entry";
 import { ServicePicker } from "@/components/profile/service-picker";
 import { ExpiredNotice } from "@/components/sync/expired-notice";
+import { BelowTheFold } from "@/components/ui/below-the-fold";
 import { Button } from "@/components/ui/button";
 import { CardList } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
@@ -57,8 +58,10 @@ function Preferences(): ReactElement {
           onPress={() => go.push("Language")}
         />
       </CardList>
-      <ServicePicker />
-      <Appearance />
+      <BelowTheFold>
+        <ServicePicker />
+        <Appearance />
+      </BelowTheFold>
     </>
   );
 }
@@ -99,18 +102,20 @@ function Account({ user }: { user: User }): ReactElement {
       </CardList>
       <HistoryRows />
       <Preferences />
-      <SectionHeader title={t("inbox.title")} />
-      <EmailSwitch />
-      <NotificationToggles />
-      <HiddenPlayers />
-      <AboutGame />
-      <Button
-        kind="secondary"
-        label={t("profile.signOut")}
-        busy={leaving.isPending}
-        onPress={() => (unsent ? setAsking("signOut") : leaving.mutate())}
-      />
-      <Button kind="danger" label={t("profile.delete")} onPress={() => setAsking("delete")} />
+      <BelowTheFold>
+        <SectionHeader title={t("inbox.title")} />
+        <EmailSwitch />
+        <NotificationToggles />
+        <HiddenPlayers />
+        <AboutGame />
+        <Button
+          kind="secondary"
+          label={t("profile.signOut")}
+          busy={leaving.isPending}
+          onPress={() => (unsent ? setAsking("signOut") : leaving.mutate())}
+        />
+        <Button kind="danger" label={t("profile.delete")} onPress={() => setAsking("delete")} />
+      </BelowTheFold>
       {asking === "name" && <NameSheet title={t("profile.displayName")} initial={user.displayName} onClose={onClose} />}
       {asking === "signOut" && (
         <ConfirmSheet
