@@ -1,4 +1,5 @@
 import vm from "node:vm";
+import * as scheduler from "scheduler";
 import { expoGlobal } from "./expo-modules";
 import { animationGlobals, reactNativeModules } from "./react-native-modules";
 import { createViews } from "./views";
@@ -48,6 +49,8 @@ export function runBundle(source, device, serverUrl) {
   const views = createViews();
   const fail = (error) => device.errors.push(String(error?.stack ?? error).slice(0, 600));
   const emit = (event, payload) => power.signal.aborted || context.__rctDeviceEventEmitter.emit(event, payload);
+  // A task that yields returns the rest of its work.
+  const whileOn = (work) => work && ((isLate) => (power.signal.aborted ? null : whileOn(work(isLate))));
   const context = vm.createContext({
     ...timers(power.signal, fail),
     ...animationGlobals(() => vm.runInContext("({})", context)),
@@ -65,6 +68,11 @@ export function runBundle(source, device, serverUrl) {
     __nativeComponentRegistry__hasComponent: () => true,
     nativeLoggingHook: (text, level) => level >= ERROR_LEVEL && fail(text),
     nativePerformanceNow: () => performance.now(),
+    // Without it React's tasks would run as one, and nothing could show between two of them.
+    nativeRuntimeScheduler: {
+      ...scheduler,
+      unstable_scheduleCallback: (priority, work) => scheduler.unstable_scheduleCallback(priority, whileOn(work)),
+    },
     nativeFabricUIManager: views.manager,
     nativeModuleProxy: reactNativeModules(device, { views, serverUrl, emit, switchedOff: power.signal }),
     expo: expoGlobal(device),
