@@ -46,7 +46,7 @@
         font-family: "Inter Variable", system-ui, sans-serif !important;
       }
     </style>
-    <script type="module" src="/app/entry.ts"></script>
+    <script type="module" src="/app/entry.web.ts"></script>
   </head>
   <body>
     <div id="root"></div>

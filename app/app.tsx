@@ -1,10 +1,11 @@
 import type { InitialState } from "@react-navigation/native";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
-import { useCallback, useEffect, useState, type ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { I18nextProvider } from "react-i18next";
 import { View } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { create } from "zustand";
 import { Guarded } from "@/components/ui/error-boundary";
 import { ThemeScope } from "@/components/ui/theme-scope";
 import { ToastHost } from "@/components/ui/toast";
@@ -19,17 +20,22 @@ import { startUp } from "./start-up";
 /** One life of the screens. A new key throws away every screen, form and sheet of the last. */
 type Screens = { key: number; position: InitialState | undefined };
 
+/** A store, since React draws its changes at once, and would leave a change of state for later. */
+const useScreens = create<{ screens: Screens | null }>(() => ({ screens: null }));
+
+function startOver(): void {
+  useScreens.setState(({ screens }) => ({ screens: screens && { key: screens.key + 1, position: bareTab() } }));
+}
+
 export function App(): ReactElement {
-  const [screens, setScreens] = useState<Screens | null>(null);
+  const { screens } = useScreens();
   const wide = useLayout((layout) => layout.wide);
-  const startOver = useCallback(() => {
-    const position = bareTab();
-    setScreens((last) => last && { key: last.key + 1, position });
-  }, []);
-  useEffect(() => onOwnerChange(startOver), [startOver]);
+  useEffect(() => onOwnerChange(startOver), []);
   useEffect(() => {
-    const started = startUp().finally(async () => setScreens({ key: 0, position: await restoredPosition() }));
-    return () => void started.then((stop) => stop());
+    void startUp().finally(async () =>
+      useScreens.setState({ screens: { key: 0, position: await restoredPosition() } }),
+    );
+    return () => useScreens.setState({ screens: null });
   }, []);
 
   return (

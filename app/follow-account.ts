@@ -14,7 +14,7 @@ import { adoptGuestPlays } from "@/lib/sync/guest-plays";
 import { localPush } from "@/services/local-push";
 import { notifier } from "@/services/notifier";
 
-export type Stop = () => void;
+type Stop = () => void;
 
 function watchMessages(): Stop {
   localPush
@@ -42,15 +42,22 @@ function announceExpiry(): void {
 
 /** The Diary screen shows what was set aside or refused, and its form closes onto it. Anyone elsewhere needs telling. */
 function pointToDiary(): void {
-  if (!navigationRef.isReady() || String(navigationRef.getCurrentRoute()?.name).startsWith("Diary")) return;
+  if (navigationRef.isReady() && String(navigationRef.getCurrentRoute()?.name).startsWith("Diary")) return;
   showToast({
     text: i18n.t("sync.attention"),
     action: { label: i18n.t("common.open"), run: () => openPath("/diary") },
   });
 }
 
+/** Starts once the device's records are read, since what those hold was told before. */
+function watchSetAside(): void {
+  useSynced.subscribe((now, before) => {
+    if (now.conflicts.size > before.conflicts.size || now.refused.length > before.refused.length) pointToDiary();
+  });
+}
+
 /** Keeps the records, answers, messages and language those of whoever is signed in. */
-export async function followAccount(): Promise<Stop> {
+export async function followAccount(): Promise<void> {
   let watches: Stop[] = [];
   let opened: Promise<void>;
 
@@ -69,23 +76,17 @@ export async function followAccount(): Promise<Stop> {
   // Last, because a change of direction reloads a phone's app.
   const followLanguage = (): void => void opened.then(showAppLanguage);
 
-  const stops = [
-    ...COLLECTIONS.map((collection) => onChange(collection, () => void syncNow(collection))),
-    onChange("me", () => void rereadProfile()),
-    useSynced.subscribe((now, before) => {
-      if (now.conflicts.size > before.conflicts.size || now.refused.length > before.refused.length) pointToDiary();
-    }),
-    onOwnerChange(clearAway),
-    useSession.subscribe((now, before) => {
-      if (now.token !== before.token) opened = switchAccount();
-      if (now.expired && !before.expired) void showAppLanguage().then(announceExpiry);
-      if (before.expired && !now.expired) showToast(null);
-      if (now.user?.premiumUntil !== before.user?.premiumUntil) retryRefused("tierlists");
-      followLanguage();
-    }),
-    useLanguageChoice.subscribe(followLanguage),
-  ];
+  for (const collection of COLLECTIONS) onChange(collection, () => void syncNow(collection));
+  onChange("me", () => void rereadProfile());
+  onOwnerChange(clearAway);
+  useSession.subscribe((now, before) => {
+    if (now.token !== before.token) opened = switchAccount();
+    if (now.expired && !before.expired) void showAppLanguage().then(announceExpiry);
+    if (before.expired && !now.expired) showToast(null);
+    if (now.user?.premiumUntil !== before.user?.premiumUntil) retryRefused("tierlists");
+    followLanguage();
+  });
+  useLanguageChoice.subscribe(followLanguage);
   opened = switchAccount();
-  await Promise.all([opened, showAppLanguage()]);
-  return () => [...stops, ...watches].forEach((stop) => stop());
+  await Promise.all([opened.then(watchSetAside), showAppLanguage()]);
 }

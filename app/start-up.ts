@@ -10,8 +10,8 @@ import { followOtherTabs } from "@/lib/device/stored";
 import { showAppLanguage } from "@/lib/i18n/language";
 import { syncNow } from "@/lib/sync/engine";
 import { watchAppIcon } from "@/services/app-icon";
-import { followAccount, type Stop } from "./follow-account";
-import { startFirstRead } from "./first-read";
+import { followAccount } from "./follow-account";
+import { firstRead } from "./first-read";
 
 function catchUp(): void {
   void rereadProfile();
@@ -19,20 +19,21 @@ function catchUp(): void {
   void showAppLanguage();
 }
 
-/** Loads what the device holds, which is all that the first screen waits for. Returns the way to stop everything. */
-export async function startUp(): Promise<Stop> {
-  const stopTabs = followOtherTabs();
-  const [stopCache] = await Promise.all([startOfflineCache(queryClient), resumeSession()]);
-  const stops = [
-    stopTabs,
-    stopCache,
-    await followAccount(),
-    startClock(),
-    watchNetwork(),
-    watchAppIcon(),
-    focusManager.subscribe((focused) => focused && catchUp()),
-    useConnection.subscribe((now, before) => isOnline(now) && !isOnline(before) && catchUp()),
-  ];
-  void startFirstRead();
-  return () => stops.forEach((stop) => stop());
+async function start(): Promise<void> {
+  followOtherTabs();
+  watchNetwork();
+  await Promise.all([startOfflineCache(queryClient), resumeSession()]);
+  await followAccount();
+  startClock();
+  watchAppIcon();
+  focusManager.subscribe((focused) => focused && catchUp());
+  useConnection.subscribe((now, before) => isOnline(now) && !isOnline(before) && catchUp());
+  await firstRead();
+}
+
+let started: Promise<void> | undefined;
+
+/** Loads what the first screen waits for. It runs once, however often the screens start. */
+export function startUp(): Promise<void> {
+  return (started ??= start());
 }

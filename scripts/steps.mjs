@@ -21,6 +21,7 @@ const APP_SOURCES = [
   "index.html",
   "app.json",
   "vite.config.mts",
+  "scripts/vite-plugins.mts",
   "global.css",
   "tailwind.config.ts",
 ];

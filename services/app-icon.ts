@@ -20,7 +20,7 @@ export async function setAppIcon(id: IconId): Promise<void> {
 }
 
 /** Android may close the app for a change, and gets a second one in a run wrong. So the last choice is made on leaving. */
-export function watchAppIcon(): () => void {
+export function watchAppIcon(): void {
   const leaving = AppState.addEventListener("change", (state) => {
     const { id } = usePendingIcon.getState();
     if (state !== "background" || !id) return;
@@ -28,5 +28,4 @@ export function watchAppIcon(): () => void {
     usePendingIcon.setState({ id: null });
     changeIcon(id).catch(() => undefined);
   });
-  return () => leaving.remove();
 }

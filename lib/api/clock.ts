@@ -15,9 +15,8 @@ export function setServerTime(serverTime: string): void {
   tick();
 }
 
-export function startClock(): () => void {
-  const timer = setInterval(tick, 1000);
-  return () => clearInterval(timer);
+export function startClock(): void {
+  setInterval(tick, 1000);
 }
 
 export function deviceTimeZone(): string {

@@ -13,22 +13,16 @@ function probe(): void {
 }
 
 /** Keeps the connection state true, and reads everything afresh when the server is back. */
-export function watchNetwork(): () => void {
+export function watchNetwork(): void {
   // Our own requests tell us what is reachable, so NetInfo makes none of its own.
   NetInfo.configure({ reachabilityUrl: `${SERVER_URL}/api/health`, reachabilityShouldRun: () => false });
-  const stopNetInfo = NetInfo.addEventListener(({ isConnected, type }) =>
+  NetInfo.addEventListener(({ isConnected, type }) =>
     useConnection.setState({ connected: isConnected !== false, network: type }),
   );
-  const stopWatching = useConnection.subscribe((now, before) => {
+  useConnection.subscribe((now, before) => {
     if (now.connected && !before.connected) probe();
     if (isOnline(now) && !isOnline(before)) void refresh();
   });
-  const appState = AppState.addEventListener("change", (state) => focusManager.setFocused(state === "active"));
-  const timer = setInterval(() => !useConnection.getState().reachable && probe(), PROBE_MS);
-  return () => {
-    stopNetInfo();
-    stopWatching();
-    appState.remove();
-    clearInterval(timer);
-  };
+  AppState.addEventListener("change", (state) => focusManager.setFocused(state === "active"));
+  setInterval(() => !useConnection.getState().reachable && probe(), PROBE_MS);
 }

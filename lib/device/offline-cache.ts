@@ -59,10 +59,10 @@ function save(client: QueryClient, hash: string, entry: Saved): void {
 }
 
 /** Draws on saved answers before any request returns, and saves new ones, one to a key, dropping the oldest past the cap. */
-export async function startOfflineCache(client: QueryClient): Promise<() => void> {
+export async function startOfflineCache(client: QueryClient): Promise<void> {
   // The app works without them.
   await load(client).catch(() => undefined);
-  return client.getQueryCache().subscribe((event) => {
+  client.getQueryCache().subscribe((event) => {
     const { queryHash, queryKey, state, meta } = event.query;
     if (event.type === "removed") drop(queryHash);
     if (event.type !== "updated" || meta?.saved === false) return;

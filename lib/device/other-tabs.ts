@@ -1,4 +1,2 @@
 /** A phone runs one copy of the app, so nothing else writes to its storage. */
-export function onStoredElsewhere(_listener: (key: string | null) => void): () => void {
-  return () => undefined;
-}
+export function onStoredElsewhere(_listener: (key: string | null) => void): void {}

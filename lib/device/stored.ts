@@ -74,6 +74,6 @@ export async function loadStoredState(): Promise<void> {
 }
 
 /** Keeps every store the same in all of a browser's tabs, so that they are always one account. */
-export function followOtherTabs(): () => void {
-  return onStoredElsewhere((key) => void load(key === null ? [...loaders.keys(), ...readAhead.keys()] : [key]));
+export function followOtherTabs(): void {
+  onStoredElsewhere((key) => void load(key === null ? [...loaders.keys(), ...readAhead.keys()] : [key]));
 }

@@ -11,6 +11,20 @@ test("a failed request shows a retry row, which recovers", async ({ device, worl
   await expect(button(page, /Nightjar/)).toContainText("$31.0M");
 });
 
+test("a link's content is asked for before the screens have downloaded", async ({ page, world }) => {
+  await seedSlate(world);
+  const asked = page.waitForRequest(/\/api\/predictions\//);
+  await page.route("**/assets/draw.web-*.js", (route) => asked.then(() => route.continue()));
+  await page.goto(`${world.url}/play`);
+  await expect(page.getByRole("radio", { name: "Nightjar" })).toBeVisible();
+  const [startUp, screens] = await page.evaluate(() =>
+    [/index-\w+\.js/, /draw\.web-/].map(
+      (script) => performance.getEntriesByType("resource").find(({ name }) => script.test(name)).encodedBodySize,
+    ),
+  );
+  expect(startUp).toBeLessThan(screens / 2);
+});
+
 test("the offline cache stays within its cap, and evicts only content", async ({ device, world }) => {
   await seedSlate(world);
   const page = await device("/play");

@@ -1,2 +1,0 @@
-/** A phone's app is installed already. */
-export function installForOffline(): void {}

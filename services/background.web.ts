@@ -1,2 +1,0 @@
-/** A browser runs nothing while the app is closed. */
-export function collectWhileClosed(): void {}
