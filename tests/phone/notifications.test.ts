@@ -13,7 +13,7 @@ async function signedInPhone(platform) {
   onTestFinished(phone.quit);
   phone.start();
   await phone.sees("Tonight");
-  phone.open("/sign-in");
+  await phone.open("/sign-in");
   await phone.type("Email address", "ada@example.com");
   await phone.tap("Send code");
   await phone.sees("Six-digit code");
@@ -47,9 +47,9 @@ test.each(["ios", "android"])("through a week, %s shows each message once, with 
   const phone = await signedInPhone(platform);
   const { scheduled, shown, errors } = phone.device;
   await expect.poll(() => scheduleOf(phone), SOON).toEqual(["01-07T20:00 /play", "01-14T20:00 /play"]);
-  phone.open(`/title/${show.id}`);
+  await phone.open(`/title/${show.id}`);
   await phone.tap("Follow");
-  phone.open("/play");
+  await phone.open("/play");
   await phone.tap("Iron Tide", "radio");
   await phone.type("Opening gross for Iron Tide", "40m");
   await phone.sees("$40,000,000");
@@ -88,7 +88,7 @@ test.each(["ios", "android"])("through a week, %s shows each message once, with 
   await expect.poll(() => scheduleOf(phone), SOON).toEqual(["01-14T20:00 /play", "01-21T20:00 /play"]);
   expect(shown).toHaveLength(3);
 
-  phone.open("/profile");
+  await phone.open("/profile");
   await phone.tap("Sign out");
   await expect.poll(() => scheduled.size + shown.length, SOON).toBe(0);
   expect(errors).toEqual([]);

@@ -78,7 +78,7 @@ test.each([
     const [opener] = (await player.get("/predictions/current")).openers;
     const millions = 40 + platform.length + Number(traits.expoGo);
 
-    phone.open("/play");
+    await phone.open("/play");
     await phone.type(t("play.guessFor", { film: opener.name }), `${millions}m`);
     await phone.tap(opener.name, "radio");
     await phone.tap(t("play.submit"));
@@ -87,19 +87,19 @@ test.each([
 
     const marks = async () => (await player.get("/watched-episodes")).records.filter(({ deleted }) => !deleted).length;
     const marked = await marks();
-    phone.open(`/title/${show}`);
+    await phone.open(`/title/${show}`);
     const tick = () => phone.views().find(({ props }) => props.role === "checkbox");
     await expect.poll(tick, SOON).toBeDefined();
     await phone.tap(tick().props.accessibilityLabel);
     await expect.poll(async () => Math.abs((await marks()) - marked), SOON).toBe(1);
 
     for (const [link, text] of Object.entries(screens(t))) {
-      phone.open(link);
+      await phone.open(link);
       await expect.soft(phone.sees(text), link).resolves.toBeDefined();
     }
-    phone.open(`/poster/${film.id}`);
+    await phone.open(`/poster/${film.id}`);
     await phone.tap(t("title.zoomIn"));
-    phone.open(`/video/${film.id}/0`);
+    await phone.open(`/video/${film.id}/0`);
     await expect.poll(() => phone.views().some(({ name }) => name.includes("ExpoVideo")), SOON).toBe(true);
 
     expect(phone.device.mirrored).toBe(traits.language === "ar" && !traits.expoGo);
@@ -112,7 +112,7 @@ test.each([
 test.each([true, false])("choosing an app icon does no harm (Expo Go: %s)", async (expoGo) => {
   await player.patch("/me", { iconId: "amber" });
   const { phone } = await samplePhone("ios", { expoGo });
-  phone.open("/profile");
+  await phone.open("/profile");
   await phone.tap("Rose", "radio");
   await expect.poll(async () => (await player.get("/me")).iconId, SOON).toBe("rose");
   await expect.poll(() => phone.device.icon, SOON).toBe(expoGo ? null : "Rose");
@@ -128,7 +128,7 @@ test("an account in a zone that the phone lacks can still start the app", async 
     .toContain("Kyiv");
   phone.start();
   await phone.sees(t("tonight.title"));
-  phone.open("/play?weekend=2027-01-15");
+  await phone.open("/play?weekend=2027-01-15");
   await phone.sees(/Kyiv time/);
   expect(phone.device.errors).toEqual([]);
 });

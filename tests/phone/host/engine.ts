@@ -84,6 +84,9 @@ export function runBundle(source, device, serverUrl) {
     emit,
     modules: context.expo.modules,
     draw: () => context.RN$AppRegistry.runApplication("main", { rootTag: 1, initialProps: {}, fabric: true }),
+    /** Resolves once React has no more urgent work. */
+    drawn: () =>
+      new Promise((resolve) => scheduler.unstable_scheduleCallback(scheduler.unstable_IdlePriority, resolve)),
     end: () => power.abort(),
   };
 }

@@ -76,14 +76,20 @@ export function newPhone(platform, serverUrl, { bundles = "dist/phones", ...trai
     control,
     views: () => app.views.inView(),
     sees: (text) => find(text, (view) => view.name === "RCTText" && fits(textOf(view), text)),
-    open: (link) => app.emit("url", { url: `boxoffice:/${link}` }),
+    async open(link) {
+      await app.drawn();
+      app.emit("url", { url: `boxoffice:/${link}` });
+      await app.drawn();
+    },
     async tap(name, role) {
       const view = await control(name, role);
       app.views.send(view, "topClick");
+      await app.drawn();
     },
     async type(label, text) {
       const field = await find(label, (view) => /TextInput/.test(view.name) && isCalled(view, label));
       app.views.send(field, "topChange", { text, eventCount: 1 });
+      await app.drawn();
     },
     /** The system shows what was scheduled up to that instant, whether or not the app runs. */
     ringUntil(instant) {
