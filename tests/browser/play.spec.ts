@@ -10,6 +10,20 @@ const PAST_CHARTS = `weekend,name,gross,theaters,week,final
 const poster = (page, name) => page.getByRole("radio", { name, exact: true });
 const postpone = (world, name) => world.import("titles", [{ name, releaseDate: "2027-03-05" }]);
 
+for (const locale of ["en-US", "ar"]) {
+  test(`in ${locale}, the last film of a long slate can be picked`, async ({ device, world }) => {
+    const names = Array.from({ length: 18 }, (_, at) => `Film ${at + 1}`);
+    await world.import(
+      "titles",
+      names.map((name, at) => ({ name, releaseDate: WEEKEND, theaters: 4000 - at })),
+    );
+    const page = await device("/play", { locale });
+    await expect(page.getByRole("radio")).toHaveCount(names.length);
+    await poster(page, "Film 18").click();
+    await expect(poster(page, "Film 18")).toBeChecked();
+  });
+}
+
 for (const viewport of [
   { width: 390, height: 844 },
   { width: 375, height: 667 },
