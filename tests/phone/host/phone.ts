@@ -99,8 +99,10 @@ export function newPhone(platform, serverUrl, { bundles = "dist/phones", ...trai
         device.shown.push(request);
       }
     },
-    tapNotification: (request) =>
-      app.modules.ExpoNotificationsEmitter.emit("onDidReceiveNotificationResponse", { notification: { request } }),
+    async tapNotification(request) {
+      await app.drawn();
+      app.modules.ExpoNotificationsEmitter.emit("onDidReceiveNotificationResponse", { notification: { request } });
+    },
     /** As the system does for a closed app: loads it with no screens. */
     async runBackgroundTasks() {
       load();
