@@ -14,6 +14,16 @@ import * as queries from "./queries";
 export type Chart = queries.Chart;
 export type StoredRow = queries.StoredRow;
 
+/** The figures of a row that gives only its weekend gross. */
+export const NO_FIGURES = {
+  totalGross: null,
+  domesticTotal: null,
+  intlTotal: null,
+  theaters: null,
+  weekNo: null,
+  changePct: null,
+};
+
 // Derived when read, so charts may be imported in any order.
 function weekNumber({ weekendStart, numbered, first, releaseDate }: queries.RowInRun): number | null {
   if (numbered?.weekNo) return numbered.weekNo + weeksBetween(numbered.weekendStart, weekendStart);

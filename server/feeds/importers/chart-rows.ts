@@ -1,19 +1,10 @@
 import { groupBy } from "@/shared/lists";
-import type { StoredRow } from "@/server/catalog/charts/service";
+import { NO_FIGURES, type StoredRow } from "@/server/catalog/charts/service";
 import type { WholeChart } from "../storing/changes";
 import { overlay } from "../storing/overlay";
 import type { ChartRecord } from "./chart-fields";
 
-const UNKNOWN = {
-  totalGross: null,
-  domesticTotal: null,
-  intlTotal: null,
-  theaters: null,
-  weekNo: null,
-  changePct: null,
-};
-
-type Figures = Pick<StoredRow, keyof typeof UNKNOWN>;
+type Figures = Pick<StoredRow, keyof typeof NO_FIGURES>;
 
 type Revision = {
   chart: Omit<WholeChart, "rows">;
@@ -26,10 +17,10 @@ type Revision = {
 
 /** What stands in for the columns that a file lacks: the stored figures, except those that a new gross has made untrue. */
 function lastingFigures({ chart, stored, playedBefore }: Revision, old: StoredRow | undefined, gross: number): Figures {
-  if (!old) return UNKNOWN;
+  if (!old) return NO_FIGURES;
   const { totalGross, domesticTotal, intlTotal, theaters, weekNo, changePct } = old;
   if (gross === old.weekendGross) return { totalGross, domesticTotal, intlTotal, theaters, weekNo, changePct };
-  if (stored?.final !== chart.final) return { ...UNKNOWN, theaters, weekNo };
+  if (stored?.final !== chart.final) return { ...NO_FIGURES, theaters, weekNo };
   // An opener's total is its weekend.
   const total = totalGross === old.weekendGross ? gross : totalGross;
   return {

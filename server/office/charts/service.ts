@@ -12,15 +12,6 @@ import { changeThenSettle } from "@/server/game/settlement/releasing";
 
 type Row = charts.StoredRow;
 
-const NO_FIGURES = {
-  totalGross: null,
-  domesticTotal: null,
-  intlTotal: null,
-  theaters: null,
-  weekNo: null,
-  changePct: null,
-};
-
 export async function publishedChart(ctx: Context, { market, weekend }: ChartKey): Promise<PublishedChart> {
   const [chart] = await charts.chartsOf(ctx, market, [weekend]);
   const previous = await charts.previousVersionOf(ctx, market, weekend);
@@ -109,7 +100,7 @@ export function saveRow(ctx: Context, key: ChartKey, titleId: number, changes: R
     const given = { ...changes, titleId: film.id, weekendGross };
     const edited = before
       ? withChangedRow(rows, before, { ...before, ...(await followingFigures(inner, before, weekendGross)), ...given })
-      : withNewRow(rows, { market: key.market, weekendStart: key.weekend, rank: 0, ...NO_FIGURES, ...given });
+      : withNewRow(rows, { market: key.market, weekendStart: key.weekend, rank: 0, ...charts.NO_FIGURES, ...given });
     await store(inner, key, final, edited);
   });
 }
