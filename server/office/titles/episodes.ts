@@ -5,24 +5,13 @@ import { instantOfWallTime } from "@/shared/rules/zones";
 import type { Context } from "@/server/base/context";
 import { found, Refusal } from "@/server/base/errors";
 import { titleOf, type TitleRow } from "@/server/catalog/titles/service";
-import { storedEpisodes, type EpisodeRow } from "@/server/catalog/tv/storing";
+import { blankEpisode, storedEpisodes, type EpisodeRow } from "@/server/catalog/tv/storing";
 import { saveEpisodesByHand } from "@/server/feeds/hand-edits";
 import { afterCatalogueChange } from "../imports/service";
 import { toEditable } from "./service";
 
 type Airing = Pick<EpisodeRow, "airDate" | "airsAt" | "timeZone">;
 type Values = Airing & Pick<EpisodeRow, "season" | "number" | "name" | "runtime" | "overview"> & { id?: number };
-
-const BLANK: Values = {
-  season: 0,
-  number: null,
-  name: null,
-  airDate: null,
-  airsAt: null,
-  timeZone: null,
-  runtime: null,
-  overview: null,
-};
 
 async function showWithEpisodes(ctx: Context, id: number): Promise<{ show: TitleRow; stored: EpisodeRow[] }> {
   const show = await titleOf(ctx, id);
@@ -74,7 +63,8 @@ function valuesAfter(before: Values, changes: EpisodeChanges, show: TitleRow): V
 export async function editEpisodes(ctx: Context, showId: number, edits: EpisodeChanges[]): Promise<void> {
   const { show, stored } = await showWithEpisodes(ctx, showId);
   const byId = new Map(stored.map((episode) => [episode.id, episode]));
-  const saved = edits.map((edit) => valuesAfter(edit.id ? found(byId.get(edit.id), "episode") : BLANK, edit, show));
+  const blank = blankEpisode(show.id, ctx.now());
+  const saved = edits.map((edit) => valuesAfter(edit.id ? found(byId.get(edit.id), "episode") : blank, edit, show));
   await saveEpisodesByHand(ctx, show.id, saved);
   await afterCatalogueChange(ctx);
 }
