@@ -6,11 +6,12 @@ import { checkPremium } from "@/server/members/accounts/premium";
 import type { Account } from "@/server/members/accounts/service";
 import type { PracticeResult, PracticeRound } from "@/shared/contracts/practice";
 import { outcomeOf, type Picks } from "@/shared/rules/points";
-import { isMidweek } from "@/shared/rules/slate";
+import { guessableIds, isMidweek } from "@/shared/rules/slate";
 import { weekendOf } from "@/shared/rules/weekends";
 import { openingsOn } from "../forecast/history";
 import { entryFrom, forecastSlate } from "../forecast/house";
 import { outlookFrom } from "../forecast/service";
+import { offSlate } from "../predictions/off-slate";
 import { liveSlate } from "../predictions/slate";
 import { scoreOf, titlesNamed } from "../predictions/views";
 import { practiceWeekends, todaysWeekend, yesterdaysWeekend } from "./dealing";
@@ -55,13 +56,6 @@ export async function practiceRound(ctx: Context, player: Account | null, chosen
   return { ...(await dealOf(ctx, chosen ?? todays)).round, daily };
 }
 
-function refuseOffSlate({ openers, holdovers }: Slate, { pickNo1, openings }: Picks): void {
-  if (![...openers, ...holdovers].some(({ id }) => id === pickNo1))
-    throw new Refusal("invalid", `pickNo1: title ${pickNo1} is not on this practice's slate.`);
-  const stranger = openings.find(({ titleId }) => !openers.some(({ id }) => id === titleId));
-  if (stranger) throw new Refusal("invalid", `openings: title ${stranger.titleId} did not open that weekend.`);
-}
-
 export async function scorePractice(
   ctx: Context,
   player: Account | null,
@@ -72,7 +66,8 @@ export async function scorePractice(
   const isFree = weekend === (await todaysWeekend(ctx)) || weekend === (await yesterdaysWeekend(ctx));
   if (!isFree) await checkPremium(ctx, player);
   const { round, house } = await dealOf(ctx, weekend);
-  refuseOffSlate(round, picks);
+  const fault = offSlate({ ...round, guessable: guessableIds(round, false), voids: [] }, picks, null);
+  if (fault) throw new Refusal("invalid", fault);
   const outcome = outcomeOf(await chartRowsOf(ctx, "US", weekend));
   const scored = (entry: Picks): PracticeResult["player"] => ({ pickNo1: entry.pickNo1, ...scoreOf(entry, outcome) });
   return {

@@ -17,7 +17,7 @@ import { isSlateIn, liveSlate, takesHoldoverGuesses, voidsOf } from "./slate";
 import { correctionsOf, crowdView, predictionView, titlesNamed } from "./views";
 
 /** The part of a round that is the same for everyone. */
-export type RoundFacts = Pick<
+type RoundFacts = Pick<
   Round,
   "weekendStart" | "openers" | "holdovers" | "slateIn" | "guessable" | "voids" | "crowd" | "held"
 > & {

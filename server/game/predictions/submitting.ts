@@ -1,24 +1,15 @@
 import type { Round } from "@/shared/contracts/predictions";
-import { choicesIn } from "@/shared/rules/draft";
 import { lockTime } from "@/shared/rules/lock";
 import type { Picks } from "@/shared/rules/points";
 import { hasOpened, isLocked, lastLock } from "@/shared/rules/weekends";
 import { changeContentAlone, remembered, signal, type Context } from "@/server/base/context";
 import { Refusal } from "@/server/base/errors";
 import type { Account } from "@/server/members/accounts/service";
+import { offSlate } from "./off-slate";
 import * as queries from "./queries";
-import { roundFacts, roundView, type RoundFacts } from "./rounds";
+import { roundFacts, roundView } from "./rounds";
 
 type Stored = queries.StoredPrediction;
-
-/** Names the first film that the round does not offer to a player who has saved `earlier`. */
-function offSlate(facts: RoundFacts, picks: Picks, earlier: Picks | null): string | null {
-  const { pickable, guessable } = choicesIn(facts, earlier);
-  if (!pickable.includes(picks.pickNo1))
-    return `pickNo1: title ${picks.pickNo1} is neither an opener nor a holdover of this weekend.`;
-  const stranger = picks.openings.find(({ titleId }) => !guessable.includes(titleId));
-  return stranger ? `openings: title ${stranger.titleId} is not one of the films to guess this weekend.` : null;
-}
 
 /** For a prediction that arrived on time and found its round closed. The next settlement counts the round afresh. */
 function storeInClosedRound(ctx: Context, row: Stored): Promise<Stored | undefined> {
