@@ -1,7 +1,7 @@
 import type { Routes } from "@/server/base/http/route";
 import { translationsOf } from "@/server/catalog/details/translating";
 import { dueAirings } from "@/server/catalog/tv/upcoming";
-import { dueReminders } from "@/server/game/predictions/upcoming";
+import { dueReminders } from "@/server/game/predictions/reminders";
 import { wordUpcoming } from "@/server/members/notifications/upcoming";
 
 export const upcomingRoutes = {

@@ -195,6 +195,19 @@ test("recent players with no prediction are reminded once, three hours before th
   });
 });
 
+test("a phone schedules the same reminders that the server will send", async () => {
+  const { nightjar } = await seedSlate(world);
+  const [ahead, fresh] = [await world.signIn("Ahead"), await world.signIn("Fresh")];
+  await ahead.put("/predictions/2027-01-15", picks(nightjar));
+  const events = (path) =>
+    Promise.all([ahead, fresh].map(async (player) => (await player.get(path)).messages.map(({ event }) => event)));
+  const expected = [[`reminder ${WEEKEND}`], []];
+  expect(await events("/notifications/upcoming")).toEqual(expected);
+  world.at((await ahead.get("/notifications/upcoming")).messages[0].at);
+  await world.runJob("alerts");
+  expect(await events("/notifications")).toEqual(expected);
+});
+
 test("in a rush, each submission gets its own answer, whatever happens to those beside it", async () => {
   const { tide, moons } = await seedSlate(world);
   const players = [];

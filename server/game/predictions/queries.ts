@@ -225,10 +225,20 @@ export function playersNaming(weekend: string, titleId: number, { guessesOnly = 
   return { users: sql`select user_id from ${predictions} where weekend_start = ${weekend} and ${concerned}` };
 }
 
-export function recentPlayersYetToPlay(weekend: string, since: string, timeZone: string): Audience {
+/** A weekend not yet played, and the earliest one that makes its players recent. */
+export type Lapse = { weekend: string; since: string };
+
+function isRecentAndYetToPlay({ weekend, since }: Lapse): SQL {
   const played = sql`select from ${predictions} where user_id = ${users.id}`;
+  return sql`exists (${played} and weekend_start >= ${since}) and not exists (${played} and weekend_start = ${weekend})`;
+}
+
+export function recentPlayersYetToPlay(lapse: Lapse, timeZone: string): Audience {
   return {
-    users: sql`select id as user_id from ${users} where time_zone = ${timeZone}
-      and exists (${played} and weekend_start >= ${since}) and not exists (${played} and weekend_start = ${weekend})`,
+    users: sql`select id as user_id from ${users} where time_zone = ${timeZone} and ${isRecentAndYetToPlay(lapse)}`,
   };
+}
+
+export async function isRecentPlayerYetToPlay(db: Database, lapse: Lapse, userId: number): Promise<boolean> {
+  return (await db.$count(users, and(eq(users.id, userId), isRecentAndYetToPlay(lapse)))) > 0;
 }
