@@ -1,5 +1,5 @@
 import { setImmediate } from "node:timers/promises";
-import { getTableColumns, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { getTableColumns, sql, type Placeholder, type SQL, type SQLWrapper } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import { chunks } from "@/shared/lists";
@@ -13,7 +13,7 @@ export async function rowsOf<Row>(db: Database, statement: SQL): Promise<Row[]> 
 }
 
 /** One parameter however long the list, where `inArray` would run out of them. */
-export function isAnyOf(column: PgColumn, values: (string | number)[]): SQL {
+export function isAnyOf(column: PgColumn, values: (string | number)[] | Placeholder): SQL {
   return sql`${column} = any(${sql.param(values)}::${sql.raw(column.getSQLType())}[])`;
 }
 
@@ -38,6 +38,18 @@ export function preparedOnce<T extends object>(build: (db: Database) => T): (db:
     if (!built.has(db)) built.set(db, build(db));
     return built.get(db) as T;
   };
+}
+
+type Statement<Result> = { execute(values: Record<string, unknown>): Promise<Result> };
+
+/**
+ * For a frequent query, since Drizzle takes longer to write a short one than the database takes to run it. It has no
+ * name, so it is planned each time: a kept plan would go on scanning a table that an import or a settlement has filled.
+ */
+export function writtenOnce<Result>(
+  write: (db: Database) => { prepare(name: string): Statement<Result> },
+): (db: Database) => Statement<Result> {
+  return preparedOnce((db) => write(db).prepare(""));
 }
 
 const quoted = (field: string): string => `"${toSnakeCase(field)}"`;

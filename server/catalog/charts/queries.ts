@@ -1,7 +1,7 @@
 import { and, between, desc, eq, getTableColumns, lt, sql, type SQL } from "drizzle-orm";
 import type { Market } from "@/shared/contracts/catalog";
 import { chartRows, charts, previousCharts, titles, type ChartRowValues } from "@/server/base/db/schema/catalog";
-import { isAnyOf, writeMany } from "@/server/base/db/sql";
+import { isAnyOf, writeMany, writtenOnce } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
 
 export type Chart = typeof charts.$inferSelect;
@@ -70,13 +70,17 @@ export function rowsBetween(db: Database, from: string, to: string): Promise<Sto
   return db.select().from(chartRows).where(inRange).orderBy(chartRows.weekendStart);
 }
 
-export function runOf(db: Database, titleId: number): Promise<(StoredRow & { final: boolean })[]> {
-  return db
+const runOfTitle = writtenOnce((db) =>
+  db
     .select({ ...getTableColumns(chartRows), final: charts.final })
     .from(chartRows)
     .innerJoin(charts, and(eq(charts.market, chartRows.market), eq(charts.weekendStart, chartRows.weekendStart)))
-    .where(eq(chartRows.titleId, titleId))
-    .orderBy(chartRows.weekendStart);
+    .where(eq(chartRows.titleId, sql.placeholder("titleId")))
+    .orderBy(chartRows.weekendStart),
+);
+
+export function runOf(db: Database, titleId: number): Promise<(StoredRow & { final: boolean })[]> {
+  return runOfTitle(db).execute({ titleId });
 }
 
 export async function replaceChart(db: Database, chart: Chart, rows: StoredRow[]): Promise<void> {

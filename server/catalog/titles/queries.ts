@@ -1,10 +1,11 @@
 import { and, between, eq, getTableColumns, isNull, max, not, or, sql } from "drizzle-orm";
 import { chartRows, searchWords, seasons, titles } from "@/server/base/db/schema/catalog";
 import { ratings, translations } from "@/server/base/db/schema/details";
-import { intArray, isAnyOf, rowsOf, writeMany } from "@/server/base/db/sql";
+import { intArray, isAnyOf, rowsOf, writeMany, writtenOnce } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
 
 export type TitleRow = typeof titles.$inferSelect;
+export type BriefTitle = Pick<TitleRow, "id" | "kind" | "name" | "poster" | "year">;
 
 export type Identifier = "feedKey" | "imdbId" | "tvdbId" | "tmdbId";
 type Translation = typeof translations.$inferSelect;
@@ -23,8 +24,27 @@ export const NO_VALUES = Object.fromEntries(
 
 const isCurrent = isNull(titles.mergedInto);
 
+const byIds = writtenOnce((db) =>
+  db
+    .select()
+    .from(titles)
+    .where(isAnyOf(titles.id, sql.placeholder("ids"))),
+);
+
 export function findByIds(db: Database, ids: number[]): Promise<TitleRow[]> {
-  return db.select().from(titles).where(isAnyOf(titles.id, ids));
+  return byIds(db).execute({ ids });
+}
+
+const briefsByIds = writtenOnce((db) => {
+  const { id, kind, name, poster, year } = titles;
+  return db
+    .select({ id, kind, name, poster, year })
+    .from(titles)
+    .where(isAnyOf(id, sql.placeholder("ids")));
+});
+
+export function findBriefs(db: Database, ids: number[]): Promise<BriefTitle[]> {
+  return briefsByIds(db).execute({ ids });
 }
 
 export function findByKeysOrNames(db: Database, keys: string[], foldedNames: string[]): Promise<TitleRow[]> {

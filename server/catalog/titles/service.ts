@@ -10,13 +10,7 @@ import { indexStoredTitles, refreshTitles } from "./saving";
 
 export type TitleRow = queries.TitleRow;
 
-export function toRef({
-  id,
-  kind,
-  name,
-  poster,
-  year,
-}: Pick<TitleRow, "id" | "kind" | "name" | "poster" | "year">): TitleRef {
+export function toRef({ id, kind, name, poster, year }: queries.BriefTitle): TitleRef {
   return { id, kind, name, posterPath: imagePath(poster), year };
 }
 
@@ -26,7 +20,8 @@ export async function titlesById(ctx: Context, ids: number[]): Promise<Map<numbe
 }
 
 export async function refsOf(ctx: Context, ids: number[]): Promise<TitleRef[]> {
-  const titles = await titlesById(ctx, ids);
+  const rows = ids.length ? await queries.findBriefs(ctx.db, ids) : [];
+  const titles = new Map(rows.map((row) => [row.id, row]));
   return unique(ids)
     .flatMap((id) => titles.get(id) ?? [])
     .map(toRef);

@@ -2,7 +2,7 @@ import { and, asc, desc, eq, isNull, lt, not, or, sql, type SQL } from "drizzle-
 import type { UserRange } from "@/server/members/accounts/batches";
 import { users } from "@/server/base/db/schema/accounts";
 import { boardEntries, boards, departures } from "@/server/base/db/schema/game";
-import { intArray, isAnyOf, rowsOf } from "@/server/base/db/sql";
+import { intArray, isAnyOf, rowsOf, writtenOnce } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
 import type { Audience } from "@/server/members/notifications/service";
 
@@ -33,11 +33,15 @@ export function liveBoardNames(db: Database): Promise<BoardName[]> {
     .where(boards.live.getSQL());
 }
 
-export function findEntries(db: Database, boardIds: number[], userIds: number[]): Promise<Entry[]> {
-  return db
+const entriesOfUsers = writtenOnce((db) =>
+  db
     .select()
     .from(boardEntries)
-    .where(and(isAnyOf(boardId, boardIds), isAnyOf(userId, userIds)));
+    .where(and(isAnyOf(boardId, sql.placeholder("boardIds")), isAnyOf(userId, sql.placeholder("userIds")))),
+);
+
+export function findEntries(db: Database, boardIds: number[], userIds: number[]): Promise<Entry[]> {
+  return entriesOfUsers(db).execute({ boardIds, userIds });
 }
 
 /** Entries next to a place, nearest first. One index range, so a page costs the same anywhere in any table. */

@@ -1,6 +1,6 @@
-import { and, desc, eq, lt, lte, not, sql, type SQL } from "drizzle-orm";
+import { and, count, desc, eq, lt, lte, not, sql, type Placeholder, type SQL } from "drizzle-orm";
 import { announcements, emailChoices, notifications, users } from "@/server/base/db/schema/accounts";
-import { rowsOf } from "@/server/base/db/sql";
+import { rowsOf, writtenOnce } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
 
 /** A query for `user_id`, written by the domain that knows who is concerned. If `personal`, also for `own` details. */
@@ -48,10 +48,18 @@ export function latestFor(db: Database, userId: number, limit: number, before?: 
     .limit(limit);
 }
 
-const isUnreadBy = (userId: number): SQL | undefined => and(eq(notifications.userId, userId), not(notifications.read));
+const isUnreadBy = (userId: number | Placeholder): SQL | undefined =>
+  and(eq(notifications.userId, userId), not(notifications.read));
+
+const unreadCount = writtenOnce((db) =>
+  db
+    .select({ unread: count() })
+    .from(notifications)
+    .where(isUnreadBy(sql.placeholder("userId"))),
+);
 
 export async function countUnread(db: Database, userId: number): Promise<number> {
-  return db.$count(notifications, isUnreadBy(userId));
+  return (await unreadCount(db).execute({ userId }))[0]?.unread ?? 0;
 }
 
 export async function markRead(db: Database, userId: number, upTo: number): Promise<void> {

@@ -1,10 +1,10 @@
-import { and, eq, gt, isNull, lt, sql, type SQL } from "drizzle-orm";
+import { and, eq, gt, isNull, lt, sql, type Placeholder, type SQL } from "drizzle-orm";
 import type { Collection, Records, WatchlistItem } from "@/shared/contracts/sync";
 import { WATCH_LATER, watchlistItemId } from "@/shared/rules/merge";
 import { clampedEdits, syncCounters, syncRecords, syncUsage } from "@/server/base/db/schema/sync";
 import { users } from "@/server/base/db/schema/accounts";
 import { titles } from "@/server/base/db/schema/catalog";
-import { intArray, isAnyOf, rowsOf, writeMany } from "@/server/base/db/sql";
+import { intArray, isAnyOf, rowsOf, writeMany, writtenOnce } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
 import type { Audience } from "../notifications/service";
 
@@ -14,11 +14,19 @@ export type Usage = Omit<typeof syncUsage.$inferSelect, "userId" | "collection">
 export type Owned<T> = { userId: number; record: T };
 type Counter = typeof syncCounters.$inferSelect;
 
-const inCollection = (userId: number, collection: Collection): SQL | undefined =>
+const given = sql.placeholder;
+const inCollection = (userId: number | Placeholder, collection: Collection | Placeholder): SQL | undefined =>
   and(eq(syncRecords.userId, userId), eq(syncRecords.collection, collection));
 
+const counterOfUser = writtenOnce((db) =>
+  db
+    .select()
+    .from(syncCounters)
+    .where(eq(syncCounters.userId, given("userId"))),
+);
+
 export async function findCounter(db: Database, userId: number): Promise<Counter | undefined> {
-  return (await db.select().from(syncCounters).where(eq(syncCounters.userId, userId)))[0];
+  return (await counterOfUser(db).execute({ userId }))[0];
 }
 
 /** Reserves sequence numbers and returns the last. The row stays locked, so a user's writes commit in their order. */
@@ -54,6 +62,15 @@ export async function addUsage(db: Database, userId: number, collection: Collect
   return usage as Usage;
 }
 
+const changedRecords = writtenOnce((db) =>
+  db
+    .select()
+    .from(syncRecords)
+    .where(and(inCollection(given("userId"), given("collection")), gt(syncRecords.sequence, given("sequence"))))
+    .orderBy(syncRecords.sequence)
+    .limit(given("limit")),
+);
+
 export function changedAfter(
   db: Database,
   userId: number,
@@ -61,12 +78,7 @@ export function changedAfter(
   sequence: number,
   limit: number,
 ): Promise<StoredRecord[]> {
-  return db
-    .select()
-    .from(syncRecords)
-    .where(and(inCollection(userId, collection), gt(syncRecords.sequence, sequence)))
-    .orderBy(syncRecords.sequence)
-    .limit(limit);
+  return changedRecords(db).execute({ userId, collection, sequence, limit });
 }
 
 export function findRecords(
