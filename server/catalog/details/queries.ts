@@ -1,4 +1,4 @@
-import { and, between, desc, eq, getTableColumns, isNull, sql } from "drizzle-orm";
+import { and, between, desc, eq, getTableColumns, isNull, sql, type SQL } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import type { Language } from "@/shared/rules/languages";
 import { titles } from "@/server/base/db/schema/catalog";
@@ -12,7 +12,7 @@ import {
   trending,
   videos,
 } from "@/server/base/db/schema/details";
-import { isAnyOf, sharesWord, writeMany } from "@/server/base/db/sql";
+import { isAnyOf, sharesWord, writeMany, writtenOnce } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
 import type { TitleRow } from "../titles/service";
 
@@ -32,6 +32,35 @@ export function listsOf<K extends ListKind>(db: Database, kind: K, owners: (numb
     .from(TABLES[kind] as PgTable)
     .where(isAnyOf(ownerColumn(kind), owners))
     .orderBy(TABLES[kind].position) as Promise<unknown> as Promise<ListRow<K>[]>;
+}
+
+type AsJson<Row> = { [Field in keyof Row]: Row[Field] extends Date ? string : Row[Field] };
+type PageLists = { [K in Exclude<ListKind, "translations" | "trending">]: AsJson<ListRow<K>>[] };
+
+function listAsJson<K extends keyof PageLists>(kind: K): SQL<PageLists[K]> {
+  const { titleId, position } = TABLES[kind];
+  const columns = Object.entries(getTableColumns(TABLES[kind] as PgTable));
+  const fields = columns.map(([field, column]) => sql`${sql.raw(`'${field}'`)}, ${column}`);
+  return sql`(select coalesce(json_agg(json_build_object(${sql.join(fields, sql`, `)}) order by ${position}), '[]')
+    from ${TABLES[kind]} where ${titleId} = ${sql.placeholder("titleId")})`;
+}
+
+const pageLists = writtenOnce((db) =>
+  db
+    .select({
+      ratings: listAsJson("ratings"),
+      credits: listAsJson("credits"),
+      videos: listAsJson("videos"),
+      awards: listAsJson("awards"),
+      releases: listAsJson("releases"),
+      availability: listAsJson("availability"),
+    })
+    .from(sql`(select) one_row`),
+);
+
+/** All the lists on a title's page, in one statement. */
+export async function pageListsOf(db: Database, titleId: number): Promise<PageLists> {
+  return (await pageLists(db).execute({ titleId }))[0] as PageLists;
 }
 
 export async function replaceLists<K extends ListKind>(
@@ -64,14 +93,15 @@ export function translationsInto(
     .where(and(eq(translations.language, language), isAnyOf(translations.titleId, titleIds)));
 }
 
-export function knownFor(db: Database, personId: number, limit: number): Promise<TitleRow[]> {
-  return db
-    .select(getTableColumns(titles))
+export async function knownFor(db: Database, personId: number, limit: number): Promise<number[]> {
+  const rows = await db
+    .select({ id: titles.id })
     .from(titles)
     .leftJoin(ratings, eq(ratings.titleId, titles.id))
     .where(sql`${titles.id} in (select title_id from ${credits} where person_id = ${personId})`)
     .orderBy(sql`${ratings.audience} desc nulls last`, desc(titles.id))
     .limit(limit);
+  return rows.map(({ id }) => id);
 }
 
 export function sharingGenres(

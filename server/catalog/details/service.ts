@@ -3,7 +3,7 @@ import type { TitleDetails } from "@/shared/contracts/details";
 import { daysBetween, utcDate } from "@/shared/rules/calendar";
 import { remembered, type Context } from "@/server/base/context";
 import { refreshTitles } from "../titles/saving";
-import { refsOf, titlesById, toRef, type TitleRow } from "../titles/service";
+import { refsOf, type TitleRow } from "../titles/service";
 import * as queries from "./queries";
 
 const RELATED = 12;
@@ -35,8 +35,8 @@ export function isShowing(now: Date, released: string | null | undefined, lastCh
   return within(released, RUN_DAYS) || within(lastCharted, CHART_DAYS);
 }
 
-async function relatedTo(ctx: Context, title: TitleRow): Promise<TitleRef[]> {
-  if (title.kind === "person") return (await queries.knownFor(ctx.db, title.id, RELATED)).map(toRef);
+async function relatedTo(ctx: Context, title: TitleRow): Promise<number[]> {
+  if (title.kind === "person") return queries.knownFor(ctx.db, title.id, RELATED);
   const { id: ownId, kind, genres, year } = title;
   if (!genres) return [];
   const alike = await remembered(ctx, `${kind} like ${genres.join()}`, () =>
@@ -50,10 +50,7 @@ async function relatedTo(ctx: Context, title: TitleRow): Promise<TitleRef[]> {
       yearsApart: Math.abs((other.year ?? 0) - (year ?? 0)),
     }));
   pool.sort((a, b) => b.shared - a.shared || a.yearsApart - b.yearsApart);
-  return refsOf(
-    ctx,
-    pool.slice(0, RELATED).map(({ id }) => id),
-  );
+  return pool.slice(0, RELATED).map(({ id }) => id);
 }
 
 export async function detailsOf(
@@ -62,20 +59,11 @@ export async function detailsOf(
   region: string,
   lastCharted: string | null,
 ): Promise<TitleDetails> {
-  const list = <K extends ListKind>(kind: K): Promise<ListRow<K>[]> => listsOf(ctx, kind, [title.id]);
-  const [[ratings], credits, videos, awards, releases, offers, related] = await Promise.all([
-    list("ratings"),
-    list("credits"),
-    list("videos"),
-    list("awards"),
-    list("releases"),
-    list("availability"),
-    relatedTo(ctx, title),
-  ]);
-  const people = await titlesById(
-    ctx,
-    credits.map(({ personId }) => personId),
-  );
+  const [lists, relatedIds] = await Promise.all([queries.pageListsOf(ctx.db, title.id), relatedTo(ctx, title)]);
+  const { credits, videos, awards, releases, availability } = lists;
+  const [ratings] = lists.ratings;
+  const named = await refsOf(ctx, [...credits.map(({ personId }) => personId), ...relatedIds]);
+  const refs = new Map(named.map((ref) => [ref.id, ref]));
   const bare = <T extends { titleId: number; position: number }>({
     titleId: _titleId,
     position: _position,
@@ -85,9 +73,9 @@ export async function detailsOf(
   const local =
     region === "US" ? undefined : releases.find(({ country, type }) => country === region && type === "cinema");
   return {
-    ratings: ratings ? { ...bare(ratings), fetchedAt: ratings.fetchedAt.toISOString() } : null,
+    ratings: ratings ? { ...bare(ratings), fetchedAt: new Date(ratings.fetchedAt).toISOString() } : null,
     credits: credits.map(({ personId, department, role }) => ({
-      person: toRef(people.get(personId) as TitleRow),
+      person: refs.get(personId) as TitleRef,
       department,
       role,
     })),
@@ -98,10 +86,10 @@ export async function detailsOf(
     })),
     awards: awards.map(bare),
     releases: releases.map(bare),
-    offers: offers
+    offers: availability
       .filter((offer) => offer.region === region)
       .map(({ service, type, url, appUrl }) => ({ service, type, url, appUrl })),
-    related,
+    related: relatedIds.flatMap((id) => refs.get(id) ?? []),
     inCinemas:
       title.kind === "movie" &&
       (local ? isShowing(ctx.now(), local.date) : isShowing(ctx.now(), title.releaseDate, lastCharted)),
