@@ -66,6 +66,37 @@ test("a new display name shows at once", async () => {
   expect(tableOf(await guest.get(WEEK))[0]).toBe("1 <b>Ace</b> 90");
 });
 
+describe("the top of a table, which signed-in players share,", () => {
+  const topFor = async (player) => tableOf(await player.get("/leaderboard?limit=2"));
+  beforeEach(async () => {
+    expect(await topFor(players.H)).toEqual(["1 A 90", "2 B 80"]);
+  });
+
+  test("follows a new name, a ban, its lifting, a deletion and a correction", async () => {
+    await players.A.patch("/me", { displayName: "Ace" });
+    expect(await topFor(players.H)).toEqual(["1 Ace 90", "2 B 80"]);
+    await world.admin.patch(`/admin/players/${players.A.user.id}`, { banned: true });
+    expect(await topFor(players.H)).toEqual(["1 B 80", "1 C 80"]);
+    await world.admin.patch(`/admin/players/${players.A.user.id}`, { banned: false });
+    expect(await topFor(players.H)).toEqual(["1 Ace 90", "2 B 80"]);
+    await players.B.delete("/account");
+    expect(await topFor(players.H)).toEqual(["1 Ace 90", "2 C 80"]);
+    await world.import("charts", chart({ "Iron Tide": 66e6 }));
+    expect(await topFor(players.H)).toEqual(["1 H 100", "2 G 98"]);
+    await world.admin.delete(`/admin/charts/US/${WEEKEND}`);
+    expect(await topFor(players.H)).toEqual([]);
+  });
+
+  test("takes on nothing of one reader's own", async () => {
+    await players.G.put(`/me/hidden/${players.A.user.id}`);
+    expect(await topFor(players.G)).toEqual(["2 B 80", "2 C 80"]);
+    const { id } = await players.F.post("/leagues", { name: "Club" });
+    expect(tableOf(await players.F.get(`/leaderboard?limit=2&league=${id}`))).toEqual(["1 F 68"]);
+    const page = await players.E.get("/leaderboard?limit=2");
+    expect([tableOf(page), page.me.displayName]).toEqual([["1 A 90", "2 B 80"], "E"]);
+  });
+});
+
 describe("a league", () => {
   let league, path;
   beforeEach(async () => {

@@ -80,6 +80,16 @@ describe.runIf(onPostgres)("two servers on one PostgreSQL", () => {
     expect(await b.guest.get(poster)).toBe(await a.guest.get(poster));
   });
 
+  test("show each other's new names at the top of a signed-in player's table", async () => {
+    const [a, b] = await twoServers({}, withPlayers(3));
+    await b.import("charts", chart({ "Iron Tide": 5e7 }, { weekend: PLAYED }));
+    const reader = await b.signIn("Ann");
+    const leader = async () => (await reader.get("/leaderboard")).entries[0];
+    await expect.poll(leader, { timeout: 30_000 }).toBeDefined();
+    await a.admin.patch(`/admin/players/${(await leader()).userId}`, { displayName: "Ace" });
+    await expect.poll(leader, { timeout: 30_000 }).toMatchObject({ displayName: "Ace" });
+  });
+
   test("answer 503 while the database is away, and recover by themselves from an outage in mid-settlement", async () => {
     const [a, b, env] = await twoServers({}, withPlayers(60_000));
     const name = new URL(env.DATABASE_URL).pathname.slice(1);

@@ -10,7 +10,7 @@ import {
   LEAGUE_SEASON,
   seasonOf,
 } from "@/shared/rules/weekends";
-import type { Context } from "@/server/base/context";
+import { remembered, type Context } from "@/server/base/context";
 import { found, Refusal } from "@/server/base/errors";
 import type { Account } from "@/server/members/accounts/service";
 import { hiddenIdsOf } from "@/server/members/hiding/service";
@@ -37,7 +37,7 @@ const NO_TABLE: Omit<Leaderboard, "period"> = {
 };
 
 export async function weekendsWithTables(ctx: Context): Promise<Answer<"GET /leaderboard/periods">["weekends"]> {
-  return (await queries.liveBoardNames(ctx.db))
+  return [...(await liveBoards(ctx)).byPeriod.values()]
     .filter(({ period }) => isWeekend(period))
     .sort((a, b) => b.period.localeCompare(a.period))
     .map(({ period, provisional }) => ({ weekendStart: period, provisional }));
@@ -53,8 +53,21 @@ async function houseLine(ctx: Context, weekends: string[]): Promise<Leaderboard[
   return points === null ? null : { points };
 }
 
+/** Most readers ask for the top of the whole table, which is the same for all who hide nobody. */
+function entriesFor(
+  ctx: Context,
+  { among, hidden }: Reader,
+  boardId: number,
+  stretch: queries.Stretch,
+): Promise<queries.NamedEntry[]> {
+  const read = (): Promise<queries.NamedEntry[]> =>
+    queries.entriesBeside(ctx.db, boardId, { ...stretch, among, hidden });
+  if (stretch.place || among || hidden.length) return read();
+  return remembered(ctx, `top ${stretch.limit} of board ${boardId}`, read, "players");
+}
+
 async function boardPage(ctx: Context, reader: Reader, period: string, request: PageRequest): Promise<Leaderboard> {
-  const { player, among, hidden } = reader;
+  const { player, among } = reader;
   const { byPeriod, settled } = await liveBoards(ctx);
   const weekends = isSeason(period)
     ? settled.map((week) => week.period).filter((weekend) => seasonOf(weekend) === period)
@@ -67,11 +80,7 @@ async function boardPage(ctx: Context, reader: Reader, period: string, request: 
   const own = known.find((entry) => entry.userId === player?.id);
   const mine = own && player ? { ...own, publicId: player.publicId, displayName: player.displayName } : undefined;
   const ranking = among ? rankingAmong(known, period) : board.ranking;
-  const { rows, ...cursors } = await readPage(
-    (stretch) => queries.entriesBeside(ctx.db, board.id, { ...stretch, among, hidden }),
-    request,
-    mine,
-  );
+  const { rows, ...cursors } = await readPage((stretch) => entriesFor(ctx, reader, board.id, stretch), request, mine);
   return {
     period,
     provisional: board.provisional,
