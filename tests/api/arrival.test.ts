@@ -32,6 +32,16 @@ test("a pick that arrived on time is stored and counted, though the round closed
   expect(tableOf(await ann.get(`/leaderboard?period=${WEEKEND}`))).toEqual(["1 Ann 100", "2 Bob 0"]);
 });
 
+test("the organiser's count of a scored round takes in a pick that waited, before it is scored", async () => {
+  const entrants = async () => (await world.admin.get(`/admin/charts/US/${WEEKEND}`)).players;
+  await (await world.signIn("Bob")).put(ROUND, picks(films.tide));
+  world.at(MONDAY_AFTER);
+  expect((await world.import("charts", chart({ "Iron Tide": 5e7 }))).settled).toHaveLength(1);
+  expect(await entrants()).toBe(1);
+  await submitAs(ann, "2027-01-08T11:59:59Z", picks(films.tide));
+  expect(await entrants()).toBe(2);
+});
+
 test("an earlier arrival never replaces a later one, but a clock that stepped back blocks no edit", async () => {
   world.at("2027-01-06T10:00:05Z");
   await ann.put(ROUND, picks(films.tide));

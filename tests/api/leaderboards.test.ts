@@ -97,6 +97,18 @@ describe("the top of a table, which signed-in players share,", () => {
   });
 });
 
+test("the organiser's count of a scored round follows a ban, its lifting and a deletion", async () => {
+  const entrants = async () => (await world.admin.get(`/admin/charts/US/${WEEKEND}`)).players;
+  const all = Object.keys(players).length;
+  expect(await entrants()).toBe(all);
+  await world.admin.patch(`/admin/players/${players.A.user.id}`, { banned: true });
+  expect(await entrants()).toBe(all - 1);
+  await world.admin.patch(`/admin/players/${players.A.user.id}`, { banned: false });
+  expect(await entrants()).toBe(all);
+  await players.B.delete("/account");
+  expect(await entrants()).toBe(all - 1);
+});
+
 describe("a league", () => {
   let league, path;
   beforeEach(async () => {

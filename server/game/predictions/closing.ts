@@ -1,7 +1,9 @@
+import { playersIn } from "@/shared/rules/ranks";
 import { median } from "@/shared/rules/statistics";
 import { inUserBatches, type UserRange } from "@/server/members/accounts/batches";
 import { changeContent, type Context } from "@/server/base/context";
 import { freezeHouse } from "../forecast/house";
+import { liveBoards } from "../leaderboards/standings";
 import * as queries from "./queries";
 import type { Crowd } from "@/server/base/db/round-facts";
 
@@ -24,8 +26,11 @@ export function entriesOf(ctx: Context, weekend: string, range: UserRange): Prom
 }
 
 /** How many have a prediction for the weekend, which gives away none of it. */
-export function entrantsOf(ctx: Context, weekend: string): Promise<number> {
-  return queries.countEntrants(ctx.db, weekend);
+export async function entrantsOf(ctx: Context, weekend: string): Promise<number> {
+  const [closed] = await queries.findClosedRounds(ctx.db, [weekend]);
+  // A scored round's table has counted them already. A prediction that is stored after that clears the digest.
+  const board = closed?.chartDigest && (await liveBoards(ctx)).byPeriod.get(weekend);
+  return board ? playersIn(board.tally) : queries.countEntrants(ctx.db, weekend);
 }
 
 export async function countCrowd(ctx: Context, weekend: string): Promise<Crowd> {
