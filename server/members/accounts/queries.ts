@@ -1,4 +1,4 @@
-import { and, eq, isNull, lt, max, or, sql } from "drizzle-orm";
+import { and, eq, isNotNull, lt, max, or, sql } from "drizzle-orm";
 import type { Provider } from "@/shared/contracts/accounts";
 import { batched } from "@/server/base/db/batching";
 import { identities, sessions, signInCodes, users, type Account } from "@/server/base/db/schema/accounts";
@@ -101,8 +101,10 @@ export async function findByPublicId(db: Database, publicId: string): Promise<Ac
   return (await db.select().from(users).where(eq(users.publicId, publicId)))[0];
 }
 
+/** All less the banned, since indexes give both counts without reading the accounts. */
 export async function countPlayers(db: Database): Promise<number> {
-  return db.$count(users, isNull(users.bannedAt));
+  const players = sql<number>`(count(*) - ${db.$count(users, isNotNull(users.bannedAt))})::int`;
+  return (await db.select({ players }).from(users))[0]?.players ?? 0;
 }
 
 export async function findByIdentity(db: Database, provider: Provider, subject: string): Promise<Account | undefined> {

@@ -55,6 +55,9 @@ export const users = pgTable(
     index("users_organisers")
       .on(table.id)
       .where(sql`${table.organiser}`),
+    index("users_banned")
+      .on(table.id)
+      .where(sql`${table.bannedAt} is not null`),
   ],
 );
 

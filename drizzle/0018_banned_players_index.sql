@@ -1,0 +1,1 @@
+CREATE INDEX "users_banned" ON "users" USING btree ("id") WHERE "users"."banned_at" is not null;
