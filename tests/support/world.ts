@@ -6,6 +6,7 @@ import { JOBS } from "@/server/app/jobs";
 import { readSettings } from "@/server/base/settings";
 import { listen } from "@/server/app/start";
 import { usersOf } from "./client";
+import { emptyEmbedded } from "./emptying";
 import { scratchStore } from "./scratch";
 
 const TUESDAY = "2027-01-05T12:00:00Z";
@@ -42,7 +43,8 @@ export async function startWorld({ env = {}, demo = false, postgres = undefined 
     tables: async () =>
       (await query("select tablename from pg_tables where schemaname = 'public'")).map((row) => row.tablename),
     async reset() {
-      await query(`truncate ${(await this.tables()).join(", ")} restart identity`);
+      if (settings.DATABASE_URL) await query(`truncate ${(await this.tables()).join(", ")} restart identity`);
+      else await emptyEmbedded(query);
       ctx.cache.clear();
       this.at(TUESDAY);
     },
