@@ -12,6 +12,8 @@ export default defineConfig({
     hookTimeout: 180_000,
     globalSetup: ["tests/support/empty-store.ts"],
     maxWorkers: "100%",
+    // Each file starts its own embedded store, and ends before optimising that WebAssembly would pay.
+    execArgv: ["--liftoff-only"],
     setupFiles: ["tests/support/seed.ts"],
     projects: [
       project("rules", ["rules", "client"]),
