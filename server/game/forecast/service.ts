@@ -1,4 +1,4 @@
-import type { Context } from "@/server/base/context";
+import { remembered, type Context } from "@/server/base/context";
 import type { HouseForecast, HouseRound } from "@/server/base/db/schema/forecast";
 import { found } from "@/server/base/errors";
 import { searchTitles } from "@/server/catalog/search/service";
@@ -51,12 +51,15 @@ export async function outlookFrom(ctx: Context, { weekend, openers, round, revea
   return outlook;
 }
 
-export async function outlookOf(ctx: Context, weekend: string): Promise<Outlook> {
-  const { openers } = await roundFacts(ctx, weekend);
+/** Remembered, so that all who ask at once after an import, in any language, wait for one search for comps. */
+export function outlookOf(ctx: Context, weekend: string): Promise<Outlook> {
   const revealed = isLocked(lastLock(weekend), ctx.now());
-  const outlook = await outlookFrom(ctx, { weekend, openers, round: await forecastsOf(ctx, weekend), revealed });
-  // A holdover's range is close to its last gross, which may be on a Premium chart.
-  return (await isArchived(ctx, "US", addWeeks(weekend, -1))) ? { ...outlook, holdovers: [] } : outlook;
+  return remembered(ctx, `outlook ${weekend} ${revealed}`, async () => {
+    const { openers } = await roundFacts(ctx, weekend);
+    const outlook = await outlookFrom(ctx, { weekend, openers, round: await forecastsOf(ctx, weekend), revealed });
+    // A holdover's range is close to its last gross, which may be on a Premium chart.
+    return (await isArchived(ctx, "US", addWeeks(weekend, -1))) ? { ...outlook, holdovers: [] } : outlook;
+  });
 }
 
 /** For a comp of the player's own: the films found by name that opened wide before the weekend. */
