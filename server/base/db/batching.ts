@@ -1,5 +1,7 @@
 import { setImmediate } from "node:timers/promises";
+import { sql, type Placeholder } from "drizzle-orm";
 import { onConnection } from "./pool";
+import { writtenOnce, type Preparable } from "./sql";
 import type { Database } from "./store";
 
 const MOST_AT_ONCE = 32;
@@ -48,4 +50,15 @@ export function batched<In, Out>(
       if (batch && batch.length < MOST_AT_ONCE) batch.push({ input, resolve, reject });
       else void gather(db, [{ input, resolve, reject }]);
     });
+}
+
+/** Reads one account's rows, in a statement that it shares with the other accounts that ask meanwhile. */
+export function batchedByUser<Row extends { userId: number }>(
+  write: (db: Database, userIds: Placeholder) => Preparable<Row[]>,
+): (db: Database, userId: number) => Promise<Row[]> {
+  const statement = writtenOnce((db) => write(db, sql.placeholder("userIds")));
+  return batched(async (db, userIds: number[]) => {
+    const rows = await statement(db).execute({ userIds });
+    return userIds.map((userId) => rows.filter((row) => row.userId === userId));
+  });
 }

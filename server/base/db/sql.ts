@@ -41,14 +41,13 @@ export function preparedOnce<T extends object>(build: (db: Database) => T): (db:
 }
 
 type Statement<Result> = { execute(values: Record<string, unknown>): Promise<Result> };
+export type Preparable<Result> = { prepare(name: string): Statement<Result> };
 
 /**
  * For a frequent query, since Drizzle takes longer to write a short one than the database takes to run it. It has no
  * name, so it is planned each time: a kept plan would go on scanning a table that an import or a settlement has filled.
  */
-export function writtenOnce<Result>(
-  write: (db: Database) => { prepare(name: string): Statement<Result> },
-): (db: Database) => Statement<Result> {
+export function writtenOnce<Result>(write: (db: Database) => Preparable<Result>): (db: Database) => Statement<Result> {
   return preparedOnce((db) => write(db).prepare(""));
 }
 

@@ -1,23 +1,18 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
+import { batchedByUser } from "@/server/base/db/batching";
 import { users } from "@/server/base/db/schema/accounts";
 import { hiddenPlayers } from "@/server/base/db/schema/community";
-import { writtenOnce } from "@/server/base/db/sql";
+import { isAnyOf } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
 
-type Hidden = { id: number; publicId: string; displayName: string };
-
-const hiddenByUser = writtenOnce((db) =>
+export const hiddenBy = batchedByUser((db, userIds) =>
   db
-    .select({ id: users.id, publicId: users.publicId, displayName: users.displayName })
+    .select({ userId: hiddenPlayers.userId, id: users.id, publicId: users.publicId, displayName: users.displayName })
     .from(hiddenPlayers)
     .innerJoin(users, eq(users.id, hiddenPlayers.hiddenId))
-    .where(eq(hiddenPlayers.userId, sql.placeholder("userId")))
+    .where(isAnyOf(hiddenPlayers.userId, userIds))
     .orderBy(users.id),
 );
-
-export function hiddenBy(db: Database, userId: number): Promise<Hidden[]> {
-  return hiddenByUser(db).execute({ userId });
-}
 
 export async function hide(db: Database, userId: number, hiddenId: number): Promise<void> {
   await db.insert(hiddenPlayers).values({ userId, hiddenId }).onConflictDoNothing();

@@ -1,6 +1,7 @@
-import { and, count, desc, eq, lt, lte, not, sql, type Placeholder, type SQL } from "drizzle-orm";
+import { and, count, desc, eq, lt, lte, not, sql, type SQL } from "drizzle-orm";
+import { batchedByUser } from "@/server/base/db/batching";
 import { announcements, emailChoices, notifications, users } from "@/server/base/db/schema/accounts";
-import { rowsOf, writtenOnce } from "@/server/base/db/sql";
+import { isAnyOf, rowsOf } from "@/server/base/db/sql";
 import type { Database } from "@/server/base/db/store";
 
 /** A query for `user_id`, written by the domain that knows who is concerned. If `personal`, also for `own` details. */
@@ -48,25 +49,25 @@ export function latestFor(db: Database, userId: number, limit: number, before?: 
     .limit(limit);
 }
 
-const isUnreadBy = (userId: number | Placeholder): SQL | undefined =>
-  and(eq(notifications.userId, userId), not(notifications.read));
+const isUnread = not(notifications.read);
 
-const unreadCount = writtenOnce((db) =>
+const unreadCounts = batchedByUser((db, userIds) =>
   db
-    .select({ unread: count() })
+    .select({ userId: notifications.userId, unread: count() })
     .from(notifications)
-    .where(isUnreadBy(sql.placeholder("userId"))),
+    .where(and(isAnyOf(notifications.userId, userIds), isUnread))
+    .groupBy(notifications.userId),
 );
 
 export async function countUnread(db: Database, userId: number): Promise<number> {
-  return (await unreadCount(db).execute({ userId }))[0]?.unread ?? 0;
+  return (await unreadCounts(db, userId))[0]?.unread ?? 0;
 }
 
 export async function markRead(db: Database, userId: number, upTo: number): Promise<void> {
   await db
     .update(notifications)
     .set({ read: true })
-    .where(and(isUnreadBy(userId), lte(notifications.id, upTo)));
+    .where(and(eq(notifications.userId, userId), isUnread, lte(notifications.id, upTo)));
 }
 
 export async function deleteBefore(db: Database, moment: Date): Promise<void> {

@@ -1,6 +1,7 @@
 import { and, eq, gt, isNull, lt, sql, type Placeholder, type SQL } from "drizzle-orm";
 import type { Collection, Records, WatchlistItem } from "@/shared/contracts/sync";
 import { WATCH_LATER, watchlistItemId } from "@/shared/rules/merge";
+import { batchedByUser } from "@/server/base/db/batching";
 import { clampedEdits, syncCounters, syncRecords, syncUsage } from "@/server/base/db/schema/sync";
 import { users } from "@/server/base/db/schema/accounts";
 import { titles } from "@/server/base/db/schema/catalog";
@@ -18,15 +19,12 @@ const given = sql.placeholder;
 const inCollection = (userId: number | Placeholder, collection: Collection | Placeholder): SQL | undefined =>
   and(eq(syncRecords.userId, userId), eq(syncRecords.collection, collection));
 
-const counterOfUser = writtenOnce((db) =>
-  db
-    .select()
-    .from(syncCounters)
-    .where(eq(syncCounters.userId, given("userId"))),
+const counters = batchedByUser((db, userIds) =>
+  db.select().from(syncCounters).where(isAnyOf(syncCounters.userId, userIds)),
 );
 
 export async function findCounter(db: Database, userId: number): Promise<Counter | undefined> {
-  return (await counterOfUser(db).execute({ userId }))[0];
+  return (await counters(db, userId))[0];
 }
 
 /** Reserves sequence numbers and returns the last. The row stays locked, so a user's writes commit in their order. */
