@@ -21,6 +21,8 @@ export function TonightScreen(): ReactElement {
   const [mood, setMood] = useState<Mood>("funny");
   const [limit, setLimit] = useState<(typeof TIME_LIMITS)[number]>("any");
   const query = useRead("GET /tonight", { query: { mood, minutes: Number(limit) || undefined, region, services } });
+  const nothingStreams = useRead("GET /services", { query: { region } }).data?.services.length === 0;
+  const whyNone = t(nothingStreams ? "tonight.nothingStreams" : "tonight.none");
   const limits = TIME_LIMITS.map((value) => ({
     value,
     label: value === "any" ? t("tonight.anyLength") : t("tonight.upTo", { minutes: Number(value) }),
@@ -43,9 +45,7 @@ export function TonightScreen(): ReactElement {
             {picks.length < TONIGHT_PICKS && (
               <Notice
                 icon="moon"
-                text={
-                  picks.length ? t("tonight.fewer", { found: picks.length, wanted: TONIGHT_PICKS }) : t("tonight.none")
-                }
+                text={picks.length ? t("tonight.fewer", { found: picks.length, wanted: TONIGHT_PICKS }) : whyNone}
               />
             )}
             {picks.length > 0 && (
