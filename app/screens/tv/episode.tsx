@@ -5,7 +5,7 @@ import { DateWatched } from "@/components/tv/date-watched";
 import { Button, IconButton } from "@/components/ui/button";
 import { Card, CardList } from "@/components/ui/card";
 import { Badge } from "@/components/ui/chip";
-import { Picture, Poster } from "@/components/ui/picture";
+import { Picture, placeholderColor, Poster } from "@/components/ui/picture";
 import { Row } from "@/components/ui/row";
 import { Header, Screen } from "@/components/ui/screen";
 import { Notice } from "@/components/ui/states";
@@ -72,7 +72,14 @@ function Page({ page, confirmed }: { page: EpisodePage; confirmed: boolean }): R
         actions={<IconButton icon="share" label={t("tv.shareEpisode")} onPress={() => sharing.mutate()} />}
       />
       {episode.stillPath && !hidden && (
-        <View className="aspect-video overflow-hidden rounded-card bg-raised">
+        <View
+          aria-hidden
+          className="aspect-video justify-center overflow-hidden rounded-card"
+          style={{ backgroundColor: placeholderColor(show.id) }}
+        >
+          <Text variant="display" align="center" className="text-white">
+            {episodeCode(episode, locale)}
+          </Text>
           <Picture path={episode.stillPath} width={544} />
         </View>
       )}
