@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/ui/button";
-import { RetryRow } from "@/components/ui/states";
+import { Notice, RetryRow } from "@/components/ui/states";
 import { useGestures } from "@/components/use-gestures";
 import { useOnDemand } from "@/hooks/use-api";
 import { useGo } from "@/hooks/use-go";
@@ -38,12 +38,18 @@ export function PosterScreen({ route: { params } }: ScreenProps<"Poster">): Reac
 }
 
 export function VideoScreen({ route: { params } }: ScreenProps<"Video">): ReactElement {
+  const { t } = useLocale();
   const title = useTitle(params.id);
   const player = useOnDemand("video player", () => import("@/components/titles/video-player"));
   const video = title.data?.videos[params.position];
   return (
     <FullScreen needs={[title, player]}>
       {video && player.data && <player.data.VideoPlayer path={video.path} />}
+      {title.data && !video && (
+        <View className="px-4">
+          <Notice icon="alert" tone="down" text={t("errors.not_found")} />
+        </View>
+      )}
     </FullScreen>
   );
 }
