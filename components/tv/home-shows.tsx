@@ -27,7 +27,9 @@ type Tile = { entry: { show: TitleRef }; next?: Episode };
 function ShowRail({ tiles }: { tiles: Tile[] }): ReactElement {
   const locale = useLocale();
   const viewer = useViewer();
-  const timeOf = ({ airsAt }: Episode): string | null => airsAt && locale.format.time(airsAt, viewer.timeZone);
+  // A tile is narrow, and would leave "PM" alone on a line.
+  const timeOf = ({ airsAt }: Episode): string | null =>
+    airsAt && locale.format.time(airsAt, viewer.timeZone).replaceAll(" ", "\u00a0");
   return (
     <Rail items={tiles.slice(0, POSTERS_SHOWN)} keyOf={({ entry }) => entry.show.id}>
       {({ entry, next }) => (

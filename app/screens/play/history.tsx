@@ -62,14 +62,14 @@ function RoundRow({
       : prediction.state === "draft"
         ? "history.open"
         : "play.locked";
+  const againstOthers = dotted(
+    standing && standing.total > 1 && t("result.rankOf", { rank: standing.rank, total: standing.total }),
+    housePoints !== null && t("result.house", { amount: format.number(housePoints) }),
+  );
   return (
     <Row
       title={format.weekend(weekend, true)}
-      detail={dotted(
-        t("result.pick", { film: pick.name }),
-        standing && standing.total > 1 && t("result.rankOf", { rank: standing.rank, total: standing.total }),
-        housePoints !== null && t("result.house", { amount: format.number(housePoints) }),
-      )}
+      detail={t("result.pick", { film: pick.name })}
       start={<Poster title={pick} width={32} />}
       end={
         <View className="items-end">
@@ -82,7 +82,13 @@ function RoundRow({
         </View>
       }
       onPress={() => go.push("Result", { weekend })}
-    />
+    >
+      {againstOthers ? (
+        <Text variant="caption" tone="quiet">
+          {againstOthers}
+        </Text>
+      ) : null}
+    </Row>
   );
 }
 
