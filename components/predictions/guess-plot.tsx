@@ -20,10 +20,11 @@ export function GuessPlot({ guesses, actual, final }: Props): ReactElement {
         {["w-full bg-raised", "w-3/4 bg-up/15", "w-1/2 bg-up/20", "w-1/4 bg-up/30"].map((band) => (
           <View key={band} className={cn("absolute h-1.5 rounded-full", band)} />
         ))}
-        <View className="h-5 w-[3px] rounded-full bg-text" />
         {[...guesses].reverse().map(({ whose, usd }) => (
           <Marker key={whose} whose={whose} share={0.5 + signedError(usd, actual)} />
         ))}
+        {/* Last, or a close guess would hide it. */}
+        <View className="h-5 w-[3px] rounded-full bg-text" />
       </View>
       <View className="flex-row items-start justify-between gap-x-3">
         <View className="flex-1 flex-row flex-wrap gap-x-3">
