@@ -16,6 +16,11 @@ export function CountryScreen({ route }: ScreenProps<"Country">): ReactElement {
   const { gate } = usePremium();
   const picked = useTrendingRegion().region;
   const isHome = route.params.choosing !== "trending";
+  const chosen = (!isHome && picked) || home;
+  // As it was on arrival, so that no row moves when another is tapped.
+  const [first] = useState(chosen);
+  const all = countries.data ?? [];
+  const ordered = [...all.filter(({ value }) => value === first), ...all.filter(({ value }) => value !== first)];
 
   function showTrending(region: string): void {
     useTrendingRegion.setState({ region: region === home ? null : region });
@@ -29,8 +34,8 @@ export function CountryScreen({ route }: ScreenProps<"Country">): ReactElement {
       typed={typed}
       onType={setTyped}
       query={countries}
-      choices={matchingChoices(countries.data ?? [], typed)}
-      chosen={(!isHome && picked) || home}
+      choices={matchingChoices(ordered, typed)}
+      chosen={chosen}
       gate={isHome ? undefined : gate}
       onChoose={(region) => (isHome ? save({ region }) : showTrending(region))}
     />
