@@ -90,7 +90,7 @@ export function ChooseTitleSheet({
     onChoose?.(chosen);
   }
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet tall title={title} onClose={onClose}>
       <TitleSearch hint={useLocale().t("search.byName")} onChoose={choose} {...search} />
     </Sheet>
   );
