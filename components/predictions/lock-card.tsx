@@ -4,7 +4,8 @@ import { useLargeText } from "@/hooks/use-large-text";
 import { useLocale } from "@/hooks/use-locale";
 import { useRoundForm } from "@/hooks/use-prediction-form";
 import { useSecondsUntil } from "@/hooks/use-time";
-import { countdown, zoneName } from "@/lib/i18n/phrases";
+import { useZoneCity } from "@/hooks/use-zone-city";
+import { countdown } from "@/lib/i18n/phrases";
 import type { Round } from "@/shared/contracts/predictions";
 import { Card } from "../ui/card";
 import { Badge } from "../ui/chip";
@@ -31,6 +32,7 @@ export function LockCard({ round, onPress, end }: Props): ReactElement {
   const { t, format } = useLocale();
   const largeText = useLargeText();
   const seconds = useSecondsUntil(round.lockAt);
+  const zone = useZoneCity(round.timeZone);
   const open = seconds > 0;
   const days = Math.floor(seconds / 86_400);
   const timeLeft = days ? t("play.daysLeft", { days, hours: Math.floor(seconds / 3600) % 24 }) : countdown(t, seconds);
@@ -47,7 +49,7 @@ export function LockCard({ round, onPress, end }: Props): ReactElement {
           </Text>
         </View>
         <Text variant="caption" tone="quiet">
-          {awaitsSlate ? t("play.slateAwaited") : t("play.lockMoment", { zone: zoneName(round.timeZone) })}
+          {awaitsSlate ? t("play.slateAwaited") : t("play.lockMoment", { zone })}
         </Text>
       </View>
       {onPress ? <Status round={round} /> : end}

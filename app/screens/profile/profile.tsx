@@ -26,10 +26,10 @@ import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
 import { usePreferences } from "@/hooks/use-preferences";
 import { useHasPremium } from "@/hooks/use-premium";
+import { useZoneCity } from "@/hooks/use-zone-city";
 import { signOut, updateProfile } from "@/lib/api/account";
 import { APP_LANGUAGES, appLanguage } from "@/lib/i18n/language";
 import { leftToRight } from "@/lib/i18n/left-to-right";
-import { zoneName } from "@/lib/i18n/phrases";
 import { useSession } from "@/lib/device/session";
 import { useSynced } from "@/lib/sync/engine";
 import type { User } from "@/shared/contracts/accounts";
@@ -69,6 +69,7 @@ function Preferences(): ReactElement {
 function Account({ user }: { user: User }): ReactElement {
   const { t } = useLocale();
   const go = useGo();
+  const zone = useZoneCity(user.timeZone);
   const unsent = useSynced((synced) => synced.unsent);
   const [asking, setAsking] = useState<"name" | "signOut" | "delete" | null>(null);
   const spoilers = useAction((hideSpoilers: boolean) => updateProfile({ hideSpoilers }));
@@ -90,7 +91,7 @@ function Account({ user }: { user: User }): ReactElement {
         <Row title={t("profile.displayName")} detail={user.displayName} onPress={() => setAsking("name")} />
         <Row
           title={t("profile.timeZone")}
-          detail={t("profile.locksAt", { zone: zoneName(user.timeZone) })}
+          detail={t("profile.locksAt", { zone })}
           onPress={() => go.push("TimeZone")}
         />
         <SwitchRow

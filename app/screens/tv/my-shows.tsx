@@ -13,9 +13,10 @@ import { useGo } from "@/hooks/use-go";
 import { useLocale, type Locale } from "@/hooks/use-locale";
 import { useMyShows, useUpNext } from "@/hooks/use-my-shows";
 import { useViewer } from "@/hooks/use-time";
+import { useZoneCity } from "@/hooks/use-zone-city";
 import { useGuides } from "@/lib/device/guides";
 import { duration } from "@/lib/i18n/episode-phrases";
-import { dotted, zoneName } from "@/lib/i18n/phrases";
+import { dotted } from "@/lib/i18n/phrases";
 import type { MyShow } from "@/shared/rules/my-shows";
 import { FOLLOW_STATES, type FollowState } from "@/shared/rules/progress";
 
@@ -39,6 +40,7 @@ function MyShows({ firstTab }: { firstTab: Tab }): ReactElement {
   const user = useUser();
   const online = useOnline();
   const viewer = useViewer();
+  const zone = useZoneCity(viewer.timeZone);
   const allSaved = useGuides((guides) => guides.allSaved);
   const [tab, setTab] = useState(firstTab);
   const [only, setOnly] = useState<FollowState>();
@@ -69,8 +71,7 @@ function MyShows({ firstTab }: { firstTab: Tab }): ReactElement {
     return <EmptyState icon="calendar" title={t("schedule.empty")} text={t("schedule.about")} action={find} />;
   }
 
-  const subtitle =
-    tab === "schedule" ? t("schedule.zone", { zone: zoneName(viewer.timeZone) }) : leftToWatch(upNext, locale);
+  const subtitle = tab === "schedule" ? t("schedule.zone", { zone }) : leftToWatch(upNext, locale);
   return (
     <GroupsScreen
       groups={groups}
