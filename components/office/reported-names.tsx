@@ -46,7 +46,13 @@ function ReportCard({ report: { named, name, count, player } }: { report: Report
       </View>
       <View className="flex-row flex-wrap gap-2">
         <Button label={t(player ? "reports.act" : "reports.renameLeague")} onPress={() => setActing(true)} />
-        <Button kind="secondary" label={t("reports.keep")} busy={keeping.isPending} onPress={() => keeping.mutate()} />
+        <Button
+          kind="secondary"
+          className="border border-line bg-card"
+          label={t("reports.keep")}
+          busy={keeping.isPending}
+          onPress={() => keeping.mutate()}
+        />
       </View>
       {acting && player && <PlayerSheet player={player} onClose={close} />}
       {acting && "leagueId" in named && <LeagueSheet id={named.leagueId} name={name} onClose={close} />}
