@@ -87,3 +87,12 @@ test("on a quarter's first Sunday, Season steps back and forward again", async (
   await button(page, "Later").click();
   await expect(text(page, "Season 2, 2027")).toBeVisible();
 });
+
+test("a league's picks open on the server's weekend, whatever the device's clock says", async ({ device, world }) => {
+  const page = await signedIn({ device, world }, "Ann");
+  const { id } = await (await world.signIn("Ann")).post("/leagues", { name: "Film Club" });
+  await page.clock.setSystemTime("2026-11-03T12:00Z");
+  await page.goto(`/play/league/${id}`);
+  await tab(page, "Picks").click();
+  await expect(text(page, "Jan 8–10, 2027")).toBeVisible();
+});

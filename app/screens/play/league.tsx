@@ -30,7 +30,8 @@ export function LeagueScreen({
   const user = useUser();
   const query = useRead("GET /leagues/{id}", { params: { id } }, { enabled: user !== null, saved: false });
   const current = useCurrentWeekend();
-  const [weekend, setWeekend] = useState(current);
+  // Not copied into the state, since it is by the device's clock until the server has answered.
+  const [weekend = current, setWeekend] = useState<string>();
   const [part, setPart] = useState<"members" | "picks">("members");
   const inviting = useAction(async ({ name, code }: League) => {
     const how = await shareText(t("leagues.invitation", { name, code, link: `${SERVER_URL}/play/join/${code}` }));
