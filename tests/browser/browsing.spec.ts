@@ -78,3 +78,11 @@ test("the last tab and title are restored within 24 hours, and not after", async
     await later.close();
   }
 });
+
+test("Tonight says when nothing streams, and a video that is gone says so", async ({ device, world }) => {
+  await world.import("titles", [{ name: "Jolly", genres: ["Comedy"] }]);
+  const page = await device("/tonight");
+  await expect(text(page, /^Picks will show once streaming offers/)).toBeVisible();
+  await page.goto(`/video/${await world.idOf("Jolly")}/0`);
+  await expect(text(page, "That is no longer here.")).toBeVisible();
+});

@@ -222,3 +222,8 @@ test("a wrong #1 gives the winner's share of the crowd", async ({ device, world 
   await page.goto(`/play/result/${WEEKEND}`);
   await expect(text(page, "Iron Tide won · 60% picked it")).toBeVisible();
 });
+
+test("the lock names its city in the player's language", async ({ device }) => {
+  const page = await device("/play", { locale: "de-AT", timezoneId: "Europe/Vienna" });
+  await expect(text(page, /Ortszeit Wien$/)).toBeVisible();
+});
