@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useRead } from "@/hooks/use-api";
 import { useLocale } from "@/hooks/use-locale";
 import { useViewer } from "@/hooks/use-time";
+import { dotted } from "@/lib/i18n/phrases";
 import { localDate } from "@/shared/rules/calendar";
 import { CardList } from "../ui/card";
 import { Badge } from "../ui/chip";
@@ -53,11 +54,9 @@ export function LeaguePicks({ id, weekend }: { id: number; weekend: string }): R
               >
                 <Text variant="caption">{t("result.pick", { film: nameOf(pickNo1) })}</Text>
                 {openings.map(({ titleId, grossUsd }) => (
-                  <Text
-                    key={titleId}
-                    variant="caption"
-                    tone="quiet"
-                  >{`${nameOf(titleId)} · ${format.usdShort(grossUsd)}`}</Text>
+                  <Text key={titleId} variant="caption" tone="quiet">
+                    {dotted(nameOf(titleId), format.usdShort(grossUsd))}
+                  </Text>
                 ))}
               </Row>
             ))}
