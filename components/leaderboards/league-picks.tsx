@@ -34,9 +34,12 @@ export function LeaguePicks({ id, weekend }: { id: number; weekend: string }): R
           );
         }
         if (players.length === 0) return <Notice icon="league" text={t("leagues.noPicks")} />;
+        const scoreOf = ({ prediction }: (typeof players)[number]): number =>
+          prediction.provisional?.points ?? prediction.points ?? 0;
+        const bestFirst = [...players].sort((a, b) => scoreOf(b) - scoreOf(a));
         return (
           <CardList>
-            {players.map(({ userId, displayName, prediction: { pickNo1, openings, points, provisional } }) => (
+            {bestFirst.map(({ userId, displayName, prediction: { pickNo1, openings, points, provisional } }) => (
               <Row
                 key={userId}
                 title={displayName}
