@@ -72,7 +72,14 @@ export function CompsSheet({ weekend, film, forecast, onClose }: Props): ReactEl
         );
   return (
     <Sheet tall title={t("comps.title", { film: film.name })} onClose={onClose}>
-      <Field label={t("comps.find")} value={typed} onChangeText={setTyped} maxLength={200} returnKeyType="search" />
+      <Field
+        label={t("comps.find")}
+        placeholder={t("search.byName")}
+        value={typed}
+        onChangeText={setTyped}
+        maxLength={200}
+        returnKeyType="search"
+      />
       {sought ? (
         <FoundOpenings q={sought} before={weekend} />
       ) : forecast?.comps.length ? (
