@@ -23,6 +23,21 @@ async function host(world, folder) {
   return { url: `http://127.0.0.1:${server.address().port}`, stop: () => server.close().closeAllConnections() };
 }
 
+/** A browser stops an idle worker, which lets the next one in. It does not while a test's debugger is attached. */
+async function stopReplacedWorkers(page) {
+  const session = await page.context().newCDPSession(page);
+  const known = new Map();
+  session.on("ServiceWorker.workerVersionUpdated", ({ versions }) => {
+    for (const version of versions) known.set(version.versionId, version);
+    const [old, next] = ["activated", "installed"].map((wanted) =>
+      [...known.values()].find(({ status }) => status === wanted),
+    );
+    if (next && old?.runningStatus === "running")
+      session.send("ServiceWorker.stopWorker", { versionId: old.versionId }).catch(() => undefined);
+  });
+  await session.send("ServiceWorker.enable");
+}
+
 test("the web app can be installed", async ({ device }) => {
   const page = await device("/", { serviceWorkers: "allow" });
   await untilInstalled(page);
@@ -60,8 +75,11 @@ test("a new release replaces the old one by itself, but not under the user's han
     await writeServiceWorker(folder);
   }
   const comeBack = () => page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+  await stopReplacedWorkers(page);
   await page.goto(site.url);
   await untilInstalled(page);
+  // This page's own look for a release has to end first, or the next page's would join it.
+  await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
 
   await release("second");
   await page.reload();
