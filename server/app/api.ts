@@ -52,7 +52,9 @@ function handlerFor(ctx: Context, call: Call, callers: Callers, rateLimit: RateL
     if (endpoint.produces) return sendMedia(output as Media | Stream, endpoint.produces, request, response);
     if (!endpoint.response) return Reply.sendEmpty(response);
     const shared = output instanceof Shared && !(caller && output.terms.personal) ? output.terms : null;
-    const value = await translated(ctx, output instanceof Shared ? output.value : output, lang);
+    // The back office edits what it reads, so a translation there would replace the original.
+    const language = endpoint.access === "admin" ? undefined : lang;
+    const value = await translated(ctx, output instanceof Shared ? output.value : output, language);
     const reply = Reply.json(value, shared ? "no-cache" : "no-store");
     if (shared && !hasUnknownParameter(request, endpoint))
       keepReply(

@@ -138,6 +138,11 @@ describe("a title's page", () => {
     ]).toEqual(["Eiserne Flut", "Iron Tide"]);
   });
 
+  test("keeps its original name in the back office, whatever the organiser's language", async () => {
+    const { tide } = await seed();
+    expect((await world.admin.get(`/admin/titles/${tide}?lang=de`)).name).toBe("Iron Tide");
+  });
+
   test("is in cinemas from the region's own release, and for a while after its last chart", async () => {
     const { tide, nightjar } = await seed();
     const showing = () =>
