@@ -5,7 +5,7 @@ import { useLocale } from "@/hooks/use-locale";
 import { useRoundForm } from "@/hooks/use-prediction-form";
 import { useSecondsUntil } from "@/hooks/use-time";
 import { useZoneCity } from "@/hooks/use-zone-city";
-import { countdown } from "@/lib/i18n/phrases";
+import { countdown, factSeparator } from "@/lib/i18n/phrases";
 import type { Round } from "@/shared/contracts/predictions";
 import { Card } from "../ui/card";
 import { Badge } from "../ui/chip";
@@ -43,7 +43,7 @@ export function LockCard({ round, onPress, end }: Props): ReactElement {
       <View className={largeText ? "w-full" : "flex-1"}>
         <View className="flex-row flex-wrap gap-x-1">
           {!onPress && <Text variant="strong">{format.weekend(round.weekendStart)}</Text>}
-          {!onPress && <Text aria-hidden>·</Text>}
+          {!onPress && <Text aria-hidden>{factSeparator()}</Text>}
           <Text variant="strong" figures>
             {open ? t("play.locksIn", { time: timeLeft }) : t("play.locked")}
           </Text>
