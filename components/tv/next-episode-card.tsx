@@ -4,6 +4,7 @@ import { useGo } from "@/hooks/use-go";
 import { useLocale } from "@/hooks/use-locale";
 import { useIsSpoiler } from "@/hooks/use-marks";
 import { useSecondsUntil, useViewer } from "@/hooks/use-time";
+import { useZoneCity } from "@/hooks/use-zone-city";
 import { airsWhen, airsWhenInFull, daysAway, noNextEpisode } from "@/lib/i18n/episode-phrases";
 import { countdown, dotted } from "@/lib/i18n/phrases";
 import type { Episode } from "@/shared/contracts/tv";
@@ -25,6 +26,7 @@ function Coming({ next, count }: { next: Episode; count: number }): ReactElement
   const viewer = useViewer();
   const go = useGo();
   const hidden = useIsSpoiler(next.id);
+  const originCity = useZoneCity(next.timeZone ?? viewer.timeZone);
   const kicker = next.number !== 1 ? "tv.nextEpisode" : next.season === 1 ? "tv.seriesPremiere" : "tv.seasonPremiere";
   const isNear = next.airsAt !== null && Date.parse(next.airsAt) - +viewer.now < DAY_MS;
   return (
@@ -43,7 +45,7 @@ function Coming({ next, count }: { next: Episode; count: number }): ReactElement
       <Text variant="heading">{dotted(episodeCode(next, locale), !hidden && next.name)}</Text>
       {count > 1 && <Text variant="label">{t("tv.episodes", { count })}</Text>}
       <Text variant="caption" tone="quiet">
-        {airsWhenInFull(next, viewer, locale)}
+        {airsWhenInFull(next, viewer, locale, originCity)}
       </Text>
     </Card>
   );

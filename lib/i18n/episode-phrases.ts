@@ -12,7 +12,7 @@ import {
   type Viewer,
 } from "@/shared/rules/episodes";
 import { seasonHolding, type Guide } from "@/shared/rules/guide";
-import { dotted, zoneName } from "./phrases";
+import { dotted } from "./phrases";
 
 /** A date this near needs no year. */
 const OBVIOUS_YEAR_DAYS = 150;
@@ -87,7 +87,12 @@ export function noNextEpisode(status: ShowStatus | null, { t }: Voice): string {
 }
 
 /** As `airsWhen`, with the origin's time beside it where that differs. */
-export function airsWhenInFull(episode: Airing & { timeZone: string | null }, viewer: Viewer, voice: Voice): string {
+export function airsWhenInFull(
+  episode: Airing & { timeZone: string | null },
+  viewer: Viewer,
+  voice: Voice,
+  originCity: string,
+): string {
   const { airsAt, timeZone: origin } = episode;
   const when = airsWhen(episode, viewer, voice);
   if (!airsAt || !origin) return when;
@@ -95,7 +100,7 @@ export function airsWhenInFull(episode: Airing & { timeZone: string | null }, vi
     `${voice.format.date(localDate(new Date(airsAt), zone), "weekday")} ${voice.format.time(airsAt, zone)}`;
   return wallClock(origin) === wallClock(viewer.timeZone)
     ? when
-    : voice.t("tv.withOrigin", { when, origin: wallClock(origin), zone: zoneName(origin) });
+    : voice.t("tv.withOrigin", { when, origin: wallClock(origin), zone: originCity });
 }
 
 /** How far off an unaired episode is, in the viewer's days. */

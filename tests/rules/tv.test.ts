@@ -20,7 +20,7 @@ test.each(["America/Los_Angeles", "Pacific/Auckland"])("a date alone is not shif
 test("an instant shows in the viewer's zone, with the origin's time where that differs", () => {
   const tonight = { ...episode(1, 1, "2025-01-15", "2025-01-16T02:00Z"), timeZone: "America/New_York" };
   expect(airsWhenInFull(tonight, JANUARY, voice)).toBe("Today · 21:00");
-  expect(airsWhenInFull(tonight, { ...JANUARY, timeZone: "Europe/Berlin" }, voice)).toBe(
+  expect(airsWhenInFull(tonight, { ...JANUARY, timeZone: "Europe/Berlin" }, voice, "New York")).toBe(
     "Thu, Jan 16 · 03:00 your time (Wed 21:00 New York)",
   );
 });

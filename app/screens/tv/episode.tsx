@@ -21,6 +21,7 @@ import { useGuide } from "@/hooks/use-shows";
 import { useLiveSync } from "@/hooks/use-synced";
 import { useViewer } from "@/hooks/use-time";
 import { useTitle } from "@/hooks/use-title";
+import { useZoneCity } from "@/hooks/use-zone-city";
 import { airsWhenInFull, daysAway, duration, episodeName } from "@/lib/i18n/episode-phrases";
 import type { ScreenProps } from "@/lib/device/navigation";
 import { dotted } from "@/lib/i18n/phrases";
@@ -47,6 +48,7 @@ function Page({ page, confirmed }: { page: EpisodePage; confirmed: boolean }): R
   const { t } = locale;
   const go = useGo();
   const viewer = useViewer();
+  const originCity = useZoneCity(episode.timeZone ?? viewer.timeZone);
   const isWatched = useIsWatched();
   const mark = useMark(episode.id);
   const setMarks = useMarking();
@@ -85,7 +87,7 @@ function Page({ page, confirmed }: { page: EpisodePage; confirmed: boolean }): R
       )}
       <Card className="py-0.5">
         <Row
-          title={aired && !episode.airDate ? t("tv.dateUnknown") : airsWhenInFull(episode, viewer, locale)}
+          title={aired && !episode.airDate ? t("tv.dateUnknown") : airsWhenInFull(episode, viewer, locale, originCity)}
           detail={episode.runtime ? duration(episode.runtime, locale) : null}
           end={
             <Badge
