@@ -1,4 +1,4 @@
-import { onChange, watchChanges } from "@/lib/api/changes";
+import { onChange, watchChanges, type Stop } from "@/lib/api/changes";
 import { api } from "@/lib/api/client";
 import { rereadProfile } from "@/lib/api/profile";
 import { queryClient, refresh } from "@/lib/api/queries";
@@ -13,8 +13,6 @@ import { openAccount, retryRefused, syncNow, useSynced } from "@/lib/sync/engine
 import { adoptGuestPlays } from "@/lib/sync/guest-plays";
 import { localPush } from "@/services/local-push";
 import { notifier } from "@/services/notifier";
-
-type Stop = () => void;
 
 function watchMessages(): Stop {
   localPush

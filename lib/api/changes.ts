@@ -9,7 +9,7 @@ import type { FailureCode } from "./http";
 import { queryClient } from "./queries";
 import { SERVER_URL } from "./server-url";
 
-type Stop = () => void;
+export type Stop = () => void;
 
 /** These can alter any answer: Premium, the time zone and hidden spoilers all belong to `me`. */
 const SWEEPING: Area[] = ["everything", "content", "me", "billing"];
