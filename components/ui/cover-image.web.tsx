@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 
-/** A browser caches and decodes by itself, and draws its own element several times as fast as expo-image's. */
+/** A browser caches and decodes by itself, so expo-image would only add to the download. */
 export function CoverImage({ uri }: { uri: string }): ReactElement | null {
   const [failed, setFailed] = useState<string>();
   if (failed === uri) return null;
