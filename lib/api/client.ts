@@ -1,9 +1,9 @@
 import type { Answer, Call, Sent } from "@/shared/contracts";
 import { requestLine } from "@/shared/request-line";
 import { setServerTime } from "./clock";
-import { useConnection } from "./connection";
 import { AccountLeft } from "./failures";
-import { failureCode, send } from "./http";
+import { failureCode } from "./http";
+import { sendToServer } from "./reachability";
 import { SERVER_URL } from "./server-url";
 import { expireSession, owner, useSession } from "@/lib/device/session";
 import { i18n } from "@/lib/i18n/translator";
@@ -27,24 +27,23 @@ export async function api<C extends Call>(
   const { params, query, body } = sent as Parts;
   const askedBy = owner();
   const hasLeft = (): boolean => token !== null && askedBy !== owner();
+  const isRead = call.startsWith("GET");
+  const request = {
+    ...requestLine(call, params),
+    baseURL: `${SERVER_URL}/api`,
+    params: isRead && i18n.language !== "en" ? { ...query, lang: i18n.language } : query,
+    data: body,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    ...(isLongWork(call, body) && { timeout: LONG_WORK_MS }),
+  };
   try {
-    const answer = await send<Answer<C>>({
-      ...requestLine(call, params),
-      baseURL: `${SERVER_URL}/api`,
-      params: call.startsWith("GET") && i18n.language !== "en" ? { ...query, lang: i18n.language } : query,
-      data: body,
-      headers: token ? { Authorization: `Bearer ${token}` } : {},
-      ...(isLongWork(call, body) && { timeout: LONG_WORK_MS }),
-    });
+    const answer = await sendToServer<Answer<C>>(request, isRead);
     if (hasLeft()) throw new AccountLeft();
-    useConnection.setState({ reachable: true });
     const { serverTime } = (answer ?? {}) as { serverTime?: string };
     if (serverTime) setServerTime(serverTime);
     return answer;
   } catch (error) {
-    const code = failureCode(error);
-    useConnection.setState({ reachable: code !== "offline" && code !== "timeout" });
-    if (code === "unauthenticated" && token) expireSession(token);
+    if (failureCode(error) === "unauthenticated" && token) expireSession(token);
     throw hasLeft() ? new AccountLeft() : error;
   }
 }

@@ -1,6 +1,6 @@
 import { create } from "zustand";
 
-/** `connected` and the kind of `network` are the device's word; `reachable` is whether our last request got any answer. */
+/** `connected` and the kind of `network` are the device's word; `reachable` is whether the server answered when last asked. */
 export const useConnection = create(() => ({ connected: true, reachable: true, network: "" }));
 
 export function isOnline({ connected, reachable } = useConnection.getState()): boolean {

@@ -22,6 +22,10 @@ export function failureCode(error: unknown): FailureCode {
   return error instanceof ApiError ? error.code : "internal";
 }
 
+export function wentUnanswered(error: unknown): boolean {
+  return ["offline", "timeout"].includes(failureCode(error));
+}
+
 /** Which of a code's refusals it was, where the app words them apart. */
 export function failureReason(error: unknown): string | undefined {
   return error instanceof ApiError ? error.detail?.reason : undefined;

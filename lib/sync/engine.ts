@@ -1,7 +1,8 @@
 import { create } from "zustand";
 import { api } from "@/lib/api/client";
+import { isOnline } from "@/lib/api/connection";
 import { AccountLeft } from "@/lib/api/failures";
-import { failureCode } from "@/lib/api/http";
+import { wentUnanswered } from "@/lib/api/http";
 import { refresh } from "@/lib/api/queries";
 import { expireSession } from "@/lib/device/session";
 import type { ErrorCode } from "@/shared/contracts/common";
@@ -39,8 +40,6 @@ const EMPTY: SyncState = {
   failed: false,
   unloaded: COLLECTIONS,
 };
-/** Edits wait through these, and nothing is wrong with them. */
-const WAITING = ["offline", "timeout"];
 const RETRY_MS = 10_000;
 
 /** The signed-in account's synced records, by id. */
@@ -119,7 +118,8 @@ async function syncGroup(opened: Opened, group: Collection[]): Promise<void> {
     await opened.records.sync(group);
     opened.failing.delete(group);
   } catch (error) {
-    if (!WAITING.includes(failureCode(error))) opened.failing.add(group);
+    // Edits wait while the server is away, and nothing is wrong with them.
+    if (isOnline() || !wentUnanswered(error)) opened.failing.add(group);
     clearTimeout(opened.retry);
     if (opened === current) opened.retry = setTimeout(() => void syncNow(), RETRY_MS);
   }

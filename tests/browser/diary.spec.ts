@@ -36,7 +36,7 @@ test("lists made offline survive a restart and then sync, and Watch Later cannot
 
 test("an edit that has been shown survives an instant reload, and one in another tab", async ({ device, world }) => {
   const page = await signedIn({ device, world }, "Ann");
-  await page.context().route("**/api/watchlists*", (route) => route.abort());
+  await page.context().route("**/api/**", (route) => route.abort());
   const tabs = [page, await page.context().newPage()];
   for (const one of tabs) {
     await one.goto("/diary");

@@ -11,6 +11,37 @@ test("a failed request shows a retry row, which recovers", async ({ device, worl
   await expect(button(page, /Nightjar/)).toContainText("$31.0M");
 });
 
+test("a call that never gets through is a failure of its own, and does not take the app offline", async ({
+  device,
+  world,
+}) => {
+  const page = await signedIn({ device, world }, "Ann");
+  await tab(page, "Diary").click();
+  await expect(text(page, "Synced")).toBeVisible();
+  let tries = 0;
+  await page.route("**/api/watchlists*", (route) => ((tries += 1), route.abort()));
+  await page.addInitScript(() =>
+    new MutationObserver(() => {
+      window.saidOffline ||= document.body?.textContent.includes("Offline, showing saved data");
+    }).observe(document, { subtree: true, childList: true }),
+  );
+  await page.reload();
+  await expect(text(page, "Sync failed")).toBeVisible();
+  await page.unrouteAll();
+  // It tries again by itself.
+  await expect(text(page, "Synced")).toBeVisible({ timeout: 30_000 });
+  expect(await page.evaluate(() => window.saidOffline)).toBe(false);
+  expect(tries).toBeLessThan(10);
+});
+
+test("a read that is dropped once is made again", async ({ device, world }) => {
+  await seedSlate(world);
+  const page = await device("/profile");
+  await page.route("**/api/charts*", (route) => route.abort(), { times: 1 });
+  await tab(page, "Box Office").click();
+  await expect(button(page, /Nightjar/)).toContainText("$31.0M");
+});
+
 test("a link's content is asked for before the screens have downloaded", async ({ page, world }) => {
   await seedSlate(world);
   const asked = page.waitForRequest(/\/api\/predictions\//);
