@@ -5,6 +5,7 @@ import { useLocale, type Locale } from "@/hooks/use-locale";
 import { api } from "@/lib/api/client";
 import { showToast } from "@/lib/device/toast";
 import type { Leaderboard, League } from "@/shared/contracts/leaderboards";
+import { joinFacts } from "@/shared/rules/languages";
 import { withHouse } from "@/shared/rules/tables";
 import { Button } from "../ui/button";
 import { periodName } from "./period-name";
@@ -24,7 +25,7 @@ async function wholeTable(league: League, shown: Leaderboard): Promise<Leaderboa
 }
 
 function tableAsText(league: League, table: Leaderboard, locale: Locale): string {
-  const { t, format } = locale;
+  const { t, format, language } = locale;
   const heading = [
     league.name,
     periodName(table.period, league.season, locale),
@@ -34,7 +35,7 @@ function tableAsText(league: League, table: Leaderboard, locale: Locale): string
     const who = "rank" in line ? `${format.number(line.rank)}. ${line.displayName}` : `(${t("leaderboard.theHouse")})`;
     return `${who} – ${format.number(line.points)}`;
   });
-  return [heading.filter(Boolean).join(" · "), ...lines].join("\n");
+  return [joinFacts(heading, language), ...lines].join("\n");
 }
 
 /** Copies a league's table as plain lines, for a forum or a chat. */

@@ -5,8 +5,9 @@ import { useLocale } from "@/hooks/use-locale";
 import { useRoundForm } from "@/hooks/use-prediction-form";
 import { useSecondsUntil } from "@/hooks/use-time";
 import { useZoneCity } from "@/hooks/use-zone-city";
-import { countdown, factSeparator } from "@/lib/i18n/phrases";
+import { countdown } from "@/lib/i18n/phrases";
 import type { Round } from "@/shared/contracts/predictions";
+import { factSeparator } from "@/shared/rules/languages";
 import { Card } from "../ui/card";
 import { Badge } from "../ui/chip";
 import { Icon } from "../ui/icon";
@@ -29,7 +30,7 @@ type Props = { round: Round } & ({ onPress(): void; end?: never } | { onPress?: 
 
 /** With `onPress` it leads to the form, and says how the prediction stands. Above the form it names the weekend. */
 export function LockCard({ round, onPress, end }: Props): ReactElement {
-  const { t, format } = useLocale();
+  const { t, format, language } = useLocale();
   const largeText = useLargeText();
   const seconds = useSecondsUntil(round.lockAt);
   const zone = useZoneCity(round.timeZone);
@@ -43,7 +44,7 @@ export function LockCard({ round, onPress, end }: Props): ReactElement {
       <View className={largeText ? "w-full" : "flex-1"}>
         <View className="flex-row flex-wrap gap-x-1">
           {!onPress && <Text variant="strong">{format.weekend(round.weekendStart)}</Text>}
-          {!onPress && <Text aria-hidden>{factSeparator()}</Text>}
+          {!onPress && <Text aria-hidden>{factSeparator(language)}</Text>}
           <Text variant="strong" figures>
             {open ? t("play.locksIn", { time: timeLeft }) : t("play.locked")}
           </Text>

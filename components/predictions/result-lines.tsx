@@ -80,7 +80,7 @@ function PickLine({ sheet }: { sheet: Scoresheet }): ReactElement {
   const named = points === 0 && result ? result.winners : [pickNo1];
   const share = crowd?.picks.reduce((sum, pick) => sum + (named.includes(pick.titleId) ? pick.share : 0), 0);
   const stage = result?.final ? "final" : "provisional";
-  const film = named.map((id) => nameIn(sheet, id)).join(" · ");
+  const film = dotted(...named.map((id) => nameIn(sheet, id)));
   const verdict = points !== null && t(points ? `result.pickRight.${stage}` : `result.pickWrong.${stage}`, { film });
   return (
     <Line sheet={sheet} titleId={pickNo1} heading={t("result.pick", { film: nameIn(sheet, pickNo1) })} points={points}>

@@ -1,17 +1,12 @@
 import type { TFunction } from "i18next";
-import { isRightToLeft } from "@/shared/rules/languages";
+import { isRightToLeft, joinFacts } from "@/shared/rules/languages";
 import { i18n } from "./translator";
-
-/** A dot, except in Arabic, whose zero looks like one. */
-export function factSeparator(): string {
-  return i18n.language === "ar" ? "|" : "·";
-}
 
 /** Facts on one line, with a mark between those that are there. */
 export function dotted(...facts: (string | false | 0 | null | undefined)[]): string {
   // In a mirrored layout each fact keeps its own direction, and the line reads from the right.
   const wrap = (fact: unknown): string => (isRightToLeft(i18n.language) ? `\u200f\u2068${fact}\u2069` : String(fact));
-  return facts.filter(Boolean).map(wrap).join(` ${factSeparator()} `);
+  return joinFacts(facts.filter(Boolean).map(wrap), i18n.language);
 }
 
 /** "America/New_York" is "New York". */

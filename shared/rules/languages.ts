@@ -9,3 +9,13 @@ export function formatLocale(language: string): string {
 export function isRightToLeft(language: string): boolean {
   return language === "ar";
 }
+
+/** A dot, except in Arabic, whose zero looks like one. */
+export function factSeparator(language: string): string {
+  return language === "ar" ? "|" : "·";
+}
+
+/** The facts that are there, on one line. */
+export function joinFacts(facts: (string | false | null | undefined)[], language: string): string {
+  return facts.filter(Boolean).join(` ${factSeparator(language)} `);
+}

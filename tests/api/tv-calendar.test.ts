@@ -45,6 +45,12 @@ test("the calendar parses independently, keeps its UIDs, and can be revoked", as
   expect(await world.guest.refusal("GET", ann.url)).toBe("404 not_found");
 });
 
+test("in Arabic, an event's parts are divided by a bar, since a dot reads as zero", async () => {
+  const ann = await subscriber(followRecord((await seedShow(world)).id));
+  await ann.patch("/me", { language: "ar" });
+  expect((await ann.events())[0].summary).toMatch(/^The Long Thaw \| م٢ ح١ \| /);
+});
+
 test("each change of an event's wording raises its sequence and stamp", async () => {
   const ann = await subscriber(followRecord((await seedShow(world)).id));
   const rename = () => world.import("titles", [{ id: "thaw", kind: "tv", name: "The Longer Thaw" }]);

@@ -2,6 +2,7 @@ import type { ICalEventData } from "ical-generator";
 import { DateTime } from "luxon";
 import { episodeCode } from "@/shared/episode-wording";
 import { addDays, MINUTE_MS, utcDate } from "@/shared/rules/calendar";
+import { joinFacts } from "@/shared/rules/languages";
 import type { Context } from "@/server/base/context";
 import type { Edition, Editions } from "@/server/base/db/schema/tv";
 import { found } from "@/server/base/errors";
@@ -65,7 +66,7 @@ function eventOf(episode: ListedEpisode, show: TitleRow, owner: Account, edition
     id: `episode-${episode.id}@boxoffice`,
     stamp: new Date(Math.max(+episode.updatedAt, edition.since)),
     sequence: Math.ceil((+episode.updatedAt - +episode.createdAt) / 1000) + edition.number,
-    summary: [show.name, code, !owner.hideSpoilers && episode.name].filter(Boolean).join(" · "),
+    summary: joinFacts([show.name, code, !owner.hideSpoilers && episode.name], owner.language),
     ...(episode.airsAt
       ? { start: episode.airsAt, end: new Date(+episode.airsAt + minutes * MINUTE_MS) }
       : { allDay: true, start: day(date), end: day(addDays(date, 1)) }),
