@@ -51,6 +51,7 @@ export function PickRail({ films, crowd, form }: Props): ReactElement {
       items={contenders}
       keyOf={({ id }) => id}
       firstDrawn={5}
+      focusable={!form.editable}
     >
       {(title) => {
         const share = crowd?.picks.find(({ titleId }) => titleId === title.id)?.share;

@@ -8,15 +8,18 @@ type Props<T> = {
   role?: "radiogroup";
   label?: string;
   firstDrawn?: number;
+  /** For when no item can take the focus, so that a keyboard can still scroll it. */
+  focusable?: boolean;
 };
 
 /** A row that scrolls sideways to the screen's edges. Not a FlashList, which is blank when mirrored on web. */
-export function Rail<T>({ items, keyOf, children, role, label, firstDrawn = 20 }: Props<T>): ReactElement {
+export function Rail<T>({ items, keyOf, children, role, label, firstDrawn = 20, focusable }: Props<T>): ReactElement {
   return (
     <FlatList
       horizontal
       role={role}
       aria-label={label}
+      focusable={focusable}
       data={items}
       keyExtractor={(item) => String(keyOf(item))}
       renderItem={({ item }) => children(item)}
