@@ -71,7 +71,7 @@ test("the last tab and title are restored within 24 hours, and not after", async
     [48, "Home", "Home"],
   ]) {
     const later = await context.newPage();
-    await later.clock.setSystemTime(Date.now() + hours * 3_600_000);
+    await later.clock.setSystemTime(world.now() + hours * 3_600_000);
     await later.goto("/");
     await expect(later.getByRole("heading", { name: heading })).toBeVisible();
     await expect(tab(later, selected)).toHaveAttribute("aria-selected", "true");

@@ -7,7 +7,7 @@ const openAt = (page, path) => Promise.all([page.waitForRequest(/changes\?since/
 test("Premium and settings reach another device, which in between asks for nothing", async ({ device, world }) => {
   const page = await signedIn({ device, world }, "Ann");
   const phone = await world.signIn("Ann");
-  await page.clock.install();
+  await page.clock.install({ time: world.now() });
   await openAt(page, "/profile");
   await expect(part(page, "ad")).toHaveCount(1);
   await world.premium("Ann");

@@ -93,7 +93,7 @@ test("a new release replaces the old one by itself, but not under the user's han
   await comeBack();
   await page.waitForFunction(() => window.replaced, null, { timeout: 60_000 });
   await expect(page.locator("body")).toHaveAttribute("data-release", "second");
-  await page.clock.setSystemTime(Date.now() + 3_600_000);
+  await page.clock.setSystemTime(world.now() + 3_600_000);
   await comeBack();
   await expect(page.locator("body")).toHaveAttribute("data-release", "third");
   site.stop();

@@ -40,7 +40,6 @@ async function annsShows(world) {
 
 async function openAsAnn({ device, world }, path) {
   const page = await signedIn({ device, world }, "Ann");
-  await page.clock.setSystemTime(world.ctx.now());
   // The bare address would restore the last position.
   await (path === "/" ? tab(page, "Home").click() : page.goto(path));
   return page;

@@ -2,24 +2,20 @@ import { randomUUID } from "node:crypto";
 import { emptyTiers } from "@/shared/rules/tiers";
 import { seriousFaults, unreadableTexts } from "../support/access";
 import { button, expect, test as base } from "../support/browser";
-import { serve } from "../support/cli";
 import { clientFor } from "../support/client";
-import { scratchStore } from "../support/scratch";
+import { serveShifted } from "../support/served-week";
 
-/** These tests share one demo, in place of an empty server each. */
+/** Home and Play differ on either side of the lock. */
+const DAYS = { "before the lock": "2027-01-07T12:00:00Z", "after the lock": "2027-01-10T12:00:00Z" };
+
+/** The demo on a given day, in place of an empty server. */
 const test = base.extend({
-  demo: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async ({}, provide) => {
-      const { env, remove } = await scratchStore(false);
-      const demo = await serve(env, "demo");
-      await provide({ ...demo, visits: await visitsTo(demo) });
-      await demo.stop();
-      await remove();
-    },
-    { scope: "worker", timeout: 180_000 },
-  ],
-  world: ({ demo }, provide) => provide(demo),
+  day: [DAYS["after the lock"], { option: true }],
+  async world({ day }, provide) {
+    const demo = await serveShifted(day, "demo");
+    await provide(demo);
+    await demo.stop();
+  },
 });
 
 /** Every screen with something on it, and the buttons or tabs that open its other parts and its sheets. */
@@ -31,7 +27,7 @@ async function visitsTo(demo) {
   const show = await demo.idOf("The Long Thaw");
   const { lastEpisode } = await player.get(`/tv/${show}/seasons`);
   const { credits } = await player.get(`/titles/${pick.id}`);
-  const record = { id: randomUUID(), updatedAt: new Date().toISOString() };
+  const record = { id: randomUUID(), updatedAt: new Date(demo.now()).toISOString() };
   await player.put("/diary", {
     records: [{ ...record, title: pick, watchedOn: "2025-03-16", rating: 4.5, note: "Loud and good" }],
   });
@@ -84,7 +80,8 @@ async function visitsTo(demo) {
   ];
 }
 
-async function walk({ device, demo }, { fontSize = 16, ...options }, inspect) {
+async function walk({ device, world }, { fontSize = 16, ...options }, inspect) {
+  const visits = await visitsTo(world);
   const page = await device("/sign-in", {
     permissions: ["geolocation"],
     geolocation: { latitude: 52.52, longitude: 13.4 },
@@ -102,7 +99,7 @@ async function walk({ device, demo }, { fontSize = 16, ...options }, inspect) {
   await look("/sign-in");
   await button(page, "Enter as a sample player").click();
   await button(page, /^Inbox|^Messages|^Notifications/).waitFor();
-  for (const [path, ...presses] of demo.visits) {
+  for (const [path, ...presses] of visits) {
     await page.goto(path);
     await look(path);
     for (const name of presses) {
@@ -114,15 +111,21 @@ async function walk({ device, demo }, { fontSize = 16, ...options }, inspect) {
 
 test.describe.configure({ timeout: 600_000 });
 
-for (const colorScheme of ["light", "dark"]) {
-  test(`axe finds no serious fault on any screen, ${colorScheme}`, ({ device, demo }) =>
-    walk({ device, demo }, { colorScheme }, async (page, where) => {
-      expect.soft(await seriousFaults(page), where).toEqual([]);
-    }));
+for (const [colorScheme, when] of [
+  ["light", "before the lock"],
+  ["dark", "after the lock"],
+]) {
+  test.describe(when, () => {
+    test.use({ day: DAYS[when] });
+    test(`axe finds no serious fault on any screen, ${colorScheme}`, ({ device, world }) =>
+      walk({ device, world }, { colorScheme }, async (page, where) => {
+        expect.soft(await seriousFaults(page), where).toEqual([]);
+      }));
+  });
 }
 
-test("with text at 200%, every screen keeps its text readable", ({ device, demo }) =>
-  walk({ device, demo }, { fontSize: 32 }, async (page, where) => {
+test("with text at 200%, every screen keeps its text readable", ({ device, world }) =>
+  walk({ device, world }, { fontSize: 32 }, async (page, where) => {
     expect(await page.evaluate(() => getComputedStyle(document.documentElement).fontSize)).toBe("32px");
 
     expect.soft(await page.evaluate(unreadableTexts), where).toEqual([]);

@@ -223,9 +223,7 @@ test("today's drop and an ended show's undated episode can be marked, also by a 
     { ...today, airDate: "2027-01-05" },
     { ...undated, airDate: "TBA" },
   ]);
-  const page = await device("/");
-  await page.clock.setSystemTime(world.ctx.now());
-  await page.goto("/title/1");
+  const page = await device("/title/1");
   await expect(button(page, /^1 Part 1.1/)).toContainText("Today");
   await page.getByRole("checkbox", { name: "Watched: Part 1.1" }).click();
   await enterCode(page, world, "Ann");

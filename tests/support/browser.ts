@@ -1,7 +1,12 @@
 import { createRequire } from "node:module";
 import { test as base, expect } from "@playwright/test";
+import { shiftDate } from "./shift-date.mjs";
 
 export { expect };
+
+/** Offline, the app has only the device's clock, so a test would otherwise depend on the day that it runs. */
+const startAtServerTime = (context, world) =>
+  context.addInitScript(`(${shiftDate})(() => ${world.now() - Date.now()})`);
 
 export const test = base.extend({
   server: [
@@ -18,6 +23,10 @@ export const test = base.extend({
     await server.reset();
     await provide(server);
   },
+  async context({ context, world }, provide) {
+    await startAtServerTime(context, world);
+    await provide(context);
+  },
   /** Opens the app on a new device. An uncaught or logged error, or a request to anyone but our server, fails the test. */
   async device({ browser, world }, provide) {
     const [contexts, faults] = [[], []];
@@ -31,6 +40,7 @@ export const test = base.extend({
         ...options,
       });
       contexts.push(context);
+      await startAtServerTime(context, world);
       const page = await context.newPage();
       page.on("pageerror", (error) => faults.push(error.message));
       // The browser itself reports every refused or failed request.

@@ -31,6 +31,7 @@ export async function startWorld({ env = {}, demo = false, postgres = undefined 
     ctx,
     env: scratch.env,
     query,
+    now: () => clock(),
     at(instant) {
       clock = () => Date.parse(instant);
     },
